@@ -11,3 +11,7 @@ export type Rsvp = RsvpChoice | 'pending';
  * cannot learn whether a number has an account.
  */
 export type DeliveryStatus = 'none' | 'queued' | 'sent' | 'failed' | 'optedOut' | 'limitReached';
+
+export const DEFAULT_GUEST_NAME = 'Guest';
+/** Shown for a participant whose account was deleted. */
+export const FORMER_MEMBER_NAME = 'Former member';

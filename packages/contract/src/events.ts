@@ -1,0 +1,113 @@
+import { COVER_THEMES, type CoverTheme } from '@potluck/domain/cover-theme';
+import type { EventStatus } from '@potluck/domain/event-phase';
+import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
+import type { ParticipantRole, Rsvp } from '@potluck/domain/participant';
+import { object, type InferType } from 'yup';
+import { declareJsonResponse, FILE_RESPONSE, type EndpointTable, type Versioned } from './endpoint';
+import {
+  createEnumSchema,
+  createIntegerSchema,
+  createNameSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+} from './fields';
+
+export const EVENT_ERROR_STATUSES = {
+  START_NOT_IN_FUTURE: 400,
+  END_NOT_AFTER_START: 400,
+} as const;
+
+/** The fields whose change notifies the guests. */
+export interface EventSchedule {
+  startsAt: string;
+  endsAt: string | null;
+  timeZone: string;
+  locationText: string;
+}
+
+/** One row of the Events or Memories list. */
+export interface EventSummary extends EventSchedule, Versioned {
+  id: string;
+  name: string;
+  coverTheme: CoverTheme;
+  status: EventStatus;
+  hostName: string;
+  viewerParticipantId: string;
+  viewerRole: ParticipantRole;
+  viewerRsvp: Rsvp;
+  viewerClaims: { itemId: string; itemName: string; quantity: number }[];
+  /** People going, children included. */
+  goingPersonCount: number;
+  unreadMessageCount: number;
+  photoCount: number;
+  coverPhoto: { url: string; thumbnailUrl: string; thumbhash: string } | null;
+}
+
+export const updateEventSchema = object({
+  name: createNameSchema(MAX_TEXT_LENGTH.eventName),
+  description: createTextSchema(MAX_TEXT_LENGTH.eventDescription, { isMultiline: true }),
+  locationText: createTextSchema(MAX_TEXT_LENGTH.locationText),
+  startsAt: instantSchema,
+  endsAt: instantSchema.nullable(),
+  timeZone: createNameSchema(64),
+  coverTheme: createEnumSchema(COVER_THEMES),
+});
+export type UpdateEventInput = InferType<typeof updateEventSchema>;
+
+export const createEventSchema = updateEventSchema.shape({
+  id: idSchema.required(),
+  name: createNameSchema(MAX_TEXT_LENGTH.eventName).required(),
+  startsAt: instantSchema.required(),
+  timeZone: createNameSchema(64).required(),
+});
+export type CreateEventInput = InferType<typeof createEventSchema>;
+
+export const eventEndpoints = {
+  listEvents: {
+    method: 'GET',
+    path: '/events',
+    access: 'session',
+    querySchema: object({ period: createEnumSchema(['upcoming', 'past']).default('upcoming') }),
+    response: declareJsonResponse<{ events: EventSummary[] }>(),
+  },
+  createEvent: {
+    method: 'POST',
+    path: '/events',
+    access: 'session',
+    bodySchema: createEventSchema,
+    response: declareJsonResponse<Versioned & { eventId: string }>(),
+  },
+  updateEvent: {
+    method: 'PATCH',
+    path: '/events/:eventId',
+    access: 'participant',
+    bodySchema: updateEventSchema,
+    response: declareJsonResponse<Versioned>(),
+  },
+  cancelEvent: {
+    method: 'POST',
+    path: '/events/:eventId/cancel',
+    access: 'participant',
+    response: declareJsonResponse<Versioned>(),
+  },
+  deleteEvent: {
+    method: 'DELETE',
+    path: '/events/:eventId',
+    access: 'participant',
+    response: declareJsonResponse<Versioned>(),
+  },
+  confirmScheduleChange: {
+    method: 'PUT',
+    path: '/events/:eventId/schedule-confirmation',
+    access: 'participant',
+    bodySchema: object({ scheduleRevision: createIntegerSchema(0).required() }),
+    response: declareJsonResponse<Versioned>(),
+  },
+  getCalendarFile: {
+    method: 'GET',
+    path: '/events/:eventId/calendar.ics',
+    access: 'participant',
+    response: FILE_RESPONSE,
+  },
+} as const satisfies EndpointTable;

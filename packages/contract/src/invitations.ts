@@ -1,0 +1,76 @@
+import { MAX_PARTICIPANTS_PER_EVENT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
+import { PARTICIPANT_ROLES } from '@potluck/domain/participant';
+import { array, object, type InferType } from 'yup';
+import { declareJsonResponse, type EndpointTable, type Versioned } from './endpoint';
+import {
+  booleanSchema,
+  createEnumSchema,
+  createTextSchema,
+  idSchema,
+  phoneInputSchema,
+  regionSchema,
+} from './fields';
+
+export const INVITATION_ERROR_STATUSES = {
+  /** `details.limit` */
+  PARTICIPANT_LIMIT_REACHED: 409,
+  /** The participant has not acted in the event with an account. */
+  ROLE_REQUIRES_ACCOUNT: 409,
+} as const;
+
+export type InvitationStatus = 'invited' | 'alreadyInvited' | 'ownNumber' | 'invalidNumber';
+
+export interface InvitationResult {
+  invitationStatus: InvitationStatus;
+  participantId: string | null;
+  phone: string | null;
+}
+
+/** An invitee without `phone` is added by name alone. */
+export const inviteeSchema = object({
+  phone: phoneInputSchema.nullable(),
+  contactName: createTextSchema(MAX_TEXT_LENGTH.contactName),
+  displayName: createTextSchema(MAX_TEXT_LENGTH.displayName),
+});
+export type Invitee = InferType<typeof inviteeSchema>;
+
+export const createInvitationsSchema = object({
+  invitees: array(inviteeSchema.required()).min(1).max(MAX_PARTICIPANTS_PER_EVENT).required(),
+  defaultRegion: regionSchema,
+  /** `false` when the host sends the links from their own phone. The default is `true`. */
+  shouldSendSms: booleanSchema,
+});
+export type CreateInvitationsInput = InferType<typeof createInvitationsSchema>;
+
+export const invitationEndpoints = {
+  createInvitations: {
+    method: 'POST',
+    path: '/events/:eventId/invitations',
+    access: 'participant',
+    bodySchema: createInvitationsSchema,
+    response: declareJsonResponse<Versioned & { invitationResults: InvitationResult[] }>(),
+  },
+  removeParticipant: {
+    method: 'DELETE',
+    path: '/events/:eventId/participants/:participantId',
+    access: 'participant',
+    response: declareJsonResponse<Versioned>(),
+  },
+  removeParticipants: {
+    method: 'POST',
+    path: '/events/:eventId/participant-removals',
+    access: 'participant',
+    bodySchema: object({
+      participantIds: array(idSchema.required()).min(1).max(MAX_PARTICIPANTS_PER_EVENT).required(),
+    }),
+    response: declareJsonResponse<Versioned>(),
+  },
+  /** The role `host` hands the event over; the previous host becomes a co-host. */
+  setParticipantRole: {
+    method: 'PUT',
+    path: '/events/:eventId/participants/:participantId/role',
+    access: 'participant',
+    bodySchema: object({ role: createEnumSchema(PARTICIPANT_ROLES).required() }),
+    response: declareJsonResponse<Versioned>(),
+  },
+} as const satisfies EndpointTable;

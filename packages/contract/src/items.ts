@@ -1,0 +1,128 @@
+import {
+  ALLERGEN_DECLARATION_VALUES,
+  ALLERGENS,
+  DIETS,
+  type AllergenDeclarations,
+  type Diet,
+} from '@potluck/domain/dietary-needs';
+import { COURSES, ITEM_CATEGORIES, type Course, type ItemCategory } from '@potluck/domain/item';
+import {
+  MAX_ITEM_QUANTITY,
+  MAX_SERVING_COUNT_PER_UNIT,
+  MAX_TEXT_LENGTH,
+} from '@potluck/domain/limits';
+import { array, object, type InferType } from 'yup';
+import { declareJsonResponse, type EndpointTable, type Versioned } from './endpoint';
+import {
+  createEnumSchema,
+  createIntegerSchema,
+  createNameSchema,
+  createRecordSchema,
+  createTextSchema,
+  idSchema,
+} from './fields';
+
+export const ITEM_ERROR_STATUSES = {
+  /** `details.remainingQuantity` */
+  CLAIM_EXCEEDS_REMAINING: 409,
+  /** Only an unclaimed item can be edited or deleted. */
+  ITEM_CLAIMED: 409,
+  /** `details.claimedQuantity` */
+  QUANTITY_BELOW_CLAIMED: 409,
+  /** `details.limit` */
+  ITEM_LIMIT_REACHED: 409,
+} as const;
+
+export interface ItemClaim {
+  participantId: string;
+  quantity: number;
+  dishName: string;
+  /** Overrides the item's value. */
+  servingCountPerUnit: number | null;
+  suitableDiets: Diet[];
+  allergenDeclarations: AllergenDeclarations;
+  isEnteredByHost: boolean;
+}
+
+export interface Item {
+  id: string;
+  name: string;
+  category: ItemCategory;
+  quantityNeeded: number;
+  remainingQuantity: number;
+  course: Course | null;
+  unit: string;
+  /** `null` means the default of the category. */
+  servingCountPerUnit: number | null;
+  createdByParticipantId: string;
+  claims: ItemClaim[];
+}
+
+const itemNameSchema = createNameSchema(MAX_TEXT_LENGTH.itemName);
+const categorySchema = createEnumSchema(ITEM_CATEGORIES);
+const quantityNeededSchema = createIntegerSchema(1, MAX_ITEM_QUANTITY);
+const claimQuantitySchema = createIntegerSchema(0, MAX_ITEM_QUANTITY);
+const servingCountSchema = createIntegerSchema(1, MAX_SERVING_COUNT_PER_UNIT).nullable();
+
+export const updateItemSchema = object({
+  name: itemNameSchema,
+  category: categorySchema,
+  quantityNeeded: quantityNeededSchema,
+  course: createEnumSchema(COURSES).nullable(),
+  unit: createTextSchema(MAX_TEXT_LENGTH.itemUnit),
+  servingCountPerUnit: servingCountSchema,
+});
+export type UpdateItemInput = InferType<typeof updateItemSchema>;
+
+export const createItemSchema = updateItemSchema.shape({
+  id: idSchema.required(),
+  name: itemNameSchema.required(),
+  category: categorySchema.required(),
+  quantityNeeded: quantityNeededSchema.required(),
+  /** The creator claims this quantity in the same transaction. */
+  claimQuantity: claimQuantitySchema,
+});
+export type CreateItemInput = InferType<typeof createItemSchema>;
+
+/** `quantity` is absolute, and 0 releases the claim. An absent field keeps its stored value. */
+export const setItemClaimSchema = object({
+  quantity: claimQuantitySchema.required(),
+  dishName: createTextSchema(MAX_TEXT_LENGTH.dishName),
+  servingCountPerUnit: servingCountSchema,
+  suitableDiets: array(createEnumSchema(DIETS).required()).max(DIETS.length),
+  allergenDeclarations: createRecordSchema(
+    ALLERGENS,
+    createEnumSchema(ALLERGEN_DECLARATION_VALUES).required(),
+  ),
+});
+export type SetItemClaimInput = InferType<typeof setItemClaimSchema>;
+
+export const itemEndpoints = {
+  createItem: {
+    method: 'POST',
+    path: '/events/:eventId/items',
+    access: 'participant',
+    bodySchema: createItemSchema,
+    response: declareJsonResponse<Versioned>(),
+  },
+  updateItem: {
+    method: 'PATCH',
+    path: '/events/:eventId/items/:itemId',
+    access: 'participant',
+    bodySchema: updateItemSchema,
+    response: declareJsonResponse<Versioned>(),
+  },
+  deleteItem: {
+    method: 'DELETE',
+    path: '/events/:eventId/items/:itemId',
+    access: 'participant',
+    response: declareJsonResponse<Versioned>(),
+  },
+  setItemClaim: {
+    method: 'PUT',
+    path: '/events/:eventId/items/:itemId/claims/:participantId',
+    access: 'participant',
+    bodySchema: setItemClaimSchema,
+    response: declareJsonResponse<Versioned>(),
+  },
+} as const satisfies EndpointTable;
