@@ -1,0 +1,21 @@
+export const moderationMigration = `
+  create table block (
+    id uuid primary key default gen_random_uuid(),
+    blocker_user_id uuid not null references profile on delete cascade,
+    blocked_user_id uuid references profile on delete cascade,
+    blocked_participant_id uuid references participant on delete cascade,
+    display_name text not null,
+    created_at timestamptz not null,
+    check (num_nonnulls(blocked_user_id, blocked_participant_id) = 1),
+    unique (blocked_user_id, blocker_user_id),
+    unique (blocked_participant_id, blocker_user_id)
+  );
+  create index on block (blocker_user_id);
+
+  create view blocked_participant as
+    select blocker_user_id, blocked_participant_id as participant_id
+    from block where blocked_participant_id is not null
+    union all
+    select block.blocker_user_id, participant.id
+    from block join participant on participant.user_id = block.blocked_user_id;
+`;

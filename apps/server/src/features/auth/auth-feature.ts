@@ -1,0 +1,38 @@
+import { authEndpoints } from '@potluck/contract/auth';
+import type { Feature } from '../../infrastructure/feature';
+import { clearSessionCookie, setSessionCookie } from '../../infrastructure/http/credential-cookies';
+import { defineRoute } from '../../infrastructure/http/define-route';
+import { hasAllowedOrigin } from '../../infrastructure/http/request-principal';
+import { SECONDS_PER_HOUR } from '../../infrastructure/rate-limit';
+import { pruneAuthRecords } from './prune-auth-records';
+import { requestCode } from './request-code';
+import { revokeSessions } from './sessions';
+import { verifyCode } from './verify-code';
+
+export const authFeature: Feature = {
+  routes: [
+    defineRoute(authEndpoints.requestCode, ({ context, body, request }) =>
+      requestCode(context, body, request.ip),
+    ),
+    defineRoute(authEndpoints.verifyCode, async ({ context, body, request, reply }) => {
+      const session = await verifyCode(context, body, request.ip);
+      // Only the browser build sends `Origin`; a phone keeps the token in secure storage.
+      if (hasAllowedOrigin(context.config, request))
+        setSessionCookie(reply, context.config, session.token);
+      return session;
+    }),
+    defineRoute(authEndpoints.signOut, async ({ context, session, reply }) => {
+      await revokeSessions(context, session, 'current');
+      clearSessionCookie(reply, context.config);
+      return {};
+    }),
+    defineRoute(authEndpoints.signOutEverywhere, async ({ context, session, reply }) => {
+      await revokeSessions(context, session, 'all');
+      clearSessionCookie(reply, context.config);
+      return {};
+    }),
+  ],
+  scheduledTasks: [
+    { name: 'prune-auth-records', intervalSeconds: SECONDS_PER_HOUR, runTask: pruneAuthRecords },
+  ],
+};

@@ -1,0 +1,17 @@
+import dayjs from 'dayjs';
+import { getSessionExpiryCutoff } from '../../infrastructure/authentication';
+import type { ServerContext } from '../../infrastructure/server-context';
+
+export async function pruneAuthRecords({ database, clock }: ServerContext): Promise<void> {
+  const now = clock.getNow();
+  await database
+    .deleteFrom('session')
+    .where('lastUsedAt', '<=', getSessionExpiryCutoff(now))
+    .execute();
+  // A code's row also enforces the hourly send limit, so it outlives the code.
+  await database
+    .deleteFrom('signInCode')
+    .where('expiresAt', '<=', dayjs(now).subtract(1, 'hour').toDate())
+    .execute();
+  await database.deleteFrom('rateLimitCounter').where('expiresAt', '<=', now).execute();
+}

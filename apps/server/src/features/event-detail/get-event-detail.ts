@@ -1,0 +1,66 @@
+import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import { DIETARY_NEEDS, type DietaryNeedCounts } from '@potluck/domain/dietary-needs';
+import { isPermitted } from '@potluck/domain/permissions';
+import {
+  createEventNotFoundError,
+  getPermissionSubject,
+  selectActor,
+  type EventCaller,
+} from '../../infrastructure/event-access';
+import type { ServerContext } from '../../infrastructure/server-context';
+import { UNREAD_MESSAGE_COUNT_SQL } from '../chat/unread-message-count';
+import { loadEventSnapshot, type SnapshotParticipant } from './event-snapshot';
+
+function sumDietaryNeeds(participants: SnapshotParticipant[]): DietaryNeedCounts {
+  const totals: DietaryNeedCounts = {};
+  for (const { publicFields, personalFields } of participants) {
+    if (publicFields.rsvp !== 'going') continue;
+    for (const need of DIETARY_NEEDS) {
+      const personCount = personalFields.dietaryNeedCounts[need];
+      if (personCount) totals[need] = (totals[need] ?? 0) + personCount;
+    }
+  }
+  return totals;
+}
+
+export async function getEventDetail(
+  { database, clock }: ServerContext,
+  caller: EventCaller,
+): Promise<EventDetail> {
+  const actor = await selectActor(database, caller)
+    .clearSelect()
+    .select(['participant.id', 'isChatMuted', UNREAD_MESSAGE_COUNT_SQL.as('unreadMessageCount')])
+    .executeTakeFirst();
+  const snapshot = actor && (await loadEventSnapshot(database, caller.eventId));
+  // Role and RSVP come from the snapshot, so the permissions match the data that they filter.
+  const viewer = snapshot?.participants.find(({ publicFields }) => publicFields.id === actor?.id);
+  if (!actor || !snapshot || !viewer) throw createEventNotFoundError(caller.eventId);
+
+  const subject = getPermissionSubject(
+    { ...viewer.publicFields, ...viewer.hostOnlyFields },
+    caller.principal,
+  );
+  const permissionInput = { subject, event: snapshot.event, now: clock.getNow() };
+  const canViewContent = isPermitted('viewGuestsAndItems', permissionInput);
+  const canViewPrivateData = isPermitted('viewPrivateGuestData', permissionInput);
+
+  function selectVisibleFields(participant: SnapshotParticipant): Participant {
+    const { publicFields, personalFields, hostOnlyFields } = participant;
+    if (canViewPrivateData) return { ...publicFields, ...personalFields, ...hostOnlyFields };
+    return participant === viewer ? { ...publicFields, ...personalFields } : publicFields;
+  }
+
+  return {
+    eventVersion: snapshot.eventVersion,
+    event: snapshot.event,
+    viewerParticipantId: actor.id,
+    viewer: {
+      ...subject,
+      isChatMuted: actor.isChatMuted,
+      unreadMessageCount: isPermitted('viewChat', permissionInput) ? actor.unreadMessageCount : 0,
+    },
+    participants: (canViewContent ? snapshot.participants : [viewer]).map(selectVisibleFields),
+    items: canViewContent ? snapshot.items : [],
+    dietaryNeedTotals: canViewContent ? sumDietaryNeeds(snapshot.participants) : {},
+  };
+}

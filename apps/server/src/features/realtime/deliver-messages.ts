@@ -1,0 +1,76 @@
+import type { MessageAddedFrame } from '@potluck/contract/socket';
+import { isPermitted } from '@potluck/domain/permissions';
+import { sql } from 'kysely';
+import type { ParticipantRow } from '../../database/tables/events';
+import { getPermissionSubject } from '../../infrastructure/event-access';
+import type { ServerContext } from '../../infrastructure/server-context';
+import { selectMessages, serializeMessage } from '../chat/message-query';
+import { sendFrameText, type ConnectionRegistry, type Recipient } from './connection-registry';
+import { getCredential } from './revoked-connections';
+
+interface MessageRecipient
+  extends Recipient, Pick<ParticipantRow, 'role' | 'rsvp' | 'hasAccountActed'> {
+  /** The link tokens and session ids that are still valid. */
+  credentials: string[];
+}
+
+const RECIPIENTS_SQL = sql<MessageRecipient[]>`(
+  select json_agg(json_build_object(
+    'participantId', id, 'userId', user_id, 'role', role, 'rsvp', rsvp,
+    'hasAccountActed', has_account_acted,
+    'credentials', array[sms_link_token, shared_link_token]
+      || array(select id::text from session where user_id = participant.user_id)))
+  from participant where event_id = event.id and removed_at is null
+)`;
+
+const BLOCKER_USER_IDS_SQL = sql<string[]>`array(
+  select blocker_user_id from blocked_participant where participant_id = author.id
+)`;
+
+/**
+ * Reads the messages together with current membership and credentials. A revocation on another
+ * process therefore holds even if this process has not heard of it.
+ */
+export async function deliverMessages(
+  { database, clock }: ServerContext,
+  registry: ConnectionRegistry,
+  messageKeys: { eventId: string; sequenceNumber: number }[],
+): Promise<void> {
+  const eventIds = messageKeys.map(({ eventId }) => eventId);
+  const sequenceNumbers = messageKeys.map(({ sequenceNumber }) => sequenceNumber);
+  const rows = await selectMessages(database)
+    .innerJoin('event', 'event.id', 'chatMessage.eventId')
+    .select([
+      'event.status',
+      'event.startsAt',
+      'event.endsAt',
+      RECIPIENTS_SQL.as('recipients'),
+      BLOCKER_USER_IDS_SQL.as('blockerUserIds'),
+    ])
+    .where(
+      sql<boolean>`(chat_message.event_id, sequence_number) in (
+        select * from unnest(${eventIds}::uuid[], ${sequenceNumbers}::integer[]))`,
+    )
+    .orderBy('sequenceNumber')
+    .execute();
+
+  const now = clock.getNow();
+  for (const row of rows) {
+    const serializeFrame = (isAuthorBlocked: boolean) =>
+      JSON.stringify({
+        type: 'messageAdded',
+        eventId: row.eventId,
+        message: serializeMessage(row, isAuthorBlocked),
+      } satisfies MessageAddedFrame);
+    const frameText = serializeFrame(false);
+    for (const recipient of row.recipients) {
+      for (const connection of registry.findConnections(recipient)) {
+        const subject = getPermissionSubject(recipient, connection.principal);
+        if (!recipient.credentials.includes(getCredential(connection))) continue;
+        if (!isPermitted('viewChat', { subject, event: row, now })) continue;
+        const isAuthorBlocked = row.blockerUserIds.some((userId) => userId === recipient.userId);
+        sendFrameText(connection, isAuthorBlocked ? serializeFrame(true) : frameText);
+      }
+    }
+  }
+}

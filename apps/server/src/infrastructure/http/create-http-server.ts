@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import fastifyCookie from '@fastify/cookie';
+import fastifyHelmet from '@fastify/helmet';
+import fastifyMultipart from '@fastify/multipart';
+import fastifyUnderPressure from '@fastify/under-pressure';
+import { ApiError } from '@potluck/contract/errors';
+import { MAX_IMAGE_BYTES, MAX_JSON_BODY_BYTES } from '@potluck/domain/limits';
+import Fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
+import type { Config } from '../config';
+import { sendErrorResponse } from './error-handler';
+import { registerWriteLimit } from './write-limit';
+
+const REQUEST_TIMEOUT_MS = 300_000;
+const MAX_EVENT_LOOP_DELAY_MS = 2000;
+
+/** PostgreSQL's `detail` and providers' responses can quote a phone number, so they are left out. */
+function serializeError({ name, code, message, stack = '' }: FastifyError) {
+  return { type: name, code, message, stack };
+}
+
+/** Creates the Fastify instance with the plugins that every route shares. */
+export async function createHttpServer(config: Config): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: config.logLevel, serializers: { err: serializeError } },
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendErrorResponse,
+  });
+  app.setErrorHandler<FastifyError>(sendErrorResponse);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError('NOT_FOUND', `no ${request.method} route matches the path`);
+  });
+  // The route pattern is logged instead of the URL, which can hold a link token.
+  app.addHook('onResponse', (request, reply, done) => {
+    const { statusCode, elapsedTime } = reply;
+    request.log.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        statusCode,
+        durationMs: Math.round(elapsedTime),
+      },
+      'request completed',
+    );
+    done();
+  });
+
+  // Clients often send `Content-Type: application/json` on a request that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
+  );
+
+  const isHttps = config.publicUrl.startsWith('https:');
+  await app.register(fastifyHelmet, {
+    // A route that answers with HTML replaces this policy with its own.
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    // With `no-referrer`, a form would send `Origin: null`.
+    referrerPolicy: { policy: 'same-origin' },
+    strictTransportSecurity: isHttps,
+  });
+  await app.register(fastifyCookie);
+  await app.register(fastifyMultipart, {
+    limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+  });
+  await registerWriteLimit(app, config);
+  if (config.isLoadSheddingEnabled) {
+    await app.register(fastifyUnderPressure, { maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS });
+  }
+  return app;
+}

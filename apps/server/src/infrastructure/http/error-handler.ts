@@ -1,0 +1,54 @@
+import { ApiError, type ErrorResponse } from '@potluck/contract/errors';
+import { MAX_JSON_BODY_BYTES } from '@potluck/domain/limits';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailableError } from '../../database/database';
+
+// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, cancel), and socket errors.
+const UNAVAILABLE_CODE_PATTERN = /^(08...|53...|57...|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+// pg gives these errors no code.
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /^(Connection terminated|Client has encountered|Query read timeout)/;
+
+function isDatabaseUnavailable(error: Partial<FastifyError>): boolean {
+  return (
+    UNAVAILABLE_CODE_PATTERN.test(error.code ?? '') ||
+    UNAVAILABLE_MESSAGE_PATTERN.test(error.message ?? '') ||
+    error instanceof DatabaseUnavailableError
+  );
+}
+
+export function convertToApiError(error: Partial<FastifyError>): ApiError {
+  if (error instanceof ApiError) return error;
+  const { statusCode = 500, message = 'invalid request' } = error;
+  if (statusCode === 413) {
+    return new ApiError('PAYLOAD_TOO_LARGE', `request body exceeds ${MAX_JSON_BODY_BYTES} bytes`, {
+      limit: MAX_JSON_BODY_BYTES,
+    });
+  }
+  if (statusCode < 500) return new ApiError('INVALID_INPUT', message);
+  if (statusCode === 503 || isDatabaseUnavailable(error)) {
+    return new ApiError(
+      'SERVICE_UNAVAILABLE',
+      'the server is overloaded or cannot reach its database',
+      { retryAfterSeconds: 2 },
+    );
+  }
+  return new ApiError('INTERNAL_ERROR', 'unexpected server error');
+}
+
+export function sendErrorResponse(
+  error: Partial<FastifyError>,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { statusCode, code, message, details } = convertToApiError(error);
+  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  if (details.retryAfterSeconds !== undefined)
+    reply.header('retry-after', details.retryAfterSeconds);
+  reply
+    .status(statusCode)
+    .header('cache-control', 'no-store')
+    .removeHeader('content-disposition')
+    .type('application/json')
+    .send({ code, message, details } satisfies ErrorResponse);
+}

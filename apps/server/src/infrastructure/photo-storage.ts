@@ -1,0 +1,3 @@
+export interface PhotoStorage {
+  writeFile(key: string, content: Uint8Array): Promise<void>;
+}

@@ -1,0 +1,92 @@
+import { ApiError } from '@potluck/contract/errors';
+import dayjs from 'dayjs';
+import ipaddr from 'ipaddr.js';
+import { sql } from 'kysely';
+import { computeKeyedHash } from './keyed-hash';
+import type { TransactionScope } from './run-transaction';
+
+export const SECONDS_PER_HOUR = 3600;
+export const SECONDS_PER_DAY = 86_400;
+
+/** A fixed window that opens at its first use, counted in PostgreSQL across all processes. */
+export interface RateLimit {
+  limitName: string;
+  /** Whom the limit applies to. Only its keyed hash is stored. */
+  subject: string;
+  limit: number;
+  windowSeconds: number;
+}
+
+export function createRateLimitError(
+  limitName: string,
+  limit: number,
+  retryAfterSeconds: number,
+): ApiError {
+  return new ApiError('RATE_LIMITED', `${limitName} is limited to ${limit}`, {
+    limitName,
+    limit,
+    retryAfterSeconds,
+  });
+}
+
+/**
+ * Throws `RATE_LIMITED` unless one more use fits, and adds `cost` to the counter. A `cost` of 0
+ * only checks. The counter stays locked until the transaction ends, and a rollback refunds it.
+ */
+export async function consumeRateLimit(
+  { context, transaction, now }: TransactionScope,
+  { limitName, subject, limit, windowSeconds }: RateLimit,
+  cost: 0 | 1 = 1,
+): Promise<void> {
+  const isExpired = sql`rate_limit_counter.expires_at <= ${now}`;
+  const counter = await transaction
+    .insertInto('rateLimitCounter')
+    .values({
+      key: `${limitName}:${computeKeyedHash(context.config, subject)}`,
+      count: cost,
+      expiresAt: dayjs(now).add(windowSeconds, 'second').toDate(),
+    })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        count: sql`excluded.count + case when ${isExpired} then 0 else rate_limit_counter.count end`,
+        expiresAt: sql`case when ${isExpired} then excluded.expires_at else rate_limit_counter.expires_at end`,
+      }),
+    )
+    .returning(['count', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+  if (counter.count - cost >= limit) {
+    throw createRateLimitError(limitName, limit, getSecondsUntil(counter.expiresAt, now));
+  }
+}
+
+/** Applies the hourly and daily limits per IP address to the operation `operationName`. */
+export async function consumeIpAddressLimits(
+  scope: TransactionScope,
+  operationName: string,
+  ipAddress: string,
+): Promise<void> {
+  const { requestsPerIpPerHour, requestsPerIpPerDay } = scope.context.config.limits;
+  const subject = getNetworkKey(ipAddress);
+  await consumeRateLimit(scope, {
+    limitName: `${operationName}PerIpPerHour`,
+    subject,
+    limit: requestsPerIpPerHour,
+    windowSeconds: SECONDS_PER_HOUR,
+  });
+  await consumeRateLimit(scope, {
+    limitName: `${operationName}PerIpPerDay`,
+    subject,
+    limit: requestsPerIpPerDay,
+    windowSeconds: SECONDS_PER_DAY,
+  });
+}
+
+/** An IPv6 subscriber controls a whole /64 network, which therefore counts as one address. */
+export function getNetworkKey(ipAddress: string): string {
+  if (!ipaddr.isValid(ipAddress)) return ipAddress;
+  return ipaddr.process(ipAddress).toByteArray().slice(0, 8).join('.');
+}
+
+export function getSecondsUntil(instant: Date, now: Date): number {
+  return Math.max(0, Math.ceil((instant.getTime() - now.getTime()) / 1000));
+}

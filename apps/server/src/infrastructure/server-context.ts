@@ -1,0 +1,28 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from '../database/database';
+import type { ChangePublisher } from './change-publisher';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { JobQueue } from './job-queue';
+import type { PhotoStorage } from './photo-storage';
+import type { PushSender } from './push-sender';
+import type { SessionTokenCodec } from './session-token';
+import type { SmsSender } from './sms-sender';
+
+/** What an entry point passes to `buildServer`. */
+export interface ServerDependencies {
+  config: Config;
+  database: Database;
+  clock: Clock;
+  smsSender: SmsSender;
+  pushSender: PushSender;
+  photoStorage: PhotoStorage;
+}
+
+/** The first parameter of every operation. */
+export interface ServerContext extends ServerDependencies {
+  logger: FastifyBaseLogger;
+  jobQueue: JobQueue;
+  changePublisher: ChangePublisher;
+  sessionTokenCodec: SessionTokenCodec;
+}

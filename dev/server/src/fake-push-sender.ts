@@ -1,0 +1,9 @@
+import type { PushMessage, PushSender } from '@potluck/server/infrastructure/push-sender';
+
+export class FakePushSender implements PushSender {
+  readonly sentMessages: PushMessage[] = [];
+
+  async sendPushMessages(pushMessages: PushMessage[]): Promise<void> {
+    this.sentMessages.push(...pushMessages);
+  }
+}
