@@ -21,7 +21,8 @@ function createQueryCounter() {
     queryCount: 0,
     transformQuery: ({ node }) => node,
     async transformResult({ result }) {
-      this.queryCount += 1;
+      // NOTIFY runs after the response, in batches that span requests.
+      if (!('pgNotify' in (result.rows[0] ?? {}))) this.queryCount += 1;
       return result;
     },
   };
