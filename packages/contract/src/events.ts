@@ -1,5 +1,6 @@
 import { COVER_THEMES, type CoverTheme } from '@potluck/domain/cover-theme';
 import type { EventStatus } from '@potluck/domain/event-phase';
+import { isValidTimeZone } from '@potluck/domain/event-time';
 import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import type { ParticipantRole, Rsvp } from '@potluck/domain/participant';
 import { object, type InferType } from 'yup';
@@ -44,13 +45,19 @@ export interface EventSummary extends EventSchedule, Versioned {
   coverPhoto: { url: string; thumbnailUrl: string; thumbhash: string } | null;
 }
 
+const timeZoneSchema = createNameSchema(64).test({
+  name: 'timeZone',
+  message: '${path} must be an IANA time zone name',
+  test: (timeZone) => !timeZone || isValidTimeZone(timeZone),
+});
+
 export const updateEventSchema = object({
   name: createNameSchema(MAX_TEXT_LENGTH.eventName),
   description: createTextSchema(MAX_TEXT_LENGTH.eventDescription, { isMultiline: true }),
   locationText: createTextSchema(MAX_TEXT_LENGTH.locationText),
   startsAt: instantSchema,
   endsAt: instantSchema.nullable(),
-  timeZone: createNameSchema(64),
+  timeZone: timeZoneSchema,
   coverTheme: createEnumSchema(COVER_THEMES),
 });
 export type UpdateEventInput = InferType<typeof updateEventSchema>;
@@ -59,7 +66,7 @@ export const createEventSchema = updateEventSchema.shape({
   id: idSchema.required(),
   name: createNameSchema(MAX_TEXT_LENGTH.eventName).required(),
   startsAt: instantSchema.required(),
-  timeZone: createNameSchema(64).required(),
+  timeZone: timeZoneSchema.required(),
 });
 export type CreateEventInput = InferType<typeof createEventSchema>;
 
