@@ -1,13 +1,27 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, rmdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { PhotoStorage } from '../infrastructure/photo-storage';
 
 export class DiskPhotoStorage implements PhotoStorage {
   constructor(private readonly directory: string) {}
 
-  async writeFile(key: string, content: Uint8Array): Promise<void> {
+  async writeFile(key: string, content: Buffer): Promise<void> {
     const filePath = path.join(this.directory, key);
-    await mkdir(path.dirname(filePath), { recursive: true });
+    await mkdir(path.dirname(filePath), { recursive: true, mode: 0o750 });
     await writeFile(filePath, content, { flush: true });
+  }
+
+  readFile(key: string): Promise<Buffer | null> {
+    return readFile(path.join(this.directory, key)).catch((error: NodeJS.ErrnoException) => {
+      if (error.code === 'ENOENT') return null;
+      throw error;
+    });
+  }
+
+  async deleteFile(key: string): Promise<void> {
+    const filePath = path.join(this.directory, key);
+    await rm(filePath, { force: true });
+    // `rmdir` fails until the directory's last file is deleted.
+    await rmdir(path.dirname(filePath)).catch(() => undefined);
   }
 }

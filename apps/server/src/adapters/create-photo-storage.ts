@@ -1,0 +1,44 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { string } from 'yup';
+import type { PhotoStorage } from '../infrastructure/photo-storage';
+import { readSettings, StartupError, type Environment } from '../infrastructure/settings';
+import { DiskPhotoStorage } from './disk-photo-storage';
+import { S3PhotoStorage } from './s3-photo-storage';
+
+async function createDiskStorage(directory: string): Promise<PhotoStorage> {
+  await mkdir(directory, { recursive: true })
+    .then(() => access(directory, constants.W_OK))
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new StartupError(`PHOTO_DIRECTORY must be a writable directory (${error.code})`);
+    });
+  return new DiskPhotoStorage(directory);
+}
+
+function createS3Storage(environment: Environment, bucketUrl: string): PhotoStorage {
+  const settings = readSettings(environment, {
+    S3_REGION: string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: string().required(),
+    S3_SECRET_ACCESS_KEY: string().required(),
+  });
+  return new S3PhotoStorage({
+    bucketUrl,
+    region: settings.S3_REGION,
+    accessKeyId: settings.S3_ACCESS_KEY_ID,
+    secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+  });
+}
+
+export async function createPhotoStorage(environment: Environment): Promise<PhotoStorage> {
+  const { PHOTO_DIRECTORY: directory, S3_BUCKET_URL: bucketUrl } = readSettings(environment, {
+    PHOTO_DIRECTORY: string(),
+    S3_BUCKET_URL: string().test(
+      'url',
+      'S3_BUCKET_URL must be an http or https URL',
+      (text) => !text || /^https?:$/.test(URL.parse(text)?.protocol ?? ''),
+    ),
+  });
+  if (directory && !bucketUrl) return createDiskStorage(path.resolve(directory));
+  if (bucketUrl && !directory) return createS3Storage(environment, bucketUrl);
+  throw new StartupError('exactly one of PHOTO_DIRECTORY and S3_BUCKET_URL must be set');
+}

@@ -1,0 +1,72 @@
+import { AwsClient } from 'aws4fetch';
+import type { PhotoStorage } from '../infrastructure/photo-storage';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+const RETRY_COUNT = 2;
+
+export interface S3PhotoStorageOptions {
+  /** Virtual-hosted or path style, optionally followed by a key prefix. */
+  bucketUrl: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+  timeoutMs?: number;
+}
+
+class S3RequestError extends Error {
+  constructor(
+    method: string,
+    statusCode: number,
+    readonly s3Code: string,
+  ) {
+    super(`S3 ${method} returned status ${statusCode} with code ${s3Code}`);
+  }
+}
+
+/** The bucket stays private: the server checks membership and then relays each file. */
+export class S3PhotoStorage implements PhotoStorage {
+  private readonly client: AwsClient;
+  private readonly bucketUrl: string;
+  private readonly timeoutMs: number;
+
+  constructor({
+    bucketUrl,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    ...credentials
+  }: S3PhotoStorageOptions) {
+    this.client = new AwsClient({ ...credentials, service: 's3', retries: RETRY_COUNT });
+    this.bucketUrl = bucketUrl.replace(/\/$/, '');
+    this.timeoutMs = timeoutMs;
+  }
+
+  async writeFile(key: string, content: Buffer): Promise<void> {
+    await this.sendRequest('PUT', key, content);
+  }
+
+  readFile(key: string): Promise<Buffer | null> {
+    return this.sendRequest('GET', key).catch(ignoreMissingKey);
+  }
+
+  async deleteFile(key: string): Promise<void> {
+    await this.sendRequest('DELETE', key).catch(ignoreMissingKey);
+  }
+
+  private async sendRequest(method: string, key: string, body?: Buffer): Promise<Buffer> {
+    const response = await this.client.fetch(`${this.bucketUrl}/${key}`, {
+      method,
+      body,
+      headers: body && { 'content-type': 'image/jpeg' },
+      signal: AbortSignal.timeout(this.timeoutMs),
+    });
+    const content = Buffer.from(await response.arrayBuffer());
+    if (response.ok) return content;
+    const s3Code = /<Code>(\w+)<\/Code>/.exec(content.toString())?.[1] ?? 'unknown';
+    throw new S3RequestError(method, response.status, s3Code);
+  }
+}
+
+/** A missing bucket also has status 404, and must remain an error. */
+function ignoreMissingKey(error: unknown): null {
+  if (error instanceof S3RequestError && error.s3Code === 'NoSuchKey') return null;
+  throw error;
+}
