@@ -1,0 +1,74 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { FakeClock } from '@potluck/dev-server/fake-clock';
+import { SESSION_COOKIE_NAME } from '@potluck/server/infrastructure/http/credential-cookies';
+import { connectToServer } from './remote-server';
+import { startServerProcess } from './server-process';
+
+export { expect };
+
+function convertToMilliseconds(duration) {
+  const clock = new FakeClock(new Date(0));
+  clock.advanceTime(duration);
+  return clock.getNow().getTime();
+}
+
+export const test = baseTest.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+    async ({}, provideFixture) => {
+      const serverProcess = await startServerProcess();
+      const server = connectToServer(serverProcess);
+      await provideFixture(server);
+      await server.database.destroy();
+      await serverProcess.stopServer();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ server }, provideFixture) => provideFixture(server.url),
+
+  /**
+   * `openPage(user, path, options)` opens `path` in a new browser profile, signed in as `user`
+   * unless that is `null`. An uncaught exception in any of its pages fails the test.
+   */
+  async openPage({ browser, server }, provideFixture) {
+    const contexts = [];
+    const uncaughtErrors = [];
+    await provideFixture(
+      async (user, path = '/', { shouldControlTimers = false, ...contextOptions } = {}) => {
+        const context = await browser.newContext(contextOptions);
+        contexts.push(context);
+        context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
+        if (shouldControlTimers || server.clock.offsetMs !== 0) {
+          await context.clock.install({ time: server.clock.getNow() });
+        }
+        if (user) {
+          await context.addCookies([
+            {
+              name: SESSION_COOKIE_NAME,
+              value: user.token,
+              url: server.url,
+              httpOnly: true,
+              sameSite: 'Lax',
+            },
+          ]);
+        }
+        const page = await context.newPage();
+        await page.goto(path);
+        return page;
+      },
+    );
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors, 'uncaught exceptions in the browser').toEqual([]);
+  },
+
+  /** `advanceTime({ days, hours, minutes, seconds })` moves the server's and every browser's clock. */
+  async advanceTime({ browser, server }, provideFixture) {
+    await provideFixture(async (duration) => {
+      const durationMs = convertToMilliseconds(duration);
+      await server.setClockOffset(server.clock.offsetMs + durationMs);
+      await Promise.all(browser.contexts().map(({ clock }) => clock.fastForward(durationMs)));
+    });
+    await server.setClockOffset(0);
+  },
+});
