@@ -1,0 +1,1 @@
+export { unavailablePush as devicePush } from './unavailable-push';

@@ -1,0 +1,132 @@
+import { getEventPhase } from '@potluck/domain/event-phase';
+import type { NotifiedClaim, ScheduleChange } from '@potluck/domain/notification';
+import type { RsvpChoice } from '@potluck/domain/participant';
+import { sql } from 'kysely';
+import type { EventRow } from '../../database/tables/events';
+import type { EventCommand } from '../../infrastructure/run-event-command';
+import type { TransactionScope } from '../../infrastructure/run-transaction';
+import { queueGuestNotifications } from './queue-guest-notifications';
+
+// Operations call these functions in the transaction that causes the notification.
+
+/** Without `shouldSendSms`, only accounts are notified, and `deliveryStatus` does not reveal which. */
+export async function notifyInvited(
+  command: EventCommand,
+  participantIds: string[],
+  { shouldSendSms = true }: { shouldSendSms?: boolean } = {},
+): Promise<void> {
+  const { transaction, actor, now } = command;
+  const recipientCondition = sql`participant.id = any(${participantIds}::uuid[])`;
+  if (shouldSendSms) {
+    return queueGuestNotifications(command, {
+      type: 'invitation-received',
+      recipientCondition,
+      actorId: actor.id,
+    });
+  }
+  await sql`
+    insert into notification (type, participant_id, actor_id, created_at, next_attempt_at)
+    select 'invitation-received', id, ${actor.id}, ${now}, ${now}
+    from participant where ${recipientCondition} and user_id is not null
+  `.execute(transaction);
+}
+
+export interface RsvpChange {
+  participantId: string;
+  rsvp: RsvpChoice;
+  releasedClaims?: NotifiedClaim[];
+}
+
+/** Notifies the host and the co-hosts, except the caller. Call it only if `rsvp` has changed. */
+export async function notifyRsvpReceived(command: EventCommand, change: RsvpChange): Promise<void> {
+  await buildRsvpNotificationInsert(command, change).execute(command.transaction);
+}
+
+/** The statement of `notifyRsvpReceived`, for use as a common table expression. */
+export function buildRsvpNotificationInsert(
+  { event, actor, now }: EventCommand,
+  { participantId, rsvp, releasedClaims = [] }: RsvpChange,
+) {
+  return sql`
+    insert into notification (type, participant_id, actor_id, details, created_at, next_attempt_at)
+    select 'rsvp-received', id, ${participantId}, ${{ rsvp, releasedClaims }}, ${now}, ${now}
+    from participant
+    where event_id = ${event.id} and role <> 'guest' and removed_at is null and rsvp <> 'declined'
+      and id <> ${actor.id} and id <> ${participantId}
+  `;
+}
+
+export async function notifyEventChanged(
+  command: EventCommand,
+  { previousSchedule, schedule }: ScheduleChange,
+): Promise<void> {
+  await queueGuestNotifications(command, {
+    type: 'event-changed',
+    recipientCondition: sql`participant.event_id = ${command.event.id} and participant.rsvp <> 'declined'`,
+    actorId: command.actor.id,
+    details: { previousSchedule, schedule },
+  });
+}
+
+/** Notifies every participant except the host. */
+export function notifyEventCancelled(command: EventCommand): Promise<void> {
+  return queueCancellations(command, [command.event.id]);
+}
+
+/**
+ * Call it before deleting `events`, whatever their state. It notifies the guests of those that are
+ * active and not past, and detaches all cancellation notices so that they outlive the events.
+ */
+export async function notifyEventsDeleted(
+  scope: TransactionScope,
+  events: EventRow[],
+): Promise<void> {
+  const upcomingEvents = events.filter(
+    (event) => event.status === 'active' && getEventPhase(event, scope.now) !== 'past',
+  );
+  await queueCancellations(
+    scope,
+    upcomingEvents.map(({ id }) => id),
+  );
+  await sql`
+    update notification set
+      participant_id = null,
+      actor_id = event.host_id,
+      user_id = participant.user_id,
+      phone = case when participant.user_id is null and outcome is null then participant.phone end,
+      deleted_event = jsonb_build_object(
+        'id', event.id, 'name', event.name, 'starts_at', event.starts_at,
+        'time_zone', event.time_zone, 'cover_theme', event.cover_theme)
+    from participant join event on event.id = participant.event_id
+    where event.id = any(${events.map(({ id }) => id)}::uuid[]) and participant.removed_at is null
+      and notification.participant_id = participant.id and type = 'event-cancelled'
+  `.execute(scope.transaction);
+}
+
+/** Marks the event for `fanOutChatBursts`. While a mark exists, it writes nothing. */
+export async function notifyChatMessage(
+  { transaction, event }: EventCommand,
+  sequenceNumber: number,
+): Promise<void> {
+  await buildChatBurstInsert(event.id, sequenceNumber).execute(transaction);
+}
+
+/** The statement of `notifyChatMessage`, for use as a common table expression. */
+export function buildChatBurstInsert(eventId: string, sequenceNumber: number) {
+  return sql`
+    insert into chat_burst (event_id, first_sequence_number) values (${eventId}, ${sequenceNumber})
+    on conflict do nothing
+  `;
+}
+
+function queueCancellations(scope: TransactionScope, eventIds: string[]): Promise<void> {
+  return queueGuestNotifications(scope, {
+    type: 'event-cancelled',
+    recipientCondition: sql`participant.event_id = any(${eventIds}::uuid[])`,
+    // Without a quota of its own, adding numbers silently and cancelling would send unlimited SMS.
+    smsQuota: sql`
+      case when exists (select from notification where participant_id = participant.id and is_sms_counted)
+      then 'exempt' else 'unannouncedCancellationSms' end
+    `,
+  });
+}
