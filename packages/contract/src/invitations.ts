@@ -1,5 +1,6 @@
 import { MAX_PARTICIPANTS_PER_EVENT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { PARTICIPANT_ROLES } from '@potluck/domain/participant';
+import type { InvalidPhoneReason } from '@potluck/domain/phone-number';
 import { array, object, type InferType } from 'yup';
 import { declareJsonResponse, type EndpointTable, type Versioned } from './endpoint';
 import {
@@ -16,6 +17,10 @@ export const INVITATION_ERROR_STATUSES = {
   PARTICIPANT_LIMIT_REACHED: 409,
   /** The participant has not acted in the event with an account. */
   ROLE_REQUIRES_ACCOUNT: 409,
+  /** A participant who declined cannot become a host or co-host. */
+  ROLE_RECIPIENT_DECLINED: 409,
+  /** The corrected number belongs to a participant of the event. */
+  PHONE_ALREADY_INVITED: 409,
 } as const;
 
 export type InvitationStatus = 'invited' | 'alreadyInvited' | 'ownNumber' | 'invalidNumber';
@@ -24,6 +29,8 @@ export interface InvitationResult {
   invitationStatus: InvitationStatus;
   participantId: string | null;
   phone: string | null;
+  /** Present when `invitationStatus` is `invalidNumber`. */
+  reason?: InvalidPhoneReason;
 }
 
 /** An invitee without `phone` is added by name alone. */
@@ -31,6 +38,12 @@ export const inviteeSchema = object({
   phone: phoneInputSchema.nullable(),
   contactName: createTextSchema(MAX_TEXT_LENGTH.contactName),
   displayName: createTextSchema(MAX_TEXT_LENGTH.displayName),
+}).test({
+  name: 'phoneOrName',
+  message: '${path} must have phone, contactName or displayName',
+  skipAbsent: true,
+  test: ({ phone, contactName, displayName }) =>
+    typeof phone === 'string' || Boolean(contactName || displayName),
 });
 export type Invitee = InferType<typeof inviteeSchema>;
 
@@ -42,6 +55,13 @@ export const createInvitationsSchema = object({
 });
 export type CreateInvitationsInput = InferType<typeof createInvitationsSchema>;
 
+export const correctPhoneSchema = object({
+  phone: phoneInputSchema.required(),
+  displayName: createTextSchema(MAX_TEXT_LENGTH.displayName),
+  defaultRegion: regionSchema,
+});
+export type CorrectPhoneInput = InferType<typeof correctPhoneSchema>;
+
 export const invitationEndpoints = {
   createInvitations: {
     method: 'POST',
@@ -49,6 +69,14 @@ export const invitationEndpoints = {
     access: 'participant',
     bodySchema: createInvitationsSchema,
     response: declareJsonResponse<Versioned & { invitationResults: InvitationResult[] }>(),
+  },
+  /** Removes the participant and invites `phone` as a new one. */
+  correctParticipantPhone: {
+    method: 'PUT',
+    path: '/events/:eventId/participants/:participantId/phone',
+    access: 'participant',
+    bodySchema: correctPhoneSchema,
+    response: declareJsonResponse<Versioned & { participantId: string }>(),
   },
   removeParticipant: {
     method: 'DELETE',

@@ -1,4 +1,5 @@
-import { DIETARY_NEEDS, type DietaryNeedCounts } from '@potluck/domain/dietary-needs';
+import { DIETARY_NEEDS } from '@potluck/domain/dietary-needs';
+import { countPeople } from '@potluck/domain/headcount';
 import { MAX_PEOPLE_PER_RSVP, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { RSVP_CHOICES } from '@potluck/domain/participant';
 import { object, type InferType } from 'yup';
@@ -16,26 +17,42 @@ export const RSVP_ERROR_STATUSES = {
   HOST_RSVP_FIXED: 403,
 } as const;
 
-/** The people that one RSVP stands for. */
-export interface Party {
-  adultCount: number;
-  childCount: number;
-  dietaryNeedCounts: DietaryNeedCounts;
-  dietaryNote: string;
-}
+export type { Party } from '@potluck/domain/party';
+
+const personCountSchema = createIntegerSchema(0, MAX_PEOPLE_PER_RSVP);
+const dietaryNeedCountsSchema = createRecordSchema(DIETARY_NEEDS, personCountSchema.required());
+const dietaryNoteSchema = createTextSchema(MAX_TEXT_LENGTH.dietaryNote);
+
+/** A complete party: the form's values, or a request merged with the stored values. */
+export const partySchema = object({
+  adultCount: personCountSchema.required(),
+  childCount: personCountSchema.required(),
+  dietaryNeedCounts: dietaryNeedCountsSchema.required(),
+  dietaryNote: dietaryNoteSchema.defined(),
+})
+  .test({
+    name: 'partySize',
+    message: `adultCount + childCount must be between 1 and ${MAX_PEOPLE_PER_RSVP}`,
+    test: (party) => countPeople(party) >= 1 && countPeople(party) <= MAX_PEOPLE_PER_RSVP,
+  })
+  .test({
+    name: 'dietaryNeedCount',
+    message: 'no value of dietaryNeedCounts may exceed adultCount + childCount',
+    test: (party) =>
+      DIETARY_NEEDS.every((need) => (party.dietaryNeedCounts[need] ?? 0) <= countPeople(party)),
+  });
 
 /** An absent party field keeps its stored value. */
 export const setRsvpSchema = object({
   rsvp: createEnumSchema(RSVP_CHOICES).required(),
-  adultCount: createIntegerSchema(0, MAX_PEOPLE_PER_RSVP),
-  childCount: createIntegerSchema(0, MAX_PEOPLE_PER_RSVP),
-  dietaryNeedCounts: createRecordSchema(
-    DIETARY_NEEDS,
-    createIntegerSchema(0, MAX_PEOPLE_PER_RSVP).required(),
-  ),
-  dietaryNote: createTextSchema(MAX_TEXT_LENGTH.dietaryNote),
+  adultCount: personCountSchema,
+  childCount: personCountSchema,
+  dietaryNeedCounts: dietaryNeedCountsSchema,
+  dietaryNote: dietaryNoteSchema,
 });
 export type SetRsvpInput = InferType<typeof setRsvpSchema>;
+
+export const renameParticipantSchema = object({ displayName: displayNameSchema.required() });
 
 export const rsvpEndpoints = {
   setRsvp: {
@@ -49,7 +66,7 @@ export const rsvpEndpoints = {
     method: 'PATCH',
     path: '/events/:eventId/participants/:participantId',
     access: 'participant',
-    bodySchema: object({ displayName: displayNameSchema.required() }),
+    bodySchema: renameParticipantSchema,
     response: declareJsonResponse<Versioned>(),
   },
 } as const satisfies EndpointTable;
