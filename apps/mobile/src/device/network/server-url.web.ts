@@ -1,0 +1,4 @@
+/** One origin serves the browser build and the API. */
+export function getServerUrl(): string {
+  return window.location.origin;
+}
