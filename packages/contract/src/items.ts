@@ -1,13 +1,13 @@
+import { ALLERGEN_DECLARATION_VALUES, ALLERGENS, DIETS } from '@potluck/domain/dietary-needs';
 import {
-  ALLERGEN_DECLARATION_VALUES,
-  ALLERGENS,
-  DIETS,
-  type AllergenDeclarations,
-  type Diet,
-} from '@potluck/domain/dietary-needs';
-import { COURSES, ITEM_CATEGORIES, type Course, type ItemCategory } from '@potluck/domain/item';
+  COURSES,
+  ITEM_CATEGORIES,
+  type ClaimFields,
+  type ItemWithClaims,
+} from '@potluck/domain/item';
 import {
   MAX_ITEM_QUANTITY,
+  MAX_ITEMS_PER_EVENT,
   MAX_SERVING_COUNT_PER_UNIT,
   MAX_TEXT_LENGTH,
 } from '@potluck/domain/limits';
@@ -25,6 +25,8 @@ import {
 export const ITEM_ERROR_STATUSES = {
   /** `details.remainingQuantity` */
   CLAIM_EXCEEDS_REMAINING: 409,
+  /** A host entered a claim for a participant who declined. */
+  CLAIMANT_DECLINED: 409,
   /** Only an unclaimed item can be edited or deleted. */
   ITEM_CLAIMED: 409,
   /** `details.claimedQuantity` */
@@ -33,27 +35,11 @@ export const ITEM_ERROR_STATUSES = {
   ITEM_LIMIT_REACHED: 409,
 } as const;
 
-export interface ItemClaim {
-  participantId: string;
-  quantity: number;
-  dishName: string;
-  /** Overrides the item's value. */
-  servingCountPerUnit: number | null;
-  suitableDiets: Diet[];
-  allergenDeclarations: AllergenDeclarations;
+export interface ItemClaim extends ClaimFields {
   isEnteredByHost: boolean;
 }
 
-export interface Item {
-  id: string;
-  name: string;
-  category: ItemCategory;
-  quantityNeeded: number;
-  remainingQuantity: number;
-  course: Course | null;
-  unit: string;
-  /** `null` means the default of the category. */
-  servingCountPerUnit: number | null;
+export interface Item extends ItemWithClaims {
   createdByParticipantId: string;
   claims: ItemClaim[];
 }
@@ -84,6 +70,18 @@ export const createItemSchema = updateItemSchema.shape({
 });
 export type CreateItemInput = InferType<typeof createItemSchema>;
 
+export const createItemsSchema = object({
+  items: array(createItemSchema.required()).min(1).max(MAX_ITEMS_PER_EVENT).required(),
+});
+
+export const resizeItemsSchema = object({
+  items: array(createItemSchema.pick(['id', 'quantityNeeded']).required())
+    .min(1)
+    .max(MAX_ITEMS_PER_EVENT)
+    .required(),
+});
+export type ResizeItemsInput = InferType<typeof resizeItemsSchema>;
+
 /** `quantity` is absolute, and 0 releases the claim. An absent field keeps its stored value. */
 export const setItemClaimSchema = object({
   quantity: claimQuantitySchema.required(),
@@ -103,6 +101,22 @@ export const itemEndpoints = {
     path: '/events/:eventId/items',
     access: 'participant',
     bodySchema: createItemSchema,
+    response: declareJsonResponse<Versioned>(),
+  },
+  /** Adds all of the items or none. */
+  createItems: {
+    method: 'POST',
+    path: '/events/:eventId/item-batches',
+    access: 'participant',
+    bodySchema: createItemsSchema,
+    response: declareJsonResponse<Versioned>(),
+  },
+  /** Changes all of the quantities or none. */
+  resizeItems: {
+    method: 'PATCH',
+    path: '/events/:eventId/items',
+    access: 'participant',
+    bodySchema: resizeItemsSchema,
     response: declareJsonResponse<Versioned>(),
   },
   updateItem: {

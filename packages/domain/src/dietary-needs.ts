@@ -25,3 +25,7 @@ export type AllergenDeclaration = (typeof ALLERGEN_DECLARATION_VALUES)[number];
 
 /** What a cook stated per allergen. An absent key means unknown. */
 export type AllergenDeclarations = Partial<Record<Allergen, AllergenDeclaration>>;
+
+export function isDiet(need: DietaryNeed): need is Diet {
+  return DIETS.some((diet) => diet === need);
+}

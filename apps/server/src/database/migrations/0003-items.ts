@@ -10,7 +10,8 @@ export const itemsMigration = `
     unit text not null default '' check (char_length(unit) <= 20),
     serving_count_per_unit integer check (serving_count_per_unit > 0),
     created_by uuid not null references participant on delete cascade,
-    created_at timestamptz not null
+    created_at timestamptz not null,
+    check (course is null or category = 'food')
   );
   create index on item (event_id, sort_index);
   create index on item (created_by);

@@ -1,0 +1,35 @@
+import { isDiet } from '../dietary-needs';
+import {
+  COURSE_PLURAL_LABELS,
+  formatAllergens,
+  formatConjunction,
+  formatNeedCount,
+} from './labels';
+import type { CourseCoverage, NeedCoverage } from './menu-coverage';
+import { formatMainForNeed } from './requested-need';
+
+/** "Enough", "for 16" or "None yet", beside the name of the course. */
+export function formatCourseStatus({ servingCount, isEnough }: CourseCoverage): string {
+  if (isEnough) return 'Enough';
+  return servingCount > 0 ? `for ${servingCount}` : 'None yet';
+}
+
+/** "Enough mains", "Desserts for 16" or "No sides yet" */
+export function formatCourseCoverage({ course, servingCount, isEnough }: CourseCoverage): string {
+  const label = COURSE_PLURAL_LABELS[course];
+  if (isEnough) return `Enough ${label.toLowerCase()}`;
+  return servingCount > 0 ? `${label} for ${servingCount}` : `No ${label.toLowerCase()} yet`;
+}
+
+/** "2 vegans, no vegan main yet" or "2 vegans: Lentil loaf, marked vegan". Never "safe". */
+export function formatNeedCoverage({
+  need,
+  personCount,
+  isCovered,
+  dishNames,
+}: NeedCoverage): string {
+  const people = formatNeedCount(need, personCount);
+  if (!isCovered) return `${people}, no ${formatMainForNeed(need)} yet`;
+  const declaration = isDiet(need) ? need : `made without ${formatAllergens([need])}`;
+  return `${people}: ${formatConjunction([...new Set(dishNames)])}, marked ${declaration}`;
+}

@@ -1,0 +1,36 @@
+import { DIETARY_NEEDS, isDiet, type DietaryNeed } from '../dietary-needs';
+import type { ItemFields } from '../item';
+import { formatAllergens } from './labels';
+import { tokenizeDishName } from './similar-dishes';
+
+/** "vegan main", "main made without peanuts" */
+export function formatMainForNeed(need: DietaryNeed): string {
+  return isDiet(need) ? `${need} main` : `main made without ${formatAllergens([need])}`;
+}
+
+/** The item that asks the guests for a main that suits `need`. */
+export function createItemForNeed(need: DietaryNeed): ItemFields {
+  return {
+    name: `A ${formatMainForNeed(need)}`,
+    category: 'food',
+    course: 'main',
+    quantityNeeded: 1,
+    unit: '',
+    servingCountPerUnit: null,
+  };
+}
+
+function getNameKey(name: string): string {
+  return tokenizeDishName(name).join(' ');
+}
+
+const NEEDS_BY_NAME_KEY = new Map(
+  DIETARY_NEEDS.map((need) => [getNameKey(formatMainForNeed(need)), need]),
+);
+
+/** The inverse of `createItemForNeed`. It also recognizes a typed name such as "Vegan mains". */
+export function findRequestedNeed(
+  item: Pick<ItemFields, 'name' | 'course'>,
+): DietaryNeed | undefined {
+  return item.course === 'main' ? NEEDS_BY_NAME_KEY.get(getNameKey(item.name)) : undefined;
+}
