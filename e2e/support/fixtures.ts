@@ -6,6 +6,8 @@ import { startServerProcess } from './server-process';
 
 export { expect };
 
+const contextsWithFakeTimers = new WeakSet();
+
 function convertToMilliseconds(duration) {
   const clock = new FakeClock(new Date(0));
   clock.advanceTime(duration);
@@ -41,6 +43,7 @@ export const test = baseTest.extend({
         context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
         if (shouldControlTimers || server.clock.offsetMs !== 0) {
           await context.clock.install({ time: server.clock.getNow() });
+          contextsWithFakeTimers.add(context);
         }
         if (user) {
           await context.addCookies([
@@ -67,7 +70,10 @@ export const test = baseTest.extend({
     await provideFixture(async (duration) => {
       const durationMs = convertToMilliseconds(duration);
       await server.setClockOffset(server.clock.offsetMs + durationMs);
-      await Promise.all(browser.contexts().map(({ clock }) => clock.fastForward(durationMs)));
+      for (const context of browser.contexts()) {
+        if (contextsWithFakeTimers.has(context)) await context.clock.fastForward(durationMs);
+        else await context.clock.setSystemTime(server.clock.getNow());
+      }
     });
     await server.setClockOffset(0);
   },

@@ -7,7 +7,7 @@ const BUNDLED_PACKAGE_PATTERN = /^(@potluck\/|dayjs$)/;
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/**/*-cli.ts', 'src/**/*-worker.ts'],
+  entryPoints: ['src/main.ts', 'src/**/*-cli.ts', 'src/**/*-worker.js'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
