@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { object, type InferType } from 'yup';
 import {
   buildEndpointPath,
   declareJsonResponse,
@@ -36,16 +36,23 @@ export interface Photo {
   createdAt: string;
 }
 
+export interface PhotoList extends Versioned {
+  photos: Photo[];
+}
+
+const listPhotosSchema = object({
+  beforeSequenceNumber: createQueryIntegerSchema(0),
+  pageSize: createQueryIntegerSchema(1, MAX_PHOTOS_PER_EVENT),
+});
+export type ListPhotosInput = InferType<typeof listPhotosSchema>;
+
 export const photoEndpoints = {
   listPhotos: {
     method: 'GET',
     path: '/events/:eventId/photos',
     access: 'participant',
-    querySchema: object({
-      beforeSequenceNumber: createQueryIntegerSchema(0),
-      pageSize: createQueryIntegerSchema(1, MAX_PHOTOS_PER_EVENT),
-    }),
-    response: declareJsonResponse<Versioned & { photos: Photo[] }>(),
+    querySchema: listPhotosSchema,
+    response: declareJsonResponse<PhotoList>(),
   },
   uploadPhoto: {
     method: 'POST',
