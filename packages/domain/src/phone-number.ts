@@ -53,9 +53,9 @@ function parseValidNumber(text: string, region: CountryCode | undefined) {
       defaultCountry: region,
       extract: false,
     })?.number;
+    if (!e164Number) continue;
     // Mexico dropped the mobile prefix 1 in 2019, but address books still hold it.
-    const phoneNumber =
-      e164Number && parsePhoneNumberFromString(e164Number.replace(/^\+521(?=\d{10}$)/, '+52'));
+    const phoneNumber = parsePhoneNumberFromString(e164Number.replace(/^\+521(?=\d{10}$)/, '+52'));
     if (phoneNumber?.isValid()) return phoneNumber;
   }
   return undefined;
@@ -71,7 +71,7 @@ export function normalizePhoneNumber(input: string, defaultRegion = ''): PhoneNu
   const phoneNumber = parseValidNumber(text, region);
   if (phoneNumber) return { isValid: true, phone: phoneNumber.number, region: phoneNumber.country };
 
-  const lengthFailure = validatePhoneNumberLength(text, { defaultCountry: region, extract: false });
+  const lengthFailure = validatePhoneNumberLength(text, region);
   return {
     isValid: false,
     reason: lengthFailure ? LENGTH_FAILURE_REASONS[lengthFailure] : 'invalid',

@@ -1,16 +1,18 @@
-import { MAX_TEXT_LENGTH } from '../limits';
+const TITLE_PATTERN =
+  /^(mrs?|ms|miss|dr|prof|rev|pastor|rabbi|imam|coach|aunt(ie|y)?|uncle|cousin|grand[mp]a|granny|nana)\.?$/i;
+const HOUSEHOLD_PATTERN = /^the | (&|and) | family$/i;
+const NAME_SUFFIX_PATTERN = /, ?(jr|sr|ii|iii|iv|md|phd|esq)\.?$/i;
 
-export interface GuestName {
-  /** The name in the host's address book or list. Only hosts see it. */
-  contactName: string;
-  givenName?: string;
-}
-
+/** `maxLength` counts code points, so an emoji is never cut in half. */
 export function truncateName(name: string, maxLength: number): string {
   return Array.from(name.trim()).slice(0, maxLength).join('').trim();
 }
 
-/** The name that other guests see unless the host edits it. It is empty for a nameless number. */
-export function getDefaultDisplayName({ contactName, givenName }: GuestName): string {
-  return truncateName(givenName || contactName, MAX_TEXT_LENGTH.displayName);
+/** Guesses the given name in `Noor Haddad` or `Haddad, Noor`. Titles and household names stay. */
+export function inferGivenName(fullName: string): string {
+  const [firstPart = '', secondPart] = fullName.replace(NAME_SUFFIX_PATTERN, '').split(',');
+  const name = secondPart?.trim() || firstPart.trim();
+  if (HOUSEHOLD_PATTERN.test(name)) return name;
+  const words = name.split(/\s+/);
+  return words.slice(0, TITLE_PATTERN.test(words[0] ?? '') ? 2 : 1).join(' ');
 }

@@ -3,8 +3,6 @@ export interface ContactPhoneNumber {
   number: string;
   /** Such as `mobile` or `home`; may be empty. */
   label: string;
-  /** The region that the address book recorded with the number, if any. */
-  region?: string;
 }
 
 export interface DeviceContact {

@@ -30,8 +30,8 @@ export const deviceContacts: ContactsAdapter = {
         id,
         fullName: fullName ?? '',
         givenName: givenName ?? '',
-        phoneNumbers: (phones ?? []).flatMap(({ number, label, countryCode }) =>
-          number ? { number, label: label ?? '', region: countryCode?.toUpperCase() } : [],
+        phoneNumbers: (phones ?? []).flatMap(({ number, label }) =>
+          number ? { number, label: label ?? '' } : [],
         ),
       }))
       .filter(({ phoneNumbers }) => phoneNumbers.length > 0);

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@potluck/contract/errors';
 import type { InvitationResult } from '@potluck/contract/invitations';
-import { getDefaultDisplayName } from '@potluck/domain/guest-list/guest-name';
-import { MAX_PARTICIPANTS_PER_EVENT } from '@potluck/domain/limits';
+import { truncateName } from '@potluck/domain/guest-list/guest-name';
+import { MAX_PARTICIPANTS_PER_EVENT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { DEFAULT_GUEST_NAME } from '@potluck/domain/participant';
 import { sql } from 'kysely';
 import { generatePersonalLinkTokens } from '../../infrastructure/link-token';
 import type { EventCommand } from '../../infrastructure/run-event-command';
 import { findUserIdsByPhone } from '../auth/account-linking';
+import { notifyInvited } from '../notifications/notify';
 
 export interface NormalizedInvitee {
   /** E.164, or `null` for a guest added by name alone. */
@@ -30,7 +31,7 @@ export function requireParticipantCapacity(participantCount: number): void {
 
 function buildParticipant({ phone, contactName, displayName }: NormalizedInvitee, userId?: string) {
   // `contactName` is private to hosts, unless it is all that identifies the guest.
-  const fallbackName = phone ? '' : getDefaultDisplayName({ contactName: contactName ?? '' });
+  const fallbackName = phone ? '' : truncateName(contactName ?? '', MAX_TEXT_LENGTH.displayName);
   return {
     id: randomUUID(),
     userId,
@@ -97,5 +98,10 @@ export async function insertInvitations(
 
   requireParticipantCapacity(participants.length + newParticipants.length);
   await insertParticipants(command, newParticipants);
+  await notifyInvited(
+    command,
+    newParticipants.map(({ id }) => id),
+    { shouldSendSms },
+  );
   return outcomes;
 }

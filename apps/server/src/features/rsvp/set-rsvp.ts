@@ -1,6 +1,8 @@
 import { ApiError } from '@potluck/contract/errors';
 import { parseInput } from '@potluck/contract/parse-input';
 import { partySchema, type SetRsvpInput } from '@potluck/contract/rsvp';
+import type { NotifiedClaim } from '@potluck/domain/notification';
+import type { RsvpChoice } from '@potluck/domain/participant';
 import { mergeParty, type Party } from '@potluck/domain/party';
 import type { EventAction } from '@potluck/domain/permissions';
 import { sql } from 'kysely';
@@ -8,12 +10,7 @@ import type { ParticipantRow } from '../../database/tables/events';
 import { requireParticipant, type EventCaller } from '../../infrastructure/event-access';
 import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
-
-interface RsvpUpdate extends Pick<ParticipantRow, 'rsvp' | 'respondedAt' | 'isRsvpEnteredByHost'> {
-  party: Party;
-  /** Also store `party` in the profile, to be offered for the next event. */
-  shouldSaveParty: boolean;
-}
+import { buildRsvpNotificationInsert } from '../notifications/notify';
 
 function selectRsvpAction(
   { principal }: EventCaller,
@@ -26,28 +23,32 @@ function selectRsvpAction(
   return isOwnRsvp && !isSignedInHost ? 'setOwnRsvp' : 'setRsvpForOthers';
 }
 
-/** Writes everything in one statement, and returns the claims that a decline released. */
-async function storeRsvp(
-  { transaction }: EventCommand,
-  { id, userId }: ParticipantRow,
-  { rsvp, respondedAt, isRsvpEnteredByHost, party, shouldSaveParty }: RsvpUpdate,
-) {
-  const profileUpdate = sql`, saved_party as (update profile set saved_party = ${party} where id = ${userId})`;
-  const claimRelease = sql`
+async function releaseClaims({ transaction }: EventCommand, participantId: string) {
+  const { rows: releasedClaims } = await sql<NotifiedClaim>`
     delete from item_claim using item
-    where item.id = item_claim.item_id and participant_id = ${id}
-    returning item.name as item_name, item_claim.quantity`;
-  const { rows: releasedClaims } = await sql<{ itemName: string; quantity: number }>`
-    with updated_participant as (
-      update participant
-      set rsvp = ${rsvp}, responded_at = ${respondedAt}, is_rsvp_entered_by_host = ${isRsvpEnteredByHost},
-        adult_count = ${party.adultCount}, child_count = ${party.childCount},
-        dietary_need_counts = ${party.dietaryNeedCounts}, dietary_note = ${party.dietaryNote}
-      where id = ${id}
-    ) ${shouldSaveParty ? profileUpdate : sql``}
-    ${rsvp === 'declined' ? claimRelease : sql`select where false`}
+    where item.id = item_claim.item_id and participant_id = ${participantId}
+    returning item.name as item_name, item_claim.quantity
   `.execute(transaction);
   return releasedClaims;
+}
+
+function buildParticipantUpdate(
+  { actor, now }: EventCommand,
+  participant: ParticipantRow,
+  rsvp: RsvpChoice,
+  party: Party,
+) {
+  const isRsvpChanged = participant.rsvp !== rsvp;
+  const isEnteredByHost =
+    participant.id !== actor.id && (isRsvpChanged || participant.isRsvpEnteredByHost);
+  return sql`
+    update participant
+    set rsvp = ${rsvp}, responded_at = ${isRsvpChanged ? now : participant.respondedAt},
+      is_rsvp_entered_by_host = ${isEnteredByHost},
+      adult_count = ${party.adultCount}, child_count = ${party.childCount},
+      dietary_need_counts = ${party.dietaryNeedCounts}, dietary_note = ${party.dietaryNote}
+    where id = ${participant.id}
+  `;
 }
 
 export function setRsvp(
@@ -72,15 +73,24 @@ export function setRsvp(
       const hasPartyChanges = Object.values(partyChanges).some((value) => value !== undefined);
       if (hasPartyChanges) parseInput(partySchema, party);
 
-      const isOwnRsvp = participant.id === command.actor.id;
-      const isRsvpChanged = participant.rsvp !== rsvp;
-      await storeRsvp(command, participant, {
-        rsvp,
-        respondedAt: isRsvpChanged ? command.now : participant.respondedAt,
-        isRsvpEnteredByHost: !isOwnRsvp && (isRsvpChanged || participant.isRsvpEnteredByHost),
-        party,
-        shouldSaveParty: hasPartyChanges && isOwnRsvp && caller.principal.type === 'session',
-      });
+      const releasedClaims =
+        rsvp === 'declined' ? await releaseClaims(command, participant.id) : [];
+      const participantUpdate = buildParticipantUpdate(command, participant, rsvp, party);
+      const change = { participantId: participant.id, rsvp, releasedClaims };
+      const statement =
+        participant.rsvp === rsvp
+          ? participantUpdate
+          : sql`with notice as (${buildRsvpNotificationInsert(command, change)}) ${participantUpdate}`;
+      await statement.execute(command.transaction);
+
+      const { principal } = caller;
+      if (hasPartyChanges && participant.id === command.actor.id && principal.type === 'session') {
+        await command.transaction
+          .updateTable('profile')
+          .set({ savedParty: party })
+          .where('id', '=', principal.userId)
+          .execute();
+      }
     },
   );
 }

@@ -1,0 +1,67 @@
+import { PHONE_LIKE_PATTERN, selectPhoneInput, type GuestListRow } from './guest-list-row';
+
+const LIST_MARKER_PATTERN = /^\s*([-*•·–]\s+|\d{1,3}([.)]\s*|[,;\t|]\s*)(?=["\p{L}]))/u;
+const EMAIL_PATTERN = /[^\s,;|]+@[^\s,;|]+/g;
+const PHONE_LABEL_PATTERN = /(^|[\s(,])(mobile|cell|home|work|phone|tel|or)[\s.:)]*$/i;
+const HEADING_PATTERN =
+  /^#|:$|^((full|names?|guests?|members?|list|phones?|mobile|cell|numbers?)([\s,;|"-]+|$))+$/i;
+const CELL_SEPARATOR_PATTERN = /[,;\t|]/;
+
+function extractName(text: string): string {
+  const name = text
+    .replace(PHONE_LABEL_PATTERN, '')
+    // A comma inside quotes belongs to a name such as "Haddad, Noor".
+    .replace(/"([^"]*)"|[,;|]/g, ' $1 ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[\s:=>)/.'"–—-]+|[\s:=<(/'"–—-]+$/g, '');
+  return /\p{L}/u.test(name) ? name : '';
+}
+
+function parseLine(sourceText: string, defaultRegion: string | undefined): GuestListRow[] {
+  const line = sourceText.replace(LIST_MARKER_PATTERN, '').replace(EMAIL_PATTERN, '');
+  const phoneInputs = line.match(PHONE_LIKE_PATTERN);
+  const names = line.split(PHONE_LIKE_PATTERN).map(extractName);
+  if (!phoneInputs) return [{ contactName: names[0] ?? '', phoneInput: '', sourceText }];
+
+  // Names precede their numbers, unless the line starts with a number.
+  const nameOffset = names[0] ? 0 : 1;
+  const guests: { contactName: string; phoneInputs: string[] }[] = [];
+  for (const [index, phoneInput] of phoneInputs.entries()) {
+    const contactName = names[index + nameOffset] ?? '';
+    const previousGuest = guests.at(-1);
+    if (!contactName && previousGuest?.contactName) previousGuest.phoneInputs.push(phoneInput);
+    else guests.push({ contactName, phoneInputs: [phoneInput] });
+  }
+  return guests.map((guest) => ({
+    contactName: guest.contactName,
+    phoneInput: selectPhoneInput(guest.phoneInputs, defaultRegion),
+    sourceText,
+  }));
+}
+
+/** Pairs a name with the number on the next line, in a list where no line has both. */
+function mergeAlternatingRows(rows: GuestListRow[]): GuestListRow[] {
+  if (rows.some((row) => row.contactName && row.phoneInput) || rows[0]?.phoneInput) return rows;
+  const mergedRows: GuestListRow[] = [];
+  for (const row of rows) {
+    const previousRow = mergedRows.at(-1);
+    if (row.phoneInput && previousRow?.contactName && !previousRow.phoneInput) {
+      previousRow.phoneInput = row.phoneInput;
+    } else {
+      mergedRows.push({ ...row });
+    }
+  }
+  return mergedRows;
+}
+
+/** Reads a list without column headers, as typed in a note or a message. */
+export function parseGuestLines(text: string, defaultRegion: string | undefined): GuestListRow[] {
+  const isInlineNameList = !/[\n\d]/.test(text.trim());
+  const rows = text
+    .split(isInlineNameList ? CELL_SEPARATOR_PATTERN : '\n')
+    .map((line) => line.trim())
+    .filter((line) => /[\p{L}\p{Nd}]/u.test(line))
+    .flatMap((line) => parseLine(line, defaultRegion))
+    .filter((row) => row.phoneInput || !HEADING_PATTERN.test(row.sourceText ?? ''));
+  return mergeAlternatingRows(rows);
+}

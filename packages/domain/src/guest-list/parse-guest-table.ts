@@ -1,0 +1,121 @@
+import Papa from 'papaparse';
+import { normalizePhoneNumber } from '../phone-number';
+import { getColumnType, isMobileLabel, type ColumnType } from './column-type';
+import { findPhoneLikeTexts, selectPhoneInput, type GuestListRow } from './guest-list-row';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_TITLE_ROW_COUNT = 10;
+/** Google Contacts puts several values in one cell. */
+const MULTI_VALUE_SEPARATOR = ':::';
+
+interface GuestTable {
+  headers: string[];
+  columnTypes: (ColumnType | null)[];
+  records: string[][];
+}
+
+function parseRecords(text: string, delimiter: string): string[][] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+  // An unclosed quote would swallow every later row.
+  const records = errors.some(({ type }) => type === 'Quotes')
+    ? text.split('\n').map((line) => line.replace(/"/g, '').split(delimiter))
+    : data;
+  return records
+    .map((cells) => cells.map((cell) => cell.replace(/\s+/g, ' ').trim()))
+    .filter((cells) => cells.some(Boolean));
+}
+
+function countColumnTypes({ columnTypes }: GuestTable): number {
+  return new Set(columnTypes.filter(Boolean)).size;
+}
+
+function hasPhoneLikeCell(cells: string[]): boolean {
+  return cells.some((cell) => findPhoneLikeTexts(cell).length > 0);
+}
+
+/** Chooses the delimiter and the header row that give the most known columns. */
+function findGuestTable(text: string): GuestTable | undefined {
+  const tables = DELIMITERS.flatMap((delimiter) => {
+    const records = parseRecords(text, delimiter);
+    const firstMultiCellIndex = records.findIndex((cells) => cells.filter(Boolean).length > 1);
+    return records.slice(0, MAX_TITLE_ROW_COUNT + 1).flatMap((headers, index) => {
+      const table = {
+        headers,
+        columnTypes: headers.map(getColumnType),
+        records: records.slice(index + 1),
+      };
+      // One known word in a later row is more likely a guest's note than a header.
+      const minTypeCount = index === firstMultiCellIndex ? 1 : 2;
+      return countColumnTypes(table) >= minTypeCount && !hasPhoneLikeCell(headers) ? table : [];
+    });
+  });
+  return tables.sort((left, right) => countColumnTypes(right) - countColumnTypes(left))[0];
+}
+
+/** Finds by its content a phone or name column whose header is unknown. */
+function inferColumnTypes({ columnTypes, records }: GuestTable, defaultRegion: string | undefined) {
+  const inferredTypes = [...columnTypes];
+  function assignColumnType(columnType: ColumnType, isMatch: (cell: string) => boolean) {
+    const columnIndex = inferredTypes.findIndex((knownType, index) => {
+      const cells = records.flatMap((record) => record[index] || []);
+      return !knownType && cells.filter(isMatch).length > cells.length / 2;
+    });
+    if (columnIndex >= 0) inferredTypes[columnIndex] = columnType;
+  }
+  if (!columnTypes.includes('phone')) {
+    assignColumnType('phone', (cell) => normalizePhoneNumber(cell, defaultRegion).isValid);
+  }
+  if (columnTypes.every((columnType) => !columnType || columnType === 'phone')) {
+    assignColumnType('fullName', (cell) => !/[\d@]/.test(cell));
+  }
+  return inferredTypes;
+}
+
+/** Mobile numbers come first, because the invitation is an SMS. */
+function listPhoneInputs({ headers, columnTypes }: GuestTable, record: string[]): string[] {
+  const mobileInputs: string[] = [];
+  const otherInputs: string[] = [];
+  for (const [index, cell] of record.entries()) {
+    // An unquoted delimiter in a name shifts the number past the last header.
+    const isShiftedPhone = index >= headers.length && hasPhoneLikeCell([cell]);
+    if (columnTypes[index] !== 'phone' && !isShiftedPhone) continue;
+    const hasLabelColumn = /label|type/i.test(headers[index - 1] ?? '');
+    const label = (hasLabelColumn ? record[index - 1] : headers[index]) ?? '';
+    const inputs = cell
+      .split(MULTI_VALUE_SEPARATOR)
+      .flatMap((value) => [value.trim(), ...findPhoneLikeTexts(value)])
+      .filter((input) => /\p{Nd}/u.test(input));
+    (isMobileLabel(label) ? mobileInputs : otherInputs).push(...inputs);
+  }
+  return [...new Set([...mobileInputs, ...otherInputs])];
+}
+
+/** Returns `undefined` when `text` has no header row. */
+export function parseGuestTable(
+  text: string,
+  defaultRegion: string | undefined,
+): GuestListRow[] | undefined {
+  const foundTable = findGuestTable(text);
+  if (!foundTable) return undefined;
+  const table = { ...foundTable, columnTypes: inferColumnTypes(foundTable, defaultRegion) };
+  const headerText = table.headers.join();
+
+  return table.records
+    .filter((record) => record.join() !== headerText)
+    .map((record) => {
+      const getCell = (columnType: ColumnType) =>
+        record.find((cell, index) => cell && table.columnTypes[index] === columnType) ?? '';
+      const givenName = getCell('givenName');
+      const fullName = getCell('fullName');
+      // Beside a given or family name, a column called `Name` may hold only the other part.
+      const nameParts = [givenName, getCell('middleName'), fullName, getCell('familyName')].filter(
+        (part) => part && (part === fullName || !fullName.includes(part)),
+      );
+      return {
+        contactName: [...new Set(nameParts)].join(' ') || getCell('fallbackName'),
+        givenName,
+        phoneInput: selectPhoneInput(listPhoneInputs(table, record), defaultRegion),
+        sourceText: record.filter(Boolean).join(', '),
+      };
+    });
+}
