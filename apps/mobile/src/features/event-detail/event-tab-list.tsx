@@ -1,0 +1,63 @@
+import { SPACING } from '@potluck/theme/tokens';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { use, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EventTabContext } from './event-tab-context';
+
+/** Keeps the last row clear of a floating action button. */
+const BOTTOM_PADDING = 96;
+
+interface EventTabListProps<Row> extends Omit<
+  FlashListProps<Row>,
+  'ListHeaderComponent' | 'contentContainerStyle' | 'onScroll'
+> {
+  ListHeaderComponent?: ReactNode;
+  horizontalPadding?: number;
+}
+
+/** The list of an event tab. The event's header scrolls with it and collapses into a bar. */
+export function EventTabList<Row>({
+  ListHeaderComponent: listHeader,
+  horizontalPadding = SPACING.lg,
+  ...listProps
+}: EventTabListProps<Row>) {
+  const context = use(EventTabContext);
+  if (!context) throw new Error('EventTabList must be rendered inside EventTabsLayout');
+  const { header, minContentHeight, getInitialScrollOffset, attachList, setScrollOffset } = context;
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const [contentOffset] = useState(() => ({ x: 0, y: getInitialScrollOffset() }));
+
+  useLayoutEffect(() => {
+    if (!listRef.current) return undefined;
+    // Browsers ignore `contentOffset`.
+    listRef.current.scrollToOffset({ offset: contentOffset.y, animated: false });
+    return attachList(listRef.current);
+  }, [attachList, contentOffset]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...listProps}
+      contentOffset={contentOffset}
+      contentContainerStyle={{
+        minHeight: minContentHeight,
+        paddingHorizontal: horizontalPadding,
+        paddingBottom: insets.bottom + BOTTOM_PADDING,
+      }}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
+      ListHeaderComponent={
+        <>
+          <View style={{ marginHorizontal: -horizontalPadding, marginBottom: SPACING.lg }}>
+            {header}
+          </View>
+          {listHeader}
+        </>
+      }
+    />
+  );
+}
