@@ -1,16 +1,61 @@
+import { RSVP_CHOICES } from '@potluck/domain/participant';
 import type { Principal } from '@potluck/domain/principal';
-import { object } from 'yup';
+import { array, object, type InferType } from 'yup';
 import { declareJsonResponse, type EndpointTable, type Versioned } from './endpoint';
-import { linkTokenSchema } from './fields';
+import type { EventHeader } from './event-detail';
+import { createEnumSchema, displayNameSchema, idSchema, linkTokenSchema } from './fields';
 
 export const LINK_ERROR_STATUSES = {
   /** The token is unknown, revoked or replaced. */
   LINK_NOT_FOUND: 404,
+  /** The participant has another number or account, or the caller is a host of the event. */
+  ACCOUNT_LINK_REFUSED: 403,
+  /** A host removed the caller's account from the event. */
+  PARTICIPANT_REMOVED: 403,
 } as const;
+
+export const MAX_LINK_TOKENS_PER_REQUEST = 100;
 
 export function buildPersonalLinkUrl(publicUrl: string, token: string): string {
   return `${publicUrl}/i/${token}`;
 }
+
+export function buildGroupLinkUrl(publicUrl: string, token: string): string {
+  return `${publicUrl}/j/${token}`;
+}
+
+/** What a group link shows before joining: neither the address nor the guests. */
+export type EventPreview = Omit<
+  EventHeader,
+  'locationText' | 'scheduleRevision' | 'previousSchedule'
+>;
+
+/** A participant without a number or an account, whose personal link the caller holds. */
+export interface LinkableParticipant {
+  participantId: string;
+  displayName: string;
+  eventId: string;
+  eventName: string;
+}
+
+const tokenBodySchema = object({ token: linkTokenSchema.required() });
+
+export const joinWithAccountSchema = tokenBodySchema.shape({
+  rsvp: createEnumSchema(RSVP_CHOICES).required(),
+});
+export type JoinWithAccountInput = InferType<typeof joinWithAccountSchema>;
+
+export const joinWithNameSchema = joinWithAccountSchema.shape({
+  displayName: displayNameSchema.required(),
+  /** Random and secret: a repeated value returns the first personal link without joining again. */
+  idempotencyKey: idSchema,
+});
+export type JoinWithNameInput = InferType<typeof joinWithNameSchema>;
+
+/** A phone sends the personal links that it holds. A browser's are in its cookies. */
+const heldLinksSchema = object({
+  tokens: array(linkTokenSchema.required()).max(MAX_LINK_TOKENS_PER_REQUEST),
+});
 
 export const linkEndpoints = {
   /** Returns as whom the caller acts in the link's event. */
@@ -18,7 +63,7 @@ export const linkEndpoints = {
     method: 'POST',
     path: '/personal-links/resolve',
     access: 'public',
-    bodySchema: object({ token: linkTokenSchema.required() }),
+    bodySchema: tokenBodySchema,
     response: declareJsonResponse<{ eventId: string; principal: Principal }>(),
   },
   getSharedLink: {
@@ -33,5 +78,67 @@ export const linkEndpoints = {
     path: '/events/:eventId/participants/:participantId/link',
     access: 'participant',
     response: declareJsonResponse<Versioned>(),
+  },
+  listLinkableParticipants: {
+    method: 'POST',
+    path: '/personal-links/linkable-participants',
+    access: 'session',
+    bodySchema: heldLinksSchema,
+    response: declareJsonResponse<{ participants: LinkableParticipant[] }>(),
+  },
+  linkParticipantToAccount: {
+    method: 'POST',
+    path: '/personal-links/account-links',
+    access: 'session',
+    bodySchema: heldLinksSchema.shape({ participantId: idSchema.required() }),
+    response: declareJsonResponse<Versioned & { eventId: string }>(),
+  },
+  /** `url` is `null` while the group link is off. */
+  getGroupLink: {
+    method: 'GET',
+    path: '/events/:eventId/group-link',
+    access: 'participant',
+    response: declareJsonResponse<Versioned & { url: string | null }>(),
+  },
+  /** Keeps the current link if there is one. */
+  enableGroupLink: {
+    method: 'PUT',
+    path: '/events/:eventId/group-link',
+    access: 'participant',
+    response: declareJsonResponse<Versioned & { url: string }>(),
+  },
+  replaceGroupLink: {
+    method: 'POST',
+    path: '/events/:eventId/group-link',
+    access: 'participant',
+    response: declareJsonResponse<Versioned & { url: string }>(),
+  },
+  disableGroupLink: {
+    method: 'DELETE',
+    path: '/events/:eventId/group-link',
+    access: 'participant',
+    response: declareJsonResponse<Versioned>(),
+  },
+  /** `isParticipant` refers to the caller's session, if any. */
+  resolveGroupLink: {
+    method: 'POST',
+    path: '/group-links/resolve',
+    access: 'public',
+    bodySchema: tokenBodySchema,
+    response: declareJsonResponse<{ event: EventPreview; isParticipant: boolean }>(),
+  },
+  joinEventWithName: {
+    method: 'POST',
+    path: '/group-links/join',
+    access: 'public',
+    bodySchema: joinWithNameSchema,
+    response: declareJsonResponse<{ eventId: string; personalLinkToken: string }>(),
+  },
+  joinEventWithAccount: {
+    method: 'POST',
+    path: '/group-links/join-with-account',
+    access: 'session',
+    bodySchema: joinWithAccountSchema,
+    response: declareJsonResponse<Versioned & { eventId: string }>(),
   },
 } as const satisfies EndpointTable;
