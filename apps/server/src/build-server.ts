@@ -70,8 +70,9 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   };
 
   const jobHandlers = features.flatMap((feature) => feature.jobHandlers ?? []);
+  const queueWorkers = features.flatMap((feature) => feature.queueWorkers ?? []);
   const scheduledTasks = features.flatMap((feature) => feature.scheduledTasks ?? []);
-  const jobRunner = new JobRunner(context, jobHandlers, scheduledTasks);
+  const jobRunner = new JobRunner(context, jobHandlers, queueWorkers, scheduledTasks);
   await context.jobQueue.start(
     database,
     jobHandlers.map((handler) => handler.job),

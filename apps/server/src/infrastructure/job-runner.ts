@@ -23,6 +23,13 @@ export interface ScheduledTask {
   runTask(context: ServerContext): Promise<void>;
 }
 
+/** Consumes a table that is its own queue, for work too frequent to cost one job per row. */
+export interface QueueWorker {
+  name: string;
+  /** Returns the number of rows completed. After 0, the runner waits for the poll interval. */
+  processBatch(context: ServerContext): Promise<number>;
+}
+
 export function defineJobHandler<Payload extends object>(
   job: JobDefinition<Payload>,
   handleJob: JobHandler<Payload>['handleJob'],
@@ -38,6 +45,7 @@ export class JobRunner {
   constructor(
     private readonly context: ServerContext,
     private readonly jobHandlers: JobHandler[],
+    private readonly queueWorkers: QueueWorker[],
     private readonly scheduledTasks: ScheduledTask[],
   ) {}
 
@@ -47,6 +55,9 @@ export class JobRunner {
         this.runPeriodically(handler.job.name, POLL_INTERVAL_MS, () =>
           this.drainQueue(handler, false),
         ),
+      ),
+      ...this.queueWorkers.map((worker) =>
+        this.runPeriodically(worker.name, POLL_INTERVAL_MS, () => this.drainWorkerQueue(worker)),
       ),
       ...this.scheduledTasks.map((task) =>
         this.runPeriodically(task.name, task.intervalSeconds * 1000, () =>
@@ -69,6 +80,7 @@ export class JobRunner {
       jobCount = 0;
       for (const handler of this.jobHandlers)
         jobCount += await this.drainQueue(handler, shouldIgnoreDelays);
+      for (const worker of this.queueWorkers) jobCount += await this.drainWorkerQueue(worker);
     } while (jobCount > 0);
   }
 
@@ -105,6 +117,16 @@ export class JobRunner {
       );
     }
     return jobCount;
+  }
+
+  private async drainWorkerQueue({ processBatch }: QueueWorker): Promise<number> {
+    let totalRowCount = 0;
+    while (!this.stopController.signal.aborted) {
+      const rowCount = await processBatch(this.context);
+      if (rowCount === 0) break;
+      totalRowCount += rowCount;
+    }
+    return totalRowCount;
   }
 
   private async runPeriodically(

@@ -1,0 +1,13 @@
+import { string } from 'yup';
+import type { PushSender } from '../infrastructure/push-sender';
+import { readSettings, type Environment } from '../infrastructure/settings';
+import { ExpoPushSender } from './expo-push-sender';
+import { readProviderTimeoutMs } from './provider-timeout';
+
+export function createPushSender(environment: Environment): PushSender {
+  const settings = readSettings(environment, { EXPO_ACCESS_TOKEN: string() });
+  return new ExpoPushSender({
+    accessToken: settings.EXPO_ACCESS_TOKEN,
+    timeoutMs: readProviderTimeoutMs(environment),
+  });
+}
