@@ -1,3 +1,16 @@
+import { profileEndpoints } from '@potluck/contract/profile';
 import type { Feature } from '../../infrastructure/feature';
+import { defineRoute } from '../../infrastructure/http/define-route';
+import { getProfile } from './get-profile';
+import { updateProfile } from './update-profile';
 
-export const profileFeature: Feature = {};
+export const profileFeature: Feature = {
+  routes: [
+    defineRoute(profileEndpoints.getProfile, async ({ context, session }) => ({
+      profile: await getProfile(context.database, session.userId),
+    })),
+    defineRoute(profileEndpoints.updateProfile, async ({ context, session, body }) => ({
+      profile: await updateProfile(context, session.userId, body),
+    })),
+  ],
+};

@@ -1,0 +1,40 @@
+import { getAvatarColor, getAvatarInitial } from '@potluck/theme/avatar';
+import { AVATAR_TEXT_COLOR, RADII } from '@potluck/theme/tokens';
+import { Image, type ImageSource } from 'expo-image';
+import { StyleSheet, Text, View } from 'react-native';
+
+interface AvatarProps {
+  name: string;
+  source?: ImageSource | null;
+  size?: number;
+}
+
+/** Decorative. The initial stays under the image, so it shows while loading and after a failure. */
+export function Avatar({ name, source, size = 40 }: AvatarProps) {
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: getAvatarColor(name) }]}
+    >
+      <Text
+        allowFontScaling={false}
+        style={[styles.initial, { fontSize: Math.round(size * 0.42) }]}
+      >
+        {getAvatarInitial(name)}
+      </Text>
+      {source && (
+        <Image source={source} recyclingKey={source.uri} alt="" style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    borderRadius: RADII.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  initial: { color: AVATAR_TEXT_COLOR, fontWeight: '600' },
+});

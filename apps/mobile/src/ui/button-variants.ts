@@ -1,0 +1,24 @@
+import type { ColorName, ColorPalette } from '@potluck/theme/tokens';
+import type { ViewStyle } from 'react-native';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'plain' | 'danger';
+
+export const BUTTON_VARIANTS: Record<
+  ButtonVariant,
+  { foreground: ColorName; background?: ColorName; border?: ColorName }
+> = {
+  primary: { foreground: 'onAccent', background: 'accent' },
+  secondary: { foreground: 'text', background: 'surface', border: 'border' },
+  tonal: { foreground: 'accent', background: 'accentSurface' },
+  plain: { foreground: 'accent' },
+  danger: { foreground: 'onAccent', background: 'danger' },
+};
+
+export function getButtonFillStyle(variant: ButtonVariant, colors: ColorPalette): ViewStyle {
+  const { background, border = background } = BUTTON_VARIANTS[variant];
+  return {
+    backgroundColor: background ? colors[background] : 'transparent',
+    borderColor: border ? colors[border] : 'transparent',
+    borderWidth: 1,
+  };
+}

@@ -1,0 +1,26 @@
+import { SPACING } from '@potluck/theme/tokens';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, type ButtonProps } from './button';
+
+/** Bottom padding that lets a list's last row scroll clear of the button and the home indicator. */
+export const FLOATING_BUTTON_CLEARANCE = 120;
+
+export function FloatingActionButton({ style, ...buttonProps }: ButtonProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Button
+      style={[styles.button, { bottom: insets.bottom + SPACING.lg }, style]}
+      {...buttonProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: SPACING.lg,
+    paddingHorizontal: 20,
+    boxShadow: '0 4px 14px rgba(42, 18, 8, 0.28)',
+  },
+});

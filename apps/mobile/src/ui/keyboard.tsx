@@ -1,0 +1,40 @@
+import { SPACING } from '@potluck/theme/tokens';
+import type { ScrollViewProps, ViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
+// The keyboard covers the bottom safe area, so both containers subtract that inset while it is open.
+
+/** Fills its parent and shrinks above the keyboard. Its last child pads the bottom safe area. */
+export function KeyboardAvoidingContainer({ style, ...viewProps }: ViewProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-insets.bottom}
+      style={[{ flex: 1 }, style]}
+      {...viewProps}
+    />
+  );
+}
+
+/** Moves with the keyboard. Its content pads the bottom safe area. */
+export function KeyboardStickyContainer(viewProps: ViewProps) {
+  const insets = useSafeAreaInsets();
+  return <KeyboardStickyView offset={{ opened: insets.bottom }} {...viewProps} />;
+}
+
+/** Scrolls the focused field above the keyboard and a sticky footer of `footerHeight`. */
+export function KeyboardScrollView({
+  footerHeight,
+  ...scrollViewProps
+}: ScrollViewProps & { footerHeight: number }) {
+  return <KeyboardAwareScrollView bottomOffset={footerHeight + SPACING.xxl} {...scrollViewProps} />;
+}

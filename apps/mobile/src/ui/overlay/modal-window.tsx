@@ -1,0 +1,41 @@
+import type { PropsWithChildren } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme';
+import { useCanPresentModal } from './modal-transition';
+
+export interface ModalWindowProps extends PropsWithChildren {
+  /** The dialog's accessible name. */
+  label: string;
+  /** Called for Escape, Android's back button and a press on the backdrop. */
+  onClose: () => void;
+}
+
+/** Open while mounted. In a browser, `Modal` traps the focus and restores it afterwards. */
+export function ModalWindow({ label, onClose, children }: ModalWindowProps) {
+  const { colors } = useTheme();
+  const canPresent = useCanPresentModal();
+  return (
+    <Modal
+      visible={canPresent}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {/* A responder instead of a Pressable, so that the backdrop never takes the focus. */}
+      <View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => {
+          // Otherwise a touch browser sends its click to the element that the backdrop covered.
+          event.preventDefault();
+          onClose();
+        }}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      {children}
+    </Modal>
+  );
+}

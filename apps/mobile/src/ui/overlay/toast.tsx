@@ -1,0 +1,62 @@
+import { RADII, SPACING } from '@potluck/theme/tokens';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../icon';
+import { Text } from '../text';
+import { createThemedStyles } from '../theme';
+import { useAnnouncement } from '../use-announcement';
+import { EntranceView } from './entrance-view';
+import type { ToastMessage } from './overlay-context';
+
+/** Appears at the top, where no keyboard, tab bar or sheet covers it. Touches pass through it. */
+export function Toast({ toast }: { toast: ToastMessage | undefined }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
+
+  // A live region announces only changes, so it stays mounted while empty.
+  return (
+    <View aria-live="polite" style={[styles.region, { top: insets.top + SPACING.md }]}>
+      {toast && (
+        <EntranceView
+          key={toast.message}
+          offset={-SPACING.xl}
+          style={[styles.toast, toast.tone === 'danger' && styles.dangerToast]}
+        >
+          {toast.tone === 'success' && <Icon icon={CircleCheck} color="background" />}
+          {toast.tone === 'danger' && <Icon icon={CircleAlert} color="background" />}
+          <Text variant="captionStrong" color="background" style={styles.message}>
+            {toast.message}
+          </Text>
+        </EntranceView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  region: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexShrink: 1,
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: colors.text,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
+  dangerToast: { backgroundColor: colors.danger },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,60 @@
+import { SPACING } from '@potluck/theme/tokens';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface StepperProps {
+  label: string;
+  description?: string;
+  value: number;
+  minimum?: number;
+  maximum: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({
+  label,
+  description,
+  value,
+  minimum = 0,
+  maximum,
+  onChange,
+}: StepperProps) {
+  return (
+    <View role="group" aria-label={label} style={styles.row}>
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{label}</Text>
+        {description ? (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton
+        icon={Minus}
+        label={`Decrease ${label}`}
+        variant="secondary"
+        isDisabled={value <= minimum}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="heading" align="center" aria-live="polite" style={styles.value}>
+        {value}
+      </Text>
+      <IconButton
+        icon={Plus}
+        label={`Increase ${label}`}
+        variant="secondary"
+        isDisabled={value >= maximum}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  texts: { flex: 1, paddingRight: SPACING.sm },
+  value: { minWidth: 36 },
+});

@@ -1,0 +1,64 @@
+import { FONT_SIZES, type ColorName } from '@potluck/theme/tokens';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import { useTheme } from './theme';
+
+export const HEADING_FONT_FAMILY = 'Fraunces_600SemiBold';
+
+const variantStyles = StyleSheet.create({
+  display: { fontSize: FONT_SIZES.display, lineHeight: 36, letterSpacing: -0.3 },
+  title: { fontSize: FONT_SIZES.title, lineHeight: 28 },
+  heading: { fontSize: FONT_SIZES.heading, lineHeight: 24 },
+  body: { fontSize: FONT_SIZES.body, lineHeight: 22 },
+  bodyStrong: { fontSize: FONT_SIZES.body, lineHeight: 22, fontWeight: '600' },
+  caption: { fontSize: FONT_SIZES.caption, lineHeight: 20 },
+  captionStrong: { fontSize: FONT_SIZES.caption, lineHeight: 20, fontWeight: '600' },
+  small: { fontSize: FONT_SIZES.small, lineHeight: 16 },
+  smallStrong: { fontSize: FONT_SIZES.small, lineHeight: 16, fontWeight: '600' },
+});
+
+const fontStyles = StyleSheet.create({
+  heading: { fontFamily: HEADING_FONT_FAMILY },
+  fallback: { fontFamily: Platform.OS === 'ios' ? 'Georgia' : 'serif', fontWeight: '600' },
+});
+
+export type TextVariant = keyof typeof variantStyles;
+
+const SERIF_VARIANTS = new Set<TextVariant>(['display', 'title', 'heading']);
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Marks the text as a heading for assistive technology. A screen has one of level 1. */
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  headingLevel,
+  style,
+  ...textProps
+}: TextProps) {
+  const { colors, isHeadingFontLoaded } = useTheme();
+  const serifStyle = isHeadingFontLoaded ? fontStyles.heading : fontStyles.fallback;
+  return (
+    <NativeText
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      style={[
+        variantStyles[variant],
+        SERIF_VARIANTS.has(variant) && serifStyle,
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { COLOR_PALETTES } from '@potluck/theme/tokens';
+import { useFonts } from 'expo-font';
+import { useMemo, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+import { KeyboardProvider } from './keyboard';
+import { OverlayProvider } from './overlay/overlay-provider';
+import { HEADING_FONT_FAMILY } from './text';
+import { ThemeContext, type Theme } from './theme';
+
+export function UiProvider({ children }: PropsWithChildren) {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  // Headings use the system serif until the font has loaded, so the first paint does not wait.
+  const [isHeadingFontLoaded] = useFonts({ [HEADING_FONT_FAMILY]: Fraunces_600SemiBold });
+  const theme = useMemo<Theme>(
+    () => ({ colorScheme, colors: COLOR_PALETTES[colorScheme], isHeadingFontLoaded }),
+    [colorScheme, isHeadingFontLoaded],
+  );
+
+  return (
+    <ThemeContext value={theme}>
+      <KeyboardProvider>
+        <OverlayProvider>{children}</OverlayProvider>
+      </KeyboardProvider>
+    </ThemeContext>
+  );
+}

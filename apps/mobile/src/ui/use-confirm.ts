@@ -1,0 +1,18 @@
+import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
+import { runAfterModalDismissal } from './overlay/modal-transition';
+import { useOverlayCommands, type ConfirmOptions } from './overlay/overlay-context';
+
+/** Returns a function that shows a dialog, and resolves with the choice once the dialog is gone. */
+export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
+  const { requestConfirmation } = useOverlayCommands();
+  return useCallback(
+    async (options) => {
+      Keyboard.dismiss();
+      const isConfirmed = await requestConfirmation(options);
+      await new Promise<void>(runAfterModalDismissal);
+      return isConfirmed;
+    },
+    [requestConfirmation],
+  );
+}
