@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import type { PassThrough, Readable } from 'node:stream';
-import { setImmediate as waitForImmediate } from 'node:timers/promises';
+import { PassThrough, type Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 
 export interface ZipEntry {
@@ -10,23 +9,22 @@ export interface ZipEntry {
   readContent(): Promise<Buffer | null>;
 }
 
+async function addEntries(zipFile: ZipFile, entries: ZipEntry[]): Promise<void> {
+  for (const { name, modifiedAt, readContent } of entries) {
+    const content = await readContent();
+    if (!content) continue;
+    // `addBuffer` would ignore backpressure and retain every buffer until the archive ends.
+    const contentStream = new PassThrough().end(content);
+    zipFile.addReadStream(contentStream, name, { compress: false, mtime: modifiedAt });
+    await finished(contentStream);
+  }
+  zipFile.end();
+}
+
 /** Reads an entry only when the consumer has taken the earlier ones, so memory stays constant. */
 export function createZipStream(entries: ZipEntry[]): Readable {
   const zipFile = new ZipFile();
-  const outputStream = zipFile.outputStream as PassThrough;
-
-  async function addEntries(): Promise<void> {
-    for (const { name, modifiedAt, readContent } of entries) {
-      if (outputStream.destroyed) return;
-      const content = await readContent();
-      if (content) zipFile.addBuffer(content, name, { compress: false, mtime: modifiedAt });
-      // yazl ignores backpressure for buffers, and may defer their write by one turn.
-      await waitForImmediate();
-      if (outputStream.writableNeedDrain) await once(outputStream, 'drain');
-    }
-    zipFile.end();
-  }
-
-  addEntries().catch((error: Error) => outputStream.destroy(error));
+  const outputStream = zipFile.outputStream.pipe(new PassThrough());
+  addEntries(zipFile, entries).catch((error: Error) => outputStream.destroy(error));
   return outputStream;
 }
