@@ -1,0 +1,85 @@
+import type { LinkPrincipal } from '@potluck/domain/principal';
+import { ObservableValue } from '../observable-value';
+import { SyncClient } from '../sync-client';
+import type { SyncEnvironment } from '../sync-environment';
+
+function getTokenName(eventId: string): string {
+  return `link.${eventId}`;
+}
+
+function getStorageKey(eventId: string): string {
+  return `link-participant-id/${eventId}`;
+}
+
+/** The personal links that this device has opened: at most one per event. */
+export class LinkSessions {
+  /** Advances when a link is removed, after which its event needs a principal again. */
+  readonly removalCount = new ObservableValue(0);
+  private readonly clientsByEventId = new Map<string, Promise<SyncClient>>();
+
+  constructor(private readonly environment: SyncEnvironment) {}
+
+  stop(): void {
+    for (const client of this.clientsByEventId.values()) {
+      void client.then((syncClient) => syncClient.stop());
+    }
+    this.clientsByEventId.clear();
+  }
+
+  /** `null` in a browser, where the link is a cookie. */
+  getLinkToken(eventId: string): Promise<string | null> {
+    return this.environment.tokenStorage.loadToken(getTokenName(eventId));
+  }
+
+  /** Returns the running client of the event's stored link. It needs no network. */
+  async findClient(eventId: string): Promise<SyncClient | null> {
+    const participantId = await this.environment.storage.getItem(getStorageKey(eventId));
+    if (!participantId) return null;
+    const client =
+      this.clientsByEventId.get(eventId) ??
+      this.startClient({ type: 'link', eventId, participantId });
+    this.clientsByEventId.set(eventId, client);
+    return client;
+  }
+
+  async saveLink({ eventId, participantId }: LinkPrincipal, token?: string): Promise<void> {
+    const { storage, tokenStorage } = this.environment;
+    if (token) await tokenStorage.saveToken(getTokenName(eventId), token);
+    await storage.setItem(getStorageKey(eventId), participantId);
+    await this.removeClient(eventId, async (syncClient) => syncClient.stop());
+  }
+
+  /** Unsent writes stay, since the participant may receive a new link. */
+  async forgetLink(eventId: string): Promise<void> {
+    const { storage, tokenStorage } = this.environment;
+    await storage.removeItem(getStorageKey(eventId));
+    await tokenStorage.deleteToken(getTokenName(eventId));
+    await this.removeClient(eventId, (syncClient) => syncClient.stopAndEraseCache());
+  }
+
+  private async removeClient(
+    eventId: string,
+    stopClient: (syncClient: SyncClient) => Promise<void>,
+  ) {
+    const client = this.clientsByEventId.get(eventId);
+    if (!client) return;
+    this.clientsByEventId.delete(eventId);
+    await stopClient(await client);
+    this.removalCount.setValue(this.removalCount.getValue() + 1);
+  }
+
+  private async startClient(principal: LinkPrincipal): Promise<SyncClient> {
+    const token = await this.getLinkToken(principal.eventId);
+    const syncClient: SyncClient = new SyncClient(this.environment, {
+      principal,
+      authorization: token ? `Link ${token}` : undefined,
+      onUnauthenticated: () => {
+        if (syncClient.isStopped) return;
+        syncClient.stop();
+        void this.forgetLink(principal.eventId);
+      },
+    });
+    await syncClient.start();
+    return syncClient;
+  }
+}
