@@ -16,6 +16,10 @@ export interface GuestListRow {
 export const PHONE_LIKE_PATTERN =
   /\d[.,]\d+E\+?\d+|\(?(?:[+＋][ (]*)?\p{Nd}(?:[ ().\u2010-\u2015\u2212\uFF0D-]{0,3}\p{Nd}|\/\p{Nd}){4,}(?: ?(?:x|ext\.?) ?\d+)?/giu;
 
+export function hasLetterOrDigit(text: string): boolean {
+  return /[\p{L}\p{Nd}]/u.test(text);
+}
+
 export function findPhoneLikeTexts(text: string): string[] {
   return text.match(PHONE_LIKE_PATTERN) ?? [];
 }

@@ -1,10 +1,17 @@
-import { PHONE_LIKE_PATTERN, selectPhoneInput, type GuestListRow } from './guest-list-row';
+import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
+import {
+  hasLetterOrDigit,
+  PHONE_LIKE_PATTERN,
+  selectPhoneInput,
+  type GuestListRow,
+} from './guest-list-row';
 
 const LIST_MARKER_PATTERN = /^\s*([-*•·–]\s+|\d{1,3}([.)]\s*|[,;\t|]\s*)(?=["\p{L}]))/u;
 const EMAIL_PATTERN = /[^\s,;|]+@[^\s,;|]+/g;
 const PHONE_LABEL_PATTERN = /(^|[\s(,])(mobile|cell|home|work|phone|tel|or)[\s.:)]*$/i;
 const HEADING_PATTERN =
   /^#|:$|^((full|names?|guests?|members?|list|phones?|mobile|cell|numbers?)([\s,;|"-]+|$))+$/i;
+const MAX_PHONE_DIGIT_COUNT = 15;
 const CELL_SEPARATOR_PATTERN = /[,;\t|]/;
 
 function extractName(text: string): string {
@@ -17,8 +24,25 @@ function extractName(text: string): string {
   return /\p{L}/u.test(name) ? name : '';
 }
 
+/** Puts a comma between two numbers that only a space separates. */
+function separateAdjacentPhones(line: string, defaultRegion = ''): string {
+  const region = isSupportedCountry(defaultRegion) ? defaultRegion : undefined;
+  return line.replace(PHONE_LIKE_PATTERN, (text) => {
+    if (text.replace(/\D/g, '').length <= MAX_PHONE_DIGIT_COUNT) return text;
+    const matches = findPhoneNumbersInText(text, region);
+    return matches.reduceRight(
+      (result, { startsAt, endsAt }) =>
+        `${result.slice(0, startsAt)},${result.slice(startsAt, endsAt)},${result.slice(endsAt)}`,
+      text,
+    );
+  });
+}
+
 function parseLine(sourceText: string, defaultRegion: string | undefined): GuestListRow[] {
-  const line = sourceText.replace(LIST_MARKER_PATTERN, '').replace(EMAIL_PATTERN, '');
+  const line = separateAdjacentPhones(
+    sourceText.replace(LIST_MARKER_PATTERN, '').replace(EMAIL_PATTERN, ''),
+    defaultRegion,
+  );
   const phoneInputs = line.match(PHONE_LIKE_PATTERN);
   const names = line.split(PHONE_LIKE_PATTERN).map(extractName);
   if (!phoneInputs) return [{ contactName: names[0] ?? '', phoneInput: '', sourceText }];
@@ -60,7 +84,7 @@ export function parseGuestLines(text: string, defaultRegion: string | undefined)
   const rows = text
     .split(isInlineNameList ? CELL_SEPARATOR_PATTERN : '\n')
     .map((line) => line.trim())
-    .filter((line) => /[\p{L}\p{Nd}]/u.test(line))
+    .filter(hasLetterOrDigit)
     .flatMap((line) => parseLine(line, defaultRegion))
     .filter((row) => row.phoneInput || !HEADING_PATTERN.test(row.sourceText ?? ''));
   return mergeAlternatingRows(rows);

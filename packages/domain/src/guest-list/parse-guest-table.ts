@@ -1,7 +1,12 @@
 import Papa from 'papaparse';
 import { normalizePhoneNumber } from '../phone-number';
 import { getColumnType, isMobileLabel, type ColumnType } from './column-type';
-import { findPhoneLikeTexts, selectPhoneInput, type GuestListRow } from './guest-list-row';
+import {
+  findPhoneLikeTexts,
+  hasLetterOrDigit,
+  selectPhoneInput,
+  type GuestListRow,
+} from './guest-list-row';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_ROW_COUNT = 10;
@@ -22,7 +27,7 @@ function parseRecords(text: string, delimiter: string): string[][] {
     : data;
   return records
     .map((cells) => cells.map((cell) => cell.replace(/\s+/g, ' ').trim()))
-    .filter((cells) => cells.some(Boolean));
+    .filter((cells) => cells.some(hasLetterOrDigit));
 }
 
 function countColumnTypes({ columnTypes }: GuestTable): number {
@@ -55,8 +60,12 @@ function findGuestTable(text: string): GuestTable | undefined {
 /** Finds by its content a phone or name column whose header is unknown. */
 function inferColumnTypes({ columnTypes, records }: GuestTable, defaultRegion: string | undefined) {
   const inferredTypes = [...columnTypes];
-  function assignColumnType(columnType: ColumnType, isMatch: (cell: string) => boolean) {
-    const columnIndex = inferredTypes.findIndex((knownType, index) => {
+  function assignColumnType(
+    columnType: ColumnType,
+    isMatch: (cell: string) => boolean,
+    columnCount?: number,
+  ) {
+    const columnIndex = inferredTypes.slice(0, columnCount).findIndex((knownType, index) => {
       const cells = records.flatMap((record) => record[index] || []);
       return !knownType && cells.filter(isMatch).length > cells.length / 2;
     });
@@ -66,7 +75,8 @@ function inferColumnTypes({ columnTypes, records }: GuestTable, defaultRegion: s
     assignColumnType('phone', (cell) => normalizePhoneNumber(cell, defaultRegion).isValid);
   }
   if (columnTypes.every((columnType) => !columnType || columnType === 'phone')) {
-    assignColumnType('fullName', (cell) => !/[\d@]/.test(cell));
+    // Text in a later column is more likely a note than a name.
+    assignColumnType('fullName', (cell) => !/[\d@]/.test(cell), 2);
   }
   return inferredTypes;
 }

@@ -1,0 +1,137 @@
+import { describe, expect, test } from 'vitest';
+import { classifyGuestRows } from './classify-guest-rows';
+import { inferGivenName } from './guest-name';
+import { parseGuestList } from './parse-guest-list';
+
+function importList(text, contextOverrides = {}) {
+  return classifyGuestRows(parseGuestList(text, 'US'), {
+    defaultRegion: 'US',
+    ownPhone: '+12025550100',
+    participants: [],
+    selectedInvitees: [],
+    ...contextOverrides,
+  });
+}
+
+function listNamesAndPhones(text) {
+  return importList(text).invitees.map(({ contactName, phone }) => [contactName, phone]);
+}
+
+const EQUIVALENT_LISTS = {
+  'clean CSV': 'Name,Phone\nJosé García,202-555-0143\nZoë Lin,+44 7400 123456',
+  'semicolons, CRLF and a byte order mark':
+    '\uFEFFsep=;\r\nName;Phone\r\nJosé García;202-555-0143\r\nZoë Lin;+44 7400 123456\r\n',
+  'tabs, letter case and swapped columns':
+    'CELL #\tfull_name\n2025550143\tJosé García\n+447400123456\tZoë Lin',
+  'title and empty rows':
+    'Hall members, 2027,\n,,\n\nName,Phone,\n\nJosé García,202-555-0143,\n,,\nZoë Lin,+44 7400 123456,',
+  'decomposed accents and padding':
+    'Name , Phone\n Jose\u0301\u00A0Garci\u0301a , 202-555-0143 \nZoe\u0308  Lin,\u202D+44 7400 123456\u202C',
+  'spreadsheet number formats': "Name,Phone\nJosé García,2025550143.0\nZoë Lin,'+447400123456",
+  'French headers': 'Nom;Prénom;Téléphone\nGarcía;José;2025550143\nLin;Zoë;+447400123456',
+  'unknown phone header':
+    'Name,Zip,Reach at\nJosé García,20001,2025550143\nZoë Lin,20002,+447400123456',
+  'unclosed quote': 'Name,Phone\n"José García,2025550143\nZoë Lin,+447400123456',
+  'Markdown table':
+    '| Name | Phone |\n|---|---|\n| José García | 2025550143 (cell) |\n| Zoë Lin | +447400123456 |',
+  'Google Contacts': [
+    'First Name,Last Name,Phonetic First Name,Notes,Phone 1 - Label,Phone 1 - Value,Phone 2 - Label,Phone 2 - Value',
+    'José,García,Ho-zay,"Met at work,\nlikes pie",Home,202-555-0199,Mobile,611 ::: 202-555-0143',
+    'Zoë,Lin,,,Mobile,+44 7400 123456 ::: +44 7400 123457,,',
+  ].join('\n'),
+  Outlook: [
+    "First Name,Middle Name,Last Name,Home Phone,Mobile Phone,Business Fax,Assistant's Name,Assistant's Phone",
+    'José,,García,202-555-0199,202-555-0143,,Pat,202-555-0198',
+    'Zoë,,Lin,+44 7400 123456,,202-555-0197,,',
+  ].join('\n'),
+  'CSV without a header':
+    '1,José García,jose@example.com,202-555-0143,vegan\n2,Zoë Lin,,+44 7400 123456,',
+  'typed note':
+    'Guest list\n\nFamily:\n1. José García - cell: (202) 555-0143\n• +44 7400 123456 Zoë Lin',
+  'single line': 'José García 202 555 0143, Zoë Lin <+44 7400 123456>',
+  'numbers under names': 'José García\n202-555-0143\n\nZoë Lin\n+44 7400 123456',
+  'second number': 'José García 202-555-0143 or 202-555-0199\nZoë Lin +447400123456',
+};
+
+describe('parseGuestList', () => {
+  test.each(Object.entries(EQUIVALENT_LISTS))('reads %s', (_description, text) => {
+    expect(importList(text)).toMatchObject({
+      invitees: [
+        { contactName: 'José García', displayName: 'José', phone: '+12025550143' },
+        { contactName: 'Zoë Lin', displayName: 'Zoë', phone: '+447400123456' },
+      ],
+      skippedRows: [],
+    });
+  });
+
+  test.each(['Name\nGrandma June\nSam Ortiz', 'Grandma June, Sam Ortiz'])(
+    'reads names without numbers from %j',
+    (text) => {
+      expect(listNamesAndPhones(text)).toEqual([
+        ['Grandma June', null],
+        ['Sam Ortiz', null],
+      ]);
+    },
+  );
+
+  test.each([', ', ' ', '\n'])('reads numbers without names, separated by %j', (separator) => {
+    expect(listNamesAndPhones(`202-555-0143${separator}202-555-0144`)).toEqual([
+      ['', '+12025550143'],
+      ['', '+12025550144'],
+    ]);
+  });
+
+  test.each(['', ' \n\n', 'Name,Phone\n'])('finds no row in %j', (text) => {
+    expect(parseGuestList(text, 'US')).toEqual([]);
+  });
+});
+
+describe('classifyGuestRows', () => {
+  test('gives a reason for every skipped row', () => {
+    const { invitees, skippedRows } = importList(
+      [
+        'Name,Phone,Email',
+        'Noor,202-555-0143',
+        'Noor again,+1 202 555 0143',
+        'Me,202-555-0100',
+        'Sam,202-555-0144',
+        'Theo,555-0123',
+        'Iris,1.20256E+10',
+        'grandma june,',
+        ',,pat@example.com',
+      ].join('\n'),
+      {
+        participants: [
+          { displayName: 'Sam', phone: '+12025550144' },
+          { displayName: 'Grandma June', phone: null },
+        ],
+      },
+    );
+    expect(invitees).toHaveLength(1);
+    expect(skippedRows.map(({ skipReason }) => skipReason)).toEqual([
+      'duplicateNumber',
+      'ownNumber',
+      'alreadyInvited',
+      'tooShort',
+      'scientificNotation',
+      'duplicateName',
+      'empty',
+    ]);
+  });
+
+  test('truncates names to the limits of the server', () => {
+    const [invitee] = importList(`Name,Phone\n${'🥧'.repeat(101)},2025550143`).invitees;
+    expect(invitee).toMatchObject({ contactName: '🥧'.repeat(100), displayName: '🥧'.repeat(40) });
+  });
+});
+
+test.each([
+  ['Noor Haddad (dentist)', 'Noor'],
+  ['Haddad, Noor', 'Noor'],
+  ['Sam Ortiz, Jr.', 'Sam'],
+  ['Grandma June', 'Grandma June'],
+  ['The Lins', 'The Lins'],
+  ['', ''],
+])('inferGivenName(%j) is %j', (fullName, expectedName) => {
+  expect(inferGivenName(fullName)).toBe(expectedName);
+});
