@@ -1,5 +1,5 @@
 import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
-import { object } from 'yup';
+import { object, type InferType } from 'yup';
 import { declareJsonResponse, type EndpointTable } from './endpoint';
 import { createEnumSchema, createTextSchema, idSchema } from './fields';
 
@@ -21,6 +21,7 @@ export const createReportSchema = object({
   targetId: idSchema.required(),
   reason: createTextSchema(MAX_TEXT_LENGTH.reportReason, { isMultiline: true }),
 });
+export type CreateReportInput = InferType<typeof createReportSchema>;
 
 export const moderationEndpoints = {
   blockParticipant: {

@@ -3,6 +3,8 @@ import { declareJsonResponse, type EndpointTable } from './endpoint';
 import { booleanSchema, displayNameSchema } from './fields';
 import type { Party } from './rsvp';
 
+export const PRIVACY_PAGE_PATH = '/privacy';
+
 export interface Profile {
   id: string;
   phone: string;
@@ -28,6 +30,7 @@ export const deleteProfileSchema = object({
   /** Also delete the user's messages and photos, instead of anonymizing them. */
   shouldDeleteContent: booleanSchema,
 });
+export type DeleteProfileInput = InferType<typeof deleteProfileSchema>;
 
 export const profileEndpoints = {
   getProfile: {

@@ -18,4 +18,16 @@ export const moderationMigration = `
     union all
     select block.blocker_user_id, participant.id
     from block join participant on participant.user_id = block.blocked_user_id;
+
+  create table report (
+    id integer generated always as identity primary key,
+    event_id uuid not null references event on delete cascade,
+    reporter_id uuid references participant on delete set null,
+    target_type text not null check (target_type in ('message', 'photo', 'event')),
+    target_id uuid not null,
+    reason text not null check (char_length(reason) <= 500),
+    created_at timestamptz not null,
+    unique (reporter_id, target_type, target_id)
+  );
+  create index on report (event_id);
 `;

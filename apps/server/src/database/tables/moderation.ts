@@ -1,3 +1,4 @@
+import type { ReportTargetType } from '@potluck/contract/moderation';
 import type { Generated } from 'kysely';
 
 export interface ModerationTables {
@@ -14,5 +15,15 @@ export interface ModerationTables {
   blockedParticipant: {
     blockerUserId: string;
     participantId: string;
+  };
+  /** An open report. Resolving one deletes it. */
+  report: {
+    id: Generated<number>;
+    eventId: string;
+    reporterId: string | null;
+    targetType: ReportTargetType;
+    targetId: string;
+    reason: string;
+    createdAt: Date;
   };
 }
