@@ -1,11 +1,12 @@
 import { COVER_THEMES, type CoverTheme } from '@potluck/domain/cover-theme';
 import type { EventStatus } from '@potluck/domain/event-phase';
 import { isValidTimeZone } from '@potluck/domain/event-time';
-import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
+import { MAX_PARTICIPANTS_PER_EVENT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import type { ParticipantRole, Rsvp } from '@potluck/domain/participant';
-import { object, type InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
 import { declareJsonResponse, FILE_RESPONSE, type EndpointTable, type Versioned } from './endpoint';
 import {
+  booleanSchema,
   createEnumSchema,
   createIntegerSchema,
   createNameSchema,
@@ -70,6 +71,14 @@ export const createEventSchema = updateEventSchema.shape({
 });
 export type CreateEventInput = InferType<typeof createEventSchema>;
 
+export const copyEventSchema = createEventSchema.shape({
+  /** Participants of the source event to invite to the copy. Unknown ids are skipped. */
+  participantIds: array(idSchema.required()).max(MAX_PARTICIPANTS_PER_EVENT),
+  /** The default is `true`. */
+  shouldCopyItems: booleanSchema,
+});
+export type CopyEventInput = InferType<typeof copyEventSchema>;
+
 export const eventEndpoints = {
   listEvents: {
     method: 'GET',
@@ -83,6 +92,14 @@ export const eventEndpoints = {
     path: '/events',
     access: 'session',
     bodySchema: createEventSchema,
+    response: declareJsonResponse<Versioned & { eventId: string }>(),
+  },
+  /** `eventId` and `eventVersion` in the response are those of the copy. */
+  copyEvent: {
+    method: 'POST',
+    path: '/events/:eventId/copies',
+    access: 'session',
+    bodySchema: copyEventSchema,
     response: declareJsonResponse<Versioned & { eventId: string }>(),
   },
   updateEvent: {

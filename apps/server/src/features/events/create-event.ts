@@ -3,7 +3,9 @@ import type { CreateEventInput } from '@potluck/contract/events';
 import { suggestCoverTheme } from '@potluck/domain/cover-theme';
 import { sql } from 'kysely';
 import type { EventRow, ParticipantRow } from '../../database/tables/events';
+import { getPermissionSubject } from '../../infrastructure/event-access';
 import { generatePersonalLinkTokens } from '../../infrastructure/link-token';
+import type { EventCommand } from '../../infrastructure/run-event-command';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { requireValidSchedule } from './require-valid-schedule';
@@ -11,11 +13,15 @@ import { requireValidSchedule } from './require-valid-schedule';
 /** For an account that has not finished Profile setup. */
 const DEFAULT_HOST_NAME = 'Host';
 
-/** The same host repeating an `id` gets the stored event, so a lost response can be retried. */
+/**
+ * The same host repeating an `id` gets the stored event, so a lost response can be retried.
+ * `populateEvent` runs as the host, in the transaction that inserts the event.
+ */
 export function createEvent(
   context: ServerContext,
   { userId }: { userId: string },
   input: CreateEventInput,
+  populateEvent?: (command: EventCommand) => Promise<void>,
 ) {
   return runTransaction(context, async (scope) => {
     const profile = await scope.transaction
@@ -30,7 +36,9 @@ export function createEvent(
 
     requireValidSchedule(input, scope.now);
     const event = await insertEvent(scope, userId, input);
-    await insertHost(scope, event, profile);
+    const actor = await insertHost(scope, event, profile);
+    const subject = getPermissionSubject(actor, { type: 'session' });
+    await populateEvent?.({ ...scope, event, actor, subject });
 
     const result = { eventId: event.id, eventVersion: event.version };
     scope.publishAfterCommit({ type: 'eventChanged', ...result, changedResourceTypes: ['event'] });
