@@ -29,6 +29,9 @@ const config: ExpoConfig = {
     supportsTablet: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: applicationId,
@@ -76,7 +79,8 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: PHOTOS_PERMISSION,
-        cameraPermission: 'Potluck uses the camera when you take a photo for an event’s album or your profile.',
+        cameraPermission:
+          'Potluck uses the camera when you take a photo for an event’s album or your profile.',
         microphonePermission: false,
       },
     ],

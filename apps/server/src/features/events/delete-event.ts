@@ -7,7 +7,10 @@ import type { ServerContext } from '../../infrastructure/server-context';
 import { notifyEventsDeleted } from '../notifications/notify';
 
 /** Deletes `events`, which the transaction has locked, with all their rows and photo files. */
-export async function deleteLockedEvents(scope: TransactionScope, events: EventRow[]): Promise<void> {
+export async function deleteLockedEvents(
+  scope: TransactionScope,
+  events: EventRow[],
+): Promise<void> {
   await notifyEventsDeleted(scope, events);
   // The outer query still sees the participants that the deletion cascades to.
   const participants = await scope.transaction
