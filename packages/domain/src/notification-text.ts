@@ -96,3 +96,11 @@ export function buildNotificationText(
       };
   }
 }
+
+export function buildPushBody(content: NotificationContent): string {
+  if (content.type === 'chat-message') {
+    return `${content.actorName ?? FORMER_MEMBER_NAME}: ${content.messageBody}`;
+  }
+  const { summary, detailLines } = buildNotificationText(content, 'en-US');
+  return [`${summary}.`, ...detailLines].join(' ');
+}

@@ -1,5 +1,7 @@
 import type { RsvpChoice } from './participant';
 
+export const NOTIFICATION_RETENTION_DAYS = 90;
+
 export interface NotifiedSchedule {
   startsAt: string;
   endsAt: string | null;
@@ -39,7 +41,7 @@ export type NotificationContent = NotificationDetails & {
 };
 
 /** The types that go by SMS to a recipient without a working push device. */
-export const SMS_NOTIFICATION_TYPES = [
+const SMS_NOTIFICATION_TYPES = [
   'invitation-received',
   'invite-reminder',
   'event-changed',
@@ -49,3 +51,7 @@ export const SMS_NOTIFICATION_TYPES = [
 
 export type SmsNotificationType = (typeof SMS_NOTIFICATION_TYPES)[number];
 export type SmsNotificationContent = NotificationContent & { type: SmsNotificationType };
+
+export function isSmsNotification(content: NotificationContent): content is SmsNotificationContent {
+  return SMS_NOTIFICATION_TYPES.some((type) => type === content.type);
+}

@@ -1,4 +1,3 @@
-import { find as findLinks } from 'linkifyjs';
 import { formatEventStartForSms, type EventTime } from './event-time-format';
 import type { SmsNotificationContent, SmsNotificationType } from './notification';
 import { describeScheduleChange, formatClaimList } from './notification-text';
@@ -13,13 +12,11 @@ const LINK_LABELS: Record<SmsNotificationType, string> = {
 
 // Control, zero-width and direction characters. U+200C and U+200D belong to scripts and emoji.
 const INVISIBLE_CHARACTER_PATTERN = /[\p{Cc}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/gu;
-// Phones also link these, which linkifyjs does not: any scheme, `www.`, IPv4, a host with a path.
-const URL_LIKE_PATTERN = /:\/\/|www\.|(\d{1,3}\.){3}\d|\w\.[a-z]{2,}\//i;
-
-function containsUrl(word: string): boolean {
-  const plainWord = word.replace(/\u200C|\u200D/g, '').replace(/。/g, '.');
-  return URL_LIKE_PATTERN.test(plainWord) || findLinks(plainWord).length > 0;
-}
+// A scheme, `www.`, an IPv4 address, a host with a path, or a host with a common top-level domain.
+const URL_PATTERN =
+  /:\/\/|\bwww\.|(\d{1,3}\.){3}\d|[\p{L}\d]\.(\p{L}{2,}[/?]\S|(com|net|org|info|biz|io|co|ly|me|app|xyz|link)\b)/iu;
+// A space after such a dot keeps `St.John` readable, and stops a phone from linking any other host.
+const HOST_DOT_PATTERN = /\.(?=[\u200C\u200D]*\p{L}[\p{L}\p{M}\u200C\u200D])/gu;
 
 /**
  * Drops the words of `text` that hold a URL, and replaces the punctuation that phone keyboards
@@ -33,7 +30,8 @@ function sanitizeUserText(text: string, fallbackText: string): string {
     .replace(/[\u2010-\u2015·•]/g, '-')
     .split(/\s+/)
     .map((word) => word.replace(INVISIBLE_CHARACTER_PATTERN, ''));
-  return words.filter((word) => word && !containsUrl(word)).join(' ') || fallbackText;
+  const remainingText = words.filter((word) => word && !URL_PATTERN.test(word)).join(' ');
+  return remainingText.replace(HOST_DOT_PATTERN, '. ') || fallbackText;
 }
 
 function formatSmsEventTime({ startsAt, endsAt, timeZone }: EventTime): string {

@@ -103,7 +103,7 @@ export async function notifyEventsDeleted(
   `.execute(scope.transaction);
 }
 
-/** Marks the event for `fanOutChatBursts`. While a mark exists, it writes nothing. */
+/** Marks the event for `chatBurstWorker`. While a mark exists, it writes nothing. */
 export async function notifyChatMessage(
   { transaction, event }: EventCommand,
   sequenceNumber: number,

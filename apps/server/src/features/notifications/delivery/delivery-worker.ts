@@ -1,0 +1,68 @@
+import dayjs from 'dayjs';
+import type { DeliveryChannel } from '../../../database/tables/notifications';
+import type { QueueWorker } from '../../../infrastructure/job-runner';
+import type { ServerContext } from '../../../infrastructure/server-context';
+import {
+  claimDeliveries,
+  extendLeases,
+  getUnsentOutcome,
+  LEASE_SECONDS,
+  type Delivery,
+} from './claim-deliveries';
+import { recordResults, type AttemptResult } from './record-results';
+
+/** A delivery that is still failing at this age fails for good. */
+export const DELIVERY_TIMEOUT_HOURS = 6;
+const LEASE_RENEWAL_INTERVAL_MS = (LEASE_SECONDS * 1000) / 4;
+
+interface DeliveryWorkerOptions {
+  channel: DeliveryChannel;
+  batchSize: number;
+  sendDeliveries(context: ServerContext, deliveries: Delivery[]): Promise<AttemptResult[]>;
+}
+
+function applyDeliveryTimeout({ delivery, status }: AttemptResult, now: Date): AttemptResult {
+  const hasTimedOut = dayjs(now).diff(delivery.createdAt, 'hour') >= DELIVERY_TIMEOUT_HOURS;
+  return { delivery, status: status === 'retry' && hasTimedOut ? 'failed' : status };
+}
+
+async function processDeliveryBatch(
+  context: ServerContext,
+  { channel, batchSize, sendDeliveries }: DeliveryWorkerOptions,
+): Promise<number> {
+  const deliveries = await claimDeliveries(context, channel, batchSize);
+  if (deliveries.length === 0) return 0;
+
+  const now = context.clock.getNow();
+  const results: AttemptResult[] = [];
+  const sendableDeliveries: Delivery[] = [];
+  for (const delivery of deliveries) {
+    const status = getUnsentOutcome(delivery, now);
+    if (status) results.push({ delivery, status });
+    else sendableDeliveries.push(delivery);
+  }
+
+  // Renewal keeps a second process from repeating the sends to a slow provider.
+  const renewalTimer = setInterval(() => {
+    extendLeases(context, deliveries).catch((error: unknown) =>
+      context.logger.warn({ err: error, channel }, 'lease renewal failed'),
+    );
+  }, LEASE_RENEWAL_INTERVAL_MS);
+  try {
+    const sendResults = await sendDeliveries(context, sendableDeliveries);
+    results.push(...sendResults.map((result) => applyDeliveryTimeout(result, now)));
+    await recordResults(context, results);
+  } finally {
+    clearInterval(renewalTimer);
+  }
+  // A batch of retries counts as 0, which paces the requests to a provider that is failing.
+  return results.filter(({ status }) => status !== 'retry').length;
+}
+
+/** Each channel has its own worker, so one provider's outage does not delay the other's. */
+export function defineDeliveryWorker(options: DeliveryWorkerOptions): QueueWorker {
+  return {
+    name: `deliver-${options.channel}`,
+    processBatch: (context) => processDeliveryBatch(context, options),
+  };
+}
