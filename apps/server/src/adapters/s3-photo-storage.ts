@@ -1,8 +1,10 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
 import type { PhotoStorage } from '../infrastructure/photo-storage';
 
-const DEFAULT_TIMEOUT_MS = 15_000;
-const RETRY_COUNT = 2;
+const DEFAULT_TIMEOUT_MS = 30_000;
+const MAX_ATTEMPT_COUNT = 4;
+const RETRY_DELAY_MS = 100;
 
 export interface S3PhotoStorageOptions {
   /** Virtual-hosted or path style, optionally followed by a key prefix. */
@@ -34,7 +36,7 @@ export class S3PhotoStorage implements PhotoStorage {
     timeoutMs = DEFAULT_TIMEOUT_MS,
     ...credentials
   }: S3PhotoStorageOptions) {
-    this.client = new AwsClient({ ...credentials, service: 's3', retries: RETRY_COUNT });
+    this.client = new AwsClient({ ...credentials, service: 's3' });
     this.bucketUrl = bucketUrl.replace(/\/$/, '');
     this.timeoutMs = timeoutMs;
   }
@@ -52,16 +54,20 @@ export class S3PhotoStorage implements PhotoStorage {
   }
 
   private async sendRequest(method: string, key: string, body?: Buffer): Promise<Buffer> {
-    const response = await this.client.fetch(`${this.bucketUrl}/${key}`, {
-      method,
-      body,
-      headers: body && { 'content-type': 'image/jpeg' },
-      signal: AbortSignal.timeout(this.timeoutMs),
-    });
-    const content = Buffer.from(await response.arrayBuffer());
-    if (response.ok) return content;
-    const s3Code = /<Code>(\w+)<\/Code>/.exec(content.toString())?.[1] ?? 'unknown';
-    throw new S3RequestError(method, response.status, s3Code);
+    // `AwsClient.fetch` attaches the signal to a temporary Request, and loses it to garbage collection.
+    const signal = AbortSignal.timeout(this.timeoutMs);
+    const headers = body && { 'content-type': 'image/jpeg' };
+    for (let attemptNumber = 1; ; attemptNumber += 1) {
+      const request = await this.client.sign(`${this.bucketUrl}/${key}`, { method, body, headers });
+      const response = await fetch(request, { signal });
+      const content = Buffer.from(await response.arrayBuffer());
+      if (response.ok) return content;
+      if (response.status < 500 || attemptNumber === MAX_ATTEMPT_COUNT) {
+        const s3Code = /<Code>(\w+)<\/Code>/.exec(content.toString())?.[1] ?? 'unknown';
+        throw new S3RequestError(method, response.status, s3Code);
+      }
+      await waitForTimeout(attemptNumber * RETRY_DELAY_MS);
+    }
   }
 }
 
