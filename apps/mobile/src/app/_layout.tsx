@@ -1,1 +1,3 @@
-export { Slot as default } from 'expo-router';
+export { CrashScreen as ErrorBoundary } from '../features/app-shell/crash-screen';
+export { LoadingIndicator as SuspenseFallback } from '../features/app-shell/loading-screen';
+export { RootLayout as default } from '../features/app-shell/root-layout';

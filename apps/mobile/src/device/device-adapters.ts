@@ -1,7 +1,9 @@
 import { createContext, useContext } from 'react';
 import type { ConnectivityAdapter } from './connectivity/connectivity-adapter';
 import type { ContactsAdapter } from './contacts/contacts-adapter';
+import type { ImageAdapter } from './images/image-adapter';
 import type { NetworkAdapter } from './network/network-adapter';
+import type { PushAdapter } from './push/push-adapter';
 import type { StorageAdapter } from './storage/storage-adapter';
 import type { TokenStorageAdapter } from './token-storage/token-storage-adapter';
 
@@ -9,7 +11,9 @@ import type { TokenStorageAdapter } from './token-storage/token-storage-adapter'
 export interface DeviceAdapters {
   connectivity: ConnectivityAdapter;
   contacts: ContactsAdapter;
+  images: ImageAdapter;
   network: NetworkAdapter;
+  push: PushAdapter;
   storage: StorageAdapter;
   tokenStorage: TokenStorageAdapter;
 }

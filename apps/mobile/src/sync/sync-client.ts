@@ -1,5 +1,11 @@
+import type { EndpointName } from '@potluck/contract/endpoints';
 import type { Principal } from '@potluck/domain/principal';
-import { ApiClient, type ApiCredentials } from './api-client';
+import {
+  ApiClient,
+  type ApiCredentials,
+  type ApiResponse,
+  type UntypedApiRequest,
+} from './api-client';
 import { persistQueryCache, QUERY_CACHE_STORAGE_NAME } from './cache/persist-query-cache';
 import { prefetchUpcomingEvents } from './cache/prefetch-upcoming-events';
 import { ReadCache } from './cache/read-cache';
@@ -9,6 +15,10 @@ import { eventWriteOutbox, type EventWrite } from './outbox/event-writes';
 import { OutboxRegistry } from './outbox/outbox-registry';
 import { PrincipalStorage } from './principal-storage';
 import type { SyncEnvironment } from './sync-environment';
+
+function isProfileResponse(response: unknown): response is ApiResponse<'getProfile'> {
+  return typeof response === 'object' && response !== null && 'profile' in response;
+}
 
 /** The API client, cache, outboxes and socket of one principal, or of nobody while signed out. */
 export class SyncClient {
@@ -73,6 +83,21 @@ export class SyncClient {
     this.stop();
     await this.outboxes.removeAllEntries();
     await this.storage.removeAllItems();
+  }
+
+  /** Sends a write that bypasses the outbox, and resolves once the reads in use show its effect. */
+  async sendMutation<Name extends EndpointName>(
+    endpointName: Name,
+    request?: UntypedApiRequest,
+  ): Promise<ApiResponse<Name>> {
+    const response = await this.apiClient.callEndpoint(endpointName, request);
+    if (!this.principal) return response;
+    const eventId = request?.params?.eventId;
+    if (eventId && endpointName === 'blockParticipant')
+      this.cache.messages.dropOlderMessages(eventId);
+    if (isProfileResponse(response)) this.cache.setProfile(response);
+    else await this.cache.refreshAfterMutation(eventId);
+    return response;
   }
 
   enqueueWrite(write: EventWrite): Promise<void> {

@@ -28,6 +28,10 @@ export class SyncRuntime {
     this.links = new LinkSessions(environment);
     this.anonymousClient = new SyncClient(environment);
     this.usesCookies = dependencies.tokenStorage.usesCookies;
+    this.connectionMonitor.resumeCount.subscribe(() => {
+      const { queryClient } = this.anonymousClient.cache;
+      void queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+    });
   }
 
   start(): Promise<void> {
@@ -55,7 +59,8 @@ export class SyncRuntime {
    */
   async findLinkClient(eventId: string): Promise<SyncClient | null> {
     const storedClient = await this.links.findClient(eventId);
-    if (storedClient || !this.usesCookies) return storedClient;
+    if (storedClient) return (await this.isAccountParticipant(eventId)) ? null : storedClient;
+    if (!this.usesCookies) return null;
     const response = await this.anonymousClient.apiClient
       .callApi('getEventPrincipal', { params: { eventId } })
       .catch((error: unknown) => {
@@ -64,5 +69,14 @@ export class SyncRuntime {
     if (response?.principal.type !== 'link') return null;
     await this.links.saveLink(response.principal);
     return this.links.findClient(eventId);
+  }
+
+  /** An account that takes part in the event has precedence over a link. */
+  private async isAccountParticipant(eventId: string): Promise<boolean> {
+    const response = await this.account
+      .getSyncClient()
+      ?.apiClient.callApi('getEventPrincipal', { params: { eventId } })
+      .catch(() => null);
+    return Boolean(response);
   }
 }

@@ -46,6 +46,17 @@ export class ReadCache {
     return this.getResponse('listEvents', UPCOMING_EVENTS_REQUEST)?.events ?? [];
   }
 
+  /** Whether a cached response shows that the principal takes part in the event. */
+  hasEvent(eventId: string): boolean {
+    const eventLists = this.queryClient.getQueriesData<ApiResponse<'listEvents'>>({
+      queryKey: ['listEvents'],
+    });
+    return (
+      this.getResponse('getEvent', { params: { eventId } }) !== undefined ||
+      eventLists.some(([, response]) => response?.events.some(({ id }) => id === eventId))
+    );
+  }
+
   /** The oldest version among the cached reads that show `resourceTypes` of the event. */
   getOldestEventVersion(eventId: string, resourceTypes: ResourceType[]): number {
     const responses = this.queryClient

@@ -1,8 +1,13 @@
 import type { CreateItemInput, SetItemClaimInput, UpdateItemInput } from '@potluck/contract/items';
-import { mergeDefinedFields } from './merge-defined-fields';
 import type { ItemClaimView, ItemView } from './views';
 
 type ClaimContext = Pick<ItemClaimView, 'participantId' | 'isEnteredByHost' | 'isUnconfirmed'>;
+
+/** Applies a request body as the server does: an absent field keeps its value. */
+function mergeDefinedFields<Row extends object>(row: Row, changes: Partial<Row>): Row {
+  const definedEntries = Object.entries(changes).filter(([, value]) => value !== undefined);
+  return { ...row, ...Object.fromEntries(definedEntries) };
+}
 
 function replaceClaims(item: ItemView, claims: ItemClaimView[]): ItemView {
   const claimedQuantity = claims.reduce((sum, { quantity }) => sum + quantity, 0);
@@ -46,7 +51,9 @@ export function applyItemUpdate(
   input: UpdateItemInput,
   isUnconfirmed?: boolean,
 ): ItemView {
-  return replaceClaims({ ...mergeDefinedFields(item, input), isUnconfirmed }, item.claims);
+  const updatedItem = mergeDefinedFields(item, input);
+  const course = updatedItem.category === 'food' ? updatedItem.course : null;
+  return replaceClaims({ ...updatedItem, course, isUnconfirmed }, item.claims);
 }
 
 export function buildItem(

@@ -1,7 +1,7 @@
 import type { EventDetail } from '@potluck/contract/event-detail';
+import { mergeParty } from '@potluck/domain/party';
 import { applyClaim, applyItemUpdate, buildItem, releaseClaim } from './apply-item-writes';
 import type { EventOutboxEntry, EventWrite } from './event-writes';
-import { mergeDefinedFields } from './merge-defined-fields';
 import { isEntryApplicable } from './outbox-entry';
 import type { EventDetailView, ItemView, ParticipantView } from './views';
 
@@ -26,7 +26,9 @@ function applyRsvp(
     status === 'pending',
   );
   const updateParticipant = (participant: ParticipantView): ParticipantView => ({
-    ...mergeDefinedFields(participant, body),
+    ...participant,
+    ...mergeParty({ dietaryNeedCounts: {}, dietaryNote: '', ...participant }, body),
+    rsvp: body.rsvp,
     ...(participant.rsvp !== body.rsvp && {
       respondedAt: createdAt,
       isRsvpEnteredByHost: isEnteredByHost,

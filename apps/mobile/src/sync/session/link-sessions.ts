@@ -3,12 +3,14 @@ import { ObservableValue } from '../observable-value';
 import { SyncClient } from '../sync-client';
 import type { SyncEnvironment } from '../sync-environment';
 
+const STORAGE_KEY_PREFIX = 'link-participant-id/';
+
 function getTokenName(eventId: string): string {
   return `link.${eventId}`;
 }
 
 function getStorageKey(eventId: string): string {
-  return `link-participant-id/${eventId}`;
+  return STORAGE_KEY_PREFIX + eventId;
 }
 
 /** The personal links that this device has opened: at most one per event. */
@@ -29,6 +31,14 @@ export class LinkSessions {
   /** `null` in a browser, where the link is a cookie. */
   getLinkToken(eventId: string): Promise<string | null> {
     return this.environment.tokenStorage.loadToken(getTokenName(eventId));
+  }
+
+  async listLinkTokens(): Promise<string[]> {
+    const eventIds = (await this.environment.storage.listKeys())
+      .filter((key) => key.startsWith(STORAGE_KEY_PREFIX))
+      .map((key) => key.slice(STORAGE_KEY_PREFIX.length));
+    const tokens = await Promise.all(eventIds.map((eventId) => this.getLinkToken(eventId)));
+    return tokens.filter((token) => token !== null);
   }
 
   /** Returns the running client of the event's stored link. It needs no network. */

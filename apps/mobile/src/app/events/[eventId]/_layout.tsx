@@ -1,0 +1,1 @@
+export { EventLayout as default } from '../../../features/app-shell/event-layout';

@@ -1,0 +1,20 @@
+import { reloadAppAsync } from 'expo';
+import { ErrorState } from '../../ui/error-state';
+import { Screen } from '../../ui/screen';
+import { UiProvider } from '../../ui/ui-provider';
+
+/** Replaces the root layout. It reloads the app, because `React.lazy` never retries a failed import. */
+export function CrashScreen() {
+  return (
+    <UiProvider>
+      <Screen>
+        <ErrorState
+          headingLevel={1}
+          title="Something went wrong"
+          message="Check your connection and try again. Anything waiting to be sent is safe."
+          onRetry={() => void reloadAppAsync()}
+        />
+      </Screen>
+    </UiProvider>
+  );
+}

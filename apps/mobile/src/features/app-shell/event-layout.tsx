@@ -1,0 +1,71 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { QueryStateView } from '../session/query-state-view';
+import { SyncClientProvider, useSyncClient } from '../session/sync-client-context';
+import { useSyncRuntime } from '../session/sync-runtime-context';
+import { EventIdContext } from '../session/use-event-id';
+import { useObservableValue } from '../session/use-observable-value';
+import { AuthRedirect } from './auth-redirect';
+import { LoadingIndicator } from './loading-screen';
+
+function RevokedLinkScreen() {
+  return (
+    <Screen>
+      <EmptyState
+        icon={Unlink}
+        headingLevel={1}
+        title="This link no longer works"
+        message="Ask the host for a new one, or sign in with the number that was invited."
+        action={{ label: 'Sign in', onPress: () => router.replace('/sign-in') }}
+      />
+    </Screen>
+  );
+}
+
+/** Acts as the account if it takes part in the event, and otherwise as the device's personal link. */
+function EventPrincipalGuard({ eventId }: { eventId: string }) {
+  const runtime = useSyncRuntime();
+  const accountClient = useSyncClient();
+  const linkRemovalCount = useObservableValue(runtime.links.removalCount);
+  const [initialRemovalCount] = useState(linkRemovalCount);
+  const [isAccountEvent] = useState(() => accountClient.cache.hasEvent(eventId));
+  const linkQuery = useQuery({
+    queryKey: ['linkClient', eventId, linkRemovalCount],
+    queryFn: () => runtime.findLinkClient(eventId),
+    enabled: !isAccountEvent,
+    gcTime: 0,
+    staleTime: 0,
+  });
+
+  const canUseAccount = accountClient.principal && (isAccountEvent || linkQuery.isFetched);
+  const syncClient = linkQuery.data ?? (canUseAccount ? accountClient : null);
+  if (syncClient) {
+    return (
+      <SyncClientProvider syncClient={syncClient}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SyncClientProvider>
+    );
+  }
+  if (linkQuery.data === null && linkRemovalCount > initialRemovalCount)
+    return <RevokedLinkScreen />;
+  return (
+    <Screen>
+      <QueryStateView query={linkQuery} loadingView={<LoadingIndicator />}>
+        {() => <AuthRedirect pathname="/sign-in" />}
+      </QueryStateView>
+    </Screen>
+  );
+}
+
+export function EventLayout() {
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  return (
+    <EventIdContext value={eventId}>
+      <EventPrincipalGuard key={eventId} eventId={eventId} />
+    </EventIdContext>
+  );
+}

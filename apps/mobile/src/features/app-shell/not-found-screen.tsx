@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+
+export function NotFoundScreen() {
+  return (
+    <Screen>
+      <EmptyState
+        icon={Compass}
+        headingLevel={1}
+        title="We can't find that page"
+        message="The link may be incomplete or out of date."
+        action={{ label: 'Go to Events', onPress: () => router.replace('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { Redirect } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { SyncClientProvider } from '../session/sync-client-context';
+import { useSyncRuntime } from '../session/sync-runtime-context';
+import { useProfile } from '../session/use-profile';
+import { useSession } from '../session/use-session';
+import { AuthRedirect, parseReturnPath } from './auth-redirect';
+import { LoadingScreen } from './loading-screen';
+
+/** `EventLayout` guards an event itself, because a personal link opens it without an account. */
+const PUBLIC_ROUTE_NAMES = ['sign-in', 'i/[token]', 'j/[token]', 'events/[eventId]', '+not-found'];
+
+type RouteGuardProps = PropsWithChildren<{ route: { name: string; params?: object } }>;
+
+function ProfileGuard({ route, children }: RouteGuardProps) {
+  const isNameMissing = useProfile()?.displayName === null;
+  const isAuthRoute = route.name === 'sign-in' || route.name === 'profile-setup';
+  const returnPath = isAuthRoute ? parseReturnPath(route.params) : undefined;
+
+  if (isNameMissing && route.name !== 'profile-setup') {
+    return <AuthRedirect pathname="/profile-setup" returnPath={returnPath} />;
+  }
+  return returnPath && !isNameMissing ? <Redirect href={returnPath} /> : children;
+}
+
+/** Wraps every root route. A route needs an account with a name unless it is listed as public. */
+export function RouteGuard({ route, children }: RouteGuardProps) {
+  const { anonymousClient } = useSyncRuntime();
+  const { state } = useSession();
+
+  if (state.status === 'loading') return <LoadingScreen />;
+  if (state.status === 'signedIn') {
+    return (
+      <SyncClientProvider syncClient={state.syncClient}>
+        <ProfileGuard route={route}>{children}</ProfileGuard>
+      </SyncClientProvider>
+    );
+  }
+  if (PUBLIC_ROUTE_NAMES.includes(route.name)) {
+    return <SyncClientProvider syncClient={anonymousClient}>{children}</SyncClientProvider>;
+  }
+  return (
+    <AuthRedirect pathname="/sign-in" returnPath={state.isRequestedByUser ? '/' : undefined} />
+  );
+}

@@ -1,0 +1,89 @@
+import { SPACING } from '@potluck/theme/tokens';
+import { setStringAsync } from 'expo-clipboard';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { ScrollView, StyleSheet } from 'react-native';
+import { eventWriteOutbox, type EventOutboxEntry } from '../../sync/outbox/event-writes';
+import { Banner } from '../../ui/banner';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/use-toast';
+import { describeWrite } from './describe-write';
+import { getErrorResponseMessage } from './error-messages';
+import { useOutbox } from './use-outbox';
+import { useOutboxEntries } from './use-outbox-entries';
+
+/** After this many failed attempts the user may discard a write, which frees the ones behind it. */
+const DISCARDABLE_ATTEMPT_COUNT = 3;
+
+function isFailedEntry({ status, failedAttemptCount }: EventOutboxEntry): boolean {
+  return (
+    status === 'rejected' ||
+    (status === 'pending' && failedAttemptCount >= DISCARDABLE_ATTEMPT_COUNT)
+  );
+}
+
+function FailedWriteBanner({
+  entry,
+  showsEventName,
+}: {
+  entry: EventOutboxEntry;
+  showsEventName: boolean;
+}) {
+  const { outbox } = useOutbox(eventWriteOutbox);
+  const showToast = useToast();
+  const { subject, typedText } = describeWrite(entry.write);
+  const titlePrefix = showsEventName && entry.write.eventName ? `${entry.write.eventName}: ` : '';
+  const discardEntry = () => void outbox.discardEntry(entry.id);
+  const quotation = typedText ? (
+    <Text variant="caption" selectable numberOfLines={4} style={styles.quotation}>
+      {typedText}
+    </Text>
+  ) : null;
+
+  async function copyText(text: string): Promise<void> {
+    if (await setStringAsync(text)) showToast('Copied');
+  }
+
+  if (!entry.error) {
+    return (
+      <Banner
+        icon={CircleAlert}
+        title={`${titlePrefix}${subject} hasn't gone through yet`}
+        message="We'll keep trying."
+        action={{ label: 'Discard', onPress: discardEntry }}
+      >
+        {quotation}
+      </Banner>
+    );
+  }
+  return (
+    <Banner
+      tone="danger"
+      icon={CircleAlert}
+      title={`${titlePrefix}${subject} didn't go through`}
+      message={getErrorResponseMessage(entry.error)}
+      action={typedText ? { label: 'Copy', onPress: () => void copyText(typedText) } : undefined}
+      onDismiss={discardEntry}
+    >
+      {quotation}
+    </Banner>
+  );
+}
+
+/** The writes that the server refused or that keep failing, for `eventId` or for every event. */
+export function RejectedWrites({ eventId }: { eventId?: string }) {
+  const failedEntries = useOutboxEntries(eventId).filter(isFailedEntry);
+  if (failedEntries.length === 0) return null;
+  return (
+    <ScrollView style={styles.list} contentContainerStyle={styles.content}>
+      {failedEntries.map((entry) => (
+        <FailedWriteBanner key={entry.id} entry={entry} showsEventName={!eventId} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, flexShrink: 0, maxHeight: 220 },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  quotation: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,31 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { getFirstSequenceNumber } from '../../sync/cache/message-history';
+import { listQueuedMessages } from '../../sync/outbox/list-queued-messages';
+import { useSyncClient } from './sync-client-context';
+import { useOutboxEntries } from './use-outbox-entries';
+
+/** `data` is in ascending order; `queuedMessages` follow it. */
+export function useChatMessages(eventId: string) {
+  const messageCache = useSyncClient().cache.messages;
+  const { data: history, error, refetch } = useQuery(messageCache.buildHistoryQuery(eventId));
+  const olderPage = useMutation({ mutationFn: () => messageCache.loadOlderMessages(eventId) });
+  const entries = useOutboxEntries(eventId);
+  const queuedMessages = useMemo(() => listQueuedMessages(history, entries), [history, entries]);
+  const hasOlderMessages = history !== undefined && getFirstSequenceNumber(history) > 1;
+
+  useEffect(() => () => messageCache.dropOlderMessages(eventId), [messageCache, eventId]);
+
+  return {
+    data: history?.messages,
+    error,
+    refetch,
+    queuedMessages,
+    hasOlderMessages,
+    isLoadingOlderMessages: olderPage.isPending,
+    olderMessagesError: olderPage.error,
+    loadOlderMessages() {
+      if (hasOlderMessages && !olderPage.isPending) olderPage.mutate();
+    },
+  };
+}

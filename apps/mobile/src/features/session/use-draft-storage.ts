@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { useSyncClient } from './sync-client-context';
+
+export interface DraftStorage<Draft> {
+  loadDraft(): Promise<Draft | null>;
+  saveDraft(draft: Draft): Promise<void>;
+  clearDraft(): Promise<void>;
+}
+
+/** Stores one JSON value for the current principal, until sign-out. */
+export function useDraftStorage<Draft>(draftName: string): DraftStorage<Draft> {
+  const { storage } = useSyncClient();
+  return useMemo(() => {
+    const storageName = `drafts/${draftName}`;
+    return {
+      loadDraft: async () => JSON.parse((await storage.getItem(storageName)) ?? 'null'),
+      saveDraft: (draft) => storage.setItem(storageName, JSON.stringify(draft)),
+      clearDraft: () => storage.removeItem(storageName),
+    };
+  }, [storage, draftName]);
+}

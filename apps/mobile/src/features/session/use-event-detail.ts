@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+import { applyOutboxEntries } from '../../sync/outbox/apply-outbox-entries';
+import type { EventDetailView } from '../../sync/outbox/views';
+import type { QueryState } from './query-state';
+import { useApiQuery } from './use-api-query';
+import { useOutboxEntries } from './use-outbox-entries';
+
+export function useEventDetail(eventId: string): QueryState<EventDetailView> {
+  const { data: detail, error, refetch } = useApiQuery('getEvent', { params: { eventId } });
+  const entries = useOutboxEntries();
+  const data = useMemo(() => detail && applyOutboxEntries(detail, entries), [detail, entries]);
+  return { data, error, refetch };
+}

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import type { ObservableValue } from '../../sync/observable-value';
+
+export function useObservableValue<Value>(observable: ObservableValue<Value>): Value {
+  return useSyncExternalStore(observable.subscribe, observable.getValue);
+}
