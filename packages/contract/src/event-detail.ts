@@ -14,6 +14,7 @@ export interface EventHeader extends EventSchedule {
   description: string;
   coverTheme: CoverTheme;
   status: EventStatus;
+  hostParticipantId: string;
   hostName: string;
   /** Counts changes of time or location. */
   scheduleRevision: number;

@@ -46,6 +46,20 @@ const settingSchemas = {
       /^(\*|([A-Z]{2}[\s,]+)*[A-Z]{2},?)$/,
       'SMS_ALLOWED_REGIONS must be * or region codes such as US,CA',
     ),
+  IOS_APP_ID: string().matches(
+    /^[A-Z0-9]{10}\.[\w.-]+$/,
+    'IOS_APP_ID must be <team id>.<bundle identifier>',
+  ),
+  ANDROID_PACKAGE_NAME: string(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: string()
+    .uppercase()
+    .default('')
+    .test(
+      'fingerprints',
+      'ANDROID_CERTIFICATE_FINGERPRINTS must list SHA-256 fingerprints',
+      (text) =>
+        splitList(text).every((fingerprint) => /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(fingerprint)),
+    ),
   LOAD_SHEDDING: boolean().default(true),
   MAX_REQUESTS_PER_IP_PER_HOUR: createLimitSetting(200),
   MAX_REQUESTS_PER_IP_PER_DAY: createLimitSetting(500),
@@ -80,6 +94,11 @@ export function readConfig(environment: Environment, webDirectory?: string) {
     isLoadSheddingEnabled: settings.LOAD_SHEDDING,
     /** The browser build; without it the server has only the API and the pages. */
     webDirectory,
+    appLinks: {
+      iosAppId: settings.IOS_APP_ID,
+      androidPackageName: settings.ANDROID_PACKAGE_NAME,
+      androidCertificateFingerprints: splitList(settings.ANDROID_CERTIFICATE_FINGERPRINTS),
+    },
     limits: {
       /** Code requests and group-link joins are counted separately against these two. */
       requestsPerIpPerHour: settings.MAX_REQUESTS_PER_IP_PER_HOUR,

@@ -24,3 +24,8 @@ export function readSettings<Shape extends ObjectShape>(environment: Environment
     );
   }
 }
+
+export function exitWithError(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}

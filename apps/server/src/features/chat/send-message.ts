@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { EventCaller } from '../../infrastructure/event-access';
 import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { buildChatBurstInsert } from '../notifications/notify';
 
 /** A repeated `id` returns the stored message, with or without an idempotency key. */
 export async function sendMessage(
@@ -24,7 +25,7 @@ export async function sendMessage(
           values (${id}, ${event.id}, ${sequenceNumber}, ${actor.id}, ${body}, ${caller.principal.type === 'link'}, ${now})
           on conflict (id) do nothing
           returning event_id, sequence_number
-        )
+        ), burst as (${buildChatBurstInsert(event.id, sequenceNumber)})
         update event set last_message_sequence_number = message.sequence_number
         from message where event.id = message.event_id
       `.execute(transaction);

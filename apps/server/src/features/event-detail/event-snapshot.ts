@@ -75,11 +75,15 @@ export async function loadEventSnapshot(
         'startsAt', ${formatInstantSql('starts_at')}, 'endsAt', ${formatInstantSql('ends_at')},
         'timeZone', time_zone, 'coverTheme', cover_theme, 'status', status,
         'scheduleRevision', schedule_revision, 'previousSchedule', previous_schedule,
-        'hostName', (select display_name from participant where event_id = event.id and role = 'host')
+        'hostParticipantId', host_participant_id, 'hostName', host_name
       ) as event,
       (${PARTICIPANTS_SQL}) as participants,
       (${ITEMS_SQL}) as items
-    from event where id = ${eventId}
+    from event cross join lateral (
+      select id as host_participant_id, display_name as host_name
+      from participant where event_id = event.id and role = 'host'
+    ) as host
+    where id = ${eventId}
   `.execute(database);
   const [snapshot] = rows;
   for (const { publicFields, avatarId } of snapshot?.participants ?? []) {
