@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { QueueWorker } from '../../infrastructure/job-runner';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { INITIAL_PUSH_OUTCOME_SQL } from './queue-guest-notifications';
 
 const BATCH_SIZE = 50;
 
@@ -29,9 +30,10 @@ async function upsertChatNotifications(
 ): Promise<void> {
   await sql`
     insert into notification (
-      type, deduplication_key, participant_id, actor_id, message_sequence_number, created_at, next_attempt_at)
+      type, deduplication_key, participant_id, actor_id, message_sequence_number,
+      created_at, next_attempt_at, outcome)
     select 'chat-message', 'chat', participant.id, message.author_id, message.sequence_number,
-      message.created_at, ${now}
+      message.created_at, ${now}, ${INITIAL_PUSH_OUTCOME_SQL}
     from ${buildBurstTable(bursts)}
     join participant on participant.event_id = burst.event_id
     left join notification as previous
@@ -59,7 +61,8 @@ async function upsertChatNotifications(
     on conflict (participant_id, deduplication_key) where deduplication_key is not null do update set
       id = default, actor_id = excluded.actor_id, created_at = excluded.created_at,
       message_sequence_number = excluded.message_sequence_number, is_read = false,
-      next_attempt_at = excluded.next_attempt_at, leased_until = null, attempt_count = 0, outcome = null
+      next_attempt_at = excluded.next_attempt_at, leased_until = null, attempt_count = 0,
+      outcome = excluded.outcome
   `.execute(transaction);
 }
 

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { EventRow } from '../../database/tables/events';
 import type { EventCommand } from '../../infrastructure/run-event-command';
 import type { TransactionScope } from '../../infrastructure/run-transaction';
-import { queueGuestNotifications } from './queue-guest-notifications';
+import { INITIAL_PUSH_OUTCOME_SQL, queueGuestNotifications } from './queue-guest-notifications';
 
 // Operations call these functions in the transaction that causes the notification.
 
@@ -48,8 +48,9 @@ export function buildRsvpNotificationInsert(
   { participantId, rsvp, releasedClaims = [] }: RsvpChange,
 ) {
   return sql`
-    insert into notification (type, participant_id, actor_id, details, created_at, next_attempt_at)
-    select 'rsvp-received', id, ${participantId}, ${{ rsvp, releasedClaims }}, ${now}, ${now}
+    insert into notification (type, participant_id, actor_id, details, created_at, next_attempt_at, outcome)
+    select 'rsvp-received', id, ${participantId}, ${{ rsvp, releasedClaims }}, ${now}, ${now},
+      ${INITIAL_PUSH_OUTCOME_SQL}
     from participant
     where event_id = ${event.id} and role <> 'guest' and removed_at is null and rsvp <> 'declined'
       and id <> ${actor.id} and id <> ${participantId}

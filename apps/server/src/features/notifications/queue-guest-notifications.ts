@@ -3,15 +3,18 @@ import { sql, type RawBuilder } from 'kysely';
 import type { SmsQuota } from '../../database/tables/notifications';
 import type { TransactionScope } from '../../infrastructure/run-transaction';
 
-/** For a query whose `participant` is the recipient. */
+// The exported fragments are for a query whose `participant` is the recipient.
+
 export const IS_REACHABLE_SQL = sql<boolean>`(
   participant.removed_at is null and (participant.phone is not null or participant.user_id is not null)
 )`;
 
-/** For a query whose `participant` is the recipient of a notification that may go by SMS. */
-export const INITIAL_CHANNEL_SQL = sql`
-  case when exists (select from push_device where user_id = participant.user_id) then 'push' else 'sms' end
-`;
+const HAS_PUSH_DEVICE_SQL = sql`exists (select from push_device where user_id = participant.user_id)`;
+
+export const INITIAL_CHANNEL_SQL = sql`case when ${HAS_PUSH_DEVICE_SQL} then 'push' else 'sms' end`;
+
+/** A notification that goes only by push enters the queue only if there is a device to send it to. */
+export const INITIAL_PUSH_OUTCOME_SQL = sql`case when not ${HAS_PUSH_DEVICE_SQL} then 'skipped' end`;
 
 interface GuestNotifications {
   type: SmsNotificationType;
