@@ -1,0 +1,63 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { DiskPhotoStorage } from '@potluck/server/adapters/disk-photo-storage';
+import { buildServer } from '@potluck/server/build-server';
+import { createDatabase } from '@potluck/server/database/database';
+import { migrateDatabase } from '@potluck/server/database/migrate';
+import { systemClock } from '@potluck/server/infrastructure/clock';
+import { StartupError } from '@potluck/server/infrastructure/settings';
+import closeWithGrace from 'close-with-grace';
+import { readDevConfig } from './dev-config';
+import { FakePushSender } from './fake-push-sender';
+import { FakeSmsSender } from './fake-sms-sender';
+import { findFreePort } from './find-free-port';
+import { startMetro } from './metro-process';
+import { registerMetroProxy } from './metro-proxy';
+import { printAddresses } from './print-addresses';
+import { registerSentMessagesPage } from './sent-messages-page';
+
+const DATA_DIRECTORY = fileURLToPath(new URL('../../../.data', import.meta.url));
+const DEFAULT_METRO_PORT = 8081;
+
+async function main(): Promise<void> {
+  await mkdir(DATA_DIRECTORY, { recursive: true });
+  const config = await readDevConfig(DATA_DIRECTORY);
+  const metroPort = await findFreePort(Number(process.env.METRO_PORT ?? DEFAULT_METRO_PORT));
+  const metro = startMetro({ metroPort, serverPort: config.port });
+
+  const database = createDatabase(config.databaseUrl);
+  await migrateDatabase(database);
+  const senders = {
+    smsSender: new FakeSmsSender(path.join(DATA_DIRECTORY, 'sms.log')),
+    pushSender: new FakePushSender(),
+  };
+  const photoStorage = new DiskPhotoStorage(path.join(DATA_DIRECTORY, 'photos'));
+  const { app, jobRunner } = await buildServer({
+    config,
+    database,
+    clock: systemClock,
+    photoStorage,
+    ...senders,
+  });
+  senders.smsSender.on('sent', ({ to, body }) => console.log(`Text to ${to}: ${body}`));
+
+  registerSentMessagesPage(app, senders);
+  await app.register((scope) => registerMetroProxy(scope, metroPort));
+  await metro.waitUntilListening();
+  await app.listen({ host: config.host, port: config.port });
+  jobRunner.start();
+  printAddresses(config, metroPort);
+
+  closeWithGrace(async ({ err: error }) => {
+    if (error) console.error(error);
+    await metro.stopMetro();
+    await app.close();
+    await database.destroy();
+  });
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+});
