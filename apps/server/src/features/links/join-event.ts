@@ -1,0 +1,121 @@
+import { ApiError } from '@potluck/contract/errors';
+import type { JoinWithAccountInput, JoinWithNameInput } from '@potluck/contract/links';
+import { DEFAULT_GUEST_NAME, type RsvpChoice } from '@potluck/domain/participant';
+import type { EventRow } from '../../database/tables/events';
+import type { AuthenticatedSession } from '../../infrastructure/authentication';
+import { getPermissionSubject, requirePermission } from '../../infrastructure/event-access';
+import { generatePersonalLinkTokens } from '../../infrastructure/link-token';
+import { consumeIpAddressLimits } from '../../infrastructure/rate-limit';
+import { copyProfileToParticipant } from '../../infrastructure/run-event-command';
+import {
+  lockEvents,
+  runTransaction,
+  type TransactionScope,
+} from '../../infrastructure/run-transaction';
+import type { ServerContext } from '../../infrastructure/server-context';
+import { requireParticipantCapacity } from '../invitations/insert-invitations';
+import { notifyRsvpReceived } from '../notifications/notify';
+import { setRsvp } from '../rsvp/set-rsvp';
+import { findAccountParticipant } from './account-participant';
+import { findIssuedToken, storeIssuedToken } from './issued-tokens';
+import { createLinkNotFoundError } from './link-errors';
+
+interface NewParticipant {
+  rsvp: RsvpChoice;
+  ipAddress: string;
+  displayName?: string;
+  userId?: string;
+}
+
+async function lockEventByGroupLink(scope: TransactionScope, token: string): Promise<EventRow> {
+  const { id } = await scope.transaction
+    .selectFrom('event')
+    .select('id')
+    .where('groupLinkToken', '=', token)
+    .executeTakeFirstOrThrow(createLinkNotFoundError);
+  const [event] = await lockEvents(scope, [id], ['participants']);
+  // A host may have replaced the link while this transaction waited for the lock.
+  if (event?.groupLinkToken !== token) throw createLinkNotFoundError();
+  return event;
+}
+
+/** Returns the token of the new participant's personal link. */
+async function addParticipant(
+  scope: TransactionScope,
+  event: EventRow,
+  { rsvp, ipAddress, displayName = DEFAULT_GUEST_NAME, userId }: NewParticipant,
+): Promise<string> {
+  const { transaction, now } = scope;
+  const subject = getPermissionSubject(
+    { role: 'guest', rsvp, hasAccountActed: false },
+    { type: userId ? 'session' : 'link' },
+  );
+  requirePermission('setOwnRsvp', { subject, event, now });
+  await consumeIpAddressLimits(scope, 'groupLinkJoins', ipAddress);
+  const { participantCount } = await transaction
+    .selectFrom('participant')
+    .select((builder) => builder.fn.countAll().as('participantCount'))
+    .where('eventId', '=', event.id)
+    .where('removedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  requireParticipantCapacity(Number(participantCount) + 1);
+
+  const tokens = generatePersonalLinkTokens();
+  const actor = await transaction
+    .insertInto('participant')
+    .values({
+      ...tokens,
+      eventId: event.id,
+      userId,
+      displayName,
+      rsvp,
+      respondedAt: now,
+      confirmedScheduleRevision: event.scheduleRevision,
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (userId) await copyProfileToParticipant(transaction, actor.id);
+  await notifyRsvpReceived({ ...scope, event, actor, subject }, { participantId: actor.id, rsvp });
+  return tokens.sharedLinkToken;
+}
+
+/** Always adds a participant: a typed name is never matched against the guest list. */
+export function joinEventWithName(
+  context: ServerContext,
+  ipAddress: string,
+  { token, idempotencyKey, displayName, rsvp }: JoinWithNameInput,
+) {
+  return runTransaction(context, async (scope) => {
+    const event = await lockEventByGroupLink(scope, token);
+    const issuedToken =
+      idempotencyKey && (await findIssuedToken(scope.transaction, event.id, idempotencyKey));
+    if (issuedToken) return { eventId: event.id, personalLinkToken: issuedToken };
+
+    const personalLinkToken = await addParticipant(scope, event, { displayName, rsvp, ipAddress });
+    if (idempotencyKey)
+      await storeIssuedToken(scope.transaction, event.id, idempotencyKey, personalLinkToken);
+    return { eventId: event.id, personalLinkToken };
+  });
+}
+
+/** For an account that is a participant already, this only sets the RSVP. */
+export async function joinEventWithAccount(
+  context: ServerContext,
+  session: AuthenticatedSession,
+  ipAddress: string,
+  { token, rsvp }: JoinWithAccountInput,
+) {
+  const { event, wasParticipant } = await runTransaction(context, async (scope) => {
+    const event = await lockEventByGroupLink(scope, token);
+    const participant = await findAccountParticipant(scope.transaction, event.id, session.userId);
+    if (participant?.removedAt)
+      throw new ApiError('PARTICIPANT_REMOVED', `the caller was removed from event ${event.id}`);
+    if (!participant)
+      await addParticipant(scope, event, { userId: session.userId, rsvp, ipAddress });
+    return { event, wasParticipant: participant !== undefined };
+  });
+  const eventId = event.id;
+  if (!wasParticipant) return { eventId, eventVersion: event.version };
+  return { eventId, ...(await setRsvp(context, { principal: session, eventId }, 'me', { rsvp })) };
+}
