@@ -38,7 +38,6 @@ export async function startSeaweedFs() {
       '-ip=127.0.0.1',
       '-master.telemetry=false',
       '-master.volumeSizeLimitMB=64',
-      '-volume.max=32',
       `-filer.localSocket=${directory}/filer.sock`,
       '-s3',
       '-s3.config=s3.json',
@@ -46,7 +45,12 @@ export async function startSeaweedFs() {
       `-s3.localSocket=${directory}/s3.sock`,
       ...PORT_FLAGS.map((flag, index) => `${flag}=${ports[index]}`),
     ],
-    { cwd: directory, stdio: 'ignore' },
+    // A new master delays every volume after the first by 15 seconds, and fails writes meanwhile.
+    {
+      cwd: directory,
+      stdio: 'ignore',
+      env: { ...process.env, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' },
+    },
   );
   await once(serverProcess, 'spawn').catch(() => {
     throw new Error('`weed` is not on PATH; install the conda-forge package seaweedfs');

@@ -1,3 +1,4 @@
+import { randomBytes, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
@@ -25,4 +26,36 @@ export function createUploadForm(content, fileName = 'IMG_0001.JPG') {
   const form = new FormData();
   form.append('file', new Blob([content]), fileName);
   return form;
+}
+
+/** Starts a sharp pipeline on random pixels, which compress to a large file. */
+export function createNoiseImage(width, height) {
+  return sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } });
+}
+
+export async function uploadTestPhoto(client, eventId, imageOptions) {
+  const body = createUploadForm(await createTestImage(imageOptions));
+  return (await client.callApi('uploadPhoto', { eventId, body })).photo;
+}
+
+/** Adds `copyCount` rows that share the files and the timestamp of `photo`. */
+export async function insertPhotoCopies({ database }, photo, copyCount) {
+  const row = await database
+    .selectFrom('photo')
+    .selectAll()
+    .where('id', '=', photo.id)
+    .executeTakeFirstOrThrow();
+  const { version } = await database
+    .updateTable('event')
+    .set((builder) => ({ version: builder('version', '+', copyCount) }))
+    .where('id', '=', row.eventId)
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  const copies = Array.from({ length: copyCount }, (_element, index) => ({
+    ...row,
+    id: randomUUID(),
+    contentHash: randomUUID(),
+    sequenceNumber: version - index,
+  }));
+  await database.insertInto('photo').values(copies).execute();
 }
