@@ -27,7 +27,7 @@ export function buildGroupLinkUrl(publicUrl: string, token: string): string {
 /** What a group link shows before joining: neither the address nor the guests. */
 export type EventPreview = Omit<
   EventHeader,
-  'locationText' | 'scheduleRevision' | 'previousSchedule'
+  'locationText' | 'hostParticipantId' | 'scheduleRevision' | 'previousSchedule'
 >;
 
 /** A participant without a number or an account, whose personal link the caller holds. */
