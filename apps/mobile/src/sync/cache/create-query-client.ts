@@ -1,5 +1,5 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { ConnectionError, hasErrorCode, isRejection } from '../api-errors';
+import { isRejection, isTransientServerError } from '../api-errors';
 import { computeRetryDelay, type SyncTiming } from '../sync-timing';
 import { parseQueryKey } from './query-keys';
 
@@ -31,11 +31,9 @@ export function createQueryClient(timing: SyncTiming): QueryClient {
         refetchOnWindowFocus: false,
         gcTime: Infinity,
         staleTime: STALE_TIME_MS,
-        retry: (retryCount, error) =>
-          retryCount < MAX_RETRY_COUNT &&
-          !isRejection(error) &&
-          !hasErrorCode(error, 'UNAUTHENTICATED') &&
-          !(error instanceof ConnectionError),
+        refetchInterval: ({ state }) =>
+          isTransientServerError(state.error) && timing.maxRetryDelayMs,
+        retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isTransientServerError(error),
         retryDelay: (retryCount) => computeRetryDelay(timing, retryCount + 1),
       },
       mutations: { networkMode: 'always', gcTime: 0 },
