@@ -28,6 +28,8 @@ interface OptionListProps<Value extends string> {
   searchLabel: string;
   options: readonly PickerOption<Value>[];
   selectedValue?: Value | null;
+  /** Replaces the search field and the list while `options` is empty. */
+  emptyView?: ReactNode;
   onSelect: (value: Value) => void;
 }
 
@@ -55,6 +57,7 @@ function OptionList<Value extends string>({
   searchLabel,
   options,
   selectedValue,
+  emptyView,
   onSelect,
 }: OptionListProps<Value>) {
   const [query, setQuery] = useState('');
@@ -71,6 +74,7 @@ function OptionList<Value extends string>({
     if (option && otherOptions.length === 0) onSelect(option.value);
   }
 
+  if (options.length === 0) return <View style={styles.list}>{emptyView}</View>;
   return (
     <>
       <SearchField

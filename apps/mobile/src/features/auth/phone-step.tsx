@@ -1,0 +1,107 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { requestCodeSchema } from '@potluck/contract/auth';
+import { ApiError } from '@potluck/contract/errors';
+import { SIGN_IN_CODE_LENGTH } from '@potluck/domain/limits';
+import { normalizePhoneNumber } from '@potluck/domain/phone-number';
+import { isPhoneRegion, parsePartialPhoneNumber } from '@potluck/domain/phone-regions';
+import { useForm, useWatch } from 'react-hook-form';
+import { Button } from '../../ui/button';
+import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
+import { FormScreen } from '../../ui/form-screen';
+import { FormTextField } from '../../ui/form-text-field';
+import { useOpenPrivacyPage } from '../profile/use-open-privacy-page';
+import { getErrorMessage } from '../session/error-messages';
+import { getDeviceRegion } from './countries';
+import { CountryPicker } from './country-picker';
+import type { CodeRequest } from './use-code-request';
+import { useCountdown } from './use-countdown';
+import { WelcomeHeader } from './welcome-header';
+
+export function usePhoneForm() {
+  return useForm({
+    resolver: yupResolver(requestCodeSchema),
+    defaultValues: { phone: '', defaultRegion: '' },
+  });
+}
+
+interface PhoneStepProps {
+  form: ReturnType<typeof usePhoneForm>;
+  codeRequest: CodeRequest;
+  onCodeSent: (phone: string) => void;
+}
+
+export function PhoneStep({ form, codeRequest, onCodeSent }: PhoneStepProps) {
+  const { control, handleSubmit, setError, setValue, clearErrors } = form;
+  const { phone: phoneText = '', defaultRegion = '' } = useWatch({ control });
+  const region = isPhoneRegion(defaultRegion) ? defaultRegion : getDeviceRegion();
+  const phoneResult = normalizePhoneNumber(phoneText, region);
+  const countdown = useCountdown(
+    phoneResult.isValid ? codeRequest.resendTimeByPhone[phoneResult.phone] : undefined,
+  );
+  const openPrivacyPage = useOpenPrivacyPage();
+
+  function handleTextChange(text: string) {
+    codeRequest.clearError();
+    // Formatting any other edit would move the cursor, or restore a deleted bracket.
+    const isDigitAppended = text.slice(0, -1) === phoneText && /^[+\d ()-]*\d$/.test(text);
+    if (isDigitAppended) setValue('phone', parsePartialPhoneNumber(text, region).formattedText);
+  }
+
+  const submitPhone = handleSubmit(async () => {
+    if (countdown || codeRequest.isPending) return;
+    if (!phoneResult.isValid) {
+      const message = getErrorMessage(
+        new ApiError('INVALID_PHONE_NUMBER', `phone is ${phoneResult.reason}`, {
+          reason: phoneResult.reason,
+        }),
+      );
+      setError('phone', { type: USER_MESSAGE_ERROR_TYPE, message }, { shouldFocus: true });
+    } else if (await codeRequest.requestCode(phoneResult.phone)) {
+      onCodeSent(phoneResult.phone);
+    }
+  });
+
+  return (
+    <FormScreen
+      footer={
+        <Button
+          label={countdown ? `Send code in ${countdown}` : 'Send code'}
+          isDisabled={countdown !== null}
+          isLoading={codeRequest.isPending}
+          onPress={submitPhone}
+        />
+      }
+    >
+      <WelcomeHeader />
+      <FormTextField
+        control={control}
+        name="phone"
+        label="Phone number"
+        hint={`We'll text you a ${SIGN_IN_CODE_LENGTH}-digit code. No password needed.`}
+        errorMessages={{ required: 'Enter your phone number' }}
+        error={codeRequest.errorMessage}
+        inputMode="tel"
+        autoComplete="tel"
+        enterKeyHint="send"
+        onChangeText={handleTextChange}
+        onSubmitEditing={() => submitPhone()}
+        leading={
+          <CountryPicker
+            region={parsePartialPhoneNumber(phoneText, region).region}
+            onChange={(selectedRegion) => {
+              setValue('defaultRegion', selectedRegion);
+              clearErrors();
+              codeRequest.clearError();
+            }}
+          />
+        }
+      />
+      <Button
+        label="How we use your number"
+        variant="plain"
+        size="small"
+        onPress={openPrivacyPage}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Block } from '@potluck/contract/moderation';
+import { formatRelativeTime } from '@potluck/domain/event-time-format';
+import { SPACING } from '@potluck/theme/tokens';
+import { FlashList } from '@shopify/flash-list';
+import Ban from 'lucide-react-native/icons/ban';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
+import { CardSegment, getSegmentPosition } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/use-toast';
+import { ConnectionBanner } from '../session/connection-banner';
+import { getErrorMessage } from '../session/error-messages';
+import { QueryStateView } from '../session/query-state-view';
+import { useApiMutation } from '../session/use-api-mutation';
+import { useApiQuery } from '../session/use-api-query';
+import { useNow } from '../session/use-now';
+
+export function BlockedPeopleScreen() {
+  const blocksQuery = useApiQuery('listBlocks', {});
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <ScreenHeader title="Blocked people" backHref="/settings" />
+      <ConnectionBanner />
+      <QueryStateView query={blocksQuery}>
+        {({ blocks }) => <BlockList blocks={blocks} />}
+      </QueryStateView>
+    </Screen>
+  );
+}
+
+function BlockList({ blocks }: { blocks: Block[] }) {
+  if (blocks.length === 0) {
+    return (
+      <EmptyState
+        icon={Ban}
+        title="You haven't blocked anyone"
+        message="You can block someone from a guest list, or from one of their messages or photos."
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={blocks}
+      keyExtractor={(block) => block.id}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <Text variant="caption" color="textMuted" style={styles.description}>
+          You don't see their messages or photos, and their invitations don't reach you.
+        </Text>
+      }
+      renderItem={({ item: block, index }) => (
+        <CardSegment position={getSegmentPosition(index, blocks.length)}>
+          <BlockRow block={block} />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+function BlockRow({ block: { id: blockId, displayName, createdAt } }: { block: Block }) {
+  const blockDeletion = useApiMutation('deleteBlock');
+  const showToast = useToast();
+  const now = useNow();
+
+  async function deleteBlock() {
+    try {
+      await blockDeletion.mutateAsync({ params: { blockId } });
+      showToast(`${displayName} is unblocked`, { tone: 'success' });
+    } catch (error) {
+      showToast(getErrorMessage(error), { tone: 'danger' });
+    }
+  }
+
+  return (
+    <ListRow
+      title={displayName}
+      subtitle={`Blocked ${formatRelativeTime(createdAt, now)}`}
+      leading={<Avatar name={displayName} />}
+      action={
+        <Button
+          label="Unblock"
+          aria-label={`Unblock ${displayName}`}
+          variant="tonal"
+          size="small"
+          isLoading={blockDeletion.isPending}
+          onPress={deleteBlock}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  description: { paddingBottom: SPACING.md },
+});

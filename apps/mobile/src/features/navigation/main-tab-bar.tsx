@@ -1,0 +1,68 @@
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@potluck/theme/tokens';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Images from 'lucide-react-native/icons/images';
+import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { createThemedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+const TABS = [
+  { routeName: 'index', label: 'Events', icon: CalendarDays },
+  { routeName: 'memories', label: 'Memories', icon: Images },
+  { routeName: 'settings', label: 'Settings', icon: Settings },
+];
+
+export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
+    <View
+      role="navigation"
+      aria-label="Main"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ routeName, label, icon }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          const color = isSelected ? 'accent' : 'textMuted';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+              style={styles.tab}
+            >
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                <Icon icon={icon} size={22} color={color} />
+              </View>
+              <Text variant="smallStrong" color={color} maxFontSizeMultiplier={1.5}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm, outlineOffset: -3 },
+  indicator: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+  },
+  selectedIndicator: { backgroundColor: colors.accentSurface },
+}));

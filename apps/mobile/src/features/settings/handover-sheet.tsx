@@ -1,0 +1,75 @@
+import type { Participant } from '@potluck/contract/event-detail';
+import type { EventSummary } from '@potluck/contract/events';
+import Users from 'lucide-react-native/icons/users';
+import { Avatar } from '../../ui/avatar';
+import { EmptyState } from '../../ui/empty-state';
+import { PickerSheet } from '../../ui/picker-sheet';
+import { SkeletonList } from '../../ui/skeleton';
+import { useConfirm } from '../../ui/use-confirm';
+import { useToast } from '../../ui/use-toast';
+import { getErrorMessage } from '../session/error-messages';
+import { QueryStateView } from '../session/query-state-view';
+import { useApiMutation } from '../session/use-api-mutation';
+import { useEventDetail } from '../session/use-event-detail';
+import { useImageSourceBuilder } from '../session/use-image-source';
+
+function canBecomeHost({ role, rsvp, hasAccountActed = false }: Participant): boolean {
+  return role !== 'host' && rsvp !== 'declined' && hasAccountActed;
+}
+
+export function HandoverSheet({ event, onClose }: { event: EventSummary; onClose: () => void }) {
+  const detailQuery = useEventDetail(event.id);
+  const roleUpdate = useApiMutation('setParticipantRole');
+  const buildImageSource = useImageSourceBuilder();
+  const requestConfirmation = useConfirm();
+  const showToast = useToast();
+  const candidates = detailQuery.data?.participants.filter(canBecomeHost) ?? [];
+
+  async function transferHostRole(participantId: string) {
+    const displayName = candidates.find(({ id }) => id === participantId)?.displayName;
+    const isConfirmed = await requestConfirmation({
+      title: `Make ${displayName} the host?`,
+      message: `${event.name} will be theirs. You'll be a co-host until you delete your account.`,
+      confirmLabel: 'Hand over',
+    });
+    if (!isConfirmed) return;
+    try {
+      await roleUpdate.mutateAsync({
+        params: { eventId: event.id, participantId },
+        body: { role: 'host' },
+      });
+      showToast(`${displayName} is now the host`, { tone: 'success' });
+    } catch (error) {
+      showToast(getErrorMessage(error), { tone: 'danger' });
+    }
+  }
+
+  return (
+    <PickerSheet
+      title="Choose a new host"
+      subtitle={event.name}
+      searchLabel="Search guests"
+      options={candidates.map(({ id, displayName, avatarUrl, role }) => ({
+        value: id,
+        label: displayName,
+        detail: role === 'cohost' ? 'Co-host' : undefined,
+        leading: (
+          <Avatar name={displayName} source={avatarUrl ? buildImageSource(avatarUrl) : null} />
+        ),
+      }))}
+      emptyView={
+        <QueryStateView query={detailQuery} loadingView={<SkeletonList />}>
+          {() => (
+            <EmptyState
+              icon={Users}
+              title="Nobody can take over yet"
+              message="Ask a guest to sign in to Potluck and answer the invitation, then come back."
+            />
+          )}
+        </QueryStateView>
+      }
+      onSelect={transferHostRole}
+      onClose={onClose}
+    />
+  );
+}

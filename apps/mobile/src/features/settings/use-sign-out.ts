@@ -1,0 +1,47 @@
+import { useConfirm } from '../../ui/use-confirm';
+import { useToast } from '../../ui/use-toast';
+import { getErrorMessage } from '../session/error-messages';
+import { useSession } from '../session/use-session';
+import { useUnsentWriteCount } from '../session/use-unsent-write-count';
+
+const CONFIRMATIONS = {
+  signOut: {
+    title: 'Sign out?',
+    message: 'Your events stay in your account. Drafts on this device are removed.',
+  },
+  signOutEverywhere: {
+    title: 'Sign out everywhere?',
+    message: "You'll be signed out on every phone and browser, including this one.",
+  },
+};
+
+function formatUnsentWriteWarning(unsentWriteCount: number): string {
+  const subject =
+    unsentWriteCount === 1 ? "1 change hasn't" : `${unsentWriteCount} changes haven't`;
+  return `${subject} been sent yet and will be lost.`;
+}
+
+/** Returns a function that asks for confirmation and then signs out. */
+export function useSignOut(): (method: keyof typeof CONFIRMATIONS) => Promise<void> {
+  const session = useSession();
+  const unsentWriteCount = useUnsentWriteCount();
+  const requestConfirmation = useConfirm();
+  const showToast = useToast();
+
+  return async (method) => {
+    const { title, message } = CONFIRMATIONS[method];
+    const hasUnsentWrites = unsentWriteCount > 0;
+    const isConfirmed = await requestConfirmation({
+      title,
+      message: hasUnsentWrites
+        ? `${formatUnsentWriteWarning(unsentWriteCount)} ${message}`
+        : message,
+      confirmLabel: hasUnsentWrites ? 'Sign out anyway' : 'Sign out',
+      isDestructive: hasUnsentWrites,
+    });
+    if (!isConfirmed) return;
+    await session[method]().catch((error: unknown) =>
+      showToast(getErrorMessage(error), { tone: 'danger' }),
+    );
+  };
+}
