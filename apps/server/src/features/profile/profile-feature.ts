@@ -1,6 +1,8 @@
 import { profileEndpoints } from '@potluck/contract/profile';
 import type { Feature } from '../../infrastructure/feature';
+import { clearSessionCookie } from '../../infrastructure/http/credential-cookies';
 import { defineRoute } from '../../infrastructure/http/define-route';
+import { deleteProfile } from './delete-profile';
 import { getProfile } from './get-profile';
 import { updateProfile } from './update-profile';
 
@@ -12,5 +14,10 @@ export const profileFeature: Feature = {
     defineRoute(profileEndpoints.updateProfile, async ({ context, session, body }) => ({
       profile: await updateProfile(context, session.userId, body),
     })),
+    defineRoute(profileEndpoints.deleteProfile, async ({ context, session, body, reply }) => {
+      await deleteProfile(context, session.userId, body);
+      clearSessionCookie(reply, context.config);
+      return {};
+    }),
   ],
 };

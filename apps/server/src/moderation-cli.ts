@@ -1,0 +1,19 @@
+import { buildServer } from './build-server';
+import { createDependencies } from './create-dependencies';
+import { parseOperatorCommand } from './features/moderation/operator-commands';
+import { exitWithError } from './infrastructure/settings';
+
+async function main(): Promise<void> {
+  const runCommand = parseOperatorCommand(process.argv.slice(2));
+  const dependencies = await createDependencies(process.env);
+  // This process neither listens nor runs jobs: the running servers notify and delete files.
+  const { app, context } = await buildServer(dependencies);
+  try {
+    console.log(await runCommand(context));
+  } finally {
+    await app.close();
+    await dependencies.database.destroy();
+  }
+}
+
+main().catch(exitWithError);
