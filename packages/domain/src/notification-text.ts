@@ -1,5 +1,6 @@
 import { isSameInstant } from './event-schedule';
 import { formatEventTimeRange, type EventTime } from './event-time-format';
+import { formatConjunction } from './menu/labels';
 import type { NotificationContent, NotifiedClaim, ScheduleChange } from './notification';
 import { FORMER_MEMBER_NAME, type RsvpChoice } from './participant';
 
@@ -17,8 +18,7 @@ export function formatClaimList(claims: NotifiedClaim[]): string {
     .slice(0, MAX_LISTED_CLAIM_COUNT)
     .map(({ itemName, quantity }) => (quantity > 1 ? `${itemName} (${quantity})` : itemName));
   const omittedCount = claims.length - labels.length;
-  const lastLabel = omittedCount > 0 ? `${omittedCount} more` : labels.pop();
-  return [labels.join(', '), lastLabel].filter(Boolean).join(' and ');
+  return formatConjunction(omittedCount > 0 ? [...labels, `${omittedCount} more`] : labels);
 }
 
 /** Returns one sentence, with the new and the old value, for a changed time and one for a location. */

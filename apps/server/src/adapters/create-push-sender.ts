@@ -1,3 +1,4 @@
+import { Agent } from 'undici';
 import { string } from 'yup';
 import type { PushSender } from '../infrastructure/push-sender';
 import { readSettings, type Environment } from '../infrastructure/settings';
@@ -6,8 +7,13 @@ import { readProviderTimeoutMs } from './provider-timeout';
 
 export function createPushSender(environment: Environment): PushSender {
   const settings = readSettings(environment, { EXPO_ACCESS_TOKEN: string() });
+  const timeoutMs = readProviderTimeoutMs(environment);
   return new ExpoPushSender({
     accessToken: settings.EXPO_ACCESS_TOKEN,
-    timeoutMs: readProviderTimeoutMs(environment),
+    httpAgent: new Agent({
+      connectTimeout: timeoutMs,
+      headersTimeout: timeoutMs,
+      bodyTimeout: timeoutMs,
+    }),
   });
 }

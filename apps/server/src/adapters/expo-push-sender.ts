@@ -1,6 +1,5 @@
-import { Expo, type ExpoPushErrorReceipt } from 'expo-server-sdk';
+import { Expo, type ExpoClientOptions, type ExpoPushErrorReceipt } from 'expo-server-sdk';
 import pThrottle from 'p-throttle';
-import { Agent } from 'undici';
 import type {
   PushFailure,
   PushFailureKind,
@@ -12,6 +11,8 @@ import type {
 import { buildExpoPushMessage } from './expo-push-message';
 
 const MAX_MESSAGES_PER_SECOND = 600;
+// The SDK repeats a request twice after a 429. Longer waits are left to the delivery queue.
+const SDK_RETRY_DELAY_MS = 250;
 
 const FAILURE_KINDS_BY_ERROR: Partial<Record<string, PushFailureKind>> = {
   DeviceNotRegistered: 'deviceNotRegistered',
@@ -59,16 +60,8 @@ export class ExpoPushSender implements PushSender {
     this.expo.sendPushNotificationsAsync(batch.map(buildExpoPushMessage)),
   );
 
-  constructor({ accessToken, timeoutMs }: { accessToken?: string; timeoutMs: number }) {
-    this.expo = new Expo({
-      accessToken,
-      retryMinTimeout: 250,
-      httpAgent: new Agent({
-        connectTimeout: timeoutMs,
-        headersTimeout: timeoutMs,
-        bodyTimeout: timeoutMs,
-      }),
-    });
+  constructor(options: Partial<Pick<ExpoClientOptions, 'accessToken' | 'httpAgent'>>) {
+    this.expo = new Expo({ ...options, retryMinTimeout: SDK_RETRY_DELAY_MS });
   }
 
   async sendPushMessages(pushMessages: PushMessage[]): Promise<PushTicket[]> {

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { EventRow } from '../../database/tables/events';
 import type { EventCommand } from '../../infrastructure/run-event-command';
 import type { TransactionScope } from '../../infrastructure/run-transaction';
+import { IS_BLOCKED_SQL, IS_WITHDRAWN_SQL, NOTIFICATION_JOINS_SQL } from './notification-query';
 import { INITIAL_PUSH_OUTCOME_SQL, queueGuestNotifications } from './queue-guest-notifications';
 
 // Operations call these functions in the transaction that causes the notification.
@@ -90,17 +91,19 @@ export async function notifyEventsDeleted(
     upcomingEvents.map(({ id }) => id),
   );
   await sql`
+    with notice as (
+      select notification.id, event.host_id, recipient.user_id, recipient.phone,
+        jsonb_build_object(
+          'id', event.id, 'name', event.name, 'starts_at', event.starts_at, 'ends_at', event.ends_at,
+          'time_zone', event.time_zone, 'cover_theme', event.cover_theme) as event_snapshot
+      from notification ${NOTIFICATION_JOINS_SQL}
+      where recipient.event_id = any(${events.map(({ id }) => id)}::uuid[]) and type = 'event-cancelled'
+        and not ${IS_WITHDRAWN_SQL} and not ${IS_BLOCKED_SQL}
+    )
     update notification set
-      participant_id = null,
-      actor_id = event.host_id,
-      user_id = participant.user_id,
-      phone = case when participant.user_id is null and outcome is null then participant.phone end,
-      deleted_event = jsonb_build_object(
-        'id', event.id, 'name', event.name, 'starts_at', event.starts_at,
-        'time_zone', event.time_zone, 'cover_theme', event.cover_theme)
-    from participant join event on event.id = participant.event_id
-    where event.id = any(${events.map(({ id }) => id)}::uuid[]) and participant.removed_at is null
-      and notification.participant_id = participant.id and type = 'event-cancelled'
+      participant_id = null, deleted_event = event_snapshot, actor_id = host_id, user_id = notice.user_id,
+      phone = case when notice.user_id is null and outcome is null then notice.phone end
+    from notice where notification.id = notice.id
   `.execute(scope.transaction);
 }
 
