@@ -95,6 +95,11 @@ export const setItemClaimSchema = object({
 });
 export type SetItemClaimInput = InferType<typeof setItemClaimSchema>;
 
+/** In a form, releasing is an action of its own rather than a quantity of 0. */
+export const claimFormSchema = setItemClaimSchema.shape({
+  quantity: quantityNeededSchema.required(),
+});
+
 export const itemEndpoints = {
   createItem: {
     method: 'POST',

@@ -40,6 +40,15 @@ export interface ItemWithClaims extends ItemFields {
   claims: ClaimFields[];
 }
 
+/** Food and drinks can have a dish name, diets and allergens. */
+export function isConsumable({ category }: Pick<ItemFields, 'category'>): boolean {
+  return category === 'food' || category === 'drink';
+}
+
+export function hasFood(items: readonly Pick<ItemFields, 'category'>[]): boolean {
+  return items.some(({ category }) => category === 'food');
+}
+
 /** Returns 0 for an item that is not food and states no serving count. */
 export function getServingCountPerUnit(
   item: Pick<ItemFields, 'category' | 'servingCountPerUnit'>,

@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import { isDiet } from '../dietary-needs';
 import {
   COURSE_PLURAL_LABELS,
@@ -5,7 +6,7 @@ import {
   formatConjunction,
   formatNeedCount,
 } from './labels';
-import type { CourseCoverage, NeedCoverage } from './menu-coverage';
+import type { CourseCoverage, MenuCoverage, NeedCoverage } from './menu-coverage';
 import { formatMainForNeed } from './requested-need';
 
 /** "Enough", "for 16" or "None yet", beside the name of the course. */
@@ -32,4 +33,16 @@ export function formatNeedCoverage({
   if (!isCovered) return `${people}, no ${formatMainForNeed(need)} yet`;
   const declaration = isDiet(need) ? need : `made without ${formatAllergens([need])}`;
   return `${people}: ${formatConjunction([...new Set(dishNames)])}, marked ${declaration}`;
+}
+
+/** "Maybe, not counted: 3 more people and desserts for 8", or `null` when nothing is tentative. */
+export function formatTentativeCoverage({ maybeCount, courses }: MenuCoverage): string | null {
+  const phrases = courses
+    .filter(({ tentativeServingCount }) => tentativeServingCount > 0)
+    .map(
+      ({ course, tentativeServingCount }) =>
+        `${COURSE_PLURAL_LABELS[course].toLowerCase()} for ${tentativeServingCount}`,
+    );
+  if (maybeCount > 0) phrases.unshift(`${maybeCount} more ${pluralize('person', maybeCount)}`);
+  return phrases.length > 0 ? `Maybe, not counted: ${formatConjunction(phrases)}` : null;
 }

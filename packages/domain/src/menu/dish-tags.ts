@@ -1,4 +1,5 @@
 import {
+  ALLERGEN_DECLARATION_VALUES,
   ALLERGENS,
   DIETS,
   isDiet,
@@ -8,7 +9,7 @@ import {
   type DietaryNeed,
 } from '../dietary-needs';
 import type { DishTags } from '../item';
-import { DIETARY_NEED_LABELS, formatAllergens } from './labels';
+import { ALLERGEN_DECLARATION_LABELS, DIETARY_NEED_LABELS, formatAllergens } from './labels';
 
 /** A dish cannot both suit the diet and contain one of its allergens. */
 const EXCLUDED_ALLERGENS: Record<Diet, readonly Allergen[]> = {
@@ -54,17 +55,15 @@ export function createTagsForNeed(need: DietaryNeed | undefined): DishTags {
   };
 }
 
-export function listDeclaredAllergens(
-  tags: DishTags,
-  declaration: AllergenDeclaration,
-): Allergen[] {
-  return ALLERGENS.filter((allergen) => tags.allergenDeclarations[allergen] === declaration);
-}
-
-export function listUnknownAllergens(tags: DishTags): Allergen[] {
-  return ALLERGENS.filter(
+/** "Not stated: gluten and soy. Ask the cook.", or `null` when every allergen is declared. */
+export function formatUnknownAllergens(tags: DishTags): string | null {
+  const allergens = ALLERGENS.filter(
     (allergen) => !tags.allergenDeclarations[allergen] && !isDeclaredToSuit(tags, allergen),
   );
+  if (allergens.length === 0) return null;
+  return allergens.length === ALLERGENS.length
+    ? 'Allergens not stated. Ask the cook.'
+    : `Not stated: ${formatAllergens(allergens)}. Ask the cook.`;
 }
 
 export interface DishTagLabel {
@@ -79,10 +78,13 @@ export function listDishTagLabels(tags: DishTags): DishTagLabel[] {
     (diet) => tags.suitableDiets.includes(diet) && !(isVegan && diet === 'vegetarian'),
   ).map((diet): DishTagLabel => ({ type: 'diet', text: DIETARY_NEED_LABELS[diet] }));
 
-  const containedAllergens = formatAllergens(listDeclaredAllergens(tags, 'contains'));
-  if (containedAllergens) labels.push({ type: 'contains', text: `Contains ${containedAllergens}` });
-  const omittedAllergens = formatAllergens(listDeclaredAllergens(tags, 'madeWithout'));
-  if (omittedAllergens)
-    labels.push({ type: 'madeWithout', text: `Made without ${omittedAllergens}` });
+  for (const type of ALLERGEN_DECLARATION_VALUES) {
+    const allergens = ALLERGENS.filter((allergen) => tags.allergenDeclarations[allergen] === type);
+    if (allergens.length === 0) continue;
+    labels.push({
+      type,
+      text: `${ALLERGEN_DECLARATION_LABELS[type]} ${formatAllergens(allergens)}`,
+    });
+  }
   return labels;
 }

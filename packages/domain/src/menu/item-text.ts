@@ -1,9 +1,16 @@
 import pluralize from 'pluralize';
 import type { ClaimFields, ItemFields, ItemWithClaims } from '../item';
+import type { Rsvp } from '../participant';
 
 const MAX_SHARED_ITEM_COUNT = 12;
 /** One English word, other than an abbreviation ("kg") or a word without a plural. */
 const INFLECTABLE_UNIT_PATTERN = /^(?!(dozen|doz|each|gal|lbs|tbsp|tsp)$)[a-z]{3,}$/i;
+
+/** Why a claim is left out of the coverage, by the claimant's RSVP. */
+export const TENTATIVE_CLAIM_LABELS: Partial<Record<Rsvp, string>> = {
+  maybe: 'maybe',
+  pending: 'no answer yet',
+};
 
 type ItemQuantities = Pick<ItemWithClaims, 'quantityNeeded' | 'remainingQuantity' | 'unit'>;
 
@@ -51,6 +58,18 @@ export function formatClaim(
   if (!dishName) return prefix + amount;
   if (item.unit) return `${prefix}${amount} of ${dishName}`;
   return quantity > 1 ? `${prefix}${amount} × ${dishName}` : prefix + dishName;
+}
+
+/** The qualifications of a claim: "maybe", "no answer yet", "entered by the host". */
+export function listClaimRemarks(
+  claim: { isEnteredByHost: boolean },
+  claimant: { rsvp: Rsvp },
+): string[] {
+  const tentativeLabel = TENTATIVE_CLAIM_LABELS[claimant.rsvp];
+  return [
+    ...(tentativeLabel ? [tentativeLabel] : []),
+    ...(claim.isEnteredByHost ? ['entered by the host'] : []),
+  ];
 }
 
 /** The message of "Share what's still needed". */

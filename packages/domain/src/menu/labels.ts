@@ -3,6 +3,7 @@ import {
   DIETARY_NEEDS,
   isDiet,
   type Allergen,
+  type AllergenDeclaration,
   type DietaryNeed,
   type DietaryNeedCounts,
 } from '../dietary-needs';
@@ -43,6 +44,11 @@ export const DIETARY_NEED_LABELS: Record<DietaryNeed, string> = {
   sesame: 'Sesame',
   fish: 'Fish',
   shellfish: 'Shellfish',
+};
+
+export const ALLERGEN_DECLARATION_LABELS: Record<AllergenDeclaration, string> = {
+  contains: 'Contains',
+  madeWithout: 'Made without',
 };
 
 /** "a", "a and b", "a, b and c". Hermes has no `Intl.ListFormat`. */

@@ -1,4 +1,5 @@
 import { DIETARY_NEEDS, type DietaryNeed, type DietaryNeedCounts } from '../dietary-needs';
+import { computeHeadcount, type PartySize } from '../headcount';
 import {
   COURSES,
   getClaimServingCount,
@@ -12,7 +13,7 @@ import { findRequestedNeed } from './requested-need';
 
 /** The response of `getEvent` has this shape, for hosts and guests alike. */
 export interface MenuCoverageInput {
-  participants: readonly { id: string; rsvp: Rsvp; adultCount: number; childCount: number }[];
+  participants: readonly (PartySize & { id: string; rsvp: Rsvp })[];
   items: readonly ItemWithClaims[];
   /** Sums over the participants who are going. */
   dietaryNeedTotals: DietaryNeedCounts;
@@ -72,11 +73,9 @@ export function computeMenuCoverage({
   items,
   dietaryNeedTotals,
 }: MenuCoverageInput): MenuCoverage {
-  const [goingCount = 0, maybeCount = 0] = ['going', 'maybe'].map((rsvp) =>
-    participants
-      .filter((participant) => participant.rsvp === rsvp)
-      .reduce((sum, { adultCount, childCount }) => sum + adultCount + childCount, 0),
-  );
+  const headcount = computeHeadcount(participants);
+  const goingCount = headcount.going.personCount;
+  const maybeCount = headcount.maybe.personCount;
   const foodItems = items.filter((item) => item.category === 'food');
   if (foodItems.length === 0) return { goingCount, maybeCount, courses: [], needs: [] };
 

@@ -1,7 +1,7 @@
 import { DIETARY_NEEDS, isDiet, type DietaryNeed } from '../dietary-needs';
 import type { ItemFields } from '../item';
 import { formatAllergens } from './labels';
-import { tokenizeDishName } from './similar-dishes';
+import { getDishNameKey } from './similar-dishes';
 
 /** "vegan main", "main made without peanuts" */
 export function formatMainForNeed(need: DietaryNeed): string {
@@ -20,17 +20,13 @@ export function createItemForNeed(need: DietaryNeed): ItemFields {
   };
 }
 
-function getNameKey(name: string): string {
-  return tokenizeDishName(name).join(' ');
-}
-
 const NEEDS_BY_NAME_KEY = new Map(
-  DIETARY_NEEDS.map((need) => [getNameKey(formatMainForNeed(need)), need]),
+  DIETARY_NEEDS.map((need) => [getDishNameKey(formatMainForNeed(need)), need]),
 );
 
 /** The inverse of `createItemForNeed`. It also recognizes a typed name such as "Vegan mains". */
 export function findRequestedNeed(
   item: Pick<ItemFields, 'name' | 'course'>,
 ): DietaryNeed | undefined {
-  return item.course === 'main' ? NEEDS_BY_NAME_KEY.get(getNameKey(item.name)) : undefined;
+  return item.course === 'main' ? NEEDS_BY_NAME_KEY.get(getDishNameKey(item.name)) : undefined;
 }

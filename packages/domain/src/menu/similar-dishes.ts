@@ -1,22 +1,26 @@
 import pluralize from 'pluralize';
 import type { ItemWithClaims } from '../item';
+import { normalizeSearchText } from '../search-text';
 
 const STOP_WORDS = new Set(['a', 'an', 'and', 'n', 'of', 'some', 'the', 'with']);
-const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036F]|['’]/g;
+const APOSTROPHE_PATTERN = /['’]/g;
 const WORD_SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u2010-\u2027]+/;
 
 /**
  * The words of a name without case, accents, punctuation and stop words. Each is in the plural,
  * which is unambiguous where the singular is not ("brownies": "brownie" or "browny").
  */
-export function tokenizeDishName(name: string): string[] {
-  return name
-    .normalize('NFKD')
-    .replace(ACCENT_OR_APOSTROPHE_PATTERN, '')
-    .toLowerCase()
+function tokenizeDishName(name: string): string[] {
+  return normalizeSearchText(name)
+    .replace(APOSTROPHE_PATTERN, '')
     .split(WORD_SEPARATOR_PATTERN)
     .filter((word) => word && !STOP_WORDS.has(word))
     .map((word) => pluralize.plural(word));
+}
+
+/** Equal for names that differ only in case, accents, punctuation, stop words or plurals. */
+export function getDishNameKey(name: string): string {
+  return tokenizeDishName(name).join(' ');
 }
 
 function isSubset(tokens: string[], otherTokens: string[]): boolean {

@@ -1,3 +1,4 @@
+import { computeHeadcount } from '../headcount';
 import { COURSES, DEFAULT_FOOD_SERVING_COUNT, ITEM_CATEGORIES, type ItemFields } from '../item';
 import { MAX_ITEM_QUANTITY } from '../limits';
 import type { MenuCoverageInput } from './menu-coverage';
@@ -13,9 +14,8 @@ const TEMPLATE_GROUPS: Pick<ItemFields, 'category' | 'course'>[] = [
 
 /** Everyone who has not declined, because a host plans the list before the RSVPs arrive. */
 export function getExpectedHeadcount(participants: MenuCoverageInput['participants']): number {
-  const personCount = participants
-    .filter(({ rsvp }) => rsvp !== 'declined')
-    .reduce((sum, { adultCount, childCount }) => sum + adultCount + childCount, 0);
+  const { going, maybe, pending } = computeHeadcount(participants);
+  const personCount = going.personCount + maybe.personCount + pending.personCount;
   return participants.length > 1 ? personCount : Math.max(personCount, DEFAULT_EXPECTED_HEADCOUNT);
 }
 

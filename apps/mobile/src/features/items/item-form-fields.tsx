@@ -1,0 +1,74 @@
+import type { CreateItemInput } from '@potluck/contract/items';
+import { COURSES, getServingCountPerUnit, ITEM_CATEGORIES } from '@potluck/domain/item';
+import { MAX_SERVING_COUNT_PER_UNIT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
+import { CATEGORY_LABELS, COURSE_LABELS } from '@potluck/domain/menu/labels';
+import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
+import { ChoiceGroup } from '../../ui/choice-group';
+import { FormTextField } from '../../ui/form-text-field';
+import { Disclosure } from './disclosure';
+import { FormCountField } from './form-count-field';
+
+const CATEGORY_OPTIONS = ITEM_CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
+const COURSE_OPTIONS = COURSES.map((value) => ({ value, label: COURSE_LABELS[value] }));
+
+interface ItemFieldProps {
+  control: Control<CreateItemInput>;
+}
+
+export function CategoryFields({ control }: ItemFieldProps) {
+  const { field: categoryField } = useController({ control, name: 'category' });
+  const { field: courseField } = useController({ control, name: 'course' });
+  return (
+    <>
+      <ChoiceGroup
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        value={categoryField.value}
+        onChange={(category) => {
+          categoryField.onChange(category);
+          if (category !== 'food') courseField.onChange(null);
+        }}
+      />
+      {categoryField.value === 'food' && (
+        <ChoiceGroup
+          label="Course (optional)"
+          options={COURSE_OPTIONS}
+          value={courseField.value}
+          onChange={(course) => courseField.onChange(course === courseField.value ? null : course)}
+        />
+      )}
+    </>
+  );
+}
+
+export function UnitFields({ control, onSubmit }: ItemFieldProps & { onSubmit: () => void }) {
+  const category = useWatch({ control, name: 'category' });
+  const { errors, defaultValues } = useFormState({ control });
+  return (
+    <Disclosure
+      label="Unit and servings"
+      isInitiallyExpanded={Boolean(defaultValues?.unit || defaultValues?.servingCountPerUnit)}
+      hasError={Boolean(errors.unit ?? errors.servingCountPerUnit)}
+    >
+      <FormTextField
+        control={control}
+        name="unit"
+        label="Unit"
+        placeholder="bottles, trays, dozen"
+        autoCapitalize="none"
+        characterLimit={MAX_TEXT_LENGTH.itemUnit}
+        returnKeyType="done"
+        onSubmitEditing={onSubmit}
+      />
+      <FormCountField
+        control={control}
+        name="servingCountPerUnit"
+        label="Servings"
+        description="In each one"
+        defaultValue={getServingCountPerUnit({ category, servingCountPerUnit: null })}
+        maximum={MAX_SERVING_COUNT_PER_UNIT}
+        onSubmitEditing={onSubmit}
+      />
+    </Disclosure>
+  );
+}

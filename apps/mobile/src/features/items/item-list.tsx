@@ -1,0 +1,107 @@
+import { groupItems } from '@potluck/domain/menu/item-groups';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useMemo } from 'react';
+import type { EventDetailView, ItemView } from '../../sync/outbox/views';
+import { Button } from '../../ui/button';
+import { CardSegment, getSegmentPosition, type SegmentPosition } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { FloatingActionButton } from '../../ui/floating-action-button';
+import { SectionHeading } from '../../ui/section-heading';
+import { EventTabList } from '../event-detail/event-tab-list';
+import { CoverageCard } from '../menu/coverage-card';
+import { HostTools } from '../menu/host-tools';
+import { useEventPermissions } from '../session/use-event-permissions';
+import { ItemRow } from './item-row';
+import type { OpenItemSheet } from './item-sheet-state';
+
+type ItemListRow =
+  | { type: 'heading'; key: string; label: string }
+  | { type: 'item'; key: string; item: ItemView; position: SegmentPosition };
+
+function buildRows(items: ItemView[]): ItemListRow[] {
+  return groupItems(items).flatMap((group): ItemListRow[] => [
+    { type: 'heading', key: group.key, label: group.label },
+    ...group.items.map((item, index): ItemListRow => ({
+      type: 'item',
+      key: item.id,
+      item,
+      position: getSegmentPosition(index, group.items.length),
+    })),
+  ]);
+}
+
+interface ItemListProps {
+  detail: EventDetailView;
+  onOpenSheet: OpenItemSheet;
+}
+
+export const ItemList = memo(function ItemList({ detail, onOpenSheet }: ItemListProps) {
+  const { event, items, participants, viewerParticipantId } = detail;
+  const { isPermitted } = useEventPermissions(event.id);
+  const rows = useMemo(() => buildRows(items), [items]);
+  const participantsById = useMemo(
+    () => new Map(participants.map((participant) => [participant.id, participant])),
+    [participants],
+  );
+  const canContribute = isPermitted('contributeItems');
+  const canManage = isPermitted('manageItems');
+  const lockedButtonState = event.status === 'cancelled' ? 'disabled' : 'hidden';
+  const addAction = {
+    label: 'Add item',
+    icon: Plus,
+    onPress: () => onOpenSheet({ type: 'addItem' }),
+  };
+
+  function openTemplates() {
+    onOpenSheet({ type: 'template' });
+  }
+
+  return (
+    <>
+      <EventTabList
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        ListHeaderComponent={canContribute && <CoverageCard detail={detail} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={CookingPot}
+            title={canContribute ? 'Nothing in the pot yet' : 'Nothing in the pot'}
+            message={
+              canContribute
+                ? "Add what's needed, or what you're bringing."
+                : 'This event had no list of things to bring.'
+            }
+            action={canContribute ? addAction : undefined}
+          >
+            {canManage && (
+              <Button variant="plain" label="Start from a template" onPress={openTemplates} />
+            )}
+          </EmptyState>
+        }
+        ListFooterComponent={
+          canManage && items.length > 0 ? (
+            <HostTools detail={detail} onOpenTemplates={openTemplates} />
+          ) : null
+        }
+        renderItem={({ item: row }) =>
+          row.type === 'heading' ? (
+            <SectionHeading title={row.label} />
+          ) : (
+            <CardSegment position={row.position}>
+              <ItemRow
+                item={row.item}
+                participantsById={participantsById}
+                viewerParticipantId={viewerParticipantId}
+                claimButtonState={canContribute ? 'enabled' : lockedButtonState}
+                onOpenSheet={onOpenSheet}
+              />
+            </CardSegment>
+          )
+        }
+      />
+      {canContribute && items.length > 0 && <FloatingActionButton {...addAction} />}
+    </>
+  );
+});

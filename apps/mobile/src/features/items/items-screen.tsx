@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useEventDetail } from '../session/use-event-detail';
+import { useEventId } from '../session/use-event-id';
+import { ItemList } from './item-list';
+import type { ItemSheetState } from './item-sheet-state';
+import { ItemSheets } from './item-sheets';
+
+export function ItemsScreen() {
+  const { data: detail } = useEventDetail(useEventId());
+  const [sheet, setSheet] = useState<ItemSheetState>();
+  // The event's layout shows the loading and error states.
+  if (!detail) return null;
+  return (
+    <>
+      <ItemList detail={detail} onOpenSheet={setSheet} />
+      {sheet && (
+        <ItemSheets
+          sheet={sheet}
+          detail={detail}
+          onOpenSheet={setSheet}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { isDiet, type DietaryNeed } from '@potluck/domain/dietary-needs';
+import { formatNeedCoverage } from '@potluck/domain/menu/coverage-text';
+import { formatConjunction } from '@potluck/domain/menu/labels';
+import type { NeedCoverage } from '@potluck/domain/menu/menu-coverage';
+import { createItemForNeed, formatMainForNeed } from '@potluck/domain/menu/requested-need';
+import Check from 'lucide-react-native/icons/check';
+import Leaf from 'lucide-react-native/icons/leaf';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { generateId } from '../../device/generate-id';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
+import { useEnqueueWrite } from '../session/use-enqueue-write';
+
+/** A longer list is shortened to one row fewer, so that the items stay within reach. */
+const MAX_UNCOLLAPSED_NEED_COUNT = 4;
+
+function NeedGapBanner({ coverage, onAdd }: { coverage: NeedCoverage; onAdd: () => void }) {
+  const { need, isRequested, tentativeDishNames } = coverage;
+  const addAction = {
+    label: 'Add',
+    accessibilityLabel: `Add a ${formatMainForNeed(need)}`,
+    onPress: onAdd,
+  };
+  return (
+    <Banner
+      icon={isDiet(need) ? Leaf : TriangleAlert}
+      message={formatNeedCoverage(coverage)}
+      action={isRequested ? undefined : addAction}
+    >
+      {isRequested && (
+        <Text variant="small" color="warning">
+          On the list, waiting for a cook
+        </Text>
+      )}
+      {tentativeDishNames.length > 0 && (
+        <Text variant="small" color="warning">
+          Maybe: {formatConjunction(tentativeDishNames)}
+        </Text>
+      )}
+    </Banner>
+  );
+}
+
+/** Gaps come first. */
+export function NeedCoverageList({ eventId, needs }: { eventId: string; needs: NeedCoverage[] }) {
+  const enqueueWrite = useEnqueueWrite();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = needs.length > MAX_UNCOLLAPSED_NEED_COUNT;
+  const visibleNeeds = [...needs]
+    .sort((left, right) => Number(left.isCovered) - Number(right.isCovered))
+    .slice(0, isCollapsible && !isExpanded ? MAX_UNCOLLAPSED_NEED_COUNT - 1 : undefined);
+
+  function addItemForNeed(need: DietaryNeed) {
+    void enqueueWrite('createItem', {
+      params: { eventId },
+      body: { id: generateId(), ...createItemForNeed(need) },
+    });
+  }
+
+  return (
+    <>
+      {visibleNeeds.map((coverage) =>
+        coverage.isCovered ? (
+          <Banner
+            key={coverage.need}
+            tone="success"
+            icon={Check}
+            message={formatNeedCoverage(coverage)}
+          />
+        ) : (
+          <NeedGapBanner
+            key={coverage.need}
+            coverage={coverage}
+            onAdd={() => addItemForNeed(coverage.need)}
+          />
+        ),
+      )}
+      {isCollapsible && (
+        <Button
+          variant="plain"
+          size="small"
+          label={isExpanded ? 'Show fewer' : `Show all ${needs.length} dietary needs`}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </>
+  );
+}
