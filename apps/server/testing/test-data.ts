@@ -8,11 +8,12 @@ const AREA_CODES = [
   304, 305, 307, 308, 309, 310, 312, 313, 314, 315, 316, 317, 318, 319, 401, 402, 404, 405, 406,
   407, 408, 409, 410, 412, 413, 414, 415, 417, 419, 501, 502,
 ];
-let generatedPhoneCount = 0;
+// Jest's workers share one server, so each starts in a range of its own.
+let nextPhoneIndex = Number(process.env.JEST_WORKER_ID ?? 0) * 1000;
 
 /** Returns an unused number from the ranges reserved for fiction. Area code 202 is left free. */
 export function generatePhone() {
-  const index = generatedPhoneCount++;
+  const index = nextPhoneIndex++ % (AREA_CODES.length * 100);
   return `+1${AREA_CODES[Math.floor(index / 100)]}55501${String(index % 100).padStart(2, '0')}`;
 }
 

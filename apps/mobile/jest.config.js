@@ -1,0 +1,44 @@
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'uqr',
+];
+
+function createProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  const [transformer, babelOptions] = require(`${preset}/jest-preset`).transform['\\.[jt]sx?$'];
+  // Screens load lazily, and Jest has no dynamic import of its own.
+  const transformation = [
+    transformer,
+    {
+      ...babelOptions,
+      presets: ['babel-preset-expo'],
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  ];
+  return {
+    preset,
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    testEnvironment: '<rootDir>/testing/backend-environment.js',
+    setupFilesAfterEnv: ['<rootDir>/testing/native-module-mocks.ts'],
+    transform: { '\\.[jt]sx?$': transformation, '\\.mjs$': transformation },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+      '/testing/.+\\.js$',
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/testing/start-backend.js',
+  globalTeardown: '<rootDir>/testing/stop-backend.js',
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};
