@@ -6,7 +6,7 @@ import { buildServer } from '@potluck/server/build-server';
 import { createDatabase } from '@potluck/server/database/database';
 import { migrateDatabase } from '@potluck/server/database/migrate';
 import { systemClock } from '@potluck/server/infrastructure/clock';
-import { StartupError } from '@potluck/server/infrastructure/settings';
+import { exitWithError } from '@potluck/server/infrastructure/settings';
 import closeWithGrace from 'close-with-grace';
 import { readDevConfig } from './dev-config';
 import { FakePushSender } from './fake-push-sender';
@@ -57,7 +57,4 @@ async function main(): Promise<void> {
   });
 }
 
-main().catch((error: unknown) => {
-  console.error(error instanceof StartupError ? error.message : error);
-  process.exit(1);
-});
+main().catch(exitWithError);
