@@ -52,7 +52,8 @@ export function isValidTimeZone(timeZone: string): boolean {
   }
 }
 
-function parseAsUtc(localDateTime: LocalDateTime): number {
+/** Returns the timestamp at which a UTC clock shows `localDateTime`. */
+export function parseAsUtc(localDateTime: LocalDateTime): number {
   return Date.parse(`${localDateTime}:00Z`);
 }
 

@@ -1,0 +1,1 @@
+export { DefaultTabRedirect as default } from '../../../../features/event-detail/default-tab-redirect';

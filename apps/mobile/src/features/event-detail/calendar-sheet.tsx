@@ -1,0 +1,56 @@
+import { buildEndpointPath } from '@potluck/contract/endpoint';
+import type { EventHeader } from '@potluck/contract/event-detail';
+import { eventEndpoints } from '@potluck/contract/events';
+import { buildGoogleCalendarUrl } from '@potluck/domain/event-links';
+import { buildFileName } from '@potluck/domain/file-name';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Download from 'lucide-react-native/icons/download';
+import { downloadFile } from '../../device/files/download-file';
+import { ActionSheet } from '../../ui/action-sheet';
+import { useOpenUrl } from '../../ui/use-open-url';
+import { useToast } from '../../ui/use-toast';
+import { getErrorMessage } from '../session/error-messages';
+import { useImageSourceBuilder } from '../session/use-image-source';
+import { useIsOnline } from '../session/use-is-online';
+
+interface CalendarSheetProps {
+  event: EventHeader;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function CalendarSheet({ event, ...sheetProps }: CalendarSheetProps) {
+  const buildSource = useImageSourceBuilder();
+  const isOnline = useIsOnline();
+  const openUrl = useOpenUrl();
+  const showToast = useToast();
+
+  function downloadCalendarFile() {
+    const path = buildEndpointPath(eventEndpoints.getCalendarFile, { eventId: event.id });
+    const fileName = buildFileName(event.name, 'ics');
+    downloadFile({ ...buildSource(path), fileName, mimeType: 'text/calendar' }).catch(
+      (error: unknown) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    );
+  }
+
+  return (
+    <ActionSheet
+      {...sheetProps}
+      title="Add to calendar"
+      actions={[
+        {
+          label: 'Google Calendar',
+          icon: CalendarPlus,
+          onPress: () => openUrl(buildGoogleCalendarUrl(event)),
+        },
+        {
+          label: 'Calendar file',
+          description: isOnline ? 'For Apple Calendar, Outlook and others' : 'Needs a connection',
+          icon: Download,
+          isDisabled: !isOnline,
+          onPress: downloadCalendarFile,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import type { EventDetail } from '@potluck/contract/event-detail';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Trash from 'lucide-react-native/icons/trash';
+import { ActionSheet } from '../../ui/action-sheet';
+import { useConfirm } from '../../ui/use-confirm';
+import { useToast } from '../../ui/use-toast';
+import { useExportActions } from '../menu/use-export-actions';
+import { useModerationActions } from '../moderation/use-moderation-actions';
+import { getErrorMessage } from '../session/error-messages';
+import { useApiMutation } from '../session/use-api-mutation';
+import { useEventPermissions } from '../session/use-event-permissions';
+
+interface EventMenuProps {
+  detail: EventDetail;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
+  const { event, viewer } = detail;
+  const { isPermitted } = useEventPermissions(event.id);
+  const { getReportAction, getBlockAction, reportSheet } = useModerationActions(event.id);
+  const exportActions = useExportActions(detail);
+  const cancellation = useApiMutation('cancelEvent');
+  const deletion = useApiMutation('deleteEvent');
+  const chatStateUpdate = useApiMutation('updateChatState');
+  const requestConfirmation = useConfirm();
+  const showToast = useToast();
+  const params = { eventId: event.id };
+  const isHosting = isPermitted('viewPrivateGuestData');
+
+  /** Resolves with whether `request` succeeded. */
+  async function reportOutcome(request: Promise<unknown>, successMessage: string) {
+    try {
+      await request;
+      showToast(successMessage, { tone: 'success' });
+      return true;
+    } catch (error) {
+      showToast(getErrorMessage(error), { tone: 'danger' });
+      return false;
+    }
+  }
+
+  async function cancelEvent() {
+    const isConfirmed = await requestConfirmation({
+      title: `Cancel ${event.name}?`,
+      message:
+        "Everyone invited will be told, and answers and the list will be locked. You can't undo this.",
+      confirmLabel: 'Cancel event',
+      cancelLabel: 'Keep event',
+      isDestructive: true,
+    });
+    if (isConfirmed) await reportOutcome(cancellation.mutateAsync({ params }), 'Event cancelled');
+  }
+
+  async function deleteEvent() {
+    const guestNotice = isPermitted('cancelEvent') ? " Guests will be told it's cancelled." : '';
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${event.name}?`,
+      message: `Its guest list, items, chat and photos will be gone for everyone.${guestNotice} You can't undo this.`,
+      confirmLabel: 'Delete',
+      cancelLabel: 'Keep event',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    if (await reportOutcome(deletion.mutateAsync({ params }), 'Event deleted'))
+      router.dismissTo('/');
+  }
+
+  function toggleChatMute() {
+    const body = { isChatMuted: !viewer.isChatMuted };
+    void reportOutcome(
+      chatStateUpdate.mutateAsync({ params, body }),
+      body.isChatMuted ? 'Chat muted' : 'Chat unmuted',
+    );
+  }
+
+  return (
+    <>
+      <ActionSheet
+        {...sheetProps}
+        title={event.name}
+        actions={[
+          isPermitted('editEvent') && {
+            label: 'Edit',
+            icon: Pencil,
+            onPress: () => router.push(`/events/${event.id}/edit`),
+          },
+          isHosting && {
+            label: 'Host again',
+            icon: Repeat,
+            onPress: () => router.push(`/events/${event.id}/host-again`),
+          },
+          isPermitted('sendMessage') && {
+            label: viewer.isChatMuted ? 'Unmute chat' : 'Mute chat',
+            icon: viewer.isChatMuted ? Bell : BellOff,
+            onPress: toggleChatMute,
+          },
+          ...exportActions,
+          !isHosting && getReportAction('event', event.id),
+          !isHosting &&
+            getBlockAction({ id: event.hostParticipantId, displayName: event.hostName }),
+          isPermitted('cancelEvent') && {
+            label: 'Cancel event',
+            icon: CalendarX,
+            isDestructive: true,
+            onPress: cancelEvent,
+          },
+          isPermitted('deleteEvent') && {
+            label: 'Delete',
+            icon: Trash,
+            isDestructive: true,
+            onPress: deleteEvent,
+          },
+        ]}
+      />
+      {reportSheet}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import { getEventPhase } from '@potluck/domain/event-phase';
+import { SPACING } from '@potluck/theme/tokens';
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { EventDetailView } from '../../sync/outbox/views';
+import { Badge } from '../../ui/badge';
+import { Banner } from '../../ui/banner';
+import { EventCover } from '../../ui/event-cover';
+import { IconButton } from '../../ui/icon-button';
+import { navigateBack } from '../../ui/navigate-back';
+import { Text } from '../../ui/text';
+import { useEventPermissions } from '../session/use-event-permissions';
+import { useNow } from '../session/use-now';
+import { EventDescription } from './event-description';
+import { EventFacts } from './event-facts';
+import { ScheduleChangeBanner } from './schedule-change-banner';
+import { UnconfirmedGuestsBanner } from './unconfirmed-guests-banner';
+import { HEADER_COVER_HEIGHT } from './use-collapsing-header';
+
+const MAX_LARGE_TITLE_LENGTH = 40;
+
+interface EventOverviewProps {
+  detail: EventDetailView;
+  actions: ReactNode;
+  /** The pinned title bar then has the heading and the buttons. */
+  isTitlePinned: boolean;
+}
+
+export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewProps) {
+  const { event } = detail;
+  const phase = getEventPhase(event, useNow());
+  const { isPermitted } = useEventPermissions(event.id);
+  const isCancelled = event.status === 'cancelled';
+  const hostAgainAction = {
+    label: 'Host again',
+    onPress: () => router.push(`/events/${event.id}/host-again`),
+  };
+
+  return (
+    <>
+      <EventCover
+        theme={event.coverTheme}
+        style={[styles.cover, isCancelled && styles.fadedCover]}
+      />
+      {!isTitlePinned && (
+        <View style={styles.buttons}>
+          <IconButton
+            icon={ChevronLeft}
+            label="Back"
+            variant="secondary"
+            onPress={() => navigateBack('/')}
+            style={styles.backButton}
+          />
+          {actions}
+        </View>
+      )}
+      <View style={styles.content}>
+        {phase === 'inProgress' && !isCancelled && <Badge label="Happening now" tone="accent" />}
+        <View>
+          <Text
+            variant={event.name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'display'}
+            headingLevel={isTitlePinned ? undefined : 1}
+          >
+            {event.name}
+          </Text>
+          <EventFacts detail={detail} hasActions={!isCancelled && phase !== 'past'} />
+        </View>
+        <EventDescription description={event.description} />
+        {isCancelled || phase === 'past' ? (
+          <Banner
+            tone={isCancelled ? 'danger' : 'neutral'}
+            icon={isCancelled ? CalendarX : CalendarCheck}
+            message={isCancelled ? 'This event was cancelled' : 'This event has ended'}
+            action={isPermitted('viewPrivateGuestData') ? hostAgainAction : undefined}
+          />
+        ) : (
+          <>
+            <ScheduleChangeBanner detail={detail} />
+            <UnconfirmedGuestsBanner detail={detail} />
+          </>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { height: HEADER_COVER_HEIGHT },
+  fadedCover: { opacity: 0.4 },
+  buttons: {
+    position: 'absolute',
+    top: SPACING.md,
+    left: SPACING.md,
+    right: SPACING.md,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+  },
+  backButton: { marginRight: 'auto' },
+  content: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.sm },
+});

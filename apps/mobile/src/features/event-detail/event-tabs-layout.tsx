@@ -1,0 +1,148 @@
+import { formatEventStart } from '@potluck/domain/event-time-format';
+import { Navigator, router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { EventDetailView } from '../../sync/outbox/views';
+import { IconButton } from '../../ui/icon-button';
+import { Screen, ScreenScrollView } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { createThemedStyles } from '../../ui/theme';
+import { ConnectionBanner } from '../session/connection-banner';
+import { QueryStateView } from '../session/query-state-view';
+import { RejectedWrites } from '../session/rejected-writes';
+import { useEventDetail } from '../session/use-event-detail';
+import { useEventId } from '../session/use-event-id';
+import { useEventPermissions } from '../session/use-event-permissions';
+import { useNow } from '../session/use-now';
+import { EventMenu } from './event-menu';
+import { EventOverview } from './event-overview';
+import { EventTabContext } from './event-tab-context';
+import { EventTabStrip } from './event-tab-strip';
+import { useCollapsingHeader } from './use-collapsing-header';
+
+export function EventTabsLayout() {
+  const query = useEventDetail(useEventId());
+  return (
+    <Navigator>
+      <Screen>
+        {!query.data && <ScreenHeader title="Event" backHref="/" />}
+        <QueryStateView query={query}>{(detail) => <EventShell detail={detail} />}</QueryStateView>
+      </Screen>
+    </Navigator>
+  );
+}
+
+function EventShell({ detail }: { detail: EventDetailView }) {
+  const { event, viewer } = detail;
+  const styles = useStyles();
+  const now = useNow();
+  const { isPermitted } = useEventPermissions(event.id);
+  const { state, NavigationContent } = Navigator.useContext();
+  const { headerState, tabStripHeight, list, createLayoutHandler, listBindings } =
+    useCollapsingHeader();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [hasSwitchedTab, setHasSwitchedTab] = useState(false);
+
+  const activeTab = state.routes[state.index]?.name;
+  const isChat = activeTab === 'chat';
+  // The chat explains by itself that a guest who declined has left it.
+  const hasTabs = isChat || isPermitted('viewGuestsAndItems');
+  const isStripPinned = isChat || (hasTabs && headerState === 'collapsed');
+  const isTitlePinned = isChat || (hasTabs && headerState !== 'expanded');
+
+  function selectTab(tabName: string) {
+    if (tabName === activeTab) return list?.scrollToOffset({ offset: 0, animated: true });
+    setHasSwitchedTab(true);
+    router.replace(`/events/${event.id}/${tabName}`);
+  }
+
+  const variant = isTitlePinned ? 'plain' : 'secondary';
+  const actions = (
+    <>
+      {isPermitted('inviteGuests') && (
+        <IconButton
+          icon={Share}
+          label="Share"
+          variant={variant}
+          onPress={() => router.push(`/events/${event.id}/share`)}
+        />
+      )}
+      <IconButton
+        icon={Ellipsis}
+        label="Event options"
+        variant={variant}
+        onPress={() => setIsMenuOpen(true)}
+      />
+    </>
+  );
+  const tabStrip = (
+    <View onLayout={createLayoutHandler('tabStrip')}>
+      {hasTabs && (
+        <EventTabStrip
+          activeTab={activeTab}
+          unreadMessageCount={viewer.unreadMessageCount}
+          shouldRestoreFocus={hasSwitchedTab}
+          onSelect={selectTab}
+        />
+      )}
+      <ConnectionBanner message={isChat ? 'Waiting for connection' : undefined} />
+      <RejectedWrites eventId={event.id} />
+    </View>
+  );
+  const header = (
+    <>
+      <View onLayout={createLayoutHandler('overview')}>
+        <EventOverview detail={detail} actions={actions} isTitlePinned={isTitlePinned} />
+      </View>
+      {isStripPinned ? <View key="spacer" style={{ height: tabStripHeight }} /> : tabStrip}
+    </>
+  );
+
+  return (
+    <View style={styles.viewport} onLayout={createLayoutHandler('viewport')}>
+      {isTitlePinned && (
+        <View style={list && styles.pinnedHeader}>
+          <View onLayout={createLayoutHandler('titleBar')}>
+            <ScreenHeader
+              title={event.name}
+              subtitle={
+                event.status === 'cancelled' ? 'Cancelled' : formatEventStart(event, { now })
+              }
+              backHref="/"
+              actions={actions}
+            />
+          </View>
+          {isStripPinned && tabStrip}
+        </View>
+      )}
+      {!list && !isTitlePinned && (
+        <ScreenScrollView
+          style={styles.detachedHeader}
+          contentContainerStyle={styles.detachedContent}
+        >
+          {header}
+        </ScreenScrollView>
+      )}
+      <EventTabContext value={{ ...listBindings, header }}>
+        <NavigationContent>{hasTabs && <Navigator.Slot />}</NavigationContent>
+      </EventTabContext>
+      <EventMenu detail={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  viewport: { flex: 1 },
+  pinnedHeader: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    backgroundColor: colors.background,
+  },
+  detachedHeader: { flexGrow: 0 },
+  detachedContent: { paddingHorizontal: 0 },
+}));

@@ -1,0 +1,54 @@
+import { useCallback, useRef, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import type { ScrollableList } from './event-tab-context';
+
+export const HEADER_COVER_HEIGHT = 168;
+const TITLE_BAR_OFFSET = HEADER_COVER_HEIGHT - 40;
+
+/** `titled` pins the title bar over the scrolling header; `collapsed` also pins the tab strip. */
+export type HeaderState = 'expanded' | 'titled' | 'collapsed';
+
+type MeasuredPart = 'viewport' | 'overview' | 'titleBar' | 'tabStrip';
+
+/** Follows the scroll offset of the current tab's list, and renders only when the state changes. */
+export function useCollapsingHeader() {
+  const [heights, setHeights] = useState({ viewport: 0, overview: 0, titleBar: 60, tabStrip: 48 });
+  const [headerState, setHeaderState] = useState<HeaderState>('expanded');
+  const [list, setList] = useState<ScrollableList | null>(null);
+  const scrollOffsetRef = useRef(0);
+  const collapseOffset = Math.max(heights.overview - heights.titleBar, HEADER_COVER_HEIGHT);
+
+  const attachList = useCallback((attachedList: ScrollableList) => {
+    setList(attachedList);
+    return () => setList(null);
+  }, []);
+
+  function setScrollOffset(offset: number) {
+    scrollOffsetRef.current = offset;
+    // Browsers round the scroll offset.
+    if (offset >= collapseOffset - 1) setHeaderState('collapsed');
+    else setHeaderState(offset > TITLE_BAR_OFFSET ? 'titled' : 'expanded');
+  }
+
+  function createLayoutHandler(part: MeasuredPart) {
+    return (event: LayoutChangeEvent) => {
+      const { height } = event.nativeEvent.layout;
+      // A browser reports 0 while another screen covers this one.
+      if (height > 0 && height !== heights[part])
+        setHeights((current) => ({ ...current, [part]: height }));
+    };
+  }
+
+  return {
+    headerState,
+    tabStripHeight: heights.tabStrip,
+    list,
+    createLayoutHandler,
+    listBindings: {
+      minContentHeight: heights.viewport + collapseOffset,
+      getInitialScrollOffset: () => Math.max(0, Math.min(scrollOffsetRef.current, collapseOffset)),
+      attachList,
+      setScrollOffset,
+    },
+  };
+}

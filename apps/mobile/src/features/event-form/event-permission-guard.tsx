@@ -1,0 +1,36 @@
+import type { EventDetail } from '@potluck/contract/event-detail';
+import type { EventAction } from '@potluck/domain/permissions';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { getErrorResponseMessage } from '../session/error-messages';
+import { QueryStateView } from '../session/query-state-view';
+import { useEventDetail } from '../session/use-event-detail';
+import { useEventId } from '../session/use-event-id';
+import { useEventPermissions } from '../session/use-event-permissions';
+
+interface EventPermissionGuardProps {
+  title: string;
+  action: EventAction;
+  children(detail: EventDetail): ReactNode;
+}
+
+/** Renders `children` once the event has loaded and `action` is permitted, and else says why not. */
+export function EventPermissionGuard({ title, action, children }: EventPermissionGuardProps) {
+  const eventId = useEventId();
+  const query = useEventDetail(eventId);
+  const denial = useEventPermissions(eventId).checkPermission(action);
+  if (!denial) return query.data && children(query.data);
+
+  const message = getErrorResponseMessage({ code: denial, message: '', details: {} });
+  return (
+    <Screen>
+      <ScreenHeader title={title} backHref={`/events/${eventId}`} />
+      <QueryStateView query={query}>
+        {() => <EmptyState icon={Lock} title="Not available" message={message} />}
+      </QueryStateView>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { SPACING } from '@potluck/theme/tokens';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
+import { Screen, ScreenScrollView } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { SectionHeading } from '../../ui/section-heading';
+import { ConnectionBanner } from '../session/connection-banner';
+import { QueryStateView } from '../session/query-state-view';
+import { RejectedWrites } from '../session/rejected-writes';
+import { useEventList } from '../session/use-event-list';
+import { useNow } from '../session/use-now';
+import { CoverCollage } from './cover-collage';
+import { DraftCard } from './draft-card';
+import { buildEventListRows, type EventListRow } from './event-list-rows';
+import { EventRow } from './event-row';
+import { InvitationCard } from './invitation-card';
+
+function openEventForm() {
+  router.push('/events/new');
+}
+
+function renderRow({ item: row }: { item: EventListRow }) {
+  if (row.type === 'heading') return <SectionHeading title={row.title} style={styles.heading} />;
+  return row.type === 'invitation' ? (
+    <InvitationCard event={row.event} />
+  ) : (
+    <EventRow event={row.event} />
+  );
+}
+
+export function EventsScreen() {
+  const query = useEventList('upcoming');
+  const now = useNow();
+  const actions = (
+    <>
+      <IconButton icon={Plus} label="New event" variant="primary" onPress={openEventForm} />
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Events" actions={actions} />
+      <ConnectionBanner />
+      <RejectedWrites />
+      <DraftCard onResume={openEventForm} />
+      <QueryStateView query={query}>
+        {(events) =>
+          events.length === 0 ? (
+            <ScreenScrollView contentContainerStyle={styles.emptyContent}>
+              <EmptyState
+                illustration={<CoverCollage />}
+                title="No events yet"
+                message="Get a few people together. Invitations from friends show up here too."
+                action={{ label: 'Create', icon: Plus, onPress: openEventForm }}
+              />
+            </ScreenScrollView>
+          ) : (
+            <FlashList
+              data={buildEventListRows(events, now)}
+              keyExtractor={(row) => row.key}
+              getItemType={(row) => row.type}
+              renderItem={renderRow}
+              maintainVisibleContentPosition={{ disabled: true }}
+              contentContainerStyle={styles.list}
+            />
+          )
+        }
+      </QueryStateView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  heading: { paddingTop: SPACING.sm },
+  emptyContent: { flexGrow: 1 },
+});

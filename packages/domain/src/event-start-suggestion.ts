@@ -1,0 +1,49 @@
+import { addLocalMinutes, MINUTES_PER_DAY, parseAsUtc, type LocalDateTime } from './event-time';
+
+const WEEKDAY_NAMES = [
+  'sunday',
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+];
+const SATURDAY_INDEX = 6;
+export const DEFAULT_START_TIME = '18:00';
+const NAME_PATTERNS: [startTime: string, RegExp][] = [
+  ['09:00', /\b(breakfast|morning)\b/],
+  ['11:00', /\bbrunch\b/],
+  ['12:30', /\b(lunch|picnic)/],
+  ['15:00', /\b(afternoon|tea)\b/],
+  ['19:00', /\b(drinks|cocktails?)\b|night\b/],
+];
+
+function getWeekdayIndex(localDateTime: LocalDateTime): number {
+  return new Date(parseAsUtc(localDateTime)).getUTCDay();
+}
+
+/** Returns the first `time` on the given weekday after the day of `reference`. */
+function findNextWeekday(reference: LocalDateTime, weekdayIndex: number, time: string) {
+  const dayCount = ((weekdayIndex - getWeekdayIndex(reference) + 6) % 7) + 1;
+  return addLocalMinutes(`${reference.slice(0, 10)}T${time}`, dayCount * MINUTES_PER_DAY);
+}
+
+/** "Sunday brunch" starts next Sunday at 11:00. The default is next Saturday at 18:00. */
+export function suggestStart(eventName: string, localNow: LocalDateTime): LocalDateTime {
+  const name = eventName.toLowerCase();
+  const time = NAME_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? DEFAULT_START_TIME;
+  const startToday = `${localNow.slice(0, 10)}T${time}`;
+  if (/\b(today|tonight)\b/.test(name) && startToday > localNow) return startToday;
+  const weekdayIndex = WEEKDAY_NAMES.findIndex((weekdayName) => name.includes(weekdayName));
+  return findNextWeekday(localNow, weekdayIndex < 0 ? SATURDAY_INDEX : weekdayIndex, time);
+}
+
+/** The same weekday and time as `previousStart`, after both it and today. */
+export function suggestRepeatStart(
+  previousStart: LocalDateTime,
+  localNow: LocalDateTime,
+): LocalDateTime {
+  const reference = previousStart > localNow ? previousStart : localNow;
+  return findNextWeekday(reference, getWeekdayIndex(previousStart), previousStart.slice(11));
+}
