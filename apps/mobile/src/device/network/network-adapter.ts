@@ -14,7 +14,7 @@ export interface SocketListeners {
   onOpen(): void;
   onMessage(text: string): void;
   /** Also follows a failed connection attempt. */
-  onClose(closeCode: number): void;
+  onClose(): void;
 }
 
 export interface SocketHandle {

@@ -1,3 +1,4 @@
+import { getErrorResponseMessage } from '@potluck/contract/error-wording';
 import { SPACING } from '@potluck/theme/tokens';
 import { setStringAsync } from 'expo-clipboard';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -7,7 +8,6 @@ import { Banner } from '../../ui/banner';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/use-toast';
 import { describeWrite } from './describe-write';
-import { getErrorResponseMessage } from './error-messages';
 import { useOutbox } from './use-outbox';
 import { useOutboxEntries } from './use-outbox-entries';
 

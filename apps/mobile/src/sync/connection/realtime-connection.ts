@@ -9,8 +9,7 @@ interface RealtimeOptions {
   headers: Record<string, string>;
   onOpen(): void;
   onFrame(frame: SocketFrame): void;
-  /** `closeCode` is absent when the handshake or a ping timed out. */
-  onClose(closeCode?: number): void;
+  onClose(): void;
 }
 
 /** One WebSocket that reconnects with backoff and detects a silent peer by pinging it. */
@@ -58,21 +57,21 @@ export class RealtimeConnection {
         this.schedulePing();
         this.options.onFrame(JSON.parse(text));
       },
-      onClose: (closeCode) => {
-        if (socket === this.socket) this.handleClose(closeCode);
+      onClose: () => {
+        if (socket === this.socket) this.handleClose();
       },
     });
     this.socket = socket;
     this.scheduleTimeout();
   }
 
-  private handleClose(closeCode?: number): void {
+  private handleClose(): void {
     this.closeSocket();
     this.setTimer(
       () => this.openSocket(),
       computeRetryDelay(this.environment.timing, ++this.failedAttemptCount),
     );
-    this.options.onClose(closeCode);
+    this.options.onClose();
   }
 
   private sendPing(): void {
