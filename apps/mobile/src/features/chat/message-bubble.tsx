@@ -1,0 +1,87 @@
+import { RADII, SPACING, type ColorName } from '@potluck/theme/tokens';
+import { Link } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { View } from 'react-native';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { createThemedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { splitMessageLinks } from './message-links';
+
+const TEXT_COLORS = { own: 'onAccent', other: 'text', queued: 'textMuted' } satisfies Record<
+  string,
+  ColorName
+>;
+
+interface MessageBubbleProps {
+  body: string;
+  variant: keyof typeof TEXT_COLORS;
+  onOpenOptions?: () => void;
+}
+
+export function MessageBubble({ body, variant, onOpenOptions }: MessageBubbleProps) {
+  const styles = useStyles();
+  const segments = splitMessageLinks(body);
+  const bubbleStyle = [styles.bubble, styles[variant]];
+  const content = (
+    <Text color={TEXT_COLORS[variant]}>
+      {segments.map(({ text, url }, index) =>
+        url ? (
+          <Link
+            key={index}
+            href={url}
+            target="_blank"
+            rel="noopener noreferrer"
+            style={styles.link}
+          >
+            {text}
+          </Link>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+
+  if (onOpenOptions && !segments.some(({ url }) => url)) {
+    return (
+      <Touchable
+        accessibilityHint="Opens the message options"
+        onPress={onOpenOptions}
+        onLongPress={onOpenOptions}
+        style={bubbleStyle}
+      >
+        {content}
+      </Touchable>
+    );
+  }
+  // Assistive technology cannot reach a link inside a button, so the options get their own.
+  return (
+    <>
+      <View style={bubbleStyle}>{content}</View>
+      {onOpenOptions && (
+        <IconButton
+          icon={Ellipsis}
+          label="Message options"
+          color="textMuted"
+          onPress={onOpenOptions}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bubble: {
+    flexShrink: 1,
+    maxWidth: '78%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+  },
+  own: { backgroundColor: colors.accent, borderColor: colors.accent },
+  other: { backgroundColor: colors.surface, borderColor: colors.border },
+  queued: { backgroundColor: colors.border, borderColor: colors.border },
+  link: { textDecorationLine: 'underline' },
+}));

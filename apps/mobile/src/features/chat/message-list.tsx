@@ -1,0 +1,132 @@
+import type { ChatMessage } from '@potluck/contract/chat';
+import { SPACING } from '@potluck/theme/tokens';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import type { QueuedMessage } from '../../sync/outbox/views';
+import { Banner } from '../../ui/banner';
+import { IconButton } from '../../ui/icon-button';
+import { useTheme } from '../../ui/theme';
+import type { useChatMessages } from '../session/use-chat-messages';
+import { getMessagePosition } from './message-position';
+import { MessageRow, QueuedMessageRow } from './message-row';
+
+type ListedMessage = ChatMessage | QueuedMessage;
+
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.25,
+  animateAutoScrollToBottom: false,
+};
+
+interface MessageListProps {
+  chat: ReturnType<typeof useChatMessages>;
+  messages: ChatMessage[];
+  viewerParticipantId: string | undefined;
+  onOpenOptions(message: ChatMessage): void;
+}
+
+export function MessageList({
+  chat,
+  messages,
+  viewerParticipantId,
+  onOpenOptions,
+}: MessageListProps) {
+  const { colors } = useTheme();
+  const listRef = useRef<FlashListRef<ListedMessage>>(null);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const rows = useMemo(
+    () => [...messages, ...chat.queuedMessages],
+    [messages, chat.queuedMessages],
+  );
+
+  const lastQueuedMessageId = chat.queuedMessages.at(-1)?.id;
+  useEffect(() => {
+    if (lastQueuedMessageId) listRef.current?.scrollToEnd({ animated: false });
+  }, [lastQueuedMessageId]);
+
+  function scrollToEnd() {
+    listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
+    setIsFarFromEnd(contentSize.height - contentOffset.y > layoutMeasurement.height * 2);
+  }
+
+  function renderRow({ item: message, index }: ListRenderItemInfo<ListedMessage>) {
+    if (!('sequenceNumber' in message))
+      return <QueuedMessageRow message={message} isLast={index === rows.length - 1} />;
+    // Until its predecessor has loaded, the oldest row has no caption that could vanish and move it.
+    const previousMessage = messages[index - 1] ?? (chat.hasOlderMessages ? message : undefined);
+    return (
+      <MessageRow
+        message={message}
+        isOwn={message.authorParticipantId === viewerParticipantId}
+        onOpenOptions={onOpenOptions}
+        {...getMessagePosition(previousMessage, message, messages[index + 1])}
+      />
+    );
+  }
+
+  return (
+    // The keyboard and a growing composer shrink the list; the newest message must stay in view.
+    <View
+      role="log"
+      aria-label="Messages"
+      aria-live="off"
+      style={styles.container}
+      onLayout={() => isFarFromEnd || scrollToEnd()}
+    >
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(message) => message.id}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={chat.loadOlderMessages}
+        onStartReachedThreshold={1}
+        onScroll={handleScroll}
+        keyboardShouldPersistTaps="handled"
+      />
+      <View style={styles.olderMessagesStatus}>
+        {chat.isLoadingOlderMessages && (
+          <ActivityIndicator aria-label="Loading older messages" color={colors.accent} />
+        )}
+        {chat.olderMessagesError && isFarFromEnd && (
+          <Banner
+            message="Older messages couldn't be loaded."
+            action={{ label: 'Try again', onPress: chat.loadOlderMessages }}
+          />
+        )}
+      </View>
+      {isFarFromEnd && (
+        <IconButton
+          icon={ArrowDown}
+          label="Go to the latest message"
+          variant="secondary"
+          style={styles.endButton}
+          onPress={scrollToEnd}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  olderMessagesStatus: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.lg,
+    right: SPACING.lg,
+  },
+  endButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.sm },
+});

@@ -1,0 +1,73 @@
+import type { ChatMessage } from '@potluck/contract/chat';
+import { formatDateTime } from '@potluck/domain/event-time-format';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+import { ActionSheet } from '../../ui/action-sheet';
+import { useConfirm } from '../../ui/use-confirm';
+import { useToast } from '../../ui/use-toast';
+import { useModerationActions } from '../moderation/use-moderation-actions';
+import { getErrorMessage } from '../session/error-messages';
+import { useApiMutation } from '../session/use-api-mutation';
+import { useEventPermissions } from '../session/use-event-permissions';
+
+interface MessageOptionsSheetProps {
+  eventId: string;
+  message: ChatMessage;
+  isOwn: boolean;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function MessageOptionsSheet({
+  eventId,
+  message,
+  isOwn,
+  ...sheetProps
+}: MessageOptionsSheetProps) {
+  const { isPermitted } = useEventPermissions(eventId);
+  const { getReportAction, getBlockAction, reportSheet } = useModerationActions(eventId);
+  const messageDeletion = useApiMutation('deleteMessage');
+  const requestConfirmation = useConfirm();
+  const showToast = useToast();
+
+  async function copyMessage() {
+    if (await setStringAsync(message.body)) showToast('Copied');
+  }
+
+  async function deleteMessage() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this message?',
+      message: `${isOwn ? 'Your' : `${message.authorName}'s`} message will be removed for everyone.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    messageDeletion.mutate(
+      { params: { eventId, messageId: message.id } },
+      { onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }) },
+    );
+  }
+
+  return (
+    <>
+      <ActionSheet
+        {...sheetProps}
+        title={isOwn ? 'Your message' : `Message from ${message.authorName}`}
+        subtitle={formatDateTime(message.createdAt)}
+        actions={[
+          { label: 'Copy text', icon: Copy, onPress: copyMessage },
+          isPermitted(isOwn ? 'deleteOwnContent' : 'moderateContent') && {
+            label: 'Delete message',
+            icon: Trash,
+            isDestructive: true,
+            onPress: deleteMessage,
+          },
+          !isOwn && getReportAction('message', message.id),
+          getBlockAction({ id: message.authorParticipantId, displayName: message.authorName }),
+        ]}
+      />
+      {reportSheet}
+    </>
+  );
+}

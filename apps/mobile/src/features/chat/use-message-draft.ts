@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { useDraftStorage } from '../session/use-draft-storage';
+
+/** The composer's text, which survives leaving the chat and restarting the app. */
+export function useMessageDraft(eventId: string) {
+  const draftStorage = useDraftStorage<string>(`message-${eventId}`);
+  const [draft, setDraft] = useState('');
+
+  useEffect(() => {
+    void draftStorage
+      .loadDraft()
+      .then((storedDraft) => setDraft((typedText) => typedText || (storedDraft ?? '')));
+  }, [draftStorage]);
+
+  function changeDraft(text: string) {
+    setDraft(text);
+    void (text ? draftStorage.saveDraft(text) : draftStorage.clearDraft());
+  }
+
+  return { draft, changeDraft };
+}
