@@ -1,0 +1,83 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { Participant } from '@potluck/contract/event-detail';
+import { correctPhoneSchema } from '@potluck/contract/invitations';
+import { createInviteeDraft } from '@potluck/domain/guest-list/classify-guest-rows';
+import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
+import { formatPhoneNumber } from '@potluck/domain/phone-number';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../ui/button';
+import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
+import { FormTextField } from '../../ui/form-text-field';
+import { Sheet } from '../../ui/sheet';
+import { useToast } from '../../ui/use-toast';
+import { getErrorMessage } from '../session/error-messages';
+import { useApiMutation } from '../session/use-api-mutation';
+
+interface CorrectPhoneSheetProps {
+  eventId: string;
+  participant: Participant;
+  onClose: () => void;
+}
+
+export function CorrectPhoneSheet({ eventId, participant, onClose }: CorrectPhoneSheetProps) {
+  const correctionMutation = useApiMutation('correctParticipantPhone');
+  const showToast = useToast();
+  const phone = participant.phone ?? '';
+  // The mistyped number's owner may have replaced `displayName` with their own.
+  const { displayName } = createInviteeDraft(
+    { contactName: participant.contactName ?? participant.displayName },
+    phone,
+  );
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: yupResolver(correctPhoneSchema),
+    defaultValues: { phone: formatPhoneNumber(phone), displayName },
+  });
+
+  const sendInvitation = handleSubmit(async (body) => {
+    try {
+      await correctionMutation.mutateAsync({
+        params: { eventId, participantId: participant.id },
+        body,
+      });
+      showToast('New invitation on its way', { tone: 'success' });
+      onClose();
+    } catch (error) {
+      setError('phone', { type: USER_MESSAGE_ERROR_TYPE, message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <Sheet
+      title="Correct the number"
+      subtitle="This removes the old invitation, with its answer, items and links, and sends a new one."
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label="Send new invitation"
+          isLoading={formState.isSubmitting}
+          onPress={sendInvitation}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="phone"
+        label="Phone number"
+        autoFocus
+        inputMode="tel"
+        autoComplete="off"
+        errorMessages={{ required: 'Enter a phone number' }}
+        onSubmitEditing={() => void sendInvitation()}
+      />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Name that guests see"
+        autoCapitalize="words"
+        characterLimit={MAX_TEXT_LENGTH.displayName}
+        onSubmitEditing={() => void sendInvitation()}
+      />
+    </Sheet>
+  );
+}

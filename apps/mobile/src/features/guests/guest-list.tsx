@@ -1,0 +1,152 @@
+import { RSVP_LABELS } from '@potluck/domain/participant-text';
+import { SPACING } from '@potluck/theme/tokens';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { EventDetailView, ParticipantView } from '../../sync/outbox/views';
+import { Button } from '../../ui/button';
+import { CardSegment } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { SearchField } from '../../ui/search-field';
+import { SectionHeading } from '../../ui/section-heading';
+import { Text } from '../../ui/text';
+import { EventTabList } from '../event-detail/event-tab-list';
+import { useEventPermissions } from '../session/use-event-permissions';
+import { useNow } from '../session/use-now';
+import {
+  buildGuestListEntries,
+  filterGuests,
+  GUEST_SECTION_ORDER,
+  HOST_SECTION_ORDER,
+  sortGuests,
+  type GuestListEntry,
+} from './guest-list-entries';
+import { GuestRow } from './guest-row';
+import { GuestSheets } from './guest-sheets';
+import { formatGuestStatus, getGuestName, requiresSharedLink } from './guest-status';
+import { HeadcountCard } from './headcount-card';
+import { HostToolbar } from './host-toolbar';
+import { RemindButton } from './remind-button';
+import { RemoveGuestsSheet } from './remove-guests-sheet';
+import { SendLinkButton } from './send-link-button';
+
+const MIN_SEARCHABLE_PARTICIPANT_COUNT = 20;
+
+export function GuestList({ detail }: { detail: EventDetailView }) {
+  const { event, participants, viewer, viewerParticipantId } = detail;
+  const { isPermitted } = useEventPermissions(event.id);
+  const now = useNow();
+  const [searchText, setSearchText] = useState('');
+  const [menuState, setMenuState] = useState({ participantId: '', isOpen: false });
+  const [isRemovalSheetOpen, setIsRemovalSheetOpen] = useState(false);
+
+  const canManageGuests = isPermitted('manageGuests');
+  const sortedGuests = useMemo(() => sortGuests(participants), [participants]);
+  const entries = useMemo(
+    () =>
+      buildGuestListEntries(
+        filterGuests(sortedGuests, searchText),
+        canManageGuests ? HOST_SECTION_ORDER : GUEST_SECTION_ORDER,
+      ),
+    [sortedGuests, searchText, canManageGuests],
+  );
+  const menuParticipant = participants.find(({ id }) => id === menuState.participantId);
+
+  function hasMenu({ id }: ParticipantView): boolean {
+    // Another participant's menu has at least Block, which needs an account.
+    if (id !== viewerParticipantId) return viewer.principalType === 'session';
+    if (viewer.principalType === 'link') return isPermitted('setOwnName');
+    return (
+      viewer.rsvp !== 'pending' &&
+      isPermitted(viewer.role === 'host' ? 'setRsvpForOthers' : 'setOwnRsvp')
+    );
+  }
+
+  function renderRowAction(participant: ParticipantView) {
+    if (participant.rsvp !== 'pending' || !isPermitted('remindGuests')) return null;
+    if (requiresSharedLink(participant))
+      return <SendLinkButton event={event} participant={participant} />;
+    return (
+      <RemindButton
+        eventId={event.id}
+        participantId={participant.id}
+        label="Remind"
+        aria-label={`Remind ${getGuestName(participant)}`}
+        variant="tonal"
+        size="small"
+      />
+    );
+  }
+
+  function renderEntry({ item: entry }: { item: GuestListEntry }) {
+    if (entry.type === 'heading') return <SectionHeading title={RSVP_LABELS[entry.key]} />;
+    const { participant } = entry;
+    const openMenu = () => setMenuState({ participantId: participant.id, isOpen: true });
+    return (
+      <CardSegment position={entry.position}>
+        <GuestRow
+          participant={participant}
+          subtitle={formatGuestStatus(participant, detail, now)}
+          action={renderRowAction(participant)}
+          onPress={hasMenu(participant) ? openMenu : undefined}
+        />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <>
+      <EventTabList
+        data={entries}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={renderEntry}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <HeadcountCard detail={detail} now={now} />
+            <HostToolbar detail={detail} />
+            {(participants.length >= MIN_SEARCHABLE_PARTICIPANT_COUNT || searchText !== '') && (
+              <SearchField label="Search guests" value={searchText} onChangeText={setSearchText} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState title="No guest matches" message="Try another name or number." />
+        }
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {participants.length === 1 && isPermitted('inviteGuests') && (
+              <Text color="textMuted" align="center">
+                Just you so far. Invite some friends, and their answers show up here.
+              </Text>
+            )}
+            {participants.length > 2 && canManageGuests && (
+              <Button
+                label="Remove guests"
+                variant="plain"
+                size="small"
+                onPress={() => setIsRemovalSheetOpen(true)}
+              />
+            )}
+          </View>
+        }
+      />
+      {menuParticipant && (
+        <GuestSheets
+          key={menuParticipant.id}
+          detail={detail}
+          participant={menuParticipant}
+          isMenuOpen={menuState.isOpen}
+          onMenuClose={() => setMenuState({ ...menuState, isOpen: false })}
+        />
+      )}
+      {isRemovalSheetOpen && (
+        <RemoveGuestsSheet detail={detail} onClose={() => setIsRemovalSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  footer: { paddingTop: SPACING.lg },
+});

@@ -1,0 +1,9 @@
+import { useEventDetail } from '../session/use-event-detail';
+import { useEventId } from '../session/use-event-id';
+import { GuestList } from './guest-list';
+
+/** The event's layout shows the loading and error states of the query that this tab shares. */
+export function GuestsScreen() {
+  const { data: detail } = useEventDetail(useEventId());
+  return detail ? <GuestList detail={detail} /> : null;
+}

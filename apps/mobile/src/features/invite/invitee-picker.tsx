@@ -1,0 +1,154 @@
+import type { EventDetail } from '@potluck/contract/event-detail';
+import type { SkippedRow } from '@potluck/domain/guest-list/classify-guest-rows';
+import type { GuestListRow } from '@potluck/domain/guest-list/guest-list-row';
+import { SPACING } from '@potluck/theme/tokens';
+import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingContainer } from '../../ui/keyboard';
+import { runAfterModalDismissal } from '../../ui/overlay/modal-transition';
+import { SectionHeading } from '../../ui/section-heading';
+import { SkeletonList } from '../../ui/skeleton';
+import { Text } from '../../ui/text';
+import { ContactList } from './contact-list';
+import { ContactsAccessBanner } from './contacts-access-banner';
+import { ImportSheet } from './import-sheet';
+import { InviteMethodTile } from './invite-method-tile';
+import { ManualEntryForm } from './manual-entry-form';
+import { PreviewSheet } from './preview-sheet';
+import { SelectionFooter } from './selection-footer';
+import { useContacts } from './use-contacts';
+import { useInviteeSelection } from './use-invitee-selection';
+import { useManualEntry } from './use-manual-entry';
+
+/** Contacts, manual entry and import all add to one selection, which the preview sends. */
+export function InviteePicker({ detail }: { detail: EventDetail }) {
+  const eventId = detail.event.id;
+  const { status, contacts, reloadContacts } = useContacts();
+  const selection = useInviteeSelection(detail);
+  const manualEntry = useManualEntry(selection);
+  const [openSheet, setOpenSheet] = useState<'import' | 'preview' | null>(null);
+  const [skippedRows, setSkippedRows] = useState<SkippedRow[]>([]);
+  const [isFormExpanded, setIsFormExpanded] = useState(false);
+  const hasNoContacts = status !== 'loading' && contacts.length === 0;
+
+  function openManualEntry(contactName: string, phoneInput: string) {
+    manualEntry.prefillEntry(contactName, phoneInput);
+    setIsFormExpanded(true);
+  }
+
+  function importRows(rows: GuestListRow[]) {
+    setSkippedRows(selection.addRows(rows));
+    setOpenSheet(null);
+    runAfterModalDismissal(() => setOpenSheet('preview'));
+  }
+
+  function fixRow(row: SkippedRow) {
+    setSkippedRows(skippedRows.filter((skippedRow) => skippedRow !== row));
+    setOpenSheet(null);
+    openManualEntry(row.contactName, row.phoneInput);
+  }
+
+  function openPreview() {
+    // A guest who is typed in but not yet added belongs to the selection too.
+    if (!manualEntry.hasText || manualEntry.submitEntry()) setOpenSheet('preview');
+    else setIsFormExpanded(true);
+  }
+
+  function resetSelection() {
+    selection.clearInvitees();
+    setSkippedRows([]);
+    setOpenSheet(null);
+  }
+
+  function showGuestsTab() {
+    resetSelection();
+    runAfterModalDismissal(() => {
+      router.dismissTo(`/events/${eventId}/guests`);
+    });
+  }
+
+  const header = (
+    <>
+      <View style={styles.methods}>
+        <ContactsAccessBanner status={status} onAccessChange={reloadContacts} />
+        <View style={styles.tiles}>
+          {!hasNoContacts && (
+            <InviteMethodTile
+              label="Type it in"
+              icon={UserPlus}
+              isExpanded={isFormExpanded}
+              onPress={() => setIsFormExpanded(!isFormExpanded)}
+            />
+          )}
+          <InviteMethodTile
+            label="Import a list"
+            icon={ClipboardList}
+            onPress={() => setOpenSheet('import')}
+          />
+          <InviteMethodTile
+            label="Group link"
+            icon={QrCode}
+            onPress={() => router.push(`/events/${eventId}/share`)}
+          />
+        </View>
+        {(hasNoContacts || isFormExpanded) && <ManualEntryForm manualEntry={manualEntry} />}
+        {status === 'loading' && <SkeletonList rowCount={6} />}
+      </View>
+      {contacts.length > 0 && (
+        <SectionHeading
+          title="Contacts"
+          trailing={
+            <Text variant="small" color="textMuted">
+              Only those you pick are shared
+            </Text>
+          }
+        />
+      )}
+    </>
+  );
+
+  return (
+    <KeyboardAvoidingContainer>
+      <ContactList
+        contacts={contacts}
+        selection={selection}
+        header={header}
+        onManualEntryRequest={(text) =>
+          /\d/.test(text) ? openManualEntry('', text) : openManualEntry(text, '')
+        }
+      />
+      <SelectionFooter
+        invitees={selection.invitees}
+        isDisabled={selection.invitees.length === 0 && !manualEntry.hasText}
+        onPress={openPreview}
+      />
+      {openSheet === 'import' && (
+        <ImportSheet
+          defaultRegion={selection.defaultRegion}
+          onImport={importRows}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'preview' && (
+        <PreviewSheet
+          detail={detail}
+          selection={selection}
+          skippedRows={skippedRows}
+          onFixRow={fixRow}
+          onDiscard={resetSelection}
+          onSent={showGuestsTab}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </KeyboardAvoidingContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  methods: { gap: SPACING.md },
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+});

@@ -1,0 +1,43 @@
+import type { Item } from '@potluck/contract/items';
+import { findClaim } from '@potluck/domain/item';
+import { formatConjunction } from '@potluck/domain/menu/labels';
+import type { RsvpChoice } from '@potluck/domain/participant';
+import { useConfirm } from '../../ui/use-confirm';
+import { useEnqueueWrite } from '../session/use-enqueue-write';
+
+export interface RsvpTarget {
+  eventId: string;
+  /** The claims that a decline would release. */
+  claimedItemNames: readonly string[];
+  /** The guest for whom a host answers. Absent for the viewer's own RSVP. */
+  guest?: { id: string; displayName: string };
+}
+
+export function listClaimedItemNames(items: readonly Item[], participantId: string): string[] {
+  return items.filter((item) => findClaim(item, participantId)).map(({ name }) => name);
+}
+
+/** Queues an RSVP. A decline that would release claims needs confirmation. */
+export function useSetRsvp({ eventId, claimedItemNames, guest }: RsvpTarget) {
+  const enqueueWrite = useEnqueueWrite();
+  const requestConfirmation = useConfirm();
+
+  function confirmDecline() {
+    const subjectText = guest ? `${guest.displayName} is` : "You're";
+    return requestConfirmation({
+      title: "Can't make it?",
+      message: `${subjectText} bringing ${formatConjunction(claimedItemNames)}. Decline anyway?`,
+      confirmLabel: 'Decline',
+      cancelLabel: 'Go back',
+      isDestructive: true,
+    });
+  }
+
+  return async function setRsvp(rsvp: RsvpChoice): Promise<void> {
+    if (rsvp === 'declined' && claimedItemNames.length > 0 && !(await confirmDecline())) return;
+    await enqueueWrite('setRsvp', {
+      params: { eventId, participantId: guest?.id ?? 'me' },
+      body: { rsvp },
+    });
+  };
+}

@@ -1,0 +1,132 @@
+import { addLinkGuest, createTestEvent } from '@potluck/server/testing/test-data';
+import { expectNoAxeViolations } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
+
+async function openInviteScreen(openPage, { eventId, host }, contactsOptions) {
+  const page = await openPage(host, '/api/health');
+  await page.addInitScript((options) => {
+    globalThis.fakeContactsOptions = options;
+  }, contactsOptions);
+  await page.goto(`/events/${eventId}/invite`);
+  return page;
+}
+
+async function listGuests({ eventId, host }) {
+  const { participants } = await host.callApi('getEvent', { eventId });
+  return participants
+    .filter(({ role }) => role === 'guest')
+    .map(({ displayName, phone, rsvp }) => [displayName, phone, rsvp])
+    .sort();
+}
+
+test('acceptance check 4: without contacts permission, a typed number becomes a pending invitation', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server);
+  const page = await openInviteScreen(openPage, testEvent, { permission: 'denied' });
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+
+  const phoneField = page.getByRole('textbox', { name: 'Phone number' });
+  await phoneField.fill('555-0171');
+  await phoneField.press('Enter');
+  await expect(page.getByText('Too short. Include the area code.')).toBeVisible();
+  await expectNoAxeViolations(page);
+  await phoneField.fill('(202) 555-0171');
+  await page.getByRole('button', { name: 'Review and send' }).click();
+
+  const sendButton = page.getByRole('button', { name: 'Send', exact: true });
+  await page.route('**/invitations', (route) => route.abort(), { times: 1 });
+  await sendButton.click();
+  await expect(page.getByRole('dialog').getByText('No connection, try again')).toBeVisible();
+  await sendButton.click();
+
+  await expect(page.getByText('1 Pending')).toBeVisible();
+  expect(await listGuests(testEvent)).toEqual([['Guest', '+12025550171', 'pending']]);
+  await expect.poll(() => server.listSmsMessages('+12025550171')).toHaveLength(1);
+});
+
+test('only the chosen ones of 5,000 contacts leave the device', async ({ server, openPage }) => {
+  const testEvent = await createTestEvent(server);
+  await addLinkGuest(server, testEvent, { displayName: 'Mei', phone: '+12025550103' });
+  const page = await openInviteScreen(openPage, testEvent, { contactCount: 5000 });
+  const contactRows = page.getByRole('checkbox');
+  await expect(contactRows.first()).toBeVisible();
+  expect(await contactRows.count()).toBeLessThan(50);
+
+  async function findContact(searchText) {
+    await page.getByRole('textbox', { name: 'Search contacts' }).fill(searchText);
+    await expect(contactRows).toHaveCount(1);
+    return contactRows;
+  }
+  await expect(await findContact('202-555-0103')).toBeChecked();
+  await expect(contactRows).toBeDisabled();
+  await (await findContact('garcia jose 2025550106')).click();
+  await (await findContact('(202) 555-0102')).click();
+  await page.getByRole('button', { name: '(503) 555-0102' }).click();
+  await expect(contactRows).toBeChecked();
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Review and send' }).click();
+  await expect(page.getByText(/You're invited to Saturday Supper on .* by Alex/)).toBeVisible();
+  await expect(page.getByText('+1 503 555 0102')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Name that guests see for Sam Ortiz' }).fill('Sammy');
+  await expectNoAxeViolations(page);
+  const invitationRequest = page.waitForRequest('**/invitations');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+
+  expect((await invitationRequest).postDataJSON().invitees).toEqual([
+    { phone: '+12025550106', contactName: 'José García', displayName: 'José' },
+    { phone: '+15035550102', contactName: 'Sam Ortiz', displayName: 'Sammy' },
+  ]);
+  await expect(page.getByText('3 Pending')).toBeVisible();
+});
+
+test('a host imports a pasted list and a CSV file, and fixes a skipped row', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server);
+  const page = await openPage(testEvent.host, `/events/${testEvent.eventId}/guests`);
+  await page.getByRole('button', { name: 'Invite', exact: true }).click();
+  const preview = page.getByRole('dialog', { name: 'Ready to send?' });
+
+  await page.getByRole('button', { name: 'Import a list' }).click();
+  await page
+    .getByRole('textbox', { name: 'Paste names and numbers' })
+    .fill('- Noor Haddad: 202.555.0172\n\n- Grandma June');
+  await page.getByRole('button', { name: 'Preview' }).click();
+  await expect(preview.getByText('No number, no text')).toBeVisible();
+  await preview.getByRole('button', { name: 'Close' }).click();
+
+  const csvText = [
+    'Hall members',
+    '',
+    'NAME;MOBILE',
+    'Zoë Müller;2025550173',
+    'Noor H;(202) 555-0172',
+    'Theo Park;555-0174',
+  ].join('\r\n');
+  await page.getByRole('button', { name: 'Import a list' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a CSV file' }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'members.csv', mimeType: 'text/csv', buffer: Buffer.from(csvText, 'latin1') });
+  await expect(preview.getByRole('heading', { name: '2 skipped' })).toBeVisible();
+  await expect(preview.getByText('This number is already on the list')).toBeVisible();
+  await expect(preview.getByText('Too short. Include the area code.')).toBeVisible();
+
+  await preview.getByRole('button', { name: 'Fix Theo Park' }).click();
+  await page.getByRole('textbox', { name: 'Phone number' }).fill('202-555-0174');
+  await page.getByRole('button', { name: 'Review and send' }).click();
+  await preview.getByRole('button', { name: 'Send', exact: true }).click();
+
+  await expect(page.getByText('4 Pending')).toBeVisible();
+  expect(await listGuests(testEvent)).toEqual([
+    ['Grandma June', null, 'pending'],
+    ['Noor', '+12025550172', 'pending'],
+    ['Theo', '+12025550174', 'pending'],
+    ['Zoë', '+12025550173', 'pending'],
+  ]);
+});
