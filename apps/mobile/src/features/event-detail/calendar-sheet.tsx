@@ -8,8 +8,7 @@ import Download from 'lucide-react-native/icons/download';
 import { downloadFile } from '../../device/files/download-file';
 import { ActionSheet } from '../../ui/action-sheet';
 import { useOpenUrl } from '../../ui/use-open-url';
-import { useToast } from '../../ui/use-toast';
-import { getErrorMessage } from '../session/error-messages';
+import { useErrorToast } from '../session/use-error-toast';
 import { useImageSourceBuilder } from '../session/use-image-source';
 import { useIsOnline } from '../session/use-is-online';
 
@@ -23,14 +22,12 @@ export function CalendarSheet({ event, ...sheetProps }: CalendarSheetProps) {
   const buildSource = useImageSourceBuilder();
   const isOnline = useIsOnline();
   const openUrl = useOpenUrl();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   function downloadCalendarFile() {
     const path = buildEndpointPath(eventEndpoints.getCalendarFile, { eventId: event.id });
     const fileName = buildFileName(event.name, 'ics');
-    downloadFile({ ...buildSource(path), fileName, mimeType: 'text/calendar' }).catch(
-      (error: unknown) => showToast(getErrorMessage(error), { tone: 'danger' }),
-    );
+    downloadFile({ ...buildSource(path), fileName, mimeType: 'text/calendar' }).catch(showError);
   }
 
   return (

@@ -11,7 +11,7 @@ import { useConfirm } from '../../ui/use-confirm';
 import { useToast } from '../../ui/use-toast';
 import { useExportActions } from '../menu/use-export-actions';
 import { useModerationActions } from '../moderation/use-moderation-actions';
-import { getErrorMessage } from '../session/error-messages';
+import { useErrorToast } from '../session/use-error-toast';
 import { useApiMutation } from '../session/use-api-mutation';
 import { useEventPermissions } from '../session/use-event-permissions';
 
@@ -31,6 +31,7 @@ export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
   const chatStateUpdate = useApiMutation('updateChatState');
   const requestConfirmation = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const params = { eventId: event.id };
   const isHosting = isPermitted('viewPrivateGuestData');
 
@@ -41,7 +42,7 @@ export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
       showToast(successMessage, { tone: 'success' });
       return true;
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'danger' });
+      showError(error);
       return false;
     }
   }

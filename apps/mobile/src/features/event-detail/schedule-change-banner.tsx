@@ -2,8 +2,7 @@ import type { EventDetail } from '@potluck/contract/event-detail';
 import { isConfirmationDue, listScheduleDifferences } from '@potluck/domain/schedule-change';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { Banner } from '../../ui/banner';
-import { useToast } from '../../ui/use-toast';
-import { getErrorMessage } from '../session/error-messages';
+import { useErrorToast } from '../session/use-error-toast';
 import { useApiMutation } from '../session/use-api-mutation';
 
 /** Shows the viewer the latest change of time or location until they confirm it. */
@@ -11,7 +10,7 @@ export function ScheduleChangeBanner({ detail }: { detail: EventDetail }) {
   const { event, participants, viewerParticipantId } = detail;
   const { previousSchedule, scheduleRevision } = event;
   const confirmation = useApiMutation('confirmScheduleChange');
-  const showToast = useToast();
+  const showError = useErrorToast();
   const viewer = participants.find(({ id }) => id === viewerParticipantId);
   if (!previousSchedule || !viewer || !isConfirmationDue(viewer, event) || confirmation.isPending)
     return null;
@@ -28,7 +27,7 @@ export function ScheduleChangeBanner({ detail }: { detail: EventDetail }) {
   function confirmChange() {
     confirmation.mutate(
       { params: { eventId: event.id }, body: { scheduleRevision } },
-      { onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }) },
+      { onError: showError },
     );
   }
 

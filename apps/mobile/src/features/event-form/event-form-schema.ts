@@ -1,9 +1,10 @@
+import { ApiError } from '@potluck/contract/errors';
 import { copyEventSchema } from '@potluck/contract/events';
 import { checkSchedule } from '@potluck/domain/event-schedule';
 import { convertToInstant, isLocalDateTime, type LocalDateTime } from '@potluck/domain/event-time';
 import { string, type InferType, type TestConfig } from 'yup';
 import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
-import { getErrorResponseMessage } from '../session/error-messages';
+import { getErrorMessage } from '../session/error-messages';
 
 interface LocalTimes {
   localStart: LocalDateTime;
@@ -31,7 +32,7 @@ function checkLocalTimes(
   const endsAt = localEnd === null ? null : convertToInstant(localEnd, timeZone);
   const violation = checkSchedule({ startsAt, endsAt, currentStartsAt }, new Date());
   if (violation) {
-    const message = getErrorResponseMessage({ code: violation, message: '', details: {} });
+    const message = getErrorMessage(new ApiError(violation, 'the schedule is invalid'));
     return violation === 'START_NOT_IN_FUTURE' ? { localStart: message } : { localEnd: message };
   }
   return localEnd !== null && !endsAt ? { localEnd: describeInvalidTime(localEnd) } : {};

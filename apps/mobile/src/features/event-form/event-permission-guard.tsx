@@ -1,3 +1,4 @@
+import { ApiError } from '@potluck/contract/errors';
 import type { EventDetail } from '@potluck/contract/event-detail';
 import type { EventAction } from '@potluck/domain/permissions';
 import Lock from 'lucide-react-native/icons/lock';
@@ -5,7 +6,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { getErrorResponseMessage } from '../session/error-messages';
+import { getErrorMessage } from '../session/error-messages';
 import { QueryStateView } from '../session/query-state-view';
 import { useEventDetail } from '../session/use-event-detail';
 import { useEventId } from '../session/use-event-id';
@@ -24,7 +25,7 @@ export function EventPermissionGuard({ title, action, children }: EventPermissio
   const denial = useEventPermissions(eventId).checkPermission(action);
   if (!denial) return query.data && children(query.data);
 
-  const message = getErrorResponseMessage({ code: denial, message: '', details: {} });
+  const message = getErrorMessage(new ApiError(denial, `action ${action} is not permitted`));
   return (
     <Screen>
       <ScreenHeader title={title} backHref={`/events/${eventId}`} />
