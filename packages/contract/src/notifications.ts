@@ -1,5 +1,4 @@
-import type { CoverTheme } from '@potluck/domain/cover-theme';
-import type { NotificationContent, NotificationType } from '@potluck/domain/notification';
+import type { NotificationContent } from '@potluck/domain/notification';
 import { object, type InferType } from 'yup';
 import { declareJsonResponse, type EndpointTable } from './endpoint';
 import { createEnumSchema, createStringSchema, createTextSchema } from './fields';
@@ -10,17 +9,13 @@ export type Notification = NotificationContent & {
   /** A decimal integer that grows with recency. */
   id: string;
   eventId: string;
-  coverTheme: CoverTheme;
   isEventDeleted: boolean;
   isRead: boolean;
   createdAt: string;
 };
 
 /** The data of a push, from which the app chooses the screen to open. */
-export type PushData = {
-  type: NotificationType;
-  eventId: string;
-};
+export type PushData = Pick<Notification, 'type' | 'eventId' | 'isEventDeleted'>;
 
 /** Android notification channels. The app creates them and the server addresses them. */
 export type PushChannelId = 'events' | 'rsvps' | 'chat' | 'reminders';
@@ -59,6 +54,13 @@ export const notificationEndpoints = {
     path: '/push-devices',
     access: 'session',
     bodySchema: registerPushDeviceSchema,
+    response: declareJsonResponse(),
+  },
+  /** Removes the calling session's tokens, so that SMS replaces pushes that would not be shown. */
+  unregisterPushDevice: {
+    method: 'DELETE',
+    path: '/push-devices',
+    access: 'session',
     response: declareJsonResponse(),
   },
 } as const satisfies EndpointTable;

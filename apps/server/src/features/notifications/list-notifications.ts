@@ -32,7 +32,7 @@ export async function listNotifications(
 ): Promise<{ notifications: Notification[]; hasMore: boolean }> {
   // The sorted subquery lets the joins stop after one page.
   const { rows } = await sql<NotificationRow>`
-    select notification.id, event.id as event_id, event.cover_theme,
+    select notification.id, event.id as event_id,
       deleted_event is not null as is_event_deleted,
       is_read or ${IS_MESSAGE_READ_SQL} as is_read,
       ${formatInstantSql('notification.created_at')} as created_at,

@@ -2,14 +2,14 @@ import { notificationEndpoints } from '@potluck/contract/notifications';
 import type { Feature } from '../../infrastructure/feature';
 import { defineRoute } from '../../infrastructure/http/define-route';
 import { SECONDS_PER_HOUR } from '../../infrastructure/rate-limit';
+import { chatBurstWorker } from './chat-burst-worker';
 import { checkPushReceipts } from './delivery/push-receipts';
 import { pushWorker } from './delivery/push-worker';
 import { registerSmsCallbackRoute } from './delivery/sms-callback-route';
 import { smsWorker } from './delivery/sms-worker';
-import { chatBurstWorker } from './chat-burst-worker';
 import { listNotifications, markNotificationsRead } from './list-notifications';
 import { eraseInviteePhones, pruneNotifications } from './prune-records';
-import { registerPushDevice } from './push-devices';
+import { registerPushDevice, unregisterPushDevice } from './push-devices';
 
 export const notificationsFeature: Feature = {
   routes: [
@@ -22,6 +22,10 @@ export const notificationsFeature: Feature = {
     }),
     defineRoute(notificationEndpoints.registerPushDevice, async ({ context, session, body }) => {
       await registerPushDevice(context, session, body);
+      return {};
+    }),
+    defineRoute(notificationEndpoints.unregisterPushDevice, async ({ context, session }) => {
+      await unregisterPushDevice(context, session);
       return {};
     }),
   ],

@@ -37,7 +37,7 @@ describe('invitations', () => {
         title: 'Saturday Supper',
         body: 'Alex invited you. Tue, Jun 8 · 8:00 AM EDT. Can you come?',
         channelId: 'events',
-        data: { type: 'invitation-received', eventId: testEvent.eventId },
+        data: { type: 'invitation-received', eventId: testEvent.eventId, isEventDeleted: false },
       },
     ]);
     expect(listSmsBodies(phoneGuest)).toEqual([]);

@@ -95,7 +95,7 @@ export async function notifyEventsDeleted(
       select notification.id, event.host_id, recipient.user_id, recipient.phone,
         jsonb_build_object(
           'id', event.id, 'name', event.name, 'starts_at', event.starts_at, 'ends_at', event.ends_at,
-          'time_zone', event.time_zone, 'cover_theme', event.cover_theme) as event_snapshot
+          'time_zone', event.time_zone) as event_snapshot
       from notification ${NOTIFICATION_JOINS_SQL}
       where recipient.event_id = any(${events.map(({ id }) => id)}::uuid[]) and type = 'event-cancelled'
         and not ${IS_WITHDRAWN_SQL} and not ${IS_BLOCKED_SQL}

@@ -28,6 +28,13 @@ export async function registerPushDevice(
   `.execute(database);
 }
 
+export async function unregisterPushDevice(
+  { database }: ServerContext,
+  { sessionId }: AuthenticatedSession,
+): Promise<void> {
+  await database.deleteFrom('pushDevice').where('sessionId', '=', sessionId).execute();
+}
+
 export async function deletePushDevices(database: Database, tokens: string[]): Promise<void> {
   if (tokens.length === 0) return;
   await sql`delete from push_device where token = any(${tokens})`.execute(database);

@@ -23,6 +23,7 @@ export const LEASE_SECONDS = 20;
 export interface Delivery {
   id: string;
   eventId: string;
+  isEventDeleted: boolean;
   content: NotificationContent;
   createdAt: Date;
   attemptCount: number;
@@ -78,6 +79,7 @@ export async function claimDeliveries(
       returning *
     )
     select notification.id, event.id as event_id, ${NOTIFICATION_CONTENT_SQL} as content,
+      deleted_event is not null as is_event_deleted,
       notification.created_at, attempt_count, sms_quota, is_sms_counted,
       coalesce(event.host_id, actor_id) as host_id, event.ends_at,
       coalesce(recipient.phone, profile.phone, notification.phone) as phone, recipient.sms_link_token,

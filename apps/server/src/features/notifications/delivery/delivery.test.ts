@@ -132,6 +132,13 @@ describe('push', () => {
     expect(await listDeviceTokens(nextUser)).toEqual(tokens);
   });
 
+  test("unregistering removes the calling session's device and keeps another session's", async () => {
+    const { guest } = await inviteUserWithDevices(1);
+    const otherToken = await registerTestDevice(await signInUser(server, 'Noor', guest.phone));
+    await guest.callApi('unregisterPushDevice');
+    expect(await listDeviceTokens(guest)).toEqual([otherToken]);
+  });
+
   test('one device past the limit replaces the oldest', async () => {
     const { tokens, guest } = await inviteUserWithDevices(MAX_PUSH_DEVICES_PER_USER + 1);
     expect(await listDeviceTokens(guest)).toEqual(tokens.slice(1));

@@ -23,13 +23,16 @@ const CHANNEL_IDS: Record<NotificationType, PushChannelId> = {
   'chat-message': 'chat',
 };
 
-function buildPushMessage({ content, eventId }: Delivery, token: string): PushMessage {
+function buildPushMessage(
+  { content, eventId, isEventDeleted }: Delivery,
+  token: string,
+): PushMessage {
   return {
     token,
     title: content.eventName,
     body: buildPushBody(content),
     channelId: CHANNEL_IDS[content.type],
-    data: { type: content.type, eventId },
+    data: { type: content.type, eventId, isEventDeleted },
   };
 }
 

@@ -1,0 +1,79 @@
+import { SPACING } from '@potluck/theme/tokens';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { StyleSheet } from 'react-native';
+import { ListCard } from '../../ui/card';
+import { SectionHeading } from '../../ui/section-heading';
+import { SwitchRow } from '../../ui/switch-row';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/use-toast';
+import { getErrorMessage } from '../session/error-messages';
+import { useApiMutation } from '../session/use-api-mutation';
+import { useProfile } from '../session/use-profile';
+import { PushPermissionBanner } from './push-permission-banner';
+
+const TOGGLES = [
+  {
+    fieldName: 'isRsvpNotificationEnabled',
+    label: 'RSVPs',
+    description: 'When one of your guests answers',
+    icon: UserCheck,
+  },
+  {
+    fieldName: 'isChatNotificationEnabled',
+    label: 'Chat',
+    description: 'New messages in your events',
+    icon: MessageCircle,
+  },
+  {
+    fieldName: 'isReminderNotificationEnabled',
+    label: 'Reminders',
+    description: 'To answer, and the day before',
+    icon: AlarmClock,
+  },
+] as const;
+
+type NotificationToggleProps = (typeof TOGGLES)[number] & { isEnabled: boolean };
+
+function NotificationToggle({ fieldName, isEnabled, ...rowProps }: NotificationToggleProps) {
+  const profileUpdate = useApiMutation('updateProfile');
+  const showToast = useToast();
+  const pendingValue = profileUpdate.isPending ? profileUpdate.variables?.body?.[fieldName] : null;
+
+  function saveValue(value: boolean) {
+    profileUpdate
+      .mutateAsync({ body: { [fieldName]: value } })
+      .catch((error: unknown) => showToast(getErrorMessage(error), { tone: 'danger' }));
+  }
+
+  return <SwitchRow {...rowProps} value={pendingValue ?? isEnabled} onChange={saveValue} />;
+}
+
+export function NotificationToggles() {
+  const profile = useProfile();
+  if (!profile) return null;
+  return (
+    <>
+      <SectionHeading title="Notifications" />
+      <PushPermissionBanner />
+      <ListCard>
+        {TOGGLES.map((toggle) => (
+          <NotificationToggle
+            key={toggle.fieldName}
+            {...toggle}
+            isEnabled={profile[toggle.fieldName]}
+          />
+        ))}
+      </ListCard>
+      <Text variant="caption" color="textMuted" style={styles.footnote}>
+        Invitations, changes and cancellations are always on. They come by text when we can’t notify
+        your phone.
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});
