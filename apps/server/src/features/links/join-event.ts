@@ -1,9 +1,10 @@
 import { ApiError } from '@potluck/contract/errors';
 import type { JoinWithAccountInput, JoinWithNameInput } from '@potluck/contract/links';
+import { GROUP_LINK_VISITOR } from '@potluck/domain/group-link';
 import { DEFAULT_GUEST_NAME, type RsvpChoice } from '@potluck/domain/participant';
 import type { EventRow } from '../../database/tables/events';
 import type { AuthenticatedSession } from '../../infrastructure/authentication';
-import { getPermissionSubject, requirePermission } from '../../infrastructure/event-access';
+import { requirePermission } from '../../infrastructure/event-access';
 import { generatePersonalLinkTokens } from '../../infrastructure/link-token';
 import { consumeIpAddressLimits } from '../../infrastructure/rate-limit';
 import { copyProfileToParticipant } from '../../infrastructure/run-event-command';
@@ -46,10 +47,7 @@ async function addParticipant(
   { rsvp, ipAddress, displayName = DEFAULT_GUEST_NAME, userId }: NewParticipant,
 ): Promise<string> {
   const { transaction, now } = scope;
-  const subject = getPermissionSubject(
-    { role: 'guest', rsvp, hasAccountActed: false },
-    { type: userId ? 'session' : 'link' },
-  );
+  const subject = GROUP_LINK_VISITOR;
   requirePermission('setOwnRsvp', { subject, event, now });
   await consumeIpAddressLimits(scope, 'groupLinkJoins', ipAddress);
   const { participantCount } = await transaction

@@ -8,6 +8,10 @@ import {
   type ColorPalette,
 } from '@potluck/theme/tokens';
 
+function convertToRem(fontSize: number): string {
+  return `${fontSize / FONT_SIZES.body}rem`;
+}
+
 function declareColorProperties(palette: ColorPalette): string {
   return Object.entries(palette)
     .map(([name, color]) => `--${name}:${color}`)
@@ -21,11 +25,12 @@ export const BASE_CSS = `
   * { box-sizing: border-box; margin: 0; min-width: 0 }
   body {
     max-width: ${MAX_CONTENT_WIDTH}px; margin: auto; background: var(--background); color: var(--text);
-    font: 1rem/1.4 system-ui, sans-serif; overflow-wrap: anywhere
+    font: 1rem/1.4 -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Arial, sans-serif;
+    overflow-wrap: anywhere
   }
-  h1, h2, h3 { font: 600 ${FONT_SIZES.heading}px/1.2 ui-serif, Georgia, serif }
-  h1 { font-size: ${FONT_SIZES.display}px }
-  h2 { font-size: ${FONT_SIZES.title}px }
+  h1, h2, h3 { font: 600 ${convertToRem(FONT_SIZES.heading)}/1.2 ui-serif, Georgia, serif }
+  h1 { font-size: ${convertToRem(FONT_SIZES.display)} }
+  h2 { font-size: ${convertToRem(FONT_SIZES.title)} }
   a { color: var(--accent) }
   :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px }
   .content, .card { display: grid; gap: 16px; padding: 16px }

@@ -3,7 +3,6 @@ import { API_PREFIX } from '@potluck/contract/endpoint';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../../infrastructure/config';
 
-const FILE_PATH_PATTERN = /\.\w+$/;
 // Expo puts a content hash in the name of every file under these directories.
 const IMMUTABLE_PATH_PATTERN = /^\/(_expo\/static|assets)\//;
 
@@ -21,7 +20,7 @@ function buildContentSecurityPolicy(publicUrl: string): string {
   ].join('; ');
 }
 
-/** Serves the browser build. A path without a file extension is a route of the app. */
+/** Serves the browser build. A path without a dot is a route of the app. */
 export async function registerWebAppRoutes(
   app: FastifyInstance,
   { webDirectory, publicUrl }: Config,
@@ -44,6 +43,6 @@ export async function registerWebAppRoutes(
         'cache-control',
         IMMUTABLE_PATH_PATTERN.test(pathname) ? 'public, max-age=31536000, immutable' : 'no-cache',
       )
-      .sendFile(FILE_PATH_PATTERN.test(pathname) ? pathname : '/index.html');
+      .sendFile(pathname.includes('.') ? pathname : '/index.html');
   });
 }

@@ -1,0 +1,55 @@
+import { formatConjunction } from '@potluck/domain/menu/labels';
+import { findSimilarDishes } from '@potluck/domain/menu/similar-dishes';
+import { DishForm } from './dish-form';
+import { findFormFailure, type ClaimedItem, type ViewProps } from './invitation-view';
+import { ItemSummary } from './item-summary';
+import { PageForm } from './page-form';
+
+const MAX_SIMILAR_DISH_COUNT = 3;
+
+/** Shown once, on the page that follows naming a dish. */
+function SimilarDishHint({ view, item, claim }: ViewProps & ClaimedItem) {
+  if (view.query.saved !== 'item' && view.query.saved !== 'dish') return null;
+  const typedName =
+    claim.dishName || (item.createdByParticipantId === view.guest.id ? item.name : '');
+  const similarDishes = findSimilarDishes(typedName, view.items, {
+    itemId: item.id,
+    participantId: view.guest.id,
+  });
+  if (similarDishes.length === 0) return null;
+  const names = similarDishes.slice(0, MAX_SIMILAR_DISH_COUNT).map(({ name }) => name);
+  return (
+    <p class="muted" role="status">
+      Similar to {formatConjunction(names)}, already on the list
+    </p>
+  );
+}
+
+export function ClaimedItemRow({ view, item, claim }: ViewProps & ClaimedItem) {
+  const editedItemId = findFormFailure(view, 'dish')?.fields.itemId ?? view.query.edit;
+  if (editedItemId === item.id)
+    return (
+      <div id="dish">
+        <DishForm view={view} item={item} claim={claim} />
+      </div>
+    );
+  return (
+    <div class="row">
+      <ItemSummary view={view} item={item}>
+        <SimilarDishHint view={view} item={item} claim={claim} />
+        <p class="links">
+          <a href={`?edit=${item.id}#dish`} aria-label={`Edit amount and details of ${item.name}`}>
+            Edit amount and details
+          </a>
+        </p>
+      </ItemSummary>
+      <PageForm
+        formName="claim"
+        scrollTargetId="items"
+        hiddenFields={{ itemId: item.id, quantity: 0 }}
+      >
+        <button aria-label={`Release ${item.name}`}>Release</button>
+      </PageForm>
+    </div>
+  );
+}

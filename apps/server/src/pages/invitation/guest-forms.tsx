@@ -1,0 +1,122 @@
+import { ALLERGENS, DIETS, type DietaryNeed } from '@potluck/domain/dietary-needs';
+import { countPeople } from '@potluck/domain/headcount';
+import { MAX_PEOPLE_PER_RSVP } from '@potluck/domain/limits';
+import { DIETARY_NEED_LABELS, formatNeedCounts } from '@potluck/domain/menu/labels';
+import { DEFAULT_GUEST_NAME } from '@potluck/domain/participant';
+import { formatPartySize } from '@potluck/domain/participant-text';
+import { CheckboxField, NumberField, TextField } from '../link-page/form-controls';
+import { findFormFailure, type ViewProps } from './invitation-view';
+import { CollapsibleForm } from './page-form';
+
+function NameForm({ view }: ViewProps) {
+  const { guest } = view;
+  const displayName = guest.displayName === DEFAULT_GUEST_NAME ? '' : guest.displayName;
+  const values = findFormFailure(view, 'name')?.fields ?? { displayName };
+  return (
+    <CollapsibleForm
+      view={view}
+      formName="name"
+      title="Your name"
+      subtitle={displayName || 'Let everyone know who you are'}
+      submitLabel="Save name"
+      isOpen={!displayName && guest.rsvp !== 'pending'}
+    >
+      <TextField
+        label="Name that other guests see"
+        name="displayName"
+        value={values.displayName}
+        autocomplete="name"
+        required
+      />
+    </CollapsibleForm>
+  );
+}
+
+function PartySizeForm({ view }: ViewProps) {
+  const { guest } = view;
+  const values = findFormFailure(view, 'partySize')?.fields ?? guest;
+  return (
+    <CollapsibleForm
+      view={view}
+      formName="partySize"
+      title="How many of you?"
+      subtitle={formatPartySize(guest)}
+      submitLabel="Save numbers"
+      hiddenFields={{ rsvp: guest.rsvp }}
+    >
+      <fieldset>
+        <NumberField
+          label="Adults"
+          name="adultCount"
+          value={values.adultCount}
+          min={0}
+          max={MAX_PEOPLE_PER_RSVP}
+        />
+        <NumberField
+          label="Children"
+          name="childCount"
+          value={values.childCount}
+          min={0}
+          max={MAX_PEOPLE_PER_RSVP}
+        />
+      </fieldset>
+    </CollapsibleForm>
+  );
+}
+
+function DietaryNeedsForm({ view }: ViewProps) {
+  const { rsvp, dietaryNeedCounts = {}, dietaryNote } = view.guest;
+  const values = findFormFailure(view, 'dietaryNeeds')?.fields ?? {
+    ...dietaryNeedCounts,
+    dietaryNote,
+  };
+  const personCount = countPeople(view.guest);
+  const summary = [...formatNeedCounts(dietaryNeedCounts), dietaryNote].filter(Boolean).join(', ');
+
+  function renderNeedFields(legend: string, needs: readonly DietaryNeed[]) {
+    return (
+      <fieldset>
+        <legend>{personCount === 1 ? legend : `${legend}: how many of you?`}</legend>
+        {needs.map((need) => {
+          const fieldProps = { label: DIETARY_NEED_LABELS[need], name: need, value: values[need] };
+          return personCount === 1 ? (
+            <CheckboxField {...fieldProps} />
+          ) : (
+            <NumberField {...fieldProps} min={0} max={personCount} />
+          );
+        })}
+      </fieldset>
+    );
+  }
+
+  return (
+    <CollapsibleForm
+      view={view}
+      formName="dietaryNeeds"
+      title="Diets and allergies"
+      subtitle={summary || 'None given'}
+      submitLabel="Save diets and allergies"
+      hiddenFields={{ rsvp }}
+    >
+      {renderNeedFields('Diets', DIETS)}
+      {renderNeedFields('Allergies', ALLERGENS)}
+      <TextField label="Note for the host" name="dietaryNote" value={values.dietaryNote} />
+      <p class="muted">Hosts see this with your name. Other guests see only totals.</p>
+    </CollapsibleForm>
+  );
+}
+
+export function GuestForms({ view }: ViewProps) {
+  const { rsvp } = view.guest;
+  const canSetName = view.isPermitted('setOwnName');
+  const canSetParty = view.isPermitted('setOwnRsvp') && (rsvp === 'going' || rsvp === 'maybe');
+  if (!canSetName && !canSetParty) return null;
+  const hasFood = view.items.some(({ category }) => category === 'food');
+  return (
+    <div class="card list">
+      {canSetName && <NameForm view={view} />}
+      {canSetParty && <PartySizeForm view={view} />}
+      {canSetParty && hasFood && <DietaryNeedsForm view={view} />}
+    </div>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ViewProps } from './invitation-view';
+import { PageForm } from './page-form';
+
+function SmsPreferenceForm({ isOptedOut }: { isOptedOut: boolean }) {
+  return (
+    <PageForm formName={isOptedOut ? 'smsOptIn' : 'smsOptOut'} scrollTargetId="footer">
+      {isOptedOut && (
+        <p class="notice warning" role="status">
+          We won't text this number about any event, from any host. Sign-in codes still arrive.
+        </p>
+      )}
+      <button>{isOptedOut ? 'Text me again' : 'Stop texting me'}</button>
+    </PageForm>
+  );
+}
+
+export function InvitationFooter({ view: { event, isSmsOptedOut } }: ViewProps) {
+  return (
+    <footer id="footer" class="muted">
+      <p>This link is just for you: anyone who has it can answer in your name.</p>
+      {isSmsOptedOut !== undefined && <SmsPreferenceForm isOptedOut={isSmsOptedOut} />}
+      <p class="links">
+        <a href={`/sign-in?returnTo=/events/${event.id}`}>Sign in to Potluck</a>
+        <a href="/privacy">Privacy</a>
+      </p>
+    </footer>
+  );
+}

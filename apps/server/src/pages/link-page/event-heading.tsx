@@ -1,0 +1,46 @@
+import { formatEventTimeRange } from '@potluck/domain/event-time-format';
+import type { ComponentChildren } from 'preact';
+import { Icon } from './icon';
+import type { LinkPageView } from './send-link-page';
+
+interface EventHeadingProps {
+  view: LinkPageView;
+  guestName?: string;
+  calendarLinks?: ComponentChildren;
+  location?: ComponentChildren;
+}
+
+export function EventHeading({ view, guestName, calendarLinks, location }: EventHeadingProps) {
+  const { event, timeFormatOptions } = view;
+  return (
+    <header>
+      <div>
+        <p class="muted">
+          {guestName && (
+            <>
+              <bdi>{guestName}</bdi>,{' '}
+            </>
+          )}
+          <bdi>{event.hostName}</bdi> invited you to
+        </p>
+        <h1 dir="auto">{event.name}</h1>
+      </div>
+      <div class="row">
+        <Icon name="calendar" />
+        <div>
+          <b>{formatEventTimeRange(event, timeFormatOptions)}</b>
+          <p class="muted">
+            <time id="viewer-time" dateTime={event.startsAt} data-time-zone={event.timeZone} />
+          </p>
+          {calendarLinks}
+        </div>
+      </div>
+      {location && (
+        <div class="row">
+          <Icon name="mapPin" />
+          <div>{location}</div>
+        </div>
+      )}
+    </header>
+  );
+}

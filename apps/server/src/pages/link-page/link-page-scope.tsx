@@ -1,0 +1,46 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyFormbody from '@fastify/formbody';
+import { getErrorResponseMessage } from '@potluck/contract/error-wording';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { convertToApiError } from '../../infrastructure/http/error-handler';
+import { sendPage } from '../document/send-page';
+import { Cover } from './cover';
+import { setErrorStatus } from './form-submission';
+import { LINK_PAGE_STYLE_SHEET } from './link-page-styles';
+
+function sendErrorPage(thrownError: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const error = convertToApiError(thrownError);
+  if (error.statusCode >= 500) request.log.error({ err: thrownError }, 'request failed');
+  const isLinkInvalid = error.code === 'LINK_NOT_FOUND' || error.code === 'EVENT_NOT_FOUND';
+  const title = isLinkInvalid ? 'This link no longer works' : "That didn't work";
+  return sendPage(setErrorStatus(reply, error), {
+    title,
+    styleSheet: LINK_PAGE_STYLE_SHEET,
+    body: (
+      <main>
+        <Cover theme="plain" />
+        <div class="content">
+          <h1>{title}</h1>
+          <p>
+            {isLinkInvalid
+              ? 'The host may have replaced it or deleted the event. Ask them for a new link. If you have an account, sign in to find your events.'
+              : getErrorResponseMessage(error)}
+          </p>
+          <a class="button" href={isLinkInvalid ? '/' : '?'}>
+            {isLinkInvalid ? 'Open Potluck' : 'Try again'}
+          </a>
+        </div>
+      </main>
+    ),
+  });
+}
+
+/** Makes `app` accept HTML forms only, compress its pages and answer errors with a page. */
+export async function configureLinkPageScope(app: FastifyInstance): Promise<void> {
+  app.setErrorHandler(sendErrorPage);
+  app.removeAllContentTypeParsers();
+  await app.register(fastifyFormbody, {
+    parser: (text) => Object.fromEntries(new URLSearchParams(text)),
+  });
+  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+}
