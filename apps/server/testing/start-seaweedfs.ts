@@ -39,18 +39,14 @@ export async function startSeaweedFs() {
       '-master.telemetry=false',
       '-master.volumeSizeLimitMB=64',
       `-filer.localSocket=${directory}/filer.sock`,
+      '-volume.max=32',
       '-s3',
       '-s3.config=s3.json',
       '-s3.port.iceberg=0',
       `-s3.localSocket=${directory}/s3.sock`,
       ...PORT_FLAGS.map((flag, index) => `${flag}=${ports[index]}`),
     ],
-    // A new master delays every volume after the first by 15 seconds, and fails writes meanwhile.
-    {
-      cwd: directory,
-      stdio: 'ignore',
-      env: { ...process.env, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' },
-    },
+    { cwd: directory, stdio: 'ignore' },
   );
   await once(serverProcess, 'spawn').catch(() => {
     throw new Error('`weed` is not on PATH; install the conda-forge package seaweedfs');

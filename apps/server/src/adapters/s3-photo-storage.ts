@@ -42,7 +42,7 @@ export class S3PhotoStorage implements PhotoStorage {
   }
 
   async writeFile(key: string, content: Buffer): Promise<void> {
-    await this.sendRequest('PUT', key, content);
+    await this.sendRequest('PUT', key, new Uint8Array(content));
   }
 
   readFile(key: string): Promise<Buffer | null> {
@@ -53,7 +53,11 @@ export class S3PhotoStorage implements PhotoStorage {
     await this.sendRequest('DELETE', key).catch(ignoreMissingKey);
   }
 
-  private async sendRequest(method: string, key: string, body?: Buffer): Promise<Buffer> {
+  private async sendRequest(
+    method: string,
+    key: string,
+    body?: Uint8Array<ArrayBuffer>,
+  ): Promise<Buffer> {
     // `AwsClient.fetch` attaches the signal to a temporary Request, and loses it to garbage collection.
     const signal = AbortSignal.timeout(this.timeoutMs);
     const headers = body && { 'content-type': 'image/jpeg' };

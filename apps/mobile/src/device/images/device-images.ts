@@ -76,7 +76,7 @@ export const deviceImages: ImageAdapter = {
     onProgress(0);
     try {
       return await (compressedFile ?? originalFile).upload(url, {
-        httpMethod: method,
+        httpMethod: method === 'PUT' ? 'PUT' : 'POST',
         uploadType: UploadType.MULTIPART,
         fieldName: 'file',
         mimeType: 'application/octet-stream',

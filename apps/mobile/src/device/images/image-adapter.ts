@@ -15,7 +15,7 @@ export interface PickedImage {
 
 export interface ImageUploadRequest {
   url: string;
-  method: 'POST' | 'PUT';
+  method: string;
   headers: Record<string, string>;
   signal: AbortSignal;
   /** `sentFraction` runs from 0, when compression has finished, to 1. */

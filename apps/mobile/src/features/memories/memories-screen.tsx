@@ -1,0 +1,69 @@
+import { RADII, SPACING } from '@potluck/theme/tokens';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen, ScreenScrollView } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { Skeleton } from '../../ui/skeleton';
+import { ConnectionBanner } from '../session/connection-banner';
+import { QueryStateView } from '../session/query-state-view';
+import { useEventList } from '../session/use-event-list';
+import { FeaturedMemoryCard } from './featured-memory-card';
+import { MemoriesEmptyState } from './memories-empty-state';
+import { MemoryPair } from './memory-pair';
+import { buildMemoryRows, type MemoryRow } from './memory-rows';
+import { YearHeading } from './year-heading';
+
+function renderRow({ item: row }: { item: MemoryRow }) {
+  return (
+    <View style={styles.row}>
+      {row.type === 'year' && <YearHeading row={row} />}
+      {row.type === 'featured' && <FeaturedMemoryCard event={row.event} />}
+      {row.type === 'pair' && <MemoryPair events={row.events} />}
+    </View>
+  );
+}
+
+function MemoriesSkeleton() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.row}>
+      <Skeleton width={64} height={28} />
+      <Skeleton height={360} radius={RADII.card} />
+    </View>
+  );
+}
+
+export function MemoriesScreen() {
+  const query = useEventList('past');
+  const rows = useMemo(() => buildMemoryRows(query.data ?? []), [query.data]);
+  return (
+    <Screen>
+      <ScreenHeader title="Memories" />
+      <ConnectionBanner />
+      <QueryStateView query={query} loadingView={<MemoriesSkeleton />}>
+        {() =>
+          rows.length === 0 ? (
+            <ScreenScrollView contentContainerStyle={styles.emptyContent}>
+              <MemoriesEmptyState />
+            </ScreenScrollView>
+          ) : (
+            <FlashList
+              data={rows}
+              renderItem={renderRow}
+              keyExtractor={(row) => row.key}
+              getItemType={(row) => row.type}
+              maintainVisibleContentPosition={{ disabled: true }}
+              contentContainerStyle={styles.listContent}
+            />
+          )
+        }
+      </QueryStateView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  listContent: { paddingBottom: SPACING.xl },
+  emptyContent: { flexGrow: 1 },
+});

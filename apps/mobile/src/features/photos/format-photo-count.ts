@@ -1,0 +1,3 @@
+export function formatPhotoCount(photoCount: number): string {
+  return photoCount === 1 ? '1 photo' : `${photoCount} photos`;
+}

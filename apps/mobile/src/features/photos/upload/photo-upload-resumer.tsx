@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { useDeviceAdapters } from '../../../device/device-adapters';
+import { usePhotoOutbox, usePickerTargetStorage } from './use-photo-outbox';
+
+/** Mounted once per principal, so that interrupted uploads continue on any screen. */
+export function PhotoUploadResumer() {
+  const { images } = useDeviceAdapters();
+  const { enqueueImages } = usePhotoOutbox();
+  const pickerTargetStorage = usePickerTargetStorage();
+
+  useEffect(() => {
+    async function recoverSelection() {
+      const pickerTarget = await pickerTargetStorage.loadDraft();
+      if (!pickerTarget) return;
+      await pickerTargetStorage.clearDraft();
+      await enqueueImages(pickerTarget.eventId, await images.recoverPickedImages());
+    }
+    void recoverSelection();
+  }, [images, enqueueImages, pickerTargetStorage]);
+
+  return null;
+}

@@ -1,0 +1,103 @@
+import type { Photo } from '@potluck/contract/photos';
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useDeviceAdapters } from '../../../device/device-adapters';
+import { ActionSheet } from '../../../ui/action-sheet';
+import { IconButton } from '../../../ui/icon-button';
+import { useConfirm } from '../../../ui/use-confirm';
+import { useToast } from '../../../ui/use-toast';
+import { useModerationActions } from '../../moderation/use-moderation-actions';
+import { NO_CONNECTION_MESSAGE } from '../../session/error-messages';
+import { useApiMutation } from '../../session/use-api-mutation';
+import { useErrorToast } from '../../session/use-error-toast';
+import { useEventDetail } from '../../session/use-event-detail';
+import { useEventPermissions } from '../../session/use-event-permissions';
+import { useImageSourceBuilder } from '../../session/use-image-source';
+import { useIsOnline } from '../../session/use-is-online';
+import { useImageErrorHandler } from '../use-image-error-handler';
+
+function SavePhotoButton({ photo }: { photo: Photo }) {
+  const { images } = useDeviceAdapters();
+  const buildImageSource = useImageSourceBuilder();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const handleImageError = useImageErrorHandler({
+    permissionTitle: 'Saving photos is off',
+    failureMessage: "Couldn't save the photo. Please try again.",
+  });
+  const saving = useMutation({
+    mutationFn: () =>
+      images.saveImage({
+        ...buildImageSource(photo.url),
+        fileName: `Potluck ${photo.id.slice(0, 8)}.jpg`,
+        mimeType: 'image/jpeg',
+      }),
+    onSuccess: () => showToast('Photo saved', { tone: 'success' }),
+    onError: handleImageError,
+  });
+  return (
+    <IconButton
+      icon={Download}
+      label="Save photo"
+      isDisabled={saving.isPending}
+      onPress={
+        isOnline ? saving.mutate : () => showToast(NO_CONNECTION_MESSAGE, { tone: 'danger' })
+      }
+    />
+  );
+}
+
+export function PhotoActions({ eventId, photo }: { eventId: string; photo: Photo }) {
+  const viewerParticipantId = useEventDetail(eventId).data?.viewerParticipantId;
+  const { isPermitted } = useEventPermissions(eventId);
+  const { getReportAction, getBlockAction, reportSheet } = useModerationActions(eventId);
+  const deletion = useApiMutation('deletePhoto');
+  const requestConfirmation = useConfirm();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isOwnPhoto = photo.uploaderParticipantId === viewerParticipantId;
+
+  async function deletePhoto() {
+    const isConfirmed = await requestConfirmation({
+      title: isOwnPhoto ? 'Delete your photo?' : `Delete ${photo.uploaderName}'s photo?`,
+      message: "It will be removed from the album for everyone. This can't be undone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deletion
+      .mutateAsync({ params: { eventId, photoId: photo.id } })
+      .then(() => showToast('Photo deleted', { tone: 'success' }), showError);
+  }
+
+  return (
+    <>
+      <SavePhotoButton photo={photo} />
+      {isPermitted(isOwnPhoto ? 'deleteOwnContent' : 'moderateContent') && (
+        <IconButton
+          icon={Trash}
+          label="Delete photo"
+          isDisabled={deletion.isPending}
+          onPress={deletePhoto}
+        />
+      )}
+      {!isOwnPhoto && (
+        <IconButton icon={Ellipsis} label="Photo options" onPress={() => setIsMenuOpen(true)} />
+      )}
+      <ActionSheet
+        title={`Photo by ${photo.uploaderName}`}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          getReportAction('photo', photo.id),
+          getBlockAction({ id: photo.uploaderParticipantId, displayName: photo.uploaderName }),
+        ]}
+      />
+      {reportSheet}
+    </>
+  );
+}
