@@ -78,20 +78,24 @@ export function formatEventStart(event: EventTime, options: TimeFormatOptions = 
     : formatEventTimeRange({ ...event, endsAt: null }, options);
 }
 
-/** `Thu, Nov 25 · 4:00 PM – 8:00 PM EST` in the event's zone. An end on a later day has its date. */
-export function formatEventTimeRange(
+/** `4:00 PM – 8:00 PM EST` in the event's zone. An end on a later day has its date. */
+export function formatEventHours(
   { startsAt, endsAt, timeZone }: EventTime,
   options: TimeFormatOptions = {},
 ): string {
   const eventOptions = { ...options, timeZone };
-  if (!endsAt) {
-    return `${formatDate(startsAt, eventOptions)} · ${formatZonedTime(startsAt, eventOptions)}`;
-  }
+  if (!endsAt) return formatZonedTime(startsAt, eventOptions);
   const endText =
     countCalendarDays(startsAt, endsAt, timeZone) === 0
       ? formatZonedTime(endsAt, eventOptions)
       : formatEventTimeRange({ startsAt: endsAt, timeZone }, options);
-  return `${formatDateTime(startsAt, eventOptions)} – ${endText}`;
+  return `${formatTime(startsAt, eventOptions)} – ${endText}`;
+}
+
+/** `Thu, Nov 25 · 4:00 PM – 8:00 PM EST` in the event's zone. */
+export function formatEventTimeRange(event: EventTime, options: TimeFormatOptions = {}): string {
+  const dateText = formatDate(event.startsAt, { ...options, timeZone: event.timeZone });
+  return `${dateText} · ${formatEventHours(event, options)}`;
 }
 
 /** `Friday 6:00 AM your time`, or `null` when the viewer's clock shows the event's own time. */

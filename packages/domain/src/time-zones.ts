@@ -11,6 +11,8 @@ export interface TimeZoneOption {
 }
 
 const CITY_ZONE_PATTERN = /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+// Links such as `Australia/NSW` and `Australia/West` name no city.
+const REGION_LINK_PATTERN = /\/([A-Z]+|North|South|West)$/;
 
 const COMMON_NAMES: Record<string, string> = {
   'America/New_York': 'Eastern Time',
@@ -37,8 +39,8 @@ export function describeTimeZone(timeZone: string): TimeZoneOption {
 /** Lists `preferredZones` first, then the zones with a common name, then every city. */
 export function listTimeZones(preferredZones: string[]): TimeZoneOption[] {
   // The time zone database keeps cities such as Amsterdam only as links to another zone.
-  const cityZones = Object.keys(getAllTimezones({ deprecated: true })).filter((timeZone) =>
-    CITY_ZONE_PATTERN.test(timeZone),
+  const cityZones = Object.keys(getAllTimezones({ deprecated: true })).filter(
+    (timeZone) => CITY_ZONE_PATTERN.test(timeZone) && !REGION_LINK_PATTERN.test(timeZone),
   );
   const leadingZones = new Set([...preferredZones, ...Object.keys(COMMON_NAMES)]);
   const otherOptions = cityZones

@@ -1,7 +1,5 @@
 import type { EventDetail } from '@potluck/contract/event-detail';
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -9,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { ActionSheet } from '../../ui/action-sheet';
 import { useConfirm } from '../../ui/use-confirm';
 import { useToast } from '../../ui/use-toast';
+import { useChatMuteAction } from '../chat/use-chat-mute-action';
 import { useExportActions } from '../menu/use-export-actions';
 import { useModerationActions } from '../moderation/use-moderation-actions';
 import { useErrorToast } from '../session/use-error-toast';
@@ -25,10 +24,10 @@ export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
   const { event, viewer } = detail;
   const { isPermitted } = useEventPermissions(event.id);
   const { getReportAction, getBlockAction, reportSheet } = useModerationActions(event.id);
+  const chatMuteAction = useChatMuteAction(event.id);
   const exportActions = useExportActions(detail);
   const cancellation = useApiMutation('cancelEvent');
   const deletion = useApiMutation('deleteEvent');
-  const chatStateUpdate = useApiMutation('updateChatState');
   const requestConfirmation = useConfirm();
   const showToast = useToast();
   const showError = useErrorToast();
@@ -73,14 +72,6 @@ export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
       router.dismissTo('/');
   }
 
-  function toggleChatMute() {
-    const body = { isChatMuted: !viewer.isChatMuted };
-    void reportOutcome(
-      chatStateUpdate.mutateAsync({ params, body }),
-      body.isChatMuted ? 'Chat muted' : 'Chat unmuted',
-    );
-  }
-
   return (
     <>
       <ActionSheet
@@ -97,11 +88,7 @@ export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
             icon: Repeat,
             onPress: () => router.push(`/events/${event.id}/host-again`),
           },
-          isPermitted('sendMessage') && {
-            label: viewer.isChatMuted ? 'Unmute chat' : 'Mute chat',
-            icon: viewer.isChatMuted ? Bell : BellOff,
-            onPress: toggleChatMute,
-          },
+          chatMuteAction,
           ...exportActions,
           !isHosting && getReportAction('event', event.id),
           !isHosting &&

@@ -13,6 +13,7 @@ import { EventCover } from '../../ui/event-cover';
 import { IconButton } from '../../ui/icon-button';
 import { navigateBack } from '../../ui/navigate-back';
 import { Text } from '../../ui/text';
+import { ViewerRsvp } from '../rsvp/viewer-rsvp';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { useNow } from '../session/use-now';
 import { EventDescription } from './event-description';
@@ -83,6 +84,7 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
             <UnconfirmedGuestsBanner detail={detail} />
           </>
         )}
+        {phase !== 'past' && <ViewerRsvp detail={detail} />}
       </View>
     </>
   );

@@ -16,7 +16,7 @@ const INPUT_STYLE = {
   border: 'none',
   outline: 'none',
   background: 'none',
-  font: `${FONT_SIZES.body}px system-ui, sans-serif`,
+  font: `${FONT_SIZES.body}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif`,
 };
 
 export function DateTimeField({ label, value, error, onChange, onSubmit }: DateTimeFieldProps) {

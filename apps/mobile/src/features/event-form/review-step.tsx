@@ -1,4 +1,4 @@
-import { formatEventTimeRange, formatViewerTime } from '@potluck/domain/event-time-format';
+import { formatDate, formatEventHours, formatViewerTime } from '@potluck/domain/event-time-format';
 import { SPACING } from '@potluck/theme/tokens';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -35,8 +35,17 @@ export function ReviewStep({ onEditStep }: { onEditStep: (stepIndex: number) => 
       </Touchable>
       <ListRow
         icon={Calendar}
-        title={schedule ? formatEventTimeRange(schedule, { now }) : 'Choose a time'}
-        subtitle={schedule && formatViewerTime(schedule)}
+        title={
+          schedule
+            ? formatDate(schedule.startsAt, { now, timeZone: schedule.timeZone, isLong: true })
+            : 'Choose a time'
+        }
+        subtitle={
+          schedule &&
+          [formatEventHours(schedule, { now }), formatViewerTime(schedule)]
+            .filter(Boolean)
+            .join('\n')
+        }
         hasChevron
         onPress={() => onEditStep(STEP_INDEXES.time)}
       />

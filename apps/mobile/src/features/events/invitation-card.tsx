@@ -8,6 +8,7 @@ import { Card } from '../../ui/card';
 import { EventCover } from '../../ui/event-cover';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { RsvpButtons } from '../rsvp/rsvp-buttons';
 import { useNow } from '../session/use-now';
 
 export function InvitationCard({ event }: { event: EventSummary }) {
@@ -38,7 +39,14 @@ export function InvitationCard({ event }: { event: EventSummary }) {
           <CountBadge count={unreadMessageCount} label={`${unreadMessageCount} unread`} />
         </View>
       </Touchable>
-      <View style={styles.buttons}></View>
+      <View style={styles.buttons}>
+        <RsvpButtons
+          variant="invitation"
+          eventId={id}
+          rsvp={event.viewerRsvp}
+          claimedItemNames={event.viewerClaims.map(({ itemName }) => itemName)}
+        />
+      </View>
     </Card>
   );
 }
