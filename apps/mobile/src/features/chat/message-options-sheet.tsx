@@ -7,8 +7,8 @@ import { ActionSheet } from '../../ui/action-sheet';
 import { useConfirm } from '../../ui/use-confirm';
 import { useToast } from '../../ui/use-toast';
 import { useModerationActions } from '../moderation/use-moderation-actions';
-import { getErrorMessage } from '../session/error-messages';
 import { useApiMutation } from '../session/use-api-mutation';
+import { useErrorToast } from '../session/use-error-toast';
 import { useEventPermissions } from '../session/use-event-permissions';
 
 interface MessageOptionsSheetProps {
@@ -30,6 +30,7 @@ export function MessageOptionsSheet({
   const messageDeletion = useApiMutation('deleteMessage');
   const requestConfirmation = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
 
   async function copyMessage() {
     if (await setStringAsync(message.body)) showToast('Copied');
@@ -43,10 +44,7 @@ export function MessageOptionsSheet({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    messageDeletion.mutate(
-      { params: { eventId, messageId: message.id } },
-      { onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }) },
-    );
+    messageDeletion.mutate({ params: { eventId, messageId: message.id } }, { onError: showError });
   }
 
   return (
