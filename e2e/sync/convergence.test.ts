@@ -123,11 +123,12 @@ async function createFixture() {
 
 /** Each command that takes effect advances the event's version by one and records its key. */
 async function expectExactlyOnceInOrder({ eventId, host, devices, initialEventVersion }) {
-  const records = await server.database
+  const allRecords = await server.database
     .selectFrom('idempotencyRecord')
     .select(['idempotencyKey', 'response'])
     .where('eventId', '=', eventId)
     .execute();
+  const records = allRecords.filter(({ response }) => response.eventVersion);
   const versionsByKey = new Map(
     records.map((row) => [row.idempotencyKey, row.response.eventVersion]),
   );
