@@ -11,14 +11,17 @@ import {
 import { endpoints, type EndpointName, type Endpoints } from '@potluck/contract/endpoints';
 import { getPrincipalKey, type Principal } from '@potluck/domain/principal';
 import { ConnectionError, hasErrorCode } from './api-errors';
-import { sendRequest } from './send-request';
+import { parseApiResponse, sendRequest, type RawRequest, type RawResponse } from './send-request';
 import type { SyncEnvironment } from './sync-environment';
+
+/** Sends a multipart upload, which `fetch` cannot do with progress. Throws `ConnectionError`. */
+export type FileSender = (request: Omit<RawRequest, 'body'>) => Promise<RawResponse>;
 
 export interface UntypedApiRequest {
   params?: Record<string, string>;
   query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;
-  file?: Blob;
+  sendFile?: FileSender;
   idempotencyKey?: string;
 }
 
@@ -26,7 +29,7 @@ type RequestOf<Declaration extends Endpoint> = (keyof ParamsOf<Declaration> exte
   ? { params?: undefined }
   : { params: ParamsOf<Declaration> }) &
   (Declaration extends { bodySchema: object } ? { body: BodyOf<Declaration> } : unknown) &
-  (Declaration extends { isUpload: true } ? { file: Blob } : unknown) & {
+  (Declaration extends { isUpload: true } ? { sendFile: FileSender } : unknown) & {
     query?: Partial<QueryOf<Declaration>>;
     idempotencyKey?: string;
   };
@@ -75,7 +78,7 @@ export class ApiClient {
   /** For callers that are generic over the endpoint and have checked `request` themselves. */
   async callEndpoint<Name extends EndpointName>(
     endpointName: Name,
-    { params = {}, query, body, file, idempotencyKey }: UntypedApiRequest = {},
+    { params = {}, query, body, sendFile, idempotencyKey }: UntypedApiRequest = {},
   ): Promise<ApiResponse<Name>> {
     const { network, timing, connectionMonitor } = this.environment;
     const { principal, onUnauthenticated } = this.credentials;
@@ -86,17 +89,20 @@ export class ApiClient {
       ...(idempotencyKey && { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey }),
       ...(body !== undefined && { 'content-type': 'application/json' }),
     };
+    const request = {
+      url: this.buildUrl(buildEndpointPath(endpoint, params, query)),
+      method: endpoint.method,
+      headers,
+    };
     try {
-      const response = await sendRequest<ApiResponse<Name>>(
-        network,
-        buildEndpointPath(endpoint, params, query),
-        {
-          method: endpoint.method,
-          headers,
-          body: file ? buildFileForm(file) : JSON.stringify(body),
-        },
-        file ? timing.uploadTimeoutMs : timing.requestTimeoutMs,
-      );
+      const rawResponse = sendFile
+        ? await sendFile(request)
+        : await sendRequest(
+            network,
+            { ...request, body: JSON.stringify(body) },
+            timing.requestTimeoutMs,
+          );
+      const response = parseApiResponse<ApiResponse<Name>>(rawResponse);
       connectionMonitor.reportSuccess();
       return response;
     } catch (error) {
@@ -105,10 +111,4 @@ export class ApiClient {
       throw error;
     }
   }
-}
-
-function buildFileForm(file: Blob): FormData {
-  const form = new FormData();
-  form.append('file', file);
-  return form;
 }

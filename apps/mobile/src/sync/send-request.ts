@@ -7,6 +7,15 @@ import {
 import type { HttpRequest, NetworkAdapter } from '../device/network/network-adapter';
 import { ConnectionError } from './api-errors';
 
+export interface RawRequest extends Omit<HttpRequest, 'signal'> {
+  url: string;
+}
+
+export interface RawResponse {
+  status: number;
+  body: string;
+}
+
 /** For a code that a newer server added. */
 function getFallbackErrorCode(status: number): ErrorCode {
   if (status >= 500) return 'SERVICE_UNAVAILABLE';
@@ -15,7 +24,7 @@ function getFallbackErrorCode(status: number): ErrorCode {
 }
 
 /** Returns the JSON body of a successful response, or throws `ApiError` or `ConnectionError`. */
-export function parseApiResponse<Body>(status: number, text: string): Body {
+export function parseApiResponse<Body>({ status, body: text }: RawResponse): Body {
   let body: (Body & Partial<ErrorResponse>) | null = null;
   try {
     body = JSON.parse(text);
@@ -31,20 +40,20 @@ export function parseApiResponse<Body>(status: number, text: string): Body {
   throw new ConnectionError(`response with status ${status} did not come from the API`);
 }
 
-export async function sendRequest<Body>(
+/** Throws `ConnectionError` unless the whole response arrives within `timeoutMs`. */
+export async function sendRequest(
   network: NetworkAdapter,
-  path: string,
-  request: Omit<HttpRequest, 'signal'>,
+  { url, ...request }: RawRequest,
   timeoutMs: number,
-): Promise<Body> {
+): Promise<RawResponse> {
   const abortController = new AbortController();
   const timeoutTimer = setTimeout(() => abortController.abort(), timeoutMs);
-  const { status, text } = await network
-    .fetch(network.serverUrl + path, { ...request, signal: abortController.signal })
-    .then(async (response) => ({ status: response.status, text: await response.text() }))
-    .catch((cause: unknown) => {
-      throw new ConnectionError(`${request.method} ${path} received no response`, { cause });
-    })
-    .finally(() => clearTimeout(timeoutTimer));
-  return parseApiResponse(status, text);
+  try {
+    const response = await network.fetch(url, { ...request, signal: abortController.signal });
+    return { status: response.status, body: await response.text() };
+  } catch (cause) {
+    throw new ConnectionError(`${request.method} ${url} received no response`, { cause });
+  } finally {
+    clearTimeout(timeoutTimer);
+  }
 }

@@ -1,7 +1,6 @@
 export const DEFAULT_SYNC_TIMING = {
   /** A request, socket handshake or ping that takes longer counts as a lost connection. */
   requestTimeoutMs: 10_000,
-  uploadTimeoutMs: 180_000,
   pingIntervalMs: 20_000,
   minRetryDelayMs: 1000,
   maxRetryDelayMs: 15_000,

@@ -4,6 +4,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { PhotoUploadResumer } from '../photos/upload/photo-upload-resumer';
 import { QueryStateView } from '../session/query-state-view';
 import { SyncClientProvider, useSyncClient } from '../session/sync-client-context';
 import { useSyncRuntime } from '../session/sync-runtime-context';
@@ -47,6 +48,7 @@ function EventPrincipalGuard({ eventId }: { eventId: string }) {
     return (
       <SyncClientProvider syncClient={syncClient}>
         <Stack screenOptions={{ headerShown: false }} />
+        <PhotoUploadResumer />
       </SyncClientProvider>
     );
   }

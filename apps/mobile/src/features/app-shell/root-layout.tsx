@@ -3,8 +3,27 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useTheme } from '../../ui/theme';
 import { UiProvider } from '../../ui/ui-provider';
+import { PushObserver } from '../notifications/push-observer';
+import { PhotoUploadResumer } from '../photos/upload/photo-upload-resumer';
+import { SyncClientProvider } from '../session/sync-client-context';
 import { SyncRuntimeProvider } from '../session/sync-runtime-context';
+import { useSession } from '../session/use-session';
 import { RouteGuard } from './route-guard';
+
+/** Work that continues for the signed-in account whichever screen is open. */
+function AccountServices() {
+  const { state } = useSession();
+  return (
+    <>
+      <PushObserver />
+      {state.status === 'signedIn' && (
+        <SyncClientProvider syncClient={state.syncClient}>
+          <PhotoUploadResumer />
+        </SyncClientProvider>
+      )}
+    </>
+  );
+}
 
 function RootNavigator() {
   const { colors, colorScheme } = useTheme();
@@ -20,6 +39,7 @@ function RootNavigator() {
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => <RouteGuard route={route}>{children}</RouteGuard>}
       />
+      <AccountServices />
     </ThemeProvider>
   );
 }

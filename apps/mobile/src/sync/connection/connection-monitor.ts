@@ -4,7 +4,7 @@ import type { ConnectivityAdapter } from '../../device/connectivity/connectivity
 import type { NetworkAdapter } from '../../device/network/network-adapter';
 import { ConnectionError } from '../api-errors';
 import { ObservableValue } from '../observable-value';
-import { sendRequest } from '../send-request';
+import { parseApiResponse, sendRequest } from '../send-request';
 import { computeRetryDelay, type SyncTiming } from '../sync-timing';
 
 const HEALTH_PATH = buildEndpointPath(serviceEndpoints.getHealth, {});
@@ -63,15 +63,13 @@ export class ConnectionMonitor {
     if (!this.isRunning) return;
     clearTimeout(this.probeTimer);
     const probeId = ++this.latestProbeId;
-    const isReachable = await sendRequest(
-      this.network,
-      HEALTH_PATH,
-      { method: 'GET', headers: {} },
-      this.timing.requestTimeoutMs,
-    ).then(
-      () => true,
-      (error: unknown) => !(error instanceof ConnectionError),
-    );
+    const request = { url: this.network.serverUrl + HEALTH_PATH, method: 'GET', headers: {} };
+    const isReachable = await sendRequest(this.network, request, this.timing.requestTimeoutMs)
+      .then(parseApiResponse)
+      .then(
+        () => true,
+        (error: unknown) => !(error instanceof ConnectionError),
+      );
     // A probe that hung on the previous network says nothing about the current one.
     if (probeId !== this.latestProbeId) return;
     if (isReachable) this.reportSuccess();
