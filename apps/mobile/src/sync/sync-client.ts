@@ -92,11 +92,8 @@ export class SyncClient {
   ): Promise<ApiResponse<Name>> {
     const response = await this.apiClient.callEndpoint(endpointName, request);
     if (!this.principal) return response;
-    const eventId = request?.params?.eventId;
-    if (eventId && endpointName === 'blockParticipant')
-      this.cache.messages.dropOlderMessages(eventId);
     if (isProfileResponse(response)) this.cache.setProfile(response);
-    else await this.cache.refreshAfterMutation(eventId);
+    else await this.cache.refreshAfterMutation(endpointName, request?.params?.eventId);
     return response;
   }
 

@@ -19,6 +19,19 @@ function matchEventChange(eventId: string, resourceTypes: ResourceType[]): Query
     (state.status === 'error' && parseQueryKey(queryKey).eventId === eventId);
 }
 
+/** The server counts unread messages, so that all devices of an account agree. */
+function matchUnreadCounts(eventId: string): QueryPredicate {
+  return ({ queryKey }) =>
+    parseQueryKey(queryKey).queryName !== 'messageHistory' &&
+    isQueryAffected(queryKey, eventId, ['messages']);
+}
+
+/** The queries of `eventId`, and those that belong to no event. */
+function matchEventScope(eventId: string): QueryPredicate {
+  return (query) =>
+    isServerQuery(query) && (parseQueryKey(query.queryKey).eventId ?? eventId) === eventId;
+}
+
 /** The server's responses for one principal, and the rules for when each is fetched again. */
 export class ReadCache {
   readonly queryClient: QueryClient;
@@ -74,12 +87,11 @@ export class ReadCache {
     return this.refresher.refreshQueries(matchEventChange(eventId, resourceTypes));
   }
 
-  /** After a write of unknown effect: the account's own queries, and those of `eventId` if given. */
-  refreshAfterMutation(eventId: string | undefined): Promise<void> {
+  refreshAfterMutation(endpointName: EndpointName, eventId: string | undefined): Promise<void> {
     if (!eventId) return this.refreshAllQueries();
+    if (endpointName === 'blockParticipant') this.messages.dropOlderMessages(eventId);
     return this.refresher.refreshQueries(
-      (query) =>
-        isServerQuery(query) && (parseQueryKey(query.queryKey).eventId ?? eventId) === eventId,
+      endpointName === 'updateChatState' ? matchUnreadCounts(eventId) : matchEventScope(eventId),
     );
   }
 
@@ -94,12 +106,7 @@ export class ReadCache {
       this.refresher.scheduleRefresh(matchEventChange(frame.eventId, frame.changedResourceTypes));
     } else if (frame.type === 'messageAdded') {
       this.messages.addMessage(frame);
-      // The server counts unread messages, so that all devices of an account agree.
-      this.refresher.scheduleRefresh(
-        ({ queryKey }) =>
-          parseQueryKey(queryKey).queryName !== 'messageHistory' &&
-          isQueryAffected(queryKey, frame.eventId, ['messages']),
-      );
+      this.refresher.scheduleRefresh(matchUnreadCounts(frame.eventId));
     }
   }
 
