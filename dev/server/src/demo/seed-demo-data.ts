@@ -1,0 +1,43 @@
+import { buildServer } from '@potluck/server/build-server';
+import type { ServerDependencies } from '@potluck/server/infrastructure/server-context';
+import { FakeClock } from '../fake-clock';
+import type { FakeSmsSender } from '../fake-sms-sender';
+import { createImageForm } from './create-image-form';
+import { signInPerson, type DemoContext } from './demo-context';
+import { DEMO_PEOPLE } from './demo-people';
+import { renderPortrait } from './demo-scenes';
+import { seedFriendsgiving } from './seed-friendsgiving';
+import { seedInvitations } from './seed-invitations';
+import { seedMemories } from './seed-memories';
+
+async function seedAvatars(demo: DemoContext): Promise<void> {
+  const { alex, noor, sam, mei } = DEMO_PEOPLE;
+  for (const [index, person] of [alex, noor, sam, mei].entries()) {
+    const client = await signInPerson(demo, person);
+    await client.callApi('uploadAvatar', await createImageForm({ svg: renderPortrait(index) }));
+  }
+}
+
+/**
+ * Fills a database that has no accounts. It uses a temporary server whose clock moves through the
+ * past, because the API refuses to create an event that has already started.
+ */
+export async function seedDemoData(
+  dependencies: ServerDependencies & { smsSender: FakeSmsSender },
+): Promise<void> {
+  const { database, smsSender } = dependencies;
+  if (await database.selectFrom('profile').select('id').limit(1).executeTakeFirst()) return;
+
+  const seedTime = dependencies.clock.getNow();
+  const clock = new FakeClock(seedTime);
+  const demo = { ...(await buildServer({ ...dependencies, clock })), clock, smsSender, seedTime };
+  try {
+    await seedAvatars(demo);
+    await seedMemories(demo);
+    await seedInvitations(demo);
+    await seedFriendsgiving(demo);
+    await demo.jobRunner.runPendingJobs();
+  } finally {
+    await demo.app.close();
+  }
+}
