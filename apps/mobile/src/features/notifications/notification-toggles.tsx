@@ -7,9 +7,8 @@ import { ListCard } from '../../ui/card';
 import { SectionHeading } from '../../ui/section-heading';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
-import { useToast } from '../../ui/use-toast';
-import { getErrorMessage } from '../session/error-messages';
 import { useApiMutation } from '../session/use-api-mutation';
+import { useErrorToast } from '../session/use-error-toast';
 import { useProfile } from '../session/use-profile';
 import { PushPermissionBanner } from './push-permission-banner';
 
@@ -38,13 +37,11 @@ type NotificationToggleProps = (typeof TOGGLES)[number] & { isEnabled: boolean }
 
 function NotificationToggle({ fieldName, isEnabled, ...rowProps }: NotificationToggleProps) {
   const profileUpdate = useApiMutation('updateProfile');
-  const showToast = useToast();
+  const showError = useErrorToast();
   const pendingValue = profileUpdate.isPending ? profileUpdate.variables?.body?.[fieldName] : null;
 
   function saveValue(value: boolean) {
-    profileUpdate
-      .mutateAsync({ body: { [fieldName]: value } })
-      .catch((error: unknown) => showToast(getErrorMessage(error), { tone: 'danger' }));
+    profileUpdate.mutateAsync({ body: { [fieldName]: value } }).catch(showError);
   }
 
   return <SwitchRow {...rowProps} value={pendingValue ?? isEnabled} onChange={saveValue} />;
@@ -67,7 +64,7 @@ export function NotificationToggles() {
         ))}
       </ListCard>
       <Text variant="caption" color="textMuted" style={styles.footnote}>
-        Invitations, changes and cancellations are always on. They come by text when we can’t notify
+        Invitations, changes and cancellations are always on. They come by text when we can't notify
         your phone.
       </Text>
     </>

@@ -16,12 +16,12 @@ type NotificationRow = Omit<Notification, keyof NotificationContent> & {
 };
 
 /** Includes those that were addressed to the user's number before the account existed. */
-function selectUserNotifications(userId: string) {
+function selectUserNotificationIds(userId: string) {
   return sql`
-    select notification.* from participant join notification on participant_id = participant.id
+    select notification.id from participant join notification on participant_id = participant.id
     where participant.user_id = ${userId}
     union all
-    select * from notification where user_id = ${userId}
+    select id from notification where user_id = ${userId}
   `;
 }
 
@@ -30,18 +30,19 @@ export async function listNotifications(
   userId: string,
   beforeId: string | null = null,
 ): Promise<{ notifications: Notification[]; hasMore: boolean }> {
-  // The sorted subquery lets the joins stop after one page.
+  // Sorting the ids first lets the joins stop after one page.
   const { rows } = await sql<NotificationRow>`
     select notification.id, event.id as event_id,
       deleted_event is not null as is_event_deleted,
       is_read or ${IS_MESSAGE_READ_SQL} as is_read,
       ${formatInstantSql('notification.created_at')} as created_at,
       ${NOTIFICATION_CONTENT_SQL} as content
-    from (${selectUserNotifications(userId)} order by id desc) as notification
+    from (${selectUserNotificationIds(userId)} order by id desc) as own
+    cross join lateral (select * from notification where id = own.id limit 1) as notification
     ${NOTIFICATION_JOINS_SQL}
-    where notification.id < ${beforeId}::bigint is not false
+    where own.id < ${beforeId}::bigint is not false
       and not ${IS_WITHDRAWN_SQL} and not ${IS_BLOCKED_SQL}
-    order by notification.id desc
+    order by own.id desc
     limit ${sql.lit(NOTIFICATION_PAGE_SIZE + 1)}
   `.execute(database);
   return {
@@ -60,8 +61,8 @@ export async function markNotificationsRead(
   // Skipping locked rows prevents a deadlock with a delivery batch; the next call marks them.
   await sql`
     update notification set is_read = true where id in (
-      select id from notification where id in (
-        select id from (${selectUserNotifications(userId)}) as own where id <= ${throughId} and not is_read)
+      select id from notification
+      where id = any(array(${selectUserNotificationIds(userId)})) and id <= ${throughId} and not is_read
       for no key update skip locked)
   `.execute(database);
 }

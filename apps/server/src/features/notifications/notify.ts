@@ -107,15 +107,10 @@ export async function notifyEventsDeleted(
   `.execute(scope.transaction);
 }
 
-/** Marks the event for `chatBurstWorker`. While a mark exists, it writes nothing. */
-export async function notifyChatMessage(
-  { transaction, event }: EventCommand,
-  sequenceNumber: number,
-): Promise<void> {
-  await buildChatBurstInsert(event.id, sequenceNumber).execute(transaction);
-}
-
-/** The statement of `notifyChatMessage`, for use as a common table expression. */
+/**
+ * A common table expression for the statement that inserts a message. It marks the event for
+ * `chatBurstWorker`, and writes nothing while a mark exists.
+ */
 export function buildChatBurstInsert(eventId: string, sequenceNumber: number) {
   return sql`
     insert into chat_burst (event_id, first_sequence_number) values (${eventId}, ${sequenceNumber})
