@@ -114,21 +114,23 @@ describe('principals', () => {
     });
   });
 
-  test('sign-out needs the server, and then erases the cache, drafts, outbox and token', async () => {
-    const { device } = await createFixture();
+  test('sign-out erases the cache, drafts and outbox offline, and revokes the session later', async () => {
+    const { device, guest } = await createFixture();
     await device.syncClient.storage.setItem('drafts/event', '{}');
     device.network.disconnect();
     await device.sendMessage('Unsent');
-    await expect(device.runtime.account.signOut()).rejects.toThrow('received no response');
     expect(device.syncClient.outboxes.pendingEntryCount.getValue()).toBe(1);
 
-    device.network.isOffline = false;
-    device.network.selectRequestFault = ({ path }) =>
-      path.endsWith('/messages') ? 'unavailable' : undefined;
     await device.runtime.account.signOut();
     expect(getSessionState(device)).toEqual({ status: 'signedOut', isRequestedByUser: true });
+    expect([...device.storage.values.keys()]).toEqual(['signed-out-user-id']);
+
+    await device.restart();
+    expect(getSessionState(device).status).toBe('signedOut');
+    device.network.clearFaults();
+    await waitUntilPassing(() => expect(device.tokenStorage.tokens.size).toBe(0));
     expect(device.getStoredText()).toBe('');
-    expect(device.tokenStorage.tokens.size).toBe(0);
+    expect(await guest.getOutcome('getProfile')).toBe('UNAUTHENTICATED');
   });
 
   test('a personal link opens its event offline, and is forgotten once revoked', async () => {

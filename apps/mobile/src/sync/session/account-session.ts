@@ -1,11 +1,17 @@
 import type { Profile } from '@potluck/contract/profile';
 import { ApiClient } from '../api-client';
-import { hasErrorCode } from '../api-errors';
 import { ObservableValue } from '../observable-value';
 import { SyncClient } from '../sync-client';
 import type { SyncEnvironment } from '../sync-environment';
+import {
+  clearDeferredRevocation,
+  hasDeferredRevocation,
+  loadAuthorization,
+  revokeSession,
+  sendDeferredRevocation,
+  SESSION_TOKEN_NAME,
+} from './session-revocation';
 
-const SESSION_TOKEN_NAME = 'session';
 const USER_ID_STORAGE_KEY = 'signed-in-user-id';
 
 export type SessionState =
@@ -19,20 +25,27 @@ export class AccountSession {
   /** Set before the client has loaded, so that a later transition can supersede the loading. */
   private syncClient: SyncClient | null = null;
   private isEnding = false;
-  private unsubscribeFromStorage: (() => void) | null = null;
+  private isRunning = false;
+  private readonly unsubscribeCallbacks: (() => void)[] = [];
 
   constructor(private readonly environment: SyncEnvironment) {}
 
-  start(): Promise<void> {
-    this.unsubscribeFromStorage = this.environment.storage.subscribeToExternalChanges((key) => {
-      if (key === USER_ID_STORAGE_KEY) void this.restoreSession();
-    });
-    return this.restoreSession();
+  async start(): Promise<void> {
+    const { storage, connectionMonitor } = this.environment;
+    this.unsubscribeCallbacks.push(
+      storage.subscribeToExternalChanges((key) => {
+        if (key === USER_ID_STORAGE_KEY) void this.restoreSession();
+      }),
+      connectionMonitor.resumeCount.subscribe(() => void sendDeferredRevocation(this.environment)),
+    );
+    this.isRunning = true;
+    await this.restoreSession();
+    void sendDeferredRevocation(this.environment);
   }
 
   stop(): void {
-    this.unsubscribeFromStorage?.();
-    this.unsubscribeFromStorage = null;
+    this.isRunning = false;
+    for (const unsubscribe of this.unsubscribeCallbacks.splice(0)) unsubscribe();
     this.replaceClient(null);
     this.state.setValue({ status: 'loading' });
   }
@@ -43,14 +56,14 @@ export class AccountSession {
   }
 
   async signIn({ token, profile }: { token: string; profile: Profile }): Promise<void> {
-    await this.environment.tokenStorage.saveToken(SESSION_TOKEN_NAME, token);
+    const { tokenStorage } = this.environment;
+    // The new cookie has replaced the one that a deferred revocation would have to send.
+    if (tokenStorage.usesCookies) await clearDeferredRevocation(this.environment);
+    await tokenStorage.saveToken(SESSION_TOKEN_NAME, token);
     await this.openNewSession(profile);
   }
 
-  /**
-   * Erases the account's local data once `sendRevocation` succeeds. Without the server, the
-   * browser's cookie and the phone's push registration would stay valid.
-   */
+  /** Erases the account's local data once `sendRevocation` succeeds. */
   async endSession(sendRevocation: (apiClient: ApiClient) => Promise<unknown>): Promise<void> {
     const { syncClient } = this;
     if (!syncClient) return;
@@ -63,28 +76,23 @@ export class AccountSession {
     }
   }
 
-  signOut(): Promise<void> {
-    return this.endSession((apiClient) =>
-      apiClient.callApi('signOut').catch((error: unknown) => {
-        if (!hasErrorCode(error, 'UNAUTHENTICATED')) throw error;
-      }),
-    );
-  }
-
-  private async loadAuthorization(): Promise<string | undefined> {
-    const token = await this.environment.tokenStorage.loadToken(SESSION_TOKEN_NAME);
-    return token ? `Bearer ${token}` : undefined;
+  async signOut(): Promise<void> {
+    const state = this.state.getValue();
+    if (state.status !== 'signedIn') return;
+    await this.endSession((apiClient) => revokeSession(this.environment, apiClient, state.userId));
   }
 
   private async restoreSession(): Promise<void> {
     const { storage, tokenStorage } = this.environment;
-    const authorization = await this.loadAuthorization();
+    const authorization = await loadAuthorization(this.environment);
     if (!authorization && !tokenStorage.usesCookies) return this.setSignedOut();
     const userId = await storage.getItem(USER_ID_STORAGE_KEY);
     const state = this.state.getValue();
     if (state.status === 'signedIn' && state.userId === userId) return;
     if (userId) return this.openSession(userId);
-    if (state.status !== 'loading') return this.setSignedOut();
+    if (state.status !== 'loading' || (await hasDeferredRevocation(this.environment))) {
+      return this.setSignedOut();
+    }
 
     // A browser may evict its storage and keep the cookie.
     const apiClient = new ApiClient(this.environment, { authorization });
@@ -101,7 +109,7 @@ export class AccountSession {
   private async openSession(userId: string, profile?: Profile): Promise<void> {
     const syncClient: SyncClient = new SyncClient(this.environment, {
       principal: { type: 'session', userId },
-      authorization: await this.loadAuthorization(),
+      authorization: await loadAuthorization(this.environment),
       onUnauthenticated: ({ access }) => {
         if (syncClient !== this.syncClient) return;
         if (access === 'session') return void this.expireSession(syncClient);
@@ -109,7 +117,7 @@ export class AccountSession {
         syncClient.apiClient.callApi('getProfile').catch(() => {});
       },
     });
-    if (!this.unsubscribeFromStorage) return;
+    if (!this.isRunning) return;
     this.replaceClient(syncClient);
     await syncClient.start();
     if (syncClient !== this.syncClient) return;
