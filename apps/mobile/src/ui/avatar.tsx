@@ -23,7 +23,12 @@ export function Avatar({ name, source, size = 40 }: AvatarProps) {
         {getAvatarInitial(name)}
       </Text>
       {source && (
-        <Image source={source} recyclingKey={source.uri} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={source}
+          recyclingKey={source.uri}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
-import { useEffect, useId } from 'react';
+import { useContext, useEffect, useId } from 'react';
 import { ModalWindow, type ModalWindowProps } from './overlay/modal-window';
-import { useOverlayCommands } from './overlay/overlay-context';
+import { OverlayStateContext, useOverlayCommands } from './overlay/overlay-context';
 import { OverlayOutlet } from './overlay/overlay-outlet';
 
 /** A full-window modal, open while mounted, that shows confirmations and toasts above its content. */
@@ -8,9 +8,11 @@ export function ModalLayer({ children, ...windowProps }: ModalWindowProps) {
   const layerId = useId();
   const { registerLayer } = useOverlayCommands();
   useEffect(() => registerLayer(layerId), [registerLayer, layerId]);
+  const { layerIds, confirmation } = useContext(OverlayStateContext);
+  const isCovered = Boolean(confirmation) || layerIds.slice(0, -1).includes(layerId);
 
   return (
-    <ModalWindow {...windowProps}>
+    <ModalWindow isCovered={isCovered} {...windowProps}>
       {children}
       <OverlayOutlet layerId={layerId} />
     </ModalWindow>

@@ -7,6 +7,7 @@ import { IconButton } from './icon-button';
 import { KeyboardAvoidingContainer } from './keyboard';
 import { ModalLayer } from './modal-layer';
 import { EntranceView } from './overlay/entrance-view';
+import { useDragToDismiss } from './overlay/use-drag-to-dismiss';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { useConfirm } from './use-confirm';
@@ -59,6 +60,8 @@ function SheetPanel({
     if (!hasUnsavedChanges || (await requestConfirmation(DISCARD_CHANGES_CONFIRMATION))) onClose();
   }
 
+  const { dragOffset, dragHandlers } = useDragToDismiss(requestClose);
+
   return (
     <ModalLayer label={title} onClose={requestClose}>
       <KeyboardAvoidingContainer
@@ -70,6 +73,7 @@ function SheetPanel({
       >
         <EntranceView
           offset={isWideWindow ? SPACING.lg : 160}
+          dragOffset={dragOffset}
           onAccessibilityEscape={requestClose}
           style={[
             styles.panel,
@@ -77,7 +81,8 @@ function SheetPanel({
             hasList && styles.listPanel,
           ]}
         >
-          <View style={styles.header}>
+          <View style={styles.header} {...(!isWideWindow && dragHandlers)}>
+            {!isWideWindow && <View style={styles.dragHandle} />}
             <View style={styles.titles}>
               <Text variant="title" headingLevel={2} numberOfLines={2}>
                 {title}
@@ -129,9 +134,21 @@ const useStyles = createThemedStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.lg,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
+    userSelect: 'none',
+  },
+  dragHandle: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: '50%',
+    width: 36,
+    height: 4,
+    marginLeft: -18,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.borderStrong,
+    opacity: 0.5,
   },
   titles: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },

@@ -1,5 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { Field, type FieldProps } from './field';
 import { useInputStyles } from './input-styles';
 import { useTheme } from './theme';
@@ -41,6 +48,8 @@ export function TextField({
           aria-invalid={isInvalid}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
+          // In a browser, Enter keeps the focus, so that an error can be corrected at once.
+          blurOnSubmit={Platform.OS === 'web' ? false : undefined}
           keyboardAppearance={colorScheme}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           onFocus={(event) => {

@@ -40,7 +40,12 @@ export function Touchable({
       role={role}
       disabled={isDisabled}
       onPress={onPress && (() => onPress())}
-      style={({ pressed }) => [style, pressed && styles[feedback], isDisabled && styles.disabled]}
+      style={({ hovered, pressed }) => [
+        style,
+        hovered && styles[`${feedback}Hover`],
+        pressed && styles[feedback],
+        isDisabled && styles.disabled,
+      ]}
       {...keyboardProps}
       {...pressableProps}
     />
@@ -50,5 +55,7 @@ export function Touchable({
 const useStyles = createThemedStyles((colors) => ({
   opacity: { opacity: 0.75, transform: [{ scale: 0.98 }] },
   highlight: { backgroundColor: colors.surfaceMuted },
+  opacityHover: { filter: 'brightness(0.97)' },
+  highlightHover: { backgroundColor: `${colors.surfaceMuted}80` },
   disabled: { opacity: 0.45 },
 }));

@@ -52,6 +52,7 @@ export function CodeInput({ code, error, onChange, onSubmit }: CodeInputProps) {
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus
+          blurOnSubmit={false}
           caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"

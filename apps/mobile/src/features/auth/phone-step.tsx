@@ -1,16 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { requestCodeSchema } from '@potluck/contract/auth';
-import { ApiError } from '@potluck/contract/errors';
 import { SIGN_IN_CODE_LENGTH } from '@potluck/domain/limits';
 import { normalizePhoneNumber } from '@potluck/domain/phone-number';
 import { isPhoneRegion, parsePartialPhoneNumber } from '@potluck/domain/phone-regions';
+import { SPACING } from '@potluck/theme/tokens';
+import { router, useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../ui/button';
 import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
 import { FormScreen } from '../../ui/form-screen';
 import { FormTextField } from '../../ui/form-text-field';
+import { IconButton } from '../../ui/icon-button';
+import { SKIP_REASON_MESSAGES } from '../invite/skip-reason-messages';
 import { useOpenPrivacyPage } from '../profile/use-open-privacy-page';
-import { getErrorMessage } from '../session/error-messages';
 import { getDeviceRegion } from './countries';
 import { CountryPicker } from './country-picker';
 import type { CodeRequest } from './use-code-request';
@@ -20,7 +23,7 @@ import { WelcomeHeader } from './welcome-header';
 export function usePhoneForm() {
   return useForm({
     resolver: yupResolver(requestCodeSchema),
-    defaultValues: { phone: '', defaultRegion: '' },
+    defaultValues: { phone: '', defaultRegion: getDeviceRegion() },
   });
 }
 
@@ -39,6 +42,8 @@ export function PhoneStep({ form, codeRequest, onCodeSent }: PhoneStepProps) {
     phoneResult.isValid ? codeRequest.resendTimeByPhone[phoneResult.phone] : undefined,
   );
   const openPrivacyPage = useOpenPrivacyPage();
+  // A guest who came from an event's link can go back to it without signing in.
+  const { returnTo } = useLocalSearchParams();
 
   function handleTextChange(text: string) {
     codeRequest.clearError();
@@ -50,11 +55,7 @@ export function PhoneStep({ form, codeRequest, onCodeSent }: PhoneStepProps) {
   const submitPhone = handleSubmit(async () => {
     if (countdown || codeRequest.isPending) return;
     if (!phoneResult.isValid) {
-      const message = getErrorMessage(
-        new ApiError('INVALID_PHONE_NUMBER', `phone is ${phoneResult.reason}`, {
-          reason: phoneResult.reason,
-        }),
-      );
+      const message = SKIP_REASON_MESSAGES[phoneResult.reason];
       setError('phone', { type: USER_MESSAGE_ERROR_TYPE, message }, { shouldFocus: true });
     } else if (await codeRequest.requestCode(phoneResult.phone)) {
       onCodeSent(phoneResult.phone);
@@ -63,6 +64,16 @@ export function PhoneStep({ form, codeRequest, onCodeSent }: PhoneStepProps) {
 
   return (
     <FormScreen
+      header={
+        returnTo && router.canGoBack() ? (
+          <IconButton
+            icon={ChevronLeft}
+            label="Back"
+            onPress={router.back}
+            style={{ margin: SPACING.xs }}
+          />
+        ) : null
+      }
       footer={
         <Button
           label={countdown ? `Send code in ${countdown}` : 'Send code'}

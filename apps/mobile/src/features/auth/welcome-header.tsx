@@ -18,7 +18,7 @@ export function WelcomeHeader() {
   const { width, height } = useWindowDimensions();
   const cardHeight = Math.min(MAX_CARD_HEIGHT, width * 0.52, height * 0.24);
   return (
-    <View style={[styles.header, { paddingTop: height * 0.04 }]}>
+    <View style={[styles.header, { paddingTop: height * 0.05 }]}>
       <View aria-hidden style={[styles.cards, { height: cardHeight * 1.24 }]}>
         {COVER_CARDS.map(({ theme, offsetX, offsetY, rotation }) => (
           <View
@@ -37,8 +37,16 @@ export function WelcomeHeader() {
             ]}
           >
             <EventCover theme={theme} style={styles.cover} />
-            <View style={styles.titleLine} />
-            <View style={styles.detailLine} />
+            {offsetX === 0 && (
+              <Text
+                variant="heading"
+                align="center"
+                allowFontScaling={false}
+                style={{ fontSize: cardHeight * 0.085 }}
+              >
+                You're invited
+              </Text>
+            )}
           </View>
         ))}
       </View>
@@ -59,7 +67,6 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     gap: SPACING.sm,
     padding: SPACING.sm,
-    paddingBottom: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,
@@ -67,8 +74,6 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: '0 8px 24px rgba(42, 18, 8, 0.16)',
   },
   cover: { flex: 1, borderRadius: RADII.medium },
-  titleLine: { width: '64%', height: 8, borderRadius: RADII.pill, backgroundColor: colors.accent },
-  detailLine: { width: '40%', height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
   wordmark: { fontSize: 44, lineHeight: 52 },
   tagline: { maxWidth: 300 },
 }));

@@ -14,9 +14,9 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/use-toast';
 import { ConnectionBanner } from '../session/connection-banner';
-import { getErrorMessage } from '../session/error-messages';
 import { QueryStateView } from '../session/query-state-view';
 import { useApiMutation } from '../session/use-api-mutation';
+import { useErrorToast } from '../session/use-error-toast';
 import { useApiQuery } from '../session/use-api-query';
 import { useNow } from '../session/use-now';
 
@@ -65,6 +65,7 @@ function BlockList({ blocks }: { blocks: Block[] }) {
 function BlockRow({ block: { id: blockId, displayName, createdAt } }: { block: Block }) {
   const blockDeletion = useApiMutation('deleteBlock');
   const showToast = useToast();
+  const showError = useErrorToast();
   const now = useNow();
 
   async function deleteBlock() {
@@ -72,7 +73,7 @@ function BlockRow({ block: { id: blockId, displayName, createdAt } }: { block: B
       await blockDeletion.mutateAsync({ params: { blockId } });
       showToast(`${displayName} is unblocked`, { tone: 'success' });
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'danger' });
+      showError(error);
     }
   }
 

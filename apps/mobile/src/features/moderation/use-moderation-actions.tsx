@@ -5,8 +5,8 @@ import { useState } from 'react';
 import type { SheetAction } from '../../ui/action-sheet';
 import { useConfirm } from '../../ui/use-confirm';
 import { useToast } from '../../ui/use-toast';
-import { getErrorMessage } from '../session/error-messages';
 import { useApiMutation } from '../session/use-api-mutation';
+import { useErrorToast } from '../session/use-error-toast';
 import { useEventDetail } from '../session/use-event-detail';
 import { ReportSheet, type ReportTarget } from './report-sheet';
 
@@ -25,6 +25,7 @@ export function useModerationActions(eventId: string) {
   const blockCreation = useApiMutation('blockParticipant');
   const requestConfirmation = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
   async function blockParticipant({ id: participantId, displayName }: BlockTarget) {
@@ -40,7 +41,7 @@ export function useModerationActions(eventId: string) {
       await blockCreation.mutateAsync({ params: { eventId, participantId } });
       showToast(`${displayName} is blocked`, { tone: 'success' });
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'danger' });
+      showError(error);
     }
   }
 

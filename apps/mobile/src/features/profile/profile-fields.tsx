@@ -1,14 +1,14 @@
 import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { useWatch } from 'react-hook-form';
 import { FormTextField } from '../../ui/form-text-field';
-import { Avatar } from '../../ui/avatar';
+import { AvatarPicker } from '../photos/avatar-picker';
 import type { ProfileForm } from './use-profile-form';
 
 export function ProfileFields({ form, autoFocus }: { form: ProfileForm; autoFocus?: boolean }) {
   const displayName = useWatch({ control: form.control, name: 'displayName' });
   return (
     <>
-      <Avatar name={displayName} />
+      <AvatarPicker displayName={displayName} />
       <FormTextField
         control={form.control}
         name="displayName"

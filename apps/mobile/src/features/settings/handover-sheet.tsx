@@ -1,5 +1,5 @@
-import type { Participant } from '@potluck/contract/event-detail';
 import type { EventSummary } from '@potluck/contract/events';
+import { canBecomeHost } from '@potluck/domain/host-handover';
 import Users from 'lucide-react-native/icons/users';
 import { Avatar } from '../../ui/avatar';
 import { EmptyState } from '../../ui/empty-state';
@@ -7,15 +7,11 @@ import { PickerSheet } from '../../ui/picker-sheet';
 import { SkeletonList } from '../../ui/skeleton';
 import { useConfirm } from '../../ui/use-confirm';
 import { useToast } from '../../ui/use-toast';
-import { getErrorMessage } from '../session/error-messages';
 import { QueryStateView } from '../session/query-state-view';
 import { useApiMutation } from '../session/use-api-mutation';
+import { useErrorToast } from '../session/use-error-toast';
 import { useEventDetail } from '../session/use-event-detail';
 import { useImageSourceBuilder } from '../session/use-image-source';
-
-function canBecomeHost({ role, rsvp, hasAccountActed = false }: Participant): boolean {
-  return role !== 'host' && rsvp !== 'declined' && hasAccountActed;
-}
 
 export function HandoverSheet({ event, onClose }: { event: EventSummary; onClose: () => void }) {
   const detailQuery = useEventDetail(event.id);
@@ -23,6 +19,7 @@ export function HandoverSheet({ event, onClose }: { event: EventSummary; onClose
   const buildImageSource = useImageSourceBuilder();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const candidates = detailQuery.data?.participants.filter(canBecomeHost) ?? [];
 
   async function transferHostRole(participantId: string) {
@@ -40,7 +37,7 @@ export function HandoverSheet({ event, onClose }: { event: EventSummary; onClose
       });
       showToast(`${displayName} is now the host`, { tone: 'success' });
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'danger' });
+      showError(error);
     }
   }
 

@@ -14,6 +14,7 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { SectionHeading } from '../../ui/section-heading';
 import { SkeletonList } from '../../ui/skeleton';
 import { useOpenUrl } from '../../ui/use-open-url';
+import { NotificationToggles } from '../notifications/notification-toggles';
 import { ProfileCard } from '../profile/profile-card';
 import { useOpenPrivacyPage } from '../profile/use-open-privacy-page';
 import { ConnectionBanner } from '../session/connection-banner';
@@ -34,6 +35,7 @@ export function SettingsScreen() {
       <ConnectionBanner />
       <ScreenScrollView contentContainerStyle={styles.content}>
         {profile ? <ProfileCard profile={profile} /> : <SkeletonList rowCount={1} />}
+        <NotificationToggles />
 
         <SectionHeading title="Privacy and help" />
         <ListCard>

@@ -1,6 +1,5 @@
 import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
-import { getErrorMessage } from '../session/error-messages';
+import { useErrorToast } from '../session/use-error-toast';
 import { useSession } from '../session/use-session';
 import { useUnsentWriteCount } from '../session/use-unsent-write-count';
 
@@ -26,7 +25,7 @@ export function useSignOut(): (method: keyof typeof CONFIRMATIONS) => Promise<vo
   const session = useSession();
   const unsentWriteCount = useUnsentWriteCount();
   const requestConfirmation = useConfirm();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   return async (method) => {
     const { title, message } = CONFIRMATIONS[method];
@@ -40,8 +39,6 @@ export function useSignOut(): (method: keyof typeof CONFIRMATIONS) => Promise<vo
       isDestructive: hasUnsentWrites,
     });
     if (!isConfirmed) return;
-    await session[method]().catch((error: unknown) =>
-      showToast(getErrorMessage(error), { tone: 'danger' }),
-    );
+    await session[method]().catch(showError);
   };
 }

@@ -1,24 +1,19 @@
-import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, type ViewProps } from 'react-native';
-import { useReducedMotion } from '../use-reduced-motion';
+import { useMemo } from 'react';
+import { Animated, type ViewProps } from 'react-native';
+import { useEntranceProgress } from './use-entrance-progress';
 
-const ENTRANCE_DURATION_MS = 180;
+interface EntranceViewProps extends ViewProps {
+  offset: number;
+  dragOffset?: Animated.Value;
+}
 
 /** Slides vertically from `offset` to its layout position when it mounts. */
-export function EntranceView({ offset, style, ...viewProps }: ViewProps & { offset: number }) {
-  const isMotionReduced = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : offset));
-
-  useEffect(() => {
-    const animation = Animated.timing(translateY, {
-      toValue: 0,
-      duration: ENTRANCE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [translateY]);
+export function EntranceView({ offset, dragOffset, style, ...viewProps }: EntranceViewProps) {
+  const progress = useEntranceProgress();
+  const translateY = useMemo(() => {
+    const entranceOffset = progress.interpolate({ inputRange: [0, 1], outputRange: [offset, 0] });
+    return dragOffset ? Animated.add(entranceOffset, dragOffset) : entranceOffset;
+  }, [progress, offset, dragOffset]);
 
   return <Animated.View style={[style, { transform: [{ translateY }] }]} {...viewProps} />;
 }

@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Animated, Modal, Platform, StyleSheet } from 'react-native';
 import { useTheme } from '../theme';
 import { useCanPresentModal } from './modal-transition';
+import { useEntranceProgress } from './use-entrance-progress';
 
 export interface ModalWindowProps extends PropsWithChildren {
   /** The dialog's accessible name. */
@@ -11,8 +12,14 @@ export interface ModalWindowProps extends PropsWithChildren {
 }
 
 /** Open while mounted. In a browser, `Modal` traps the focus and restores it afterwards. */
-export function ModalWindow({ label, onClose, children }: ModalWindowProps) {
+export function ModalWindow({
+  label,
+  onClose,
+  isCovered = false,
+  children,
+}: ModalWindowProps & { isCovered?: boolean }) {
   const { colors } = useTheme();
+  const backdropOpacity = useEntranceProgress();
   const canPresent = useCanPresentModal();
   return (
     <Modal
@@ -22,10 +29,12 @@ export function ModalWindow({ label, onClose, children }: ModalWindowProps) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      // Phones hide a covered modal from assistive technology themselves.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
       {/* A responder instead of a Pressable, so that the backdrop never takes the focus. */}
-      <View
+      <Animated.View
         aria-hidden
         onStartShouldSetResponder={() => true}
         onResponderRelease={(event) => {
@@ -33,7 +42,10 @@ export function ModalWindow({ label, onClose, children }: ModalWindowProps) {
           event.preventDefault();
           onClose();
         }}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors.scrim, opacity: backdropOpacity },
+        ]}
       />
       {children}
     </Modal>

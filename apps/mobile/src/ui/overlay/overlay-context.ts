@@ -28,14 +28,14 @@ export interface OverlayCommands {
 }
 
 export interface OverlayState {
-  /** The most recently opened modal, or `undefined` while none is open. */
-  topLayerId?: string;
+  /** The open modals, with the topmost last. */
+  layerIds: string[];
   confirmation?: Confirmation;
   toast?: ToastMessage;
 }
 
 export const OverlayCommandContext = createContext<OverlayCommands | null>(null);
-export const OverlayStateContext = createContext<OverlayState>({});
+export const OverlayStateContext = createContext<OverlayState>({ layerIds: [] });
 
 export function useOverlayCommands(): OverlayCommands {
   const commands = useContext(OverlayCommandContext);

@@ -8,8 +8,8 @@ import { Toast } from './toast';
  * toasts under it, and iOS presents a second modal only from inside the first.
  */
 export function OverlayOutlet({ layerId }: { layerId?: string }) {
-  const { topLayerId, confirmation, toast } = useContext(OverlayStateContext);
-  if (layerId !== topLayerId) return null;
+  const { layerIds, confirmation, toast } = useContext(OverlayStateContext);
+  if (layerId !== layerIds.at(-1)) return null;
   return (
     <>
       <Toast toast={toast} />

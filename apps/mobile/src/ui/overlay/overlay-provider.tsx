@@ -50,7 +50,7 @@ export function OverlayProvider({ children }: PropsWithChildren) {
 
   return (
     <OverlayCommandContext value={commands}>
-      <OverlayStateContext value={{ topLayerId: layerIds.at(-1), confirmation, toast }}>
+      <OverlayStateContext value={{ layerIds, confirmation, toast }}>
         {children}
         <OverlayOutlet />
       </OverlayStateContext>

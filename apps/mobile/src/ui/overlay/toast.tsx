@@ -1,4 +1,4 @@
-import { RADII, SPACING } from '@potluck/theme/tokens';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@potluck/theme/tokens';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
@@ -18,7 +18,7 @@ export function Toast({ toast }: { toast: ToastMessage | undefined }) {
 
   // A live region announces only changes, so it stays mounted while empty.
   return (
-    <View aria-live="polite" style={[styles.region, { top: insets.top + SPACING.md }]}>
+    <View aria-live="polite" style={[styles.region, { top: insets.top + SPACING.sm }]}>
       {toast && (
         <EntranceView
           key={toast.message}
@@ -39,15 +39,16 @@ export function Toast({ toast }: { toast: ToastMessage | undefined }) {
 const useStyles = createThemedStyles((colors) => ({
   region: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: SPACING.sm,
+    right: SPACING.sm,
     flexDirection: 'row',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    flexShrink: 1,
-    maxWidth: 480,
+    flex: 1,
+    maxWidth: MAX_CONTENT_WIDTH,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -32,7 +32,7 @@ export const PRIVACY_SECTIONS = [
     title: 'Services we use',
     statements: [
       'A text message provider receives your number and the texts we send you.',
-      'Expo, and then Apple or Google, receive the notifications that they deliver to your phone.',
+      'Expo, and then Apple or Google, receive the notifications that they deliver to your phone. These can include names and the text of a message.',
       'Hosting providers hold the database and photo files for us.',
       'There are no ads, analytics or trackers. Cookies only keep you signed in and remember your invitations. Your device keeps a copy of your events for offline use until you sign out.',
     ],
