@@ -24,6 +24,11 @@ export function buildGroupLinkUrl(publicUrl: string, token: string): string {
   return `${publicUrl}/j/${token}`;
 }
 
+/** The poster is outside `/j/`, which a phone would open in the app instead of the browser. */
+export function buildPosterUrl(groupLinkUrl: string): string {
+  return groupLinkUrl.replace('/j/', '/posters/');
+}
+
 /** What a group link shows before joining: neither the address nor the guests. */
 export type EventPreview = Omit<
   EventHeader,

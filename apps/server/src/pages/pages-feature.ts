@@ -2,6 +2,7 @@ import type { Feature } from '../infrastructure/feature';
 import { registerAssociationRoutes } from './app-links/association-routes';
 import { registerInvitationRoutes } from './invitation/invitation-routes';
 import { registerJoinRoutes } from './join/join-routes';
+import { registerPosterRoute } from './join/poster-route';
 import { configureLinkPageScope } from './link-page/link-page-scope';
 import { registerPreviewImageRoutes } from './link-page/preview-images';
 import { registerWebAppRoutes } from './web-app/web-app-routes';
@@ -14,6 +15,7 @@ export const pagesFeature: Feature = {
       await configureLinkPageScope(scope);
       registerInvitationRoutes(scope, context);
       registerJoinRoutes(scope, context);
+      registerPosterRoute(scope, context);
     });
     await app.register((scope) => registerWebAppRoutes(scope, context.config));
   },
