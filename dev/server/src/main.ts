@@ -8,6 +8,7 @@ import { migrateDatabase } from '@potluck/server/database/migrate';
 import { systemClock } from '@potluck/server/infrastructure/clock';
 import { exitWithError } from '@potluck/server/infrastructure/settings';
 import closeWithGrace from 'close-with-grace';
+import { seedDemoData } from './demo/seed-demo-data';
 import { readDevConfig } from './dev-config';
 import { FakePushSender } from './fake-push-sender';
 import { FakeSmsSender } from './fake-sms-sender';
@@ -33,13 +34,9 @@ async function main(): Promise<void> {
     pushSender: new FakePushSender(),
   };
   const photoStorage = new DiskPhotoStorage(path.join(DATA_DIRECTORY, 'photos'));
-  const { app, jobRunner } = await buildServer({
-    config,
-    database,
-    clock: systemClock,
-    photoStorage,
-    ...senders,
-  });
+  const dependencies = { config, database, clock: systemClock, photoStorage, ...senders };
+  await seedDemoData(dependencies);
+  const { app, jobRunner } = await buildServer(dependencies);
   senders.smsSender.on('sent', ({ to, body }) => console.log(`Text to ${to}: ${body}`));
 
   registerSentMessagesPage(app, senders);

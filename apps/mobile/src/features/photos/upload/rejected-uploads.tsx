@@ -1,6 +1,6 @@
+import { getErrorResponseMessage } from '@potluck/contract/error-wording';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { Banner } from '../../../ui/banner';
-import { getErrorResponseMessage } from '../../session/error-messages';
 import type { PhotoUpload } from './photo-outbox';
 import { usePhotoOutbox } from './use-photo-outbox';
 import { formatFileNames } from './format-file-names';
