@@ -11,13 +11,14 @@ import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { EventCover } from '../../ui/event-cover';
 import { IconButton } from '../../ui/icon-button';
-import { navigateBack } from '../../ui/navigate-back';
 import { Text } from '../../ui/text';
+import { LinkGuestBanner } from '../links/link-guest-banner';
 import { ViewerRsvp } from '../rsvp/viewer-rsvp';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { useNow } from '../session/use-now';
 import { EventDescription } from './event-description';
 import { EventFacts } from './event-facts';
+import { leaveEvent } from './leave-event';
 import { ScheduleChangeBanner } from './schedule-change-banner';
 import { UnconfirmedGuestsBanner } from './unconfirmed-guests-banner';
 import { HEADER_COVER_HEIGHT } from './use-collapsing-header';
@@ -53,7 +54,7 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
             icon={ChevronLeft}
             label="Back"
             variant="secondary"
-            onPress={() => navigateBack('/')}
+            onPress={() => leaveEvent(detail.viewer)}
             style={styles.backButton}
           />
           {actions}
@@ -85,6 +86,7 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
           </>
         )}
         {phase !== 'past' && <ViewerRsvp detail={detail} />}
+        <LinkGuestBanner detail={detail} />
       </View>
     </>
   );

@@ -20,6 +20,7 @@ import { EventMenu } from './event-menu';
 import { EventOverview } from './event-overview';
 import { EventTabContext } from './event-tab-context';
 import { EventTabStrip } from './event-tab-strip';
+import { leaveEvent } from './leave-event';
 import { useCollapsingHeader } from './use-collapsing-header';
 
 export function EventTabsLayout() {
@@ -39,7 +40,7 @@ function EventShell({ detail }: { detail: EventDetailView }) {
   const styles = useStyles();
   const now = useNow();
   const { isPermitted } = useEventPermissions(event.id);
-  const { state, NavigationContent } = Navigator.useContext();
+  const { state } = Navigator.useContext();
   const { headerState, tabStripHeight, list, createLayoutHandler, listBindings } =
     useCollapsingHeader();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -110,7 +111,7 @@ function EventShell({ detail }: { detail: EventDetailView }) {
               subtitle={
                 event.status === 'cancelled' ? 'Cancelled' : formatEventStart(event, { now })
               }
-              backHref="/"
+              onBack={() => leaveEvent(viewer)}
               actions={actions}
             />
           </View>
@@ -126,7 +127,7 @@ function EventShell({ detail }: { detail: EventDetailView }) {
         </ScreenScrollView>
       )}
       <EventTabContext value={{ ...listBindings, header }}>
-        <NavigationContent>{hasTabs && <Navigator.Slot />}</NavigationContent>
+        {hasTabs && <Navigator.Slot />}
       </EventTabContext>
       <EventMenu detail={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </View>

@@ -8,6 +8,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen, ScreenScrollView } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { SectionHeading } from '../../ui/section-heading';
+import { ActivityButton } from '../notifications/activity-button';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';
 import { RejectedWrites } from '../session/rejected-writes';
@@ -37,6 +38,7 @@ export function EventsScreen() {
   const now = useNow();
   const actions = (
     <>
+      <ActivityButton />
       <IconButton icon={Plus} label="New event" variant="primary" onPress={openEventForm} />
     </>
   );
