@@ -3,6 +3,7 @@ import { formatConjunction } from '@potluck/domain/menu/labels';
 import { formatGuestCount } from '@potluck/domain/participant-text';
 import { useConfirm } from '../../ui/use-confirm';
 import { useToast } from '../../ui/use-toast';
+import { useGroupLinkReplacementOffer } from '../links/use-group-link-replacement-offer';
 import { listClaimedItemNames } from '../rsvp/use-set-rsvp';
 import { useApiMutation } from '../session/use-api-mutation';
 import { getGuestName } from './guest-status';
@@ -24,6 +25,7 @@ function describeRemoval({ items }: EventDetail, participants: Participant[]): s
 export function useRemoveGuests(detail: EventDetail) {
   const eventId = detail.event.id;
   const removalMutation = useApiMutation('removeParticipants');
+  const offerLinkReplacement = useGroupLinkReplacementOffer(eventId);
   const requestConfirmation = useConfirm();
   const showToast = useToast();
 
@@ -44,6 +46,7 @@ export function useRemoveGuests(detail: EventDetail) {
       body: { participantIds: participants.map(({ id }) => id) },
     });
     showToast(`Removed ${guestsText}`, { tone: 'success' });
+    await offerLinkReplacement();
     return true;
   };
 }

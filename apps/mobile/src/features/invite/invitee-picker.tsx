@@ -13,6 +13,7 @@ import { runAfterModalDismissal } from '../../ui/overlay/modal-transition';
 import { SectionHeading } from '../../ui/section-heading';
 import { SkeletonList } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
+import { usePushPermissionPrompt } from '../notifications/use-push-permission-prompt';
 import { ContactList } from './contact-list';
 import { ContactsAccessBanner } from './contacts-access-banner';
 import { ImportSheet } from './import-sheet';
@@ -30,6 +31,7 @@ export function InviteePicker({ detail }: { detail: EventDetail }) {
   const { status, contacts, reloadContacts } = useContacts();
   const selection = useInviteeSelection(detail);
   const manualEntry = useManualEntry(selection);
+  const promptForPushPermission = usePushPermissionPrompt();
   const [openSheet, setOpenSheet] = useState<'import' | 'preview' | null>(null);
   const [skippedRows, setSkippedRows] = useState<SkippedRow[]>([]);
   const [isFormExpanded, setIsFormExpanded] = useState(false);
@@ -68,6 +70,7 @@ export function InviteePicker({ detail }: { detail: EventDetail }) {
     resetSelection();
     runAfterModalDismissal(() => {
       router.dismissTo(`/events/${eventId}/guests`);
+      void promptForPushPermission();
     });
   }
 

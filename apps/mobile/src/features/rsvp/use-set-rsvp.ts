@@ -3,6 +3,7 @@ import { findClaim } from '@potluck/domain/item';
 import { formatConjunction } from '@potluck/domain/menu/labels';
 import type { RsvpChoice } from '@potluck/domain/participant';
 import { useConfirm } from '../../ui/use-confirm';
+import { usePushPermissionPrompt } from '../notifications/use-push-permission-prompt';
 import { useEnqueueWrite } from '../session/use-enqueue-write';
 
 export interface RsvpTarget {
@@ -21,6 +22,7 @@ export function listClaimedItemNames(items: readonly Item[], participantId: stri
 export function useSetRsvp({ eventId, claimedItemNames, guest }: RsvpTarget) {
   const enqueueWrite = useEnqueueWrite();
   const requestConfirmation = useConfirm();
+  const promptForPushPermission = usePushPermissionPrompt();
 
   function confirmDecline() {
     const subjectText = guest ? `${guest.displayName} is` : "You're";
@@ -35,9 +37,10 @@ export function useSetRsvp({ eventId, claimedItemNames, guest }: RsvpTarget) {
 
   return async function setRsvp(rsvp: RsvpChoice): Promise<void> {
     if (rsvp === 'declined' && claimedItemNames.length > 0 && !(await confirmDecline())) return;
-    await enqueueWrite('setRsvp', {
+    const isStored = await enqueueWrite('setRsvp', {
       params: { eventId, participantId: guest?.id ?? 'me' },
       body: { rsvp },
     });
+    if (isStored && !guest && rsvp !== 'declined') void promptForPushPermission();
   };
 }

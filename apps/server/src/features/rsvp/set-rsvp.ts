@@ -82,6 +82,16 @@ export function setRsvp(
           ? participantUpdate
           : sql`with notice as (${buildRsvpNotificationInsert(command, change)}) ${participantUpdate}`;
       await statement.execute(command.transaction);
+      // Declining ends access to chat and photos, and a later RSVP restores it.
+      if ((participant.rsvp === 'declined') !== (rsvp === 'declined')) {
+        command.publishAfterCommit({
+          type: 'viewerChanged',
+          eventId: command.event.id,
+          eventVersion: command.event.version,
+          participantId: participant.id,
+          userId: participant.userId,
+        });
+      }
 
       const { principal } = caller;
       if (hasPartyChanges && participant.id === command.actor.id && principal.type === 'session') {
