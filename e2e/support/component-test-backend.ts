@@ -1,4 +1,5 @@
 import * as testData from '@potluck/server/testing/test-data';
+import * as testImages from '@potluck/server/testing/test-images';
 import { WebSocket } from 'ws';
 import { connectToServer } from './remote-server';
 
@@ -15,6 +16,7 @@ class NativeWebSocket extends WebSocket {
 export function connectToBackend(serverProcess) {
   return {
     ...testData,
+    ...testImages,
     server: connectToServer(serverProcess),
     networkGlobals: { fetch, WebSocket: NativeWebSocket },
   };

@@ -1,3 +1,10 @@
-/** The real server, and the functions of `@potluck/server/testing/test-data`. */
-export const { server, addLinkGuest, addTestGuest, createTestEvent, generatePhone, signInUser } =
-  globalThis.testBackend;
+/** The real server, and the functions of `@potluck/server/testing`. */
+export const {
+  server,
+  addLinkGuest,
+  addTestGuest,
+  createTestEvent,
+  generatePhone,
+  signInUser,
+  uploadTestPhoto,
+} = globalThis.testBackend;

@@ -77,14 +77,7 @@ export function MessageList({
   }
 
   return (
-    // The keyboard and a growing composer shrink the list; the newest message must stay in view.
-    <View
-      role="log"
-      aria-label="Messages"
-      aria-live="off"
-      style={styles.container}
-      onLayout={() => isFarFromEnd || scrollToEnd()}
-    >
+    <View role="log" aria-label="Messages" aria-live="off" style={styles.container}>
       <FlashList
         ref={listRef}
         data={rows}
