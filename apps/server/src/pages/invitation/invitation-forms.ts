@@ -16,7 +16,7 @@ import type { ServerContext } from '../../infrastructure/server-context';
 import { parseNumberField, type FormFields } from '../link-page/form-submission';
 import { parseDishTagFields } from './dish-tag-fields';
 
-const FORM_NAMES = [
+export const FORM_NAMES = [
   'rsvp',
   'partySize',
   'dietaryNeeds',

@@ -1,18 +1,16 @@
-import { tokenize } from 'linkifyjs';
-
-const WEB_URL_PATTERN = /^https?:\/\//i;
+import { splitTextLinks } from '@potluck/domain/text-links';
 
 export function EventDescription({ description }: { description: string }) {
   if (!description) return null;
   return (
     <p class="description" dir="auto">
-      {tokenize(description).map((token) =>
-        token.isLink && WEB_URL_PATTERN.test(token.toHref('https')) ? (
-          <a href={token.toHref('https')} rel="nofollow noreferrer">
-            {token.toString()}
+      {splitTextLinks(description).map(({ text, url }) =>
+        url ? (
+          <a href={url} rel="nofollow noreferrer">
+            {text}
           </a>
         ) : (
-          token.toString()
+          text
         ),
       )}
     </p>

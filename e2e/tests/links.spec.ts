@@ -1,0 +1,184 @@
+import {
+  addLinkGuest,
+  createTestEvent,
+  generatePhone,
+  signInUser,
+} from '@potluck/server/testing/test-data';
+import { createTestImage } from '@potluck/server/testing/test-images';
+import { buildItemInput } from '@potluck/server/testing/test-items';
+import { listGuests } from '@potluck/server/testing/test-links';
+import { expectNoAxeViolations } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function waitForSmsLink(server, phone) {
+  await expect.poll(() => server.listSmsMessages(phone)).toHaveLength(1);
+  const [{ body }] = await server.listSmsMessages(phone);
+  return body.match(/http\S+\/i\/[\w-]{22}/)[0];
+}
+
+test('a guest answers in one tap, claims and adds items with JavaScript off', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server, {
+    name: 'The annual harvest supper of the Alder Lane and Birch Street neighbours, year 12',
+    locationText: 'The old village hall, '.repeat(9),
+    description: 'Bring a dish to share.\n'.repeat(40),
+  });
+  await testEvent.host.callApi('createItem', { ...testEvent, body: buildItemInput() });
+  const linkUrl = await waitForSmsLink(server, (await addLinkGuest(server, testEvent)).phone);
+  const page = await openPage(null, linkUrl, { javaScriptEnabled: false });
+
+  await expect(getButton(page, 'Going')).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Going').click();
+  await expect(page.getByRole('heading', { name: "You're going" })).toBeVisible();
+  await page.getByText('Your name', { exact: true }).click();
+  await page.getByLabel('Name that other guests see').fill('Iris Novak');
+  await page.keyboard.press('Enter');
+  await page.waitForURL(/saved=name/);
+  await getButton(page, "I'll bring Pies").click();
+  await expect(getButton(page, 'Release Pies')).toBeInViewport();
+  await page.getByText('Add something else').click();
+  await page.getByLabel('Item', { exact: true }).fill('Mac & cheese');
+  await getButton(page, 'Add item').click();
+  await expect(getButton(page, 'Release Mac & cheese')).toBeVisible();
+  expect(await listGuests(testEvent)).toMatchObject([{ displayName: 'Iris Novak', rsvp: 'going' }]);
+
+  const secondPage = await openPage(null, linkUrl, { javaScriptEnabled: false });
+  await expect(getButton(secondPage, 'Going')).toHaveAttribute('aria-pressed', 'true');
+  await getButton(secondPage, 'Release Pies').click();
+  await expect(getButton(secondPage, "I'll bring Pies")).toBeVisible();
+  await getButton(secondPage, 'Not going').click();
+  await expect(secondPage.getByText("You're bringing Mac & cheese. Decline anyway?")).toBeVisible();
+  await getButton(secondPage, 'Decline').click();
+  await expect(secondPage.getByRole('heading', { name: "You're not going" })).toBeVisible();
+  await expect(secondPage.getByText('Pies')).toBeHidden();
+  const { items } = await testEvent.host.callApi('getEvent', testEvent);
+  expect(items).toMatchObject([{ claims: [] }, { claims: [] }]);
+});
+
+test('a link guest chats and uploads without sign-in, until the link is revoked', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server);
+  const { host } = testEvent;
+  const guest = await addLinkGuest(server, testEvent, { rsvp: 'going' });
+  const page = await openPage(null, `/i/${guest.smsLinkToken}`, { timezoneId: 'Asia/Tokyo' });
+  await expect(page.getByText(/day.* your time/)).toBeVisible();
+  await expectNoAxeViolations(page);
+
+  await page.getByRole('link', { name: 'Chat' }).click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Is there oven space?');
+  await getButton(page, 'Send').click();
+  await expect
+    .poll(async () => (await host.callApi('listMessages', testEvent)).messages)
+    .toMatchObject([{ body: 'Is there oven space?', isViaLink: true }]);
+
+  await page.getByRole('tab', { name: 'Photos' }).click();
+  await getButton(page, 'Add photos').first().click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from library').click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'pie.jpg', mimeType: 'image/jpeg', buffer: await createTestImage() });
+  await expect(page.getByLabel('Photo by Iris')).toBeVisible();
+
+  await host.callApi('revokePersonalLinks', { ...testEvent, participantId: guest.participantId });
+  await expect(page.getByText('This link no longer works')).toBeVisible();
+  await page.goto(`/i/${guest.smsLinkToken}`);
+  await expectNoAxeViolations(page);
+});
+
+test('two guests who share a browser each act as themselves, and in no other event', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server);
+  const page = await openPage(null, '/privacy');
+  for (const displayName of ['Iris', 'Theo']) {
+    const { smsLinkToken } = await addLinkGuest(server, testEvent, { displayName });
+    await page.goto(`/i/${smsLinkToken}`);
+    await page.getByRole('link', { name: 'Photos' }).click();
+    await expect(page.getByText(`You're here as ${displayName}`)).toBeVisible();
+  }
+
+  const otherEvent = await createTestEvent(server, { host: testEvent.host });
+  await page.goto(`/events/${otherEvent.eventId}`);
+  await expect(page.getByLabel('Phone number')).toBeVisible();
+});
+
+test('a visitor joins from the group link, signs in and is counted once', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server);
+  await testEvent.host.callApi('createItem', { ...testEvent, body: buildItemInput() });
+  const phone = generatePhone();
+  await addLinkGuest(server, testEvent, { displayName: 'Samuel', phone });
+  const hostPage = await openPage(testEvent.host, `/events/${testEvent.eventId}`, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await getButton(hostPage, 'Share').click();
+  await getButton(hostPage, 'Turn on group link').click();
+  await expect(hostPage.getByRole('img', { name: 'QR code' })).toBeVisible();
+  await expectNoAxeViolations(hostPage);
+  await hostPage.getByRole('button', { name: "Share what's still needed" }).click();
+  await expect(hostPage.getByText('Copied.').first()).toBeVisible();
+  const sharedText = await hostPage.evaluate(() => navigator.clipboard.readText());
+  expect(sharedText).toContain('Pies (3)');
+  const [groupLinkUrl] = sharedText.match(/http\S+/);
+
+  const page = await openPage(null, groupLinkUrl);
+  await expectNoAxeViolations(page);
+  await page.getByLabel('Your name').fill('Sam');
+  await getButton(page, 'Going').click();
+  await getButton(page, "I'll bring Pies").click();
+  await page.waitForURL(/saved=claim/);
+  await page.goto(groupLinkUrl);
+  await expect(getButton(page, 'Release Pies')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Sign in to Potluck' }).click();
+  await page.getByLabel('Phone number').fill(phone);
+  await getButton(page, 'Send code').click();
+  await expect(page.getByLabel('6-digit code')).toBeFocused();
+  await page.keyboard.type(await server.findLatestSignInCode(phone));
+  await page.getByLabel('Your name').fill('Sam Ortiz');
+  await page.keyboard.press('Enter');
+  await getButton(page, "Yes, that's me").click();
+  await expect(page.getByRole('radio', { name: 'Going', exact: true })).toBeChecked();
+  const guests = await listGuests(testEvent);
+  expect(guests).toMatchObject([{ displayName: 'Sam Ortiz', rsvp: 'going', phone }]);
+  const { items } = await testEvent.host.callApi('getEvent', testEvent);
+  expect(items).toMatchObject([{ claims: [{ participantId: guests[0].id }] }]);
+
+  await getButton(hostPage, 'Replace the link').click();
+  await getButton(hostPage, 'Replace link').click();
+  await expect(hostPage.getByText(groupLinkUrl)).toBeHidden();
+  await page.goto(groupLinkUrl);
+  await expect(page.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
+});
+
+test('a signed-in user keeps the invitation of a guest who was added by name', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server);
+  const guest = await addLinkGuest(server, testEvent, { displayName: 'June', phone: null });
+  const page = await openPage(
+    await signInUser(server, 'June Park'),
+    `/i/${guest.sharedLinkToken}/photos`,
+  );
+  await getButton(page, 'Not me').click();
+  expect(await listGuests(testEvent)).toMatchObject([{ hasAccountActed: false }]);
+
+  await getButton(page, 'Keep it').click();
+  await getButton(page, "Yes, that's me").click();
+  await expect(page.getByText("You're here as June")).toBeHidden();
+  await expect(page.getByRole('tab', { name: 'Photos' })).toBeVisible();
+  expect(await listGuests(testEvent)).toMatchObject([{ displayName: 'June Park' }]);
+});

@@ -1,0 +1,16 @@
+import { tokenize } from 'linkifyjs';
+
+export interface TextSegment {
+  text: string;
+  url?: string;
+}
+
+/** Splits `text` without changing a character. Only http and https addresses become links. */
+export function splitTextLinks(text: string): TextSegment[] {
+  return tokenize(text).map((token) => {
+    const url = token.toHref('https');
+    return token.t === 'url' && /^https?:\/\//i.test(url)
+      ? { text: token.v, url }
+      : { text: token.v };
+  });
+}
