@@ -88,3 +88,9 @@ export function listDishTagLabels(tags: DishTags): DishTagLabel[] {
   }
   return labels;
 }
+
+export function formatDishTags(tags: DishTags): string {
+  return listDishTagLabels(tags)
+    .map(({ text }) => text)
+    .join('. ');
+}

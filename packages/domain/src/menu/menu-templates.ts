@@ -104,7 +104,7 @@ export const MENU_TEMPLATES: Record<MenuTemplateId, MenuTemplate> = {
     label: 'Holiday feast',
     itemsByGroup: {
       appetizer: [{ name: 'Cheese board', servingCountPerUnit: 12 }],
-      main: [{ name: 'Roast turkey', servingCountPerUnit: 12 }],
+      main: [{ name: 'Roast turkey', servingCountPerUnit: 14 }],
       side: [
         { name: 'Stuffing', servingRatio: 0.6 },
         { name: 'Mashed potatoes and gravy', servingRatio: 0.6 },

@@ -1,7 +1,11 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
 import type { Item, SetItemClaimInput } from '@potluck/contract/items';
 import { findClaim, isConsumable } from '@potluck/domain/item';
-import { formatClaimedDish, formatQuantity } from '@potluck/domain/menu/item-text';
+import {
+  formatClaimedDish,
+  formatQuantity,
+  formatRemainingQuantity,
+} from '@potluck/domain/menu/item-text';
 import { Button } from '../../ui/button';
 import { FieldError } from '../../ui/field';
 import { Sheet } from '../../ui/sheet';
@@ -62,7 +66,11 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
   return (
     <Sheet
       title={item.name}
-      subtitle={isViewer ? undefined : `For ${claimant.displayName}, shown as entered by the host`}
+      subtitle={
+        isViewer
+          ? formatRemainingQuantity(item)
+          : `For ${claimant.displayName}, shown as entered by the host`
+      }
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty}
       footer={

@@ -124,7 +124,7 @@ export function ItemDetailSheet({ detail, item, onOpenSheet, onClose }: ItemDeta
       )}
       {canEdit && isClaimed && (
         <Text variant="caption" color="textMuted">
-          An item can be edited or deleted while nobody is bringing it.
+          Editing is off while someone is bringing it.
         </Text>
       )}
     </ActionSheet>

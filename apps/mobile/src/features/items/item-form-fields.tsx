@@ -32,6 +32,7 @@ export function CategoryFields({ control }: ItemFieldProps) {
       {categoryField.value === 'food' && (
         <ChoiceGroup
           label="Course (optional)"
+          hint="Lets everyone see whether there is enough."
           options={COURSE_OPTIONS}
           value={courseField.value}
           onChange={(course) => courseField.onChange(course === courseField.value ? null : course)}

@@ -2,6 +2,7 @@ import { groupItems } from '@potluck/domain/menu/item-groups';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useMemo } from 'react';
+import { View } from 'react-native';
 import type { EventDetailView, ItemView } from '../../sync/outbox/views';
 import { Button } from '../../ui/button';
 import { CardSegment, getSegmentPosition, type SegmentPosition } from '../../ui/card';
@@ -65,20 +66,22 @@ export const ItemList = memo(function ItemList({ detail, onOpenSheet }: ItemList
         getItemType={(row) => row.type}
         ListHeaderComponent={canContribute && <CoverageCard detail={detail} />}
         ListEmptyComponent={
-          <EmptyState
-            icon={CookingPot}
-            title={canContribute ? 'Nothing in the pot yet' : 'Nothing in the pot'}
-            message={
-              canContribute
-                ? "Add what's needed, or what you're bringing."
-                : 'This event had no list of things to bring.'
-            }
-            action={canContribute ? addAction : undefined}
-          >
-            {canManage && (
-              <Button variant="plain" label="Start from a template" onPress={openTemplates} />
-            )}
-          </EmptyState>
+          <View>
+            <EmptyState
+              icon={CookingPot}
+              title={canContribute ? 'Nothing in the pot yet' : 'Nothing in the pot'}
+              message={
+                canContribute
+                  ? "Add what's needed, or what you're bringing."
+                  : 'This event had no list of things to bring.'
+              }
+              action={canContribute ? addAction : undefined}
+            >
+              {canManage && (
+                <Button variant="plain" label="Start from a template" onPress={openTemplates} />
+              )}
+            </EmptyState>
+          </View>
         }
         ListFooterComponent={
           canManage && items.length > 0 ? (

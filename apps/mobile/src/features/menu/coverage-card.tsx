@@ -26,7 +26,7 @@ function CourseRow({ coverage, goingCount }: { coverage: CourseCoverage; goingCo
   return (
     <View style={styles.courseRow}>
       <Text aria-hidden variant="caption" style={{ minWidth: LABEL_COLUMN_WIDTH * fontScale }}>
-        {COURSE_PLURAL_LABELS[course]}{' '}
+        {COURSE_PLURAL_LABELS[course]}
       </Text>
       <ProgressBar
         label={formatCourseCoverage(coverage)}
@@ -71,10 +71,10 @@ export function CoverageCard({ detail }: { detail: EventDetail }) {
           </Text>
         )}
       </View>
-      <NeedCoverageList eventId={eventId} needs={needs} />
       {isPermitted('manageItems') && (
         <QuantitySuggestionBanner eventId={eventId} items={detail.items} goingCount={goingCount} />
       )}
+      <NeedCoverageList eventId={eventId} needs={needs} />
     </Card>
   );
 }

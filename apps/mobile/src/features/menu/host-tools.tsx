@@ -1,7 +1,9 @@
 import type { EventDetail } from '@potluck/contract/event-detail';
 import { hasFood } from '@potluck/domain/item';
 import { SPACING } from '@potluck/theme/tokens';
+import { router } from 'expo-router';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Share from 'lucide-react-native/icons/share';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
@@ -35,6 +37,15 @@ export function HostTools({
     <>
       <SectionHeading title="For the host" />
       <ListCard>
+        {detail.items.some((item) => item.remainingQuantity > 0) && (
+          <ListRow
+            hasChevron
+            icon={Share}
+            title="Share what's still needed"
+            subtitle="A short message for your group chat"
+            onPress={() => router.push(`/events/${detail.event.id}/share`)}
+          />
+        )}
         <ListRow
           hasChevron
           icon={LayoutTemplate}

@@ -3,13 +3,16 @@ import { formatNeedCoverage } from '@potluck/domain/menu/coverage-text';
 import { formatConjunction } from '@potluck/domain/menu/labels';
 import type { NeedCoverage } from '@potluck/domain/menu/menu-coverage';
 import { createItemForNeed, formatMainForNeed } from '@potluck/domain/menu/requested-need';
-import Check from 'lucide-react-native/icons/check';
+import { SPACING } from '@potluck/theme/tokens';
 import Leaf from 'lucide-react-native/icons/leaf';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { generateId } from '../../device/generate-id';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useEnqueueWrite } from '../session/use-enqueue-write';
 
@@ -43,6 +46,18 @@ function NeedGapBanner({ coverage, onAdd }: { coverage: NeedCoverage; onAdd: () 
   );
 }
 
+/** Deliberately neutral: it repeats a cook's declaration and must not read as "safe". */
+function CoveredNeedRow({ coverage }: { coverage: NeedCoverage }) {
+  return (
+    <View style={styles.coveredRow}>
+      <Icon icon={Utensils} size={18} color="textMuted" />
+      <Text variant="caption" color="textMuted" style={styles.coveredText}>
+        {formatNeedCoverage(coverage)}
+      </Text>
+    </View>
+  );
+}
+
 /** Gaps come first. */
 export function NeedCoverageList({ eventId, needs }: { eventId: string; needs: NeedCoverage[] }) {
   const enqueueWrite = useEnqueueWrite();
@@ -63,12 +78,7 @@ export function NeedCoverageList({ eventId, needs }: { eventId: string; needs: N
     <>
       {visibleNeeds.map((coverage) =>
         coverage.isCovered ? (
-          <Banner
-            key={coverage.need}
-            tone="success"
-            icon={Check}
-            message={formatNeedCoverage(coverage)}
-          />
+          <CoveredNeedRow key={coverage.need} coverage={coverage} />
         ) : (
           <NeedGapBanner
             key={coverage.need}
@@ -89,3 +99,13 @@ export function NeedCoverageList({ eventId, needs }: { eventId: string; needs: N
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  coveredRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+  coveredText: { flex: 1 },
+});

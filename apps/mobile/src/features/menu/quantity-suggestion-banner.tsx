@@ -4,8 +4,8 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo } from 'react';
 import { Banner } from '../../ui/banner';
 import { useToast } from '../../ui/use-toast';
-import { getErrorMessage } from '../session/error-messages';
 import { useApiMutation } from '../session/use-api-mutation';
+import { useErrorToast } from '../session/use-error-toast';
 
 interface QuantitySuggestionBannerProps {
   eventId: string;
@@ -19,6 +19,7 @@ export function QuantitySuggestionBanner({
   goingCount,
 }: QuantitySuggestionBannerProps) {
   const showToast = useToast();
+  const showError = useErrorToast();
   const { mutateAsync: resizeItems, isPending } = useApiMutation('resizeItems');
   const suggestions = useMemo(() => suggestQuantities(items, goingCount), [items, goingCount]);
   if (suggestions.length === 0) return null;
@@ -33,7 +34,7 @@ export function QuantitySuggestionBanner({
       await resizeItems({ params: { eventId }, body: { items: resizedItems } });
       showToast(`Quantities updated for ${goingCount}`, { tone: 'success' });
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'danger' });
+      showError(error);
     }
   }
 

@@ -15,7 +15,7 @@ function describeDraftItem(item: DraftItem): string {
   if (quantityNeeded === 0) return isAlreadyListed ? 'Already on the list' : 'Left out';
   const servingCount = quantityNeeded * getServingCountPerUnit(item);
   return unit
-    ? `${formatQuantity(quantityNeeded, unit)}, for ${servingCount}`
+    ? `${formatQuantity(quantityNeeded, unit)}, for\u00A0${servingCount}`
     : `For ${servingCount}`;
 }
 

@@ -1,7 +1,7 @@
 import type { Participant } from '@potluck/contract/event-detail';
 import type { Item } from '@potluck/contract/items';
 import { getClaimServingCount } from '@potluck/domain/item';
-import { listDishTagLabels } from '@potluck/domain/menu/dish-tags';
+import { formatDishTags } from '@potluck/domain/menu/dish-tags';
 import { CATEGORY_LABELS, COURSE_LABELS, formatNeedCounts } from '@potluck/domain/menu/labels';
 import { RSVP_LABELS } from '@potluck/domain/participant-text';
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
@@ -66,9 +66,7 @@ function buildClaimRow({ item, claim, claimant }: ReportClaim): ExportRow {
     Dish: claim.dishName,
     Quantity: claim.quantity,
     Servings: getClaimServingCount(item, claim) || null,
-    'Declared by the cook': listDishTagLabels(claim)
-      .map(({ text }) => text)
-      .join('. '),
+    'Declared by the cook': formatDishTags(claim),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Item } from '@potluck/contract/items';
-import { listDishTagLabels } from '@potluck/domain/menu/dish-tags';
+import { formatDishTags } from '@potluck/domain/menu/dish-tags';
 import { groupItems } from '@potluck/domain/menu/item-groups';
 import {
   formatClaimedDish,
@@ -62,11 +62,7 @@ function ItemRows({ item, claims }: { item: Item; claims: ReportClaim[] }) {
             {claimant.displayName}{' '}
             <span class="muted">{TENTATIVE_CLAIM_LABELS[claimant.rsvp]}</span>
           </td>
-          <td>
-            {listDishTagLabels(claim).map(({ text }) => (
-              <p key={text}>{text}</p>
-            ))}
-          </td>
+          <td>{formatDishTags(claim)}</td>
         </tr>
       ))}
       {item.remainingQuantity > 0 && (

@@ -7,7 +7,7 @@ import { createPrintStyleSheet, PRINT_SCRIPT, PrintButton } from './print-layout
 // Four cards fill a sheet. A card grows with its text, because a clipped allergen would mislead.
 const STYLE_SHEET = createPrintStyleSheet(`
   .sprite { position: absolute; width: 0; height: 0 }
-  .dish-cards { text-align: left; line-height: 0 }
+  .dish-cards { line-height: 0 }
   .dish-card {
     display: inline-grid; grid-template-rows: 1fr 1fr; width: 3.6in; max-width: 100%; min-height: 4.9in;
     vertical-align: top; break-inside: avoid; background: var(--surface);
@@ -18,6 +18,7 @@ const STYLE_SHEET = createPrintStyleSheet(`
   .face svg { flex: none; width: 100%; height: .42in; border-radius: 8px }
   .dish { flex: 1; display: grid; align-content: center; gap: 5pt; padding: 4pt 6pt 8pt }
   .dish h2 { font-size: 21pt; line-height: 1.1 }
+  .dish h2::first-letter { text-transform: uppercase }
   .dish h2.long { font-size: 14pt }
   .cook { color: var(--textMuted); font: italic 11pt ui-serif, Georgia, serif }
   .tags { display: flex; flex-wrap: wrap; justify-content: center; gap: 3pt; font-weight: 600 }
