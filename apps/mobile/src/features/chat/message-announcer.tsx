@@ -1,13 +1,13 @@
 import type { ChatMessage } from '@potluck/contract/chat';
-import { useIsFocused } from 'expo-router';
 import { StyleSheet, Text } from 'react-native';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { useIsScreenVisible } from './use-is-screen-visible';
 
 /** Speaks the newest message. The list cannot be a live region, because it recycles its rows. */
 export function MessageAnnouncer({ message }: { message: ChatMessage | undefined }) {
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const announcement =
-    isFocused && message?.body ? `${message.authorName} says: ${message.body}` : null;
+    isVisible && message?.body ? `${message.authorName} says: ${message.body}` : null;
   useAnnouncement(announcement);
   return (
     <Text role="status" style={styles.visuallyHidden}>

@@ -1,3 +1,4 @@
+import { splitTextLinks } from '@potluck/domain/text-links';
 import { RADII, SPACING, type ColorName } from '@potluck/theme/tokens';
 import { Link } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -6,7 +7,6 @@ import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { splitMessageLinks } from './message-links';
 
 const TEXT_COLORS = { own: 'onAccent', other: 'text', queued: 'textMuted' } satisfies Record<
   string,
@@ -21,7 +21,7 @@ interface MessageBubbleProps {
 
 export function MessageBubble({ body, variant, onOpenOptions }: MessageBubbleProps) {
   const styles = useStyles();
-  const segments = splitMessageLinks(body);
+  const segments = splitTextLinks(body);
   const bubbleStyle = [styles.bubble, styles[variant]];
   const content = (
     <Text color={TEXT_COLORS[variant]}>

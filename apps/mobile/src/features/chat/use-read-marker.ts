@@ -1,13 +1,7 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { useApiMutation } from '../session/use-api-mutation';
 import { useIsOnline } from '../session/use-is-online';
-
-function subscribeToAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import { useIsScreenVisible } from './use-is-screen-visible';
 
 /** Marks the chat as read while it is on screen. One request at a time covers a burst of messages. */
 export function useReadMarker(eventId: string, lastSequenceNumber: number | undefined): void {
@@ -17,13 +11,9 @@ export function useReadMarker(eventId: string, lastSequenceNumber: number | unde
     isPending,
     variables,
   } = useApiMutation('updateChatState');
-  const isInForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== 'background',
-  );
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
-  const isReading = isFocused && isInForeground && isOnline;
+  const isReading = isVisible && isOnline;
   const isMarkerCurrent = variables?.body?.lastReadSequenceNumber === lastSequenceNumber;
 
   useEffect(() => {

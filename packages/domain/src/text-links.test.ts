@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { splitMessageLinks } from './message-links';
+import { splitTextLinks } from './text-links';
 
 test.each([
   ['Recipe: https://example.com/pie?a=1&b=2.', ['https://example.com/pie?a=1&b=2']],
@@ -10,7 +10,7 @@ test.each([
   ['javascript:alert(1) file:///etc/hosts ftp://example.com noor@example.com', []],
   ['Mac & cheese\n<3 🥧', []],
 ])('%j keeps its text and has the links %j', (body, expectedUrls) => {
-  const segments = splitMessageLinks(body);
+  const segments = splitTextLinks(body);
   expect(segments.map(({ text }) => text).join('')).toBe(body);
   expect(segments.flatMap(({ url }) => url ?? [])).toEqual(expectedUrls);
 });
