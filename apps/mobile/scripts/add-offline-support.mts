@@ -6,7 +6,7 @@ import { generateSW } from 'workbox-build';
 const PUBLIC_DIRECTORY = new URL('../public', import.meta.url);
 
 /** Navigations that the server answers itself: the API, its pages, and any file. */
-const SERVER_PATH_PATTERNS = [/^\/(api|i|j|privacy|covers|dev)([/?]|$)/, /^[^?]*\./];
+const SERVER_PATH_PATTERNS = [/^\/(api|i|j|privacy|covers|posters|dev)([/?]|$)/, /^[^?]*\./];
 
 const WEB_APP_MANIFEST = {
   id: '/',

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useTheme } from '../../ui/theme';
 import { UiProvider } from '../../ui/ui-provider';
+import { AccountLinkPrompt } from '../links/account-link-prompt';
 import { PushObserver } from '../notifications/push-observer';
 import { PhotoUploadResumer } from '../photos/upload/photo-upload-resumer';
 import { SyncClientProvider } from '../session/sync-client-context';
@@ -19,6 +20,7 @@ function AccountServices() {
       {state.status === 'signedIn' && (
         <SyncClientProvider syncClient={state.syncClient}>
           <PhotoUploadResumer />
+          <AccountLinkPrompt />
         </SyncClientProvider>
       )}
     </>
