@@ -2,6 +2,7 @@ import fastCheck from 'fast-check';
 import { expect, test } from 'vitest';
 import { suggestCoverTheme } from './cover-theme';
 import { buildDirectionsUrl, buildGoogleCalendarUrl } from './event-links';
+import { suggestRepeatStart, suggestStart } from './event-start-suggestion';
 import { convertToInstant, convertToLocalDateTime, isValidTimeZone } from './event-time';
 import {
   formatDayLabel,
@@ -121,4 +122,18 @@ test.each([
   ['Team meeting', 'plain'],
 ])('the name "%s" preselects the cover %s', (eventName, expectedTheme) => {
   expect(suggestCoverTheme(eventName)).toBe(expectedTheme);
+});
+
+test.each([
+  ['Friendsgiving', '2027-06-01T12:00', '2027-06-05T18:00'],
+  ['Friendsgiving', '2027-06-05T12:00', '2027-06-12T18:00'],
+  ['Sunday Brunch', '2027-06-01T12:00', '2027-06-06T11:00'],
+  ['Drinks tonight', '2027-06-01T12:00', '2027-06-01T19:00'],
+])('"%s", created at %s, is proposed for %s', (eventName, localNow, expectedStart) => {
+  expect(suggestStart(eventName, localNow)).toBe(expectedStart);
+});
+
+test('a repeated event keeps its weekday and time, after both today and the original', () => {
+  expect(suggestRepeatStart('2027-05-06T18:30', '2027-06-01T12:00')).toBe('2027-06-03T18:30');
+  expect(suggestRepeatStart('2027-07-01T18:30', '2027-06-01T12:00')).toBe('2027-07-08T18:30');
 });

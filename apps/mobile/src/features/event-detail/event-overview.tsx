@@ -71,7 +71,6 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
           </Text>
           <EventFacts detail={detail} hasActions={!isCancelled && phase !== 'past'} />
         </View>
-        <EventDescription description={event.description} />
         {isCancelled || phase === 'past' ? (
           <Banner
             tone={isCancelled ? 'danger' : 'neutral'}
@@ -85,7 +84,13 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
             <UnconfirmedGuestsBanner detail={detail} />
           </>
         )}
-        {phase !== 'past' && <ViewerRsvp detail={detail} />}
+        <EventDescription description={event.description} />
+        <ViewerRsvp detail={detail} />
+        {!isPermitted('viewGuestsAndItems') && (
+          <Text variant="caption" color="textMuted" align="center">
+            {"You said you're not going, so the guests, list, chat and photos are hidden."}
+          </Text>
+        )}
         <LinkGuestBanner detail={detail} />
       </View>
     </>
@@ -104,5 +109,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   backButton: { marginRight: 'auto' },
-  content: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.sm },
 });

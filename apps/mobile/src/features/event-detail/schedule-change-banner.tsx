@@ -1,28 +1,23 @@
 import type { EventDetail } from '@potluck/contract/event-detail';
 import { isConfirmationDue, listScheduleDifferences } from '@potluck/domain/schedule-change';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { Banner } from '../../ui/banner';
-import { useErrorToast } from '../session/use-error-toast';
+import { RADII, SPACING } from '@potluck/theme/tokens';
+import { View } from 'react-native';
+import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
+import { createThemedStyles } from '../../ui/theme';
 import { useApiMutation } from '../session/use-api-mutation';
+import { useErrorToast } from '../session/use-error-toast';
 
 /** Shows the viewer the latest change of time or location until they confirm it. */
 export function ScheduleChangeBanner({ detail }: { detail: EventDetail }) {
   const { event, participants, viewerParticipantId } = detail;
   const { previousSchedule, scheduleRevision } = event;
+  const styles = useStyles();
   const confirmation = useApiMutation('confirmScheduleChange');
   const showError = useErrorToast();
   const viewer = participants.find(({ id }) => id === viewerParticipantId);
-  if (!previousSchedule || !viewer || !isConfirmationDue(viewer, event) || confirmation.isPending)
-    return null;
-
+  if (!previousSchedule || !viewer || !isConfirmationDue(viewer, event)) return null;
   const differences = listScheduleDifferences(previousSchedule, event);
-  const lines = differences.flatMap(({ previousText, currentText }) => [
-    `Now: ${currentText || 'to be decided'}`,
-    ...(previousText ? [`Was: ${previousText}`] : []),
-  ]);
-  if (isConfirmationDue(viewer, { scheduleRevision: scheduleRevision - 1 })) {
-    lines.push('There were earlier changes too, so check the details above.');
-  }
 
   function confirmChange() {
     confirmation.mutate(
@@ -32,11 +27,46 @@ export function ScheduleChangeBanner({ detail }: { detail: EventDetail }) {
   }
 
   return (
-    <Banner
-      icon={CalendarClock}
-      title={`The ${differences.map(({ field }) => field).join(' and ')} changed`}
-      message={lines.join('\n')}
-      action={{ label: 'Got it', onPress: confirmChange }}
-    />
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <View style={styles.titleRow}>
+        <Text variant="bodyStrong" color="warning" style={styles.title}>
+          The {differences.map(({ field }) => field).join(' and ')} changed
+        </Text>
+        <Button
+          label="Got it"
+          variant="secondary"
+          size="small"
+          isLoading={confirmation.isPending}
+          onPress={confirmChange}
+        />
+      </View>
+      {differences.map(({ field, previousText, currentText }) => (
+        <View key={field}>
+          <Text variant="captionStrong">Now: {currentText || 'to be decided'}</Text>
+          {previousText ? (
+            <Text variant="caption" color="warning">
+              Was: {previousText}
+            </Text>
+          ) : null}
+        </View>
+      ))}
+      {isConfirmationDue(viewer, { scheduleRevision: scheduleRevision - 1 }) && (
+        <Text variant="caption" color="warning">
+          There were earlier changes too, so check the details above.
+        </Text>
+      )}
+    </View>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: colors.warningSurface,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+}));

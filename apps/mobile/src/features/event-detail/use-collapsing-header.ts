@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { ScrollableList } from './event-tab-context';
 
@@ -6,9 +6,15 @@ export const HEADER_COVER_HEIGHT = 168;
 const TITLE_BAR_OFFSET = HEADER_COVER_HEIGHT - 40;
 
 /** `titled` pins the title bar over the scrolling header; `collapsed` also pins the tab strip. */
-export type HeaderState = 'expanded' | 'titled' | 'collapsed';
+type HeaderState = 'expanded' | 'titled' | 'collapsed';
 
 type MeasuredPart = 'viewport' | 'overview' | 'titleBar' | 'tabStrip';
+
+function getHeaderState(scrollOffset: number, collapseOffset: number): HeaderState {
+  // Browsers round the scroll offset.
+  if (scrollOffset >= collapseOffset - 1) return 'collapsed';
+  return scrollOffset > TITLE_BAR_OFFSET ? 'titled' : 'expanded';
+}
 
 /** Follows the scroll offset of the current tab's list, and renders only when the state changes. */
 export function useCollapsingHeader() {
@@ -25,10 +31,13 @@ export function useCollapsingHeader() {
 
   function setScrollOffset(offset: number) {
     scrollOffsetRef.current = offset;
-    // Browsers round the scroll offset.
-    if (offset >= collapseOffset - 1) setHeaderState('collapsed');
-    else setHeaderState(offset > TITLE_BAR_OFFSET ? 'titled' : 'expanded');
+    setHeaderState(getHeaderState(offset, collapseOffset));
   }
+
+  // A live update can resize the header without a scroll event.
+  useEffect(() => {
+    setHeaderState(getHeaderState(scrollOffsetRef.current, collapseOffset));
+  }, [collapseOffset]);
 
   function createLayoutHandler(part: MeasuredPart) {
     return (event: LayoutChangeEvent) => {

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { addLinkGuest, addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
+import { expectNoAxeViolations } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
+
+async function confirmMenuAction(page, name) {
+  await page.getByRole('button', { name: 'Event options' }).click();
+  await page.getByRole('button', { name, exact: true }).click();
+  await expect(page.getByText("You can't undo this.")).toBeVisible();
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+test('acceptance check 12: cancelling notifies the participants and disables RSVP and claims', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server);
+  const { eventId, host } = testEvent;
+  const guest = await addTestGuest(server, testEvent);
+  const linkGuest = await addLinkGuest(server, testEvent);
+  const pushToken = `ExponentPushToken[${randomUUID()}]`;
+  await guest.callApi('registerPushDevice', { body: { token: pushToken, platform: 'ios' } });
+  await host.callApi('createItem', {
+    eventId,
+    body: { id: randomUUID(), name: 'Pies', category: 'food', quantityNeeded: 2 },
+  });
+
+  const guestPage = await openPage(guest, `/events/${eventId}/items`);
+  const claimButton = guestPage.getByRole('button', { name: "I'll bring" });
+  const declineButton = guestPage.getByRole('radio', { name: 'Not going' });
+  await expect(claimButton).toBeEnabled();
+  await expect(declineButton).toBeEnabled();
+
+  const hostPage = await openPage(host);
+  await hostPage.getByRole('button', { name: 'Saturday Supper' }).click();
+  await confirmMenuAction(hostPage, 'Cancel event');
+
+  await expect(guestPage.getByText('This event was cancelled', { exact: true })).toBeVisible();
+  await expect(claimButton).toBeDisabled();
+  await expect(declineButton).toBeDisabled();
+  await expectNoAxeViolations(guestPage);
+  await expect
+    .poll(async () => JSON.stringify(await server.listSmsMessages(linkGuest.phone)))
+    .toContain('cancelled');
+  await expect
+    .poll(async () =>
+      (await server.listPushMessages())
+        .map((message) => JSON.stringify(message))
+        .filter((text) => text.includes(pushToken)),
+    )
+    .toContainEqual(expect.stringContaining('cancelled'));
+
+  await confirmMenuAction(hostPage, 'Delete');
+  await expect(hostPage.getByText('No events yet')).toBeVisible();
+  await expect(guestPage.getByText('This event was deleted')).toBeVisible();
+});
+
+test('the header collapses on scroll, stays so across tabs, and offers a calendar file', async ({
+  server,
+  openPage,
+}) => {
+  const { eventId, host } = await createTestEvent(server);
+  const page = await openPage(host, `/events/${eventId}/items`);
+  const hostLine = page.getByText('Hosted by Alex');
+  await expect(page.getByText('Nothing in the pot yet')).toBeVisible();
+  await hostLine.hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(hostLine).not.toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Saturday Supper' })).toBeInViewport();
+  await expectNoAxeViolations(page);
+
+  const guestsTab = page.getByRole('tab', { name: 'Guests' });
+  await guestsTab.press('Enter');
+  await expect(page.getByRole('button', { name: 'Invite' }).first()).toBeVisible();
+  await expect(guestsTab).toBeFocused();
+  await expect(hostLine).not.toBeInViewport();
+  await guestsTab.press('Enter');
+  await expect(hostLine).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Add to calendar' }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Calendar file' }).click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    'SUMMARY:Saturday Supper',
+  );
+});

@@ -1,0 +1,196 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addLinkGuest,
+  addTestGuest,
+  createTestEvent,
+  signInUser,
+} from '@potluck/server/testing/test-data';
+import { expectNoAxeViolations } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
+
+// Far enough ahead to be in the future on any date. US clocks go forward on 8 March 2099.
+const FUTURE_YEAR = 2099;
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function listEvents(user) {
+  return (await user.callApi('listEvents')).events;
+}
+
+async function fillUpToTimeStep(page, eventName) {
+  await page.getByLabel('Event name').fill(eventName);
+  await page.getByLabel('Description').fill('Bring a chair');
+  await pressButton(page, 'Next');
+  await page.getByLabel('Location').fill('22 Birch Street');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Step 3 of 4')).toBeVisible();
+  return page.getByLabel('Start', { exact: true });
+}
+
+test('acceptance check 2: a draft resumes at step 3 after a force-quit', async ({
+  server,
+  openPage,
+}) => {
+  const host = await signInUser(server);
+  const firstPage = await openPage(host);
+  await pressButton(firstPage, 'Create');
+  const startInput = await fillUpToTimeStep(firstPage, 'Friendsgiving');
+  await startInput.fill(`${FUTURE_YEAR}-11-26T16:00`);
+  await expectNoAxeViolations(firstPage);
+  await firstPage.close();
+
+  const page = await firstPage.context().newPage();
+  await page.goto('/');
+  await expect(page.getByText('Step 3 of 4')).toBeVisible();
+  await expect(page.getByLabel('Start', { exact: true })).toHaveValue(`${FUTURE_YEAR}-11-26T16:00`);
+  await pressButton(page, 'What');
+  await expect(page.getByRole('radio', { name: 'Harvest' })).toBeChecked();
+  await expectNoAxeViolations(page);
+
+  await pressButton(page, 'Close');
+  await page.getByRole('button', { name: /Friendsgiving Draft/ }).click();
+  await pressButton(page, 'Review');
+  await expectNoAxeViolations(page);
+  await pressButton(page, 'Save');
+  await expect(page).toHaveURL(/\/invite$/);
+
+  const [{ id: eventId }] = await listEvents(host);
+  expect((await host.callApi('getEvent', { eventId })).event).toMatchObject({
+    name: 'Friendsgiving',
+    description: 'Bring a chair',
+    locationText: '22 Birch Street',
+    startsAt: `${FUTURE_YEAR}-11-26T21:00:00.000Z`,
+    coverTheme: 'harvest',
+  });
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Hosting' })).toBeVisible();
+  await expect(page.getByText('Draft')).toBeHidden();
+  await expectNoAxeViolations(page);
+});
+
+test('acceptance check 3: a start in the past is refused and nothing is saved', async ({
+  server,
+  openPage,
+}) => {
+  const host = await signInUser(server);
+  const page = await openPage(host, '/events/new');
+  await pressButton(page, 'Next');
+  await expect(page.getByRole('alert')).toHaveText('Give your event a name');
+
+  const startInput = await fillUpToTimeStep(page, 'Supper');
+  await startInput.fill(`${FUTURE_YEAR}-03-08T02:30`);
+  await expect(page.getByRole('alert')).toContainText("That time doesn't exist");
+  await startInput.fill('2020-01-01T18:00');
+  await pressButton(page, 'Next');
+  await expect(page.getByRole('alert')).toHaveText('Start must be in the future');
+  await expect(page.getByText('Step 3 of 4')).toBeVisible();
+  expect(await listEvents(host)).toEqual([]);
+});
+
+test('saving again after a lost response gives one event with the latest values', async ({
+  server,
+  openPage,
+}) => {
+  const host = await signInUser(server);
+  const page = await openPage(host, '/events/new');
+  await (await fillUpToTimeStep(page, 'Drinks')).fill(`${FUTURE_YEAR}-06-05T19:00`);
+  await pressButton(page, 'Next');
+  await page.route(
+    '**/api/events',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('No connection, try again');
+
+  await pressButton(page, 'When');
+  await pressButton(page, 'Time zone: New York');
+  await page.getByLabel('Search by city or country').fill('amsterdam');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Friday 1:00 PM your time')).toBeVisible();
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Save');
+  await expect(page).toHaveURL(/\/invite$/);
+  expect(await listEvents(host)).toMatchObject([
+    { timeZone: 'Europe/Amsterdam', startsAt: `${FUTURE_YEAR}-06-05T17:00:00.000Z` },
+  ]);
+});
+
+test('moving the start keeps the duration, and a guest confirms the change', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server, {
+    startsAt: `${FUTURE_YEAR}-11-26T16:00-05:00`,
+    endsAt: `${FUTURE_YEAR}-11-26T20:30-05:00`,
+  });
+  const eventPath = `/events/${testEvent.eventId}`;
+  const guest = await addTestGuest(server, testEvent);
+  const guestPage = await openPage(guest, eventPath, { timezoneId: 'Asia/Tokyo' });
+  await expect(guestPage.getByText('4:00 PM – 8:30 PM EST')).toBeVisible();
+  await expect(guestPage.getByText('Friday 6:00 AM your time')).toBeVisible();
+
+  const hostPage = await openPage(testEvent.host, eventPath);
+  await pressButton(hostPage, 'Event options');
+  await pressButton(hostPage, 'Edit');
+  await pressButton(hostPage, 'When');
+  await hostPage.getByLabel('Start', { exact: true }).clear();
+  await hostPage.getByLabel('Start', { exact: true }).fill(`${FUTURE_YEAR}-11-27T14:00`);
+  await expect(hostPage.getByLabel('End', { exact: true })).toHaveValue(
+    `${FUTURE_YEAR}-11-27T18:30`,
+  );
+  await expect(hostPage.getByText('Guests will be told about the new time.')).toBeVisible();
+  await pressButton(hostPage, 'Save');
+  await pressButton(hostPage, 'See who');
+  await expect(hostPage.getByRole('dialog')).toContainText('Noor');
+
+  await expect(
+    guestPage.getByText(/Now: Fri, Nov 27.*2:00 PM.*Was: Thu, Nov 26.*4:00 PM/s),
+  ).toBeVisible();
+  await expectNoAxeViolations(guestPage);
+  await pressButton(guestPage, 'Got it');
+  await expect(hostPage.getByText("1 guest hasn't confirmed the change")).toBeHidden();
+  await expect(guestPage.getByText('The time changed')).toBeHidden();
+});
+
+test('"Host again" copies the details, the list and the chosen guests', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server);
+  const { eventId, host } = testEvent;
+  const guest = await addTestGuest(server, testEvent);
+  await addLinkGuest(server, testEvent);
+  const body = {
+    id: randomUUID(),
+    name: 'Pies',
+    category: 'food',
+    quantityNeeded: 2,
+    claimQuantity: 2,
+  };
+  await guest.callApi('createItem', { eventId, body });
+
+  const page = await openPage(host, `/events/${eventId}`);
+  await pressButton(page, 'Event options');
+  await pressButton(page, 'Host again');
+  await pressButton(page, 'Next');
+  await page.getByRole('button', { name: 'Choose guests' }).click();
+  await page.getByRole('checkbox', { name: 'Noor' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
+  await expect(page).toHaveURL(/\/guests$/);
+
+  const [, copy] = await listEvents(host);
+  await expect(page).toHaveURL(`/events/${copy.id}/guests`);
+  await expect(page.getByRole('button', { name: 'Remind Noor' })).toBeVisible();
+  expect(await host.callApi('getEvent', { eventId: copy.id })).toMatchObject({
+    event: { name: 'Saturday Supper', locationText: '14 Alder Lane' },
+    participants: [{ role: 'host' }, { displayName: 'Noor', rsvp: 'pending' }],
+    items: [{ name: 'Pies', remainingQuantity: 2 }],
+  });
+});
