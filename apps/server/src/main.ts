@@ -20,7 +20,7 @@ async function main(): Promise<void> {
   await app.listen({ host: config.host, port: config.port }).catch((error: Error) => {
     throw new StartupError(`HOST and PORT: ${error.message}`);
   });
-  jobRunner.start();
+  if (config.shouldRunJobs) jobRunner.start();
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err: error, signal }) => {
     app.log[error ? 'error' : 'info']({ err: error, signal }, 'shutting down');
     await app.close();

@@ -61,6 +61,7 @@ const settingSchemas = {
         splitList(text).every((fingerprint) => /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(fingerprint)),
     ),
   LOAD_SHEDDING: boolean().default(true),
+  RUN_JOBS: boolean().default(true),
   MAX_REQUESTS_PER_IP_PER_HOUR: createLimitSetting(200),
   MAX_REQUESTS_PER_IP_PER_DAY: createLimitSetting(500),
   MAX_NEW_NUMBER_CODES_PER_DAY: createLimitSetting(5000),
@@ -92,6 +93,7 @@ export function readConfig(environment: Environment, webDirectory?: string) {
     supportEmail: settings.SUPPORT_EMAIL,
     smsAllowedRegions: splitList(settings.SMS_ALLOWED_REGIONS),
     isLoadSheddingEnabled: settings.LOAD_SHEDDING,
+    shouldRunJobs: settings.RUN_JOBS,
     /** The browser build; without it the server has only the API and the pages. */
     webDirectory,
     appLinks: {
