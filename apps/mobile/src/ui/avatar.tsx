@@ -1,6 +1,7 @@
 import { getAvatarColor, getAvatarInitial } from '@potluck/theme/avatar';
 import { AVATAR_TEXT_COLOR, RADII } from '@potluck/theme/tokens';
 import { Image, type ImageSource } from 'expo-image';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, Text, View } from 'react-native';
 
 interface AvatarProps {
@@ -11,17 +12,22 @@ interface AvatarProps {
 
 /** Decorative. The initial stays under the image, so it shows while loading and after a failure. */
 export function Avatar({ name, source, size = 40 }: AvatarProps) {
+  const initial = getAvatarInitial(name);
   return (
     <View
       aria-hidden
       style={[styles.circle, { width: size, height: size, backgroundColor: getAvatarColor(name) }]}
     >
-      <Text
-        allowFontScaling={false}
-        style={[styles.initial, { fontSize: Math.round(size * 0.42) }]}
-      >
-        {getAvatarInitial(name)}
-      </Text>
+      {initial ? (
+        <Text
+          allowFontScaling={false}
+          style={[styles.initial, { fontSize: Math.round(size * 0.42) }]}
+        >
+          {initial}
+        </Text>
+      ) : (
+        <UserRound size={size / 2} color={AVATAR_TEXT_COLOR} strokeWidth={1.5} />
+      )}
       {source && (
         <Image
           source={source}

@@ -22,3 +22,14 @@ export function getButtonFillStyle(variant: ButtonVariant, colors: ColorPalette)
     borderWidth: 1,
   };
 }
+
+/** A neutral fill at full opacity, which keeps a label such as a countdown readable. */
+export function getDisabledFillStyle(variant: ButtonVariant, colors: ColorPalette): ViewStyle {
+  const { background, border } = BUTTON_VARIANTS[variant];
+  return {
+    backgroundColor: background && !border ? colors.border : 'transparent',
+    borderColor: background ? colors.border : 'transparent',
+    borderWidth: 1,
+    opacity: 1,
+  };
+}

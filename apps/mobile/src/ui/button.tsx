@@ -1,6 +1,11 @@
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@potluck/theme/tokens';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { BUTTON_VARIANTS, getButtonFillStyle, type ButtonVariant } from './button-variants';
+import {
+  BUTTON_VARIANTS,
+  getButtonFillStyle,
+  getDisabledFillStyle,
+  type ButtonVariant,
+} from './button-variants';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -26,12 +31,18 @@ export function Button({
   ...touchableProps
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { foreground } = BUTTON_VARIANTS[variant];
+  const { isDisabled } = touchableProps;
+  const foreground = isDisabled ? 'textMuted' : BUTTON_VARIANTS[variant].foreground;
   return (
     <Touchable
       aria-busy={isLoading}
       onPress={isLoading ? undefined : onPress}
-      style={[styles.button, styles[size], getButtonFillStyle(variant, colors), style]}
+      style={[
+        styles.button,
+        styles[size],
+        (isDisabled ? getDisabledFillStyle : getButtonFillStyle)(variant, colors),
+        style,
+      ]}
       {...touchableProps}
     >
       {isLoading ? (

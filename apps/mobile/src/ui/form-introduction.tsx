@@ -23,7 +23,7 @@ export function FormIntroduction({
       <Text variant="display" align="center" headingLevel={headingLevel} style={styles.title}>
         {title}
       </Text>
-      <Text color="textMuted" align="center">
+      <Text color="textMuted" align="center" style={styles.message}>
         {message}
       </Text>
     </View>
@@ -32,5 +32,6 @@ export function FormIntroduction({
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  message: { maxWidth: 320 },
   title: { paddingTop: SPACING.sm },
 });

@@ -14,7 +14,8 @@ export const useInputStyles = createThemedStyles((colors) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  // `accent` is too close to `danger` to mark the focus.
+  focused: { borderColor: colors.text, boxShadow: `0 0 0 1px ${colors.text}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
     flex: 1,
