@@ -61,12 +61,14 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
     );
   }
 
+  // The keys keep a button's pending state from moving to another guest when its row is recycled.
   function renderRowAction(participant: ParticipantView) {
     if (participant.rsvp !== 'pending' || !isPermitted('remindGuests')) return null;
     if (requiresSharedLink(participant))
-      return <SendLinkButton event={event} participant={participant} />;
+      return <SendLinkButton key={participant.id} event={event} participant={participant} />;
     return (
       <RemindButton
+        key={participant.id}
         eventId={event.id}
         participantId={participant.id}
         label="Remind"

@@ -22,7 +22,7 @@ export function RemoveGuestsSheet({
   detail: EventDetail;
   onClose: () => void;
 }) {
-  const removeGuests = useRemoveGuests(detail);
+  const { removeGuests, isRemoving } = useRemoveGuests(detail);
   const showError = useErrorToast();
   const [searchText, setSearchText] = useState('');
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
@@ -56,6 +56,7 @@ export function RemoveGuestsSheet({
               : 'Choose who to remove'
           }
           variant="danger"
+          isLoading={isRemoving}
           isDisabled={selectedGuests.length === 0}
           onPress={() => void removeSelectedGuests().catch(showError)}
         />

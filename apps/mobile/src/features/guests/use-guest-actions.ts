@@ -1,4 +1,5 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import { canBecomeHost } from '@potluck/domain/host-handover';
 import Crown from 'lucide-react-native/icons/crown';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
@@ -26,7 +27,7 @@ export function useGuestActions(
   const { isPermitted } = useEventPermissions(detail.event.id);
   const { sendLink, revokeLinks } = useGuestLinks(detail.event, participant);
   const setRole = useSetRole(detail.event.id, participant);
-  const removeGuests = useRemoveGuests(detail);
+  const { removeGuests } = useRemoveGuests(detail);
   const showError = useErrorToast();
 
   const { role, rsvp, phone, hasAccountActed } = participant;
@@ -76,8 +77,7 @@ export function useGuestActions(
         onPress: () => void setRole('guest').catch(showError),
       },
     canManageRole &&
-      hasAccountActed === true &&
-      rsvp !== 'declined' && {
+      canBecomeHost(participant) && {
         label: 'Hand the event over',
         icon: Crown,
         onPress: () => void setRole('host').catch(showError),

@@ -21,7 +21,6 @@ function describeRemoval({ items }: EventDetail, participants: Participant[]): s
   return `${accessText} ${itemsText} will be needed again.`;
 }
 
-/** The returned function resolves to `false` when the host does not confirm. */
 export function useRemoveGuests(detail: EventDetail) {
   const eventId = detail.event.id;
   const removalMutation = useApiMutation('removeParticipants');
@@ -29,7 +28,8 @@ export function useRemoveGuests(detail: EventDetail) {
   const requestConfirmation = useConfirm();
   const showToast = useToast();
 
-  return async function removeGuests(participants: Participant[]): Promise<boolean> {
+  /** Resolves to `false` when the host does not confirm. */
+  async function removeGuests(participants: Participant[]): Promise<boolean> {
     const guestsText =
       participants.length > 2
         ? formatGuestCount(participants.length)
@@ -48,5 +48,7 @@ export function useRemoveGuests(detail: EventDetail) {
     showToast(`Removed ${guestsText}`, { tone: 'success' });
     await offerLinkReplacement();
     return true;
-  };
+  }
+
+  return { removeGuests, isRemoving: removalMutation.isPending };
 }

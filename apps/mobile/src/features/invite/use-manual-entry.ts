@@ -1,3 +1,5 @@
+import { findPhoneLikeTexts } from '@potluck/domain/guest-list/guest-list-row';
+import { parseGuestList } from '@potluck/domain/guest-list/parse-guest-list';
 import { useForm } from 'react-hook-form';
 import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
 import { SKIP_REASON_MESSAGES } from './skip-reason-messages';
@@ -13,10 +15,15 @@ export function useManualEntry(selection: InviteeSelection) {
 
   /** Returns `false`, and shows the reason beside the field, when the guest cannot be added. */
   function submitEntry(): boolean {
-    const { contactName, phoneInput } = getValues();
-    const [skippedRow] = selection.addRows([
-      { contactName: contactName.trim(), phoneInput: phoneInput.trim() },
-    ]);
+    const contactName = getValues('contactName').trim();
+    const phoneInput = getValues('phoneInput').trim();
+    // A number typed into the name field must not become a name that every guest sees.
+    const hasPhoneInName = !phoneInput && findPhoneLikeTexts(contactName).length > 0;
+    const [skippedRow] = selection.addRows(
+      hasPhoneInName
+        ? parseGuestList(contactName, selection.defaultRegion)
+        : [{ contactName, phoneInput }],
+    );
     if (skippedRow) {
       setError(
         skippedRow.skipReason === 'duplicateName' ? 'contactName' : 'phoneInput',
