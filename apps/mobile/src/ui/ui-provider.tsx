@@ -7,9 +7,11 @@ import { KeyboardProvider } from './keyboard';
 import { OverlayProvider } from './overlay/overlay-provider';
 import { HEADING_FONT_FAMILY } from './text';
 import { ThemeContext, type Theme } from './theme';
+import { ReducedMotionContext, useReducedMotionSetting } from './use-reduced-motion';
 
 export function UiProvider({ children }: PropsWithChildren) {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const isMotionReduced = useReducedMotionSetting();
   // Headings use the system serif until the font has loaded, so the first paint does not wait.
   const [isHeadingFontLoaded] = useFonts({ [HEADING_FONT_FAMILY]: Fraunces_600SemiBold });
   const theme = useMemo<Theme>(
@@ -19,9 +21,11 @@ export function UiProvider({ children }: PropsWithChildren) {
 
   return (
     <ThemeContext value={theme}>
-      <KeyboardProvider>
-        <OverlayProvider>{children}</OverlayProvider>
-      </KeyboardProvider>
+      <ReducedMotionContext value={isMotionReduced}>
+        <KeyboardProvider>
+          <OverlayProvider>{children}</OverlayProvider>
+        </KeyboardProvider>
+      </ReducedMotionContext>
     </ThemeContext>
   );
 }

@@ -16,7 +16,8 @@ test('a host renames the profile, unblocks a guest, hands over and deletes the a
 
   await pressButton('Edit profile');
   fireEvent.changeText(await screen.findByLabelText('Your name'), 'Alex Rivera');
-  await pressButton('Close');
+  // Android's back button reaches a modal as `requestClose`.
+  fireEvent(screen.getByLabelText('Your name'), 'requestClose');
   await pressButton('Keep editing');
   await pressButton('Save');
   await screen.findByText('Alex Rivera');

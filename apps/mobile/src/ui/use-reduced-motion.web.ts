@@ -1,3 +1,0 @@
-export function useReducedMotion(): boolean {
-  return window.matchMedia('(prefers-reduced-motion: reduce)').matches;
-}
