@@ -88,7 +88,10 @@ test('reopens offline days later with an unvisited event, and explains a rejecte
 
   await page.getByRole('tab', { name: 'Items' }).click();
   await page.getByRole('button', { name: "I'll bring Pies" }).click();
-  await page.getByRole('dialog').getByRole('textbox').first().fill('Pecan pie');
+  await page
+    .getByRole('dialog')
+    .getByRole('textbox', { name: /dish|making/i })
+    .fill('Pecan pie');
   await page.getByRole('dialog').getByRole('button', { name: "I'll bring" }).click();
   await waitUntilStored(page, 'Pecan pie');
   await page.reload();
@@ -136,10 +139,11 @@ test('two tabs share one outbox, and signing out in one clears both', async ({
   await expect(firstTab.getByText("1 change hasn't been sent yet")).toBeVisible();
   await firstTab.getByRole('button', { name: 'Sign out anyway' }).click();
   await expect(firstTab).toHaveURL('/sign-in');
-  await expect(secondTab).toHaveURL(/\/sign-in/);
+  await expect(secondTab.getByText('Never sent')).toHaveCount(0);
   await expect.poll(() => readStoredText(firstTab)).toBe(guest.userId);
 
   await context.setOffline(false);
   await expect.poll(() => guest.getOutcome('getProfile')).toBe('UNAUTHENTICATED');
+  await expect(secondTab).toHaveURL(/\/sign-in/);
   expect(await listMessageBodies()).toEqual(expectedBodies);
 });

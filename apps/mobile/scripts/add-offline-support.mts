@@ -60,12 +60,7 @@ export async function addOfflineSupport(outputDirectory: string): Promise<void> 
 
   const { warnings } = await generateSW({
     globDirectory: outputDirectory,
-    globPatterns: [
-      'index.html',
-      '*.{js,ico,webmanifest}',
-      '_expo/**/*.{js,css}',
-      'assets/**/*.ttf',
-    ],
+    globPatterns: ['**/*.{html,js,css,ttf,ico,webmanifest}'],
     // The default excludes `node_modules`, under which Expo exports the font.
     globIgnores: [],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,

@@ -32,7 +32,6 @@ function EventPrincipalGuard({ eventId }: { eventId: string }) {
   const runtime = useSyncRuntime();
   const accountClient = useSyncClient();
   const linkRemovalCount = useObservableValue(runtime.links.removalCount);
-  const [initialRemovalCount] = useState(linkRemovalCount);
   const [isAccountEvent] = useState(() => accountClient.cache.hasEvent(eventId));
   const linkQuery = useQuery({
     queryKey: ['linkClient', eventId, linkRemovalCount],
@@ -47,12 +46,14 @@ function EventPrincipalGuard({ eventId }: { eventId: string }) {
   if (syncClient) {
     return (
       <SyncClientProvider syncClient={syncClient}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
         <PhotoUploadResumer />
       </SyncClientProvider>
     );
   }
-  if (linkQuery.data === null && linkRemovalCount > initialRemovalCount)
+  if (linkQuery.data === null && runtime.links.revokedEventIds.has(eventId))
     return <RevokedLinkScreen />;
   return (
     <Screen>

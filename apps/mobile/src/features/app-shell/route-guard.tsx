@@ -8,7 +8,8 @@ import { AuthRedirect, parseReturnPath } from './auth-redirect';
 import { LoadingScreen } from './loading-screen';
 
 /** `EventLayout` guards an event itself, because a personal link opens it without an account. */
-const PUBLIC_ROUTE_NAMES = ['sign-in', 'i/[token]', 'j/[token]', 'events/[eventId]', '+not-found'];
+const EVENT_ROUTE_NAME = 'events/[eventId]';
+const PUBLIC_ROUTE_NAMES = ['sign-in', 'i/[token]', 'j/[token]', EVENT_ROUTE_NAME, '+not-found'];
 
 type RouteGuardProps = PropsWithChildren<{ route: { name: string; params?: object } }>;
 
@@ -29,17 +30,18 @@ export function RouteGuard({ route, children }: RouteGuardProps) {
   const { state } = useSession();
 
   if (state.status === 'loading') return <LoadingScreen />;
-  if (state.status === 'signedIn') {
+  if (state.status === 'signedOut' && !PUBLIC_ROUTE_NAMES.includes(route.name)) {
     return (
-      <SyncClientProvider syncClient={state.syncClient}>
-        <ProfileGuard route={route}>{children}</ProfileGuard>
-      </SyncClientProvider>
+      <AuthRedirect pathname="/sign-in" returnPath={state.isRequestedByUser ? '/' : undefined} />
     );
   }
-  if (PUBLIC_ROUTE_NAMES.includes(route.name)) {
-    return <SyncClientProvider syncClient={anonymousClient}>{children}</SyncClientProvider>;
-  }
+  const syncClient = state.status === 'signedIn' ? state.syncClient : anonymousClient;
   return (
-    <AuthRedirect pathname="/sign-in" returnPath={state.isRequestedByUser ? '/' : undefined} />
+    <>
+      {route.name === EVENT_ROUTE_NAME && <EventPathRestorer accountClientId={syncClient.id} />}
+      <SyncClientProvider syncClient={syncClient}>
+        {syncClient.principal ? <ProfileGuard route={route}>{children}</ProfileGuard> : children}
+      </SyncClientProvider>
+    </>
   );
 }

@@ -17,6 +17,8 @@ function getStorageKey(eventId: string): string {
 export class LinkSessions {
   /** Advances when a link is removed, after which its event needs a principal again. */
   readonly removalCount = new ObservableValue(0);
+  /** The events whose link the server has refused since the app started. */
+  readonly revokedEventIds = new Set<string>();
   private readonly clientsByEventId = new Map<string, Promise<SyncClient>>();
 
   constructor(private readonly environment: SyncEnvironment) {}
@@ -86,6 +88,7 @@ export class LinkSessions {
       onUnauthenticated: () => {
         if (syncClient.isStopped) return;
         syncClient.stop();
+        this.revokedEventIds.add(principal.eventId);
         void this.forgetLink(principal.eventId);
       },
     });
