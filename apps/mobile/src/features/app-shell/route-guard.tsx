@@ -5,6 +5,7 @@ import { useSyncRuntime } from '../session/sync-runtime-context';
 import { useProfile } from '../session/use-profile';
 import { useSession } from '../session/use-session';
 import { AuthRedirect, parseReturnPath } from './auth-redirect';
+import { EventPathRestorer } from './event-path-restorer';
 import { LoadingScreen } from './loading-screen';
 
 /** `EventLayout` guards an event itself, because a personal link opens it without an account. */
