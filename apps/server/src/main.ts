@@ -1,7 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { buildServer } from './build-server';
 import { createDependencies } from './create-dependencies';
-import { DatabaseUnavailableError } from './database/database';
+import { DatabaseUnavailableError } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { exitWithError, StartupError } from './infrastructure/settings';
 

@@ -5,7 +5,7 @@ import { FakeClock } from '@potluck/dev-server/fake-clock';
 import { FakePushSender } from '@potluck/dev-server/fake-push-sender';
 import { FakeSmsSender } from '@potluck/dev-server/fake-sms-sender';
 import { createTemporaryDatabase } from '@potluck/dev-server/local-postgres';
-import { afterAll, beforeEach } from 'vitest';
+import { afterAll, beforeEach, vi } from 'vitest';
 import { DiskPhotoStorage } from '../src/adapters/disk-photo-storage';
 import { buildServer } from '../src/build-server';
 import { createDatabase } from '../src/database/database';
@@ -16,16 +16,16 @@ import { createTestClient } from './test-client';
 export const TEST_START_TIME = '2027-06-01T12:00:00.000Z';
 export const TEST_PUBLIC_URL = 'https://potluck.example';
 
-function createQueryCounter() {
-  return {
-    queryCount: 0,
-    transformQuery: ({ node }) => node,
-    async transformResult({ result }) {
-      // NOTIFY runs after the response, in batches that span requests.
-      if (!('pgNotify' in (result.rows[0] ?? {}))) this.queryCount += 1;
-      return result;
-    },
-  };
+async function countQueries({ pool }, runAction) {
+  const querySpies = new Map();
+  const spyOnClient = (client) => querySpies.set(client, vi.spyOn(client, 'query'));
+  pool.on('acquire', spyOnClient);
+  await runAction();
+  pool.off('acquire', spyOnClient);
+  const queries = [...querySpies.values()].flatMap((spy) => spy.mock.calls.map(([query]) => query));
+  for (const spy of querySpies.values()) spy.mockRestore();
+  // NOTIFY runs after the response, in batches that span requests.
+  return queries.filter(({ text }) => !/^(begin|commit|select pg_notify)/.test(text)).length;
 }
 
 /**
@@ -35,7 +35,6 @@ function createQueryCounter() {
 export async function createTestServer({ environment = {}, ...dependencyOverrides } = {}) {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'potluck-photos-'));
-  const queryCounter = createQueryCounter();
   const dependencies = {
     config: readConfig({
       DATABASE_URL: databaseUrl,
@@ -47,7 +46,7 @@ export async function createTestServer({ environment = {}, ...dependencyOverride
       LOAD_SHEDDING: 'false',
       ...environment,
     }),
-    database: createDatabase(databaseUrl).withPlugin(queryCounter),
+    database: createDatabase(databaseUrl),
     clock: new FakeClock(TEST_START_TIME),
     smsSender: new FakeSmsSender(),
     pushSender: new FakePushSender(),
@@ -75,10 +74,6 @@ export async function createTestServer({ environment = {}, ...dependencyOverride
     runPendingJobs: (options) => jobRunner.runPendingJobs(options),
     runScheduledTasks: () => jobRunner.runScheduledTasks(),
     /** Counts the statements of `runAction`, without BEGIN and COMMIT. */
-    async countQueries(runAction) {
-      const initialCount = queryCounter.queryCount;
-      await runAction();
-      return queryCounter.queryCount - initialCount;
-    },
+    countQueries: (runAction) => countQueries(dependencies.database, runAction),
   };
 }

@@ -2,6 +2,8 @@ import { LINK_TOKEN_PATTERN } from '@potluck/contract/fields';
 import { SESSION_IDLE_LIFETIME_DAYS } from '@potluck/domain/limits';
 import type { LinkPrincipal, Principal, SessionPrincipal } from '@potluck/domain/principal';
 import dayjs from 'dayjs';
+import { sql } from 'kysely';
+import { defineBatchedLookup } from '../database/batched-lookup';
 import type { ServerContext } from './server-context';
 
 export interface AuthenticatedSession extends SessionPrincipal {
@@ -32,19 +34,29 @@ export function getSessionExpiryCutoff(now: Date): Date {
 
 const LAST_USE_PRECISION_MS = 3_600_000;
 
+const findSession = defineBatchedLookup<{ id: string }, { userId: string; lastUsedAt: Date }>(
+  { id: 'uuid' },
+  sql`select user_id, last_used_at from session where id = input.id`,
+);
+
+const findLinkParticipant = defineBatchedLookup<
+  { token: string },
+  { id: string; eventId: string; isSmsLink: boolean }
+>(
+  { token: 'text' },
+  sql`
+    select id, event_id, sms_link_token = token as is_sms_link from participant
+    where token in (sms_link_token, shared_link_token) and removed_at is null`,
+);
+
 export async function authenticateSession(
   { database, clock, sessionTokenCodec }: ServerContext,
   token: string,
 ): Promise<AuthenticatedSession | null> {
   const claims = sessionTokenCodec.verifyToken(token);
   if (!claims) return null;
-  const session = await database
-    .selectFrom('session')
-    .select('lastUsedAt')
-    .where('id', '=', claims.sessionId)
-    .where('userId', '=', claims.userId)
-    .executeTakeFirst();
-  if (!session) return null;
+  const session = await findSession(database, { id: claims.sessionId });
+  if (session?.userId !== claims.userId) return null;
 
   const now = clock.getNow();
   if (now.getTime() - session.lastUsedAt.getTime() >= LAST_USE_PRECISION_MS) {
@@ -63,18 +75,13 @@ export async function authenticateLink(
   token: string,
 ): Promise<AuthenticatedLink | null> {
   if (!LINK_TOKEN_PATTERN.test(token)) return null;
-  const participant = await database
-    .selectFrom('participant')
-    .select(['id', 'eventId', 'smsLinkToken'])
-    .where((builder) => builder.or({ smsLinkToken: token, sharedLinkToken: token }))
-    .where('removedAt', 'is', null)
-    .executeTakeFirst();
+  const participant = await findLinkParticipant(database, { token });
   if (!participant) return null;
   return {
     type: 'link',
     eventId: participant.eventId,
     participantId: participant.id,
     token,
-    isSmsLink: participant.smsLinkToken === token,
+    isSmsLink: participant.isSmsLink,
   };
 }

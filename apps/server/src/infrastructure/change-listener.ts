@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS } from '../database/database';
+import { CONNECTION_TIMEOUT_MS } from '../database/connection';
 import { CHANGE_CHANNEL, type Change } from './change-publisher';
 
 const RECONNECT_DELAY_MS = 500;

@@ -5,10 +5,12 @@ import {
   type PermissionInput,
 } from '@potluck/domain/permissions';
 import type { Principal } from '@potluck/domain/principal';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { EventRow, ParticipantRow } from '../database/tables/events';
+import { defineActorLookup } from './actor-lookup';
 import type { AuthenticatedPrincipal } from './authentication';
-import type { ServerContext } from './server-context';
+import type { Clock } from './clock';
 
 /** Who calls an operation, and on which event. */
 export interface EventCaller {
@@ -24,20 +26,9 @@ export interface EventAccess extends PermissionInput {
   actor: ParticipantRow;
 }
 
-/** Selects the caller's participant row, unless it was removed or the link was revoked. */
-export function selectActor(database: Database, { principal, eventId }: EventCaller) {
-  const query = database
-    .selectFrom('participant')
-    .selectAll('participant')
-    .where('participant.eventId', '=', eventId)
-    .where('participant.removedAt', 'is', null);
-  if (principal.type === 'session') return query.where('participant.userId', '=', principal.userId);
-  return query.where(
-    principal.isSmsLink ? 'participant.smsLinkToken' : 'participant.sharedLinkToken',
-    '=',
-    principal.token,
-  );
-}
+export const findActor = defineActorLookup<ParticipantRow & EventAccess['event']>(
+  sql`participant.*, status, starts_at, ends_at, version`,
+);
 
 export function createEventNotFoundError(eventId: string): ApiError {
   return new ApiError(
@@ -60,17 +51,14 @@ export function requirePermission(action: EventAction, input: PermissionInput): 
 
 /** The gate of every read of an event. Writes go through `runEventCommand`. */
 export async function requireEventAccess(
-  { database, clock }: ServerContext,
+  { database, clock }: { database: Database; clock: Clock },
   caller: EventCaller,
   action: EventAction,
 ): Promise<EventAccess> {
-  const row = await selectActor(database, caller)
-    .innerJoin('event', 'event.id', 'participant.eventId')
-    .select(['event.status', 'event.startsAt', 'event.endsAt', 'event.version'])
-    .executeTakeFirst();
-  if (!row) throw createEventNotFoundError(caller.eventId);
+  const actor = await findActor(database, caller);
+  if (!actor) throw createEventNotFoundError(caller.eventId);
 
-  const { status, startsAt, endsAt, version, ...actor } = row;
+  const { status, startsAt, endsAt, version } = actor;
   const access = {
     event: { id: actor.eventId, status, startsAt, endsAt, version },
     actor,

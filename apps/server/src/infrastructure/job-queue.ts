@@ -1,7 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
-import { CONNECTION_TIMEOUT_MS, type Database, type Transaction } from '../database/database';
+import { CONNECTION_TIMEOUT_MS } from '../database/connection';
+import type { Database, Transaction } from '../database/database';
 
 /** A job runs at least once, so its handler must be idempotent. Payloads hold ids only. */
 export interface JobDefinition<Payload extends object> extends PgBoss.Queue {

@@ -1,43 +1,24 @@
 import type { Versioned } from '@potluck/contract/endpoint';
-import type { ResourceType } from '@potluck/contract/socket';
-import type { EventAction } from '@potluck/domain/permissions';
-import { getPrincipalKey } from '@potluck/domain/principal';
-import { sql } from 'kysely';
-import type { Transaction } from '../database/database';
-import type { EventRow, ParticipantRow } from '../database/tables/events';
+import pg from 'pg';
+import { batchCalls } from '../database/batch-calls';
+import { createEventNotFoundError, type EventCaller } from './event-access';
 import {
-  createEventNotFoundError,
-  getPermissionSubject,
-  requirePermission,
-  selectActor,
-  type EventAccess,
-  type EventCaller,
-} from './event-access';
-import { runTransaction, type TransactionScope } from './run-transaction';
+  executeCommand,
+  RepeatedCommandError,
+  type EventCommand,
+  type EventCommandOptions,
+  type PendingCommand,
+} from './event-command/execute-command';
+import { lockCommandEvents, undoVersionIncrement } from './event-command/lock-command-events';
+import { runTransaction } from './run-transaction';
 import type { ServerContext } from './server-context';
 
-export interface EventCommand extends TransactionScope, EventAccess {
-  /** The locked row, with the version that this command commits. */
-  event: EventRow;
-}
-
-export interface EventCommandOptions {
-  /** A function chooses the action by the caller, for example by ownership. */
-  action: EventAction | ((actor: ParticipantRow) => EventAction);
-  changedResourceTypes: ResourceType[];
-}
-
-/** Rolls back the version increment of a command whose idempotency key was used before. */
-class RepeatedCommandError extends Error {
-  constructor(readonly firstResponse: object) {
-    super('idempotency key was used before');
-  }
-}
+export type { EventCommand, EventCommandOptions };
 
 /**
  * The write path of an event. The event's row lock serializes all of its writes, so
- * `runOperation` may read, decide and write without further locks. A thrown error rolls
- * everything back. With an idempotency key the result is stored for the life of the event.
+ * `runOperation` may read, decide and write without further locks. A thrown error leaves no
+ * effect. With an idempotency key the result is stored for the life of the event.
  */
 export function runEventCommand(
   context: ServerContext,
@@ -51,102 +32,67 @@ export function runEventCommand<Result extends object>(
   options: EventCommandOptions,
   runOperation: (command: EventCommand) => Promise<Result>,
 ): Promise<Result & Versioned>;
-export function runEventCommand(
+export async function runEventCommand(
   context: ServerContext,
   caller: EventCaller,
-  { action, changedResourceTypes }: EventCommandOptions,
-  runOperation: (command: EventCommand) => Promise<object | void>,
+  options: EventCommandOptions,
+  runOperation: PendingCommand['runOperation'],
 ): Promise<object> {
-  return runTransaction(context, async (scope) => {
-    const { transaction } = scope;
-    const event = await transaction
-      .updateTable('event')
-      .set({ version: sql`version + 1` })
-      .where('id', '=', caller.eventId)
-      .returningAll()
-      .executeTakeFirstOrThrow(() => createEventNotFoundError(caller.eventId));
-
-    const firstResponse = await findFirstResponse(transaction, caller);
-    if (firstResponse) throw new RepeatedCommandError(firstResponse);
-
-    // A statement that waited for the lock still reads other tables as they were before the
-    // wait, so the participant needs a statement of its own.
-    const participant = await selectActor(transaction, caller).executeTakeFirstOrThrow(() =>
-      createEventNotFoundError(caller.eventId),
-    );
-    const subject = getPermissionSubject(participant, caller.principal);
-    requirePermission(typeof action === 'function' ? action(participant) : action, {
-      subject,
-      event,
-      now: scope.now,
-    });
-
-    const isFirstAction = caller.principal.type === 'session' && !participant.hasAccountActed;
-    const actor = isFirstAction
-      ? await copyProfileToParticipant(transaction, participant.id)
-      : participant;
-    const result = await runOperation({ ...scope, event, actor, subject });
-
-    const response = { ...result, eventVersion: event.version };
-    await storeFirstResponse(transaction, caller, response);
-    scope.publishAfterCommit({
-      type: 'eventChanged',
-      eventId: event.id,
-      eventVersion: event.version,
-      changedResourceTypes: isFirstAction
-        ? [...changedResourceTypes, 'participants']
-        : changedResourceTypes,
-    });
-    return response;
-  }).catch((error: unknown) => {
+  const command = { caller, options, runOperation };
+  try {
+    const outcome = options.canShareTransaction
+      ? await joinSharedTransaction(context, command)
+      : undefined;
+    if (outcome?.status === 'rejected') throw outcome.reason;
+    return outcome?.value ?? (await runInOwnTransaction(context, command));
+  } catch (error) {
     if (error instanceof RepeatedCommandError) return error.firstResponse;
     throw error;
+  }
+}
+
+function runInOwnTransaction(context: ServerContext, command: PendingCommand): Promise<object> {
+  return runTransaction(context, async (scope) => {
+    const [lockedState] = await lockCommandEvents(scope.transaction, [command.caller], 'wait');
+    if (!lockedState) throw createEventNotFoundError(command.caller.eventId);
+    return executeCommand(scope, command, lockedState);
   });
 }
 
-/** An invitation reveals nothing about a number's owner until that account acts in the event. */
-export function copyProfileToParticipant(
-  transaction: Transaction,
-  participantId: string,
-): Promise<ParticipantRow> {
-  return transaction
-    .updateTable('participant')
-    .from('profile')
-    .set((builder) => ({
-      hasAccountActed: true,
-      displayName: builder.fn.coalesce('profile.displayName', 'participant.displayName'),
-      avatarId: builder.ref('profile.avatarId'),
-    }))
-    .whereRef('profile.id', '=', 'participant.userId')
-    .where('participant.id', '=', participantId)
-    .returningAll('participant')
-    .executeTakeFirstOrThrow();
+/** Without a response or an error, the command has not run and needs a transaction of its own. */
+type SharedOutcome = PromiseSettledResult<object | undefined> | undefined;
+
+/**
+ * Group commit: simultaneous commands on different events share their statements. The transaction
+ * skips events that are locked, so one busy event delays no other.
+ */
+async function runInSharedTransaction(
+  context: ServerContext,
+  commands: readonly PendingCommand[],
+): Promise<SharedOutcome[]> {
+  if (commands.length === 1) return [undefined];
+  return runTransaction(context, async (scope) => {
+    const lockedStates = await lockCommandEvents(
+      scope.transaction,
+      commands.map(({ caller }) => caller),
+      'skip',
+    );
+    return Promise.allSettled(
+      commands.map(async (command, index) => {
+        const lockedState = lockedStates[index];
+        if (!lockedState) return undefined;
+        return executeCommand(scope, command, lockedState).catch((error: unknown) => {
+          undoVersionIncrement(scope.transaction, lockedState.event.id);
+          throw error;
+        });
+      }),
+    );
+  }).catch((error: unknown) => {
+    if (!(error instanceof pg.DatabaseError)) throw error;
+    // Running each command alone confines the error to the one that caused it.
+    context.logger.warn({ err: error }, 'shared transaction was rolled back');
+    return commands.map(() => undefined);
+  });
 }
 
-async function findFirstResponse(
-  transaction: Transaction,
-  { eventId, principal, idempotencyKey }: EventCaller,
-): Promise<object | undefined> {
-  if (!idempotencyKey) return undefined;
-  const record = await transaction
-    .selectFrom('idempotencyRecord')
-    .select('response')
-    .where('eventId', '=', eventId)
-    .where('principalKey', '=', getPrincipalKey(principal))
-    .where('idempotencyKey', '=', idempotencyKey)
-    .executeTakeFirst();
-  return record?.response;
-}
-
-async function storeFirstResponse(
-  transaction: Transaction,
-  { eventId, principal, idempotencyKey }: EventCaller,
-  response: object,
-): Promise<void> {
-  if (!idempotencyKey) return;
-  // Selecting from `event` inserts nothing when the command deleted the event.
-  await sql`
-    insert into idempotency_record (event_id, principal_key, idempotency_key, response)
-    select id, ${getPrincipalKey(principal)}, ${idempotencyKey}, ${response} from event where id = ${eventId}
-  `.execute(transaction);
-}
+const joinSharedTransaction = batchCalls(runInSharedTransaction);

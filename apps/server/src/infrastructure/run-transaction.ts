@@ -25,7 +25,7 @@ export async function runTransaction<Result>(
   runOperation: (scope: TransactionScope) => Promise<Result>,
 ): Promise<Result> {
   const changes: Change[] = [];
-  const result = await context.database.transaction().execute((transaction) =>
+  const result = await context.database.runInTransaction((transaction) =>
     runOperation({
       context,
       transaction,

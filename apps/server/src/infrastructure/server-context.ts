@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database } from '../database/database';
+import type { PooledDatabase } from '../database/database';
 import type { ChangePublisher } from './change-publisher';
 import type { Clock } from './clock';
 import type { Config } from './config';
@@ -12,7 +12,7 @@ import type { SmsSender } from './sms-sender';
 /** What an entry point passes to `buildServer`. */
 export interface ServerDependencies {
   config: Config;
-  database: Database;
+  database: PooledDatabase;
   clock: Clock;
   smsSender: SmsSender;
   pushSender: PushSender;

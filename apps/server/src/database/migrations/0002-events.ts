@@ -1,15 +1,24 @@
 export const eventsMigration = `
+  -- PostgreSQL parses a table's checks again for every write, and a domain's only once.
+  create domain nonempty_text as text check (value <> '');
+  create domain event_name as nonempty_text check (char_length(value) <= 80);
+  create domain display_name as nonempty_text check (char_length(value) <= 40);
+  create domain event_status as text check (value in ('active', 'cancelled'));
+  create domain participant_role as text check (value in ('host', 'cohost', 'guest'));
+  create domain rsvp as text check (value in ('pending', 'going', 'maybe', 'declined'));
+  create domain person_count as integer check (value >= 0);
+
   create table event (
     id uuid primary key,
     host_id uuid not null references profile on delete cascade,
-    name text not null check (char_length(name) between 1 and 80),
-    description text not null default '' check (char_length(description) <= 2000),
-    location_text text not null default '' check (char_length(location_text) <= 200),
+    name event_name not null,
+    description varchar(2000) not null default '',
+    location_text varchar(200) not null default '',
     starts_at timestamptz not null,
     ends_at timestamptz check (ends_at > starts_at),
     time_zone text not null,
     cover_theme text not null,
-    status text not null default 'active' check (status in ('active', 'cancelled')),
+    status event_status not null default 'active',
     version integer not null default 1,
     last_message_sequence_number integer not null default 0,
     schedule_revision integer not null default 0,
@@ -23,20 +32,20 @@ export const eventsMigration = `
   create table participant (
     id uuid primary key default gen_random_uuid(),
     event_id uuid not null references event on delete cascade,
-    role text not null default 'guest' check (role in ('host', 'cohost', 'guest')),
+    role participant_role not null default 'guest',
     user_id uuid references profile on delete set null,
     has_account_acted boolean not null default false,
     phone text,
-    contact_name text check (char_length(contact_name) <= 100),
-    display_name text check (char_length(display_name) between 1 and 40),
+    contact_name varchar(100),
+    display_name display_name,
     avatar_id uuid,
-    rsvp text not null default 'pending' check (rsvp in ('pending', 'going', 'maybe', 'declined')),
+    rsvp rsvp not null default 'pending',
     responded_at timestamptz,
     is_rsvp_entered_by_host boolean not null default false,
-    adult_count integer not null default 1,
-    child_count integer not null default 0,
+    adult_count person_count not null default 1,
+    child_count person_count not null default 0,
     dietary_need_counts jsonb not null default '{}',
-    dietary_note text not null default '' check (char_length(dietary_note) <= 200),
+    dietary_note varchar(200) not null default '',
     last_reminded_at timestamptz,
     reminder_count integer not null default 0,
     delivery_status text not null default 'none',
@@ -47,7 +56,7 @@ export const eventsMigration = `
     is_chat_muted boolean not null default false,
     removed_at timestamptz,
     created_at timestamptz not null,
-    check (adult_count >= 0 and child_count >= 0 and adult_count + child_count between 1 and 20),
+    check (adult_count + child_count between 1 and 20),
     check (role <> 'host' or rsvp = 'going')
   ) with (fillfactor = 80);
   create index on participant (event_id);

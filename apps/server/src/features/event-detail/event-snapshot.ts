@@ -18,11 +18,15 @@ export interface SnapshotParticipant {
 
 /** All of an event's data at one version, before it is reduced to what a viewer may see. */
 export interface EventSnapshot {
+  revision: string;
   eventVersion: number;
   event: EventHeader;
   participants: SnapshotParticipant[];
   items: Item[];
 }
+
+/** A version number can recur after a restore from backup; the writing transaction's id does not. */
+export const EVENT_REVISION_SQL = sql`event.version || ':' || event.xmin`;
 
 const PARTICIPANTS_SQL = sql`
   select coalesce(json_agg(json_build_object(
@@ -69,7 +73,7 @@ export async function loadEventSnapshot(
   eventId: string,
 ): Promise<EventSnapshot | undefined> {
   const { rows } = await sql<SnapshotRow>`
-    select version as event_version,
+    select ${EVENT_REVISION_SQL} as revision, version as event_version,
       json_build_object(
         'id', id, 'name', name, 'description', description, 'locationText', location_text,
         'startsAt', ${formatInstantSql('starts_at')}, 'endsAt', ${formatInstantSql('ends_at')},

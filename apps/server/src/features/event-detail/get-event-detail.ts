@@ -1,15 +1,26 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
 import { DIETARY_NEEDS, type DietaryNeedCounts } from '@potluck/domain/dietary-needs';
 import { isPermitted } from '@potluck/domain/permissions';
+import { sql } from 'kysely';
+import { defineActorLookup } from '../../infrastructure/actor-lookup';
 import {
   createEventNotFoundError,
   getPermissionSubject,
-  selectActor,
   type EventCaller,
 } from '../../infrastructure/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { UNREAD_MESSAGE_COUNT_SQL } from '../chat/unread-message-count';
-import { loadEventSnapshot, type SnapshotParticipant } from './event-snapshot';
+import { EVENT_REVISION_SQL, type SnapshotParticipant } from './event-snapshot';
+import { getEventSnapshot } from './event-snapshot-cache';
+
+const findViewer = defineActorLookup<{
+  id: string;
+  isChatMuted: boolean;
+  unreadMessageCount: number;
+  revision: string;
+}>(
+  sql`participant.id, is_chat_muted, ${UNREAD_MESSAGE_COUNT_SQL} as unread_message_count, ${EVENT_REVISION_SQL} as revision`,
+);
 
 function sumDietaryNeeds(participants: SnapshotParticipant[]): DietaryNeedCounts {
   const totals: DietaryNeedCounts = {};
@@ -27,11 +38,8 @@ export async function getEventDetail(
   { database, clock }: ServerContext,
   caller: EventCaller,
 ): Promise<EventDetail> {
-  const actor = await selectActor(database, caller)
-    .clearSelect()
-    .select(['participant.id', 'isChatMuted', UNREAD_MESSAGE_COUNT_SQL.as('unreadMessageCount')])
-    .executeTakeFirst();
-  const snapshot = actor && (await loadEventSnapshot(database, caller.eventId));
+  const actor = await findViewer(database, caller);
+  const snapshot = actor && (await getEventSnapshot(database, caller.eventId, actor.revision));
   // Role and RSVP come from the snapshot, so the permissions match the data that they filter.
   const viewer = snapshot?.participants.find(({ publicFields }) => publicFields.id === actor?.id);
   if (!actor || !snapshot || !viewer) throw createEventNotFoundError(caller.eventId);

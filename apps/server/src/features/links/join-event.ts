@@ -7,7 +7,7 @@ import type { AuthenticatedSession } from '../../infrastructure/authentication';
 import { requirePermission } from '../../infrastructure/event-access';
 import { generatePersonalLinkTokens } from '../../infrastructure/link-token';
 import { consumeIpAddressLimits } from '../../infrastructure/rate-limit';
-import { copyProfileToParticipant } from '../../infrastructure/run-event-command';
+import { copyProfileToParticipant } from '../../infrastructure/event-command/copy-profile';
 import {
   lockEvents,
   runTransaction,
@@ -15,7 +15,7 @@ import {
 } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { requireParticipantCapacity } from '../invitations/insert-invitations';
-import { notifyRsvpReceived } from '../notifications/notify';
+import { notifyRsvpReceived } from '../notifications/notify-rsvp-received';
 import { setRsvp } from '../rsvp/set-rsvp';
 import { findAccountParticipant } from './account-participant';
 import { findIssuedToken, storeIssuedToken } from './issued-tokens';
@@ -74,7 +74,7 @@ async function addParticipant(
     .returningAll()
     .executeTakeFirstOrThrow();
   if (userId) await copyProfileToParticipant(transaction, actor.id);
-  await notifyRsvpReceived({ ...scope, event, actor, subject }, { participantId: actor.id, rsvp });
+  notifyRsvpReceived({ ...scope, event, actor, subject }, { participantId: actor.id, rsvp });
   return tokens.sharedLinkToken;
 }
 

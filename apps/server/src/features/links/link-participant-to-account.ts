@@ -4,11 +4,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { ParticipantRow } from '../../database/tables/events';
 import type { AuthenticatedSession } from '../../infrastructure/authentication';
-import {
-  copyProfileToParticipant,
-  runEventCommand,
-  type EventCommand,
-} from '../../infrastructure/run-event-command';
+import { copyProfileToParticipant } from '../../infrastructure/event-command/copy-profile';
+import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { markParticipantsRemoved } from '../invitations/remove-participants';
 import { findAccountParticipant } from './account-participant';

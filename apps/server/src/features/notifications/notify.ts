@@ -1,12 +1,11 @@
 import { getEventPhase } from '@potluck/domain/event-phase';
-import type { NotifiedClaim, ScheduleChange } from '@potluck/domain/notification';
-import type { RsvpChoice } from '@potluck/domain/participant';
+import type { ScheduleChange } from '@potluck/domain/notification';
 import { sql } from 'kysely';
 import type { EventRow } from '../../database/tables/events';
 import type { EventCommand } from '../../infrastructure/run-event-command';
 import type { TransactionScope } from '../../infrastructure/run-transaction';
 import { IS_BLOCKED_SQL, IS_WITHDRAWN_SQL, NOTIFICATION_JOINS_SQL } from './notification-query';
-import { INITIAL_PUSH_OUTCOME_SQL, queueGuestNotifications } from './queue-guest-notifications';
+import { queueGuestNotifications } from './queue-guest-notifications';
 
 // Operations call these functions in the transaction that causes the notification.
 
@@ -30,32 +29,6 @@ export async function notifyInvited(
     select 'invitation-received', id, ${actor.id}, ${now}, ${now}
     from participant where ${recipientCondition} and user_id is not null
   `.execute(transaction);
-}
-
-export interface RsvpChange {
-  participantId: string;
-  rsvp: RsvpChoice;
-  releasedClaims?: NotifiedClaim[];
-}
-
-/** Notifies the host and the co-hosts, except the caller. Call it only if `rsvp` has changed. */
-export async function notifyRsvpReceived(command: EventCommand, change: RsvpChange): Promise<void> {
-  await buildRsvpNotificationInsert(command, change).execute(command.transaction);
-}
-
-/** The statement of `notifyRsvpReceived`, for use as a common table expression. */
-export function buildRsvpNotificationInsert(
-  { event, actor, now }: EventCommand,
-  { participantId, rsvp, releasedClaims = [] }: RsvpChange,
-) {
-  return sql`
-    insert into notification (type, participant_id, actor_id, details, created_at, next_attempt_at, outcome)
-    select 'rsvp-received', id, ${participantId}, ${{ rsvp, releasedClaims }}, ${now}, ${now},
-      ${INITIAL_PUSH_OUTCOME_SQL}
-    from participant
-    where event_id = ${event.id} and role <> 'guest' and removed_at is null and rsvp <> 'declined'
-      and id <> ${actor.id} and id <> ${participantId}
-  `;
 }
 
 export async function notifyEventChanged(
@@ -105,17 +78,6 @@ export async function notifyEventsDeleted(
       phone = case when notice.user_id is null and outcome is null then notice.phone end
     from notice where notification.id = notice.id
   `.execute(scope.transaction);
-}
-
-/**
- * A common table expression for the statement that inserts a message. It marks the event for
- * `chatBurstWorker`, and writes nothing while a mark exists.
- */
-export function buildChatBurstInsert(eventId: string, sequenceNumber: number) {
-  return sql`
-    insert into chat_burst (event_id, first_sequence_number) values (${eventId}, ${sequenceNumber})
-    on conflict do nothing
-  `;
 }
 
 function queueCancellations(scope: TransactionScope, eventIds: string[]): Promise<void> {

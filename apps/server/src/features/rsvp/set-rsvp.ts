@@ -6,11 +6,12 @@ import type { RsvpChoice } from '@potluck/domain/participant';
 import { mergeParty, type Party } from '@potluck/domain/party';
 import type { EventAction } from '@potluck/domain/permissions';
 import { sql } from 'kysely';
+import { defineBatchedStatement } from '../../database/batched-statement';
 import type { ParticipantRow } from '../../database/tables/events';
 import { requireParticipant, type EventCaller } from '../../infrastructure/event-access';
 import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { buildRsvpNotificationInsert } from '../notifications/notify';
+import { notifyRsvpReceived } from '../notifications/notify-rsvp-received';
 
 function selectRsvpAction(
   { principal }: EventCaller,
@@ -32,23 +33,42 @@ async function releaseClaims({ transaction }: EventCommand, participantId: strin
   return releasedClaims;
 }
 
-function buildParticipantUpdate(
-  { actor, now }: EventCommand,
+const RSVP_UPDATE = defineBatchedStatement<
+  Party & Pick<ParticipantRow, 'id' | 'rsvp' | 'respondedAt' | 'isRsvpEnteredByHost'>
+>(
+  {
+    id: 'uuid',
+    rsvp: 'text',
+    respondedAt: 'timestamptz',
+    isRsvpEnteredByHost: 'boolean',
+    adultCount: 'integer',
+    childCount: 'integer',
+    dietaryNeedCounts: 'jsonb',
+    dietaryNote: 'text',
+  },
+  sql`
+    update participant set rsvp = input.rsvp, responded_at = input.responded_at,
+      is_rsvp_entered_by_host = input.is_rsvp_entered_by_host,
+      adult_count = input.adult_count, child_count = input.child_count,
+      dietary_need_counts = input.dietary_need_counts, dietary_note = input.dietary_note
+    from input where participant.id = input.id`,
+);
+
+function storeRsvp(
+  { transaction, actor, now }: EventCommand,
   participant: ParticipantRow,
   rsvp: RsvpChoice,
   party: Party,
-) {
+): void {
   const isRsvpChanged = participant.rsvp !== rsvp;
-  const isEnteredByHost =
-    participant.id !== actor.id && (isRsvpChanged || participant.isRsvpEnteredByHost);
-  return sql`
-    update participant
-    set rsvp = ${rsvp}, responded_at = ${isRsvpChanged ? now : participant.respondedAt},
-      is_rsvp_entered_by_host = ${isEnteredByHost},
-      adult_count = ${party.adultCount}, child_count = ${party.childCount},
-      dietary_need_counts = ${party.dietaryNeedCounts}, dietary_note = ${party.dietaryNote}
-    where id = ${participant.id}
-  `;
+  transaction.queueRow(RSVP_UPDATE, {
+    ...party,
+    id: participant.id,
+    rsvp,
+    respondedAt: isRsvpChanged ? now : participant.respondedAt,
+    isRsvpEnteredByHost:
+      participant.id !== actor.id && (isRsvpChanged || participant.isRsvpEnteredByHost),
+  });
 }
 
 export function setRsvp(
@@ -63,6 +83,7 @@ export function setRsvp(
     {
       action: (actor) => selectRsvpAction(caller, actor, participantId),
       changedResourceTypes: rsvp === 'declined' ? ['participants', 'items'] : ['participants'],
+      canShareTransaction: true,
     },
     async (command) => {
       const participant = await requireParticipant(command.transaction, command, participantId);
@@ -75,13 +96,10 @@ export function setRsvp(
 
       const releasedClaims =
         rsvp === 'declined' ? await releaseClaims(command, participant.id) : [];
-      const participantUpdate = buildParticipantUpdate(command, participant, rsvp, party);
-      const change = { participantId: participant.id, rsvp, releasedClaims };
-      const statement =
-        participant.rsvp === rsvp
-          ? participantUpdate
-          : sql`with notice as (${buildRsvpNotificationInsert(command, change)}) ${participantUpdate}`;
-      await statement.execute(command.transaction);
+      storeRsvp(command, participant, rsvp, party);
+      if (participant.rsvp !== rsvp) {
+        notifyRsvpReceived(command, { participantId: participant.id, rsvp, releasedClaims });
+      }
       // Declining ends access to chat and photos, and a later RSVP restores it.
       if ((participant.rsvp === 'declined') !== (rsvp === 'declined')) {
         command.publishAfterCommit({

@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import fastifyCookie from '@fastify/cookie';
-import fastifyHelmet from '@fastify/helmet';
 import fastifyMultipart from '@fastify/multipart';
 import fastifyUnderPressure from '@fastify/under-pressure';
 import { ApiError } from '@potluck/contract/errors';
 import { MAX_IMAGE_BYTES, MAX_JSON_BODY_BYTES } from '@potluck/domain/limits';
 import Fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
+import pino from 'pino';
 import type { Config } from '../config';
 import { sendErrorResponse } from './error-handler';
 import { registerWriteLimit } from './write-limit';
 
 const REQUEST_TIMEOUT_MS = 300_000;
 const MAX_EVENT_LOOP_DELAY_MS = 2000;
+
+// One write per line would cost a system call per request. pino flushes at exit.
+const logDestination = pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 });
 
 /** PostgreSQL's `detail` and providers' responses can quote a phone number, so they are left out. */
 function serializeError({ name, code, message, stack = '' }: FastifyError) {
@@ -21,7 +25,11 @@ function serializeError({ name, code, message, stack = '' }: FastifyError) {
 /** Creates the Fastify instance with the plugins that every route shares. */
 export async function createHttpServer(config: Config): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: config.logLevel, serializers: { err: serializeError } },
+    logger: {
+      level: config.logLevel,
+      serializers: { err: serializeError },
+      stream: logDestination,
+    },
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
@@ -58,7 +66,7 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
   );
 
   const isHttps = config.publicUrl.startsWith('https:');
-  await app.register(fastifyHelmet, {
+  const setSecurityHeaders = helmet({
     // A route that answers with HTML replaces this policy with its own.
     contentSecurityPolicy: {
       useDefaults: false,
@@ -67,7 +75,14 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
     // With `no-referrer`, a form would send `Origin: null`.
     referrerPolicy: { policy: 'same-origin' },
     strictTransportSecurity: isHttps,
+    // Only retired browsers and plug-ins read these.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(fastifyCookie);
   await app.register(fastifyMultipart, {
     limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 10, fieldSize: 1024 },

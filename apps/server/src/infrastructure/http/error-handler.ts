@@ -1,7 +1,7 @@
 import { ApiError, type ErrorResponse } from '@potluck/contract/errors';
 import { MAX_JSON_BODY_BYTES } from '@potluck/domain/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnavailableError } from '../../database/database';
+import { DatabaseUnavailableError } from '../../database/connection';
 
 // SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, cancel), and socket errors.
 const UNAVAILABLE_CODE_PATTERN = /^(08...|53...|57...|ECONNRESET|EPIPE|ETIMEDOUT)$/;

@@ -6,7 +6,7 @@ import {
   type AuthenticatedPrincipal,
 } from '../authentication';
 import type { Config } from '../config';
-import { selectActor } from '../event-access';
+import { findActor } from '../event-access';
 import type { ServerContext } from '../server-context';
 import { getLinkCookieName, SESSION_COOKIE_NAME } from './credential-cookies';
 
@@ -53,10 +53,7 @@ export async function findRequestPrincipal(
 
   const session = sessionToken ? await authenticateSession(context, sessionToken) : null;
   if (!linkToken) return session;
-  if (
-    session &&
-    (await selectActor(context.database, { principal: session, eventId }).executeTakeFirst())
-  ) {
+  if (session && (await findActor(context.database, { principal: session, eventId }))) {
     return session;
   }
   return (await authenticateLink(context, linkToken)) ?? session;
