@@ -30,17 +30,23 @@ export function usePhoneForm() {
 interface PhoneStepProps {
   form: ReturnType<typeof usePhoneForm>;
   codeRequest: CodeRequest;
+  /** The number that the latest code went to. */
+  previousPhone: string | null;
   onCodeSent: (phone: string) => void;
 }
 
-export function PhoneStep({ form, codeRequest, onCodeSent }: PhoneStepProps) {
+export function PhoneStep({ form, codeRequest, previousPhone, onCodeSent }: PhoneStepProps) {
   const { control, handleSubmit, setError, setValue, clearErrors } = form;
   const { phone: phoneText = '', defaultRegion = '' } = useWatch({ control });
   const region = isPhoneRegion(defaultRegion) ? defaultRegion : getDeviceRegion();
   const phoneResult = normalizePhoneNumber(phoneText, region);
-  const countdown = useCountdown(
+  const resendCountdown = useCountdown(
     phoneResult.isValid ? codeRequest.resendTimeByPhone[phoneResult.phone] : undefined,
   );
+  const hasRecentCode =
+    resendCountdown !== null && phoneResult.isValid && phoneResult.phone === previousPhone;
+  const countdown = hasRecentCode ? null : resendCountdown;
+  const submitLabel = hasRecentCode ? 'Enter code' : 'Send code';
   const openPrivacyPage = useOpenPrivacyPage();
   // A guest who came from an event's link can go back to it without signing in.
   const { returnTo } = useLocalSearchParams();
@@ -57,7 +63,7 @@ export function PhoneStep({ form, codeRequest, onCodeSent }: PhoneStepProps) {
     if (!phoneResult.isValid) {
       const message = SKIP_REASON_MESSAGES[phoneResult.reason];
       setError('phone', { type: USER_MESSAGE_ERROR_TYPE, message }, { shouldFocus: true });
-    } else if (await codeRequest.requestCode(phoneResult.phone)) {
+    } else if (hasRecentCode || (await codeRequest.requestCode(phoneResult.phone))) {
       onCodeSent(phoneResult.phone);
     }
   });
@@ -76,7 +82,7 @@ export function PhoneStep({ form, codeRequest, onCodeSent }: PhoneStepProps) {
       }
       footer={
         <Button
-          label={countdown ? `Send code in ${countdown}` : 'Send code'}
+          label={countdown ? `Send code in ${countdown}` : submitLabel}
           isDisabled={countdown !== null}
           isLoading={codeRequest.isPending}
           onPress={submitPhone}

@@ -20,7 +20,7 @@ test('a new user picks a country, signs in and saves a name', async () => {
 
   // Checking the number and coming back keeps the code that was sent.
   fireEvent.press(screen.getByLabelText('Back'));
-  fireEvent.press(await screen.findByText('Send code'));
+  fireEvent.press(await screen.findByText('Enter code'));
   const codeInput = await screen.findByLabelText('6-digit code');
   expect(await server.listSmsMessages(phone)).toHaveLength(1);
   expect(codeInput).toHaveProp('autoComplete', 'one-time-code');

@@ -8,15 +8,26 @@ export function SignInScreen() {
   const phoneForm = usePhoneForm();
   const codeRequest = useCodeRequest();
   const [phone, setPhone] = useState<string | null>(null);
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
+
+  function showCodeStep(recipientPhone: string) {
+    setPhone(recipientPhone);
+    setIsEnteringCode(true);
+  }
 
   function showPhoneStep() {
     codeRequest.clearError();
-    setPhone(null);
+    setIsEnteringCode(false);
   }
 
-  return phone ? (
+  return phone && isEnteringCode ? (
     <CodeStep phone={phone} codeRequest={codeRequest} onBack={showPhoneStep} />
   ) : (
-    <PhoneStep form={phoneForm} codeRequest={codeRequest} onCodeSent={setPhone} />
+    <PhoneStep
+      form={phoneForm}
+      codeRequest={codeRequest}
+      previousPhone={phone}
+      onCodeSent={showCodeStep}
+    />
   );
 }
