@@ -89,6 +89,29 @@ test('acceptance check 3: a start in the past is refused and nothing is saved', 
   expect(await listEvents(host)).toEqual([]);
 });
 
+test('five invitations go out twelve taps after the Events tab', async ({ server, openPage }) => {
+  const host = await signInUser(server);
+  const page = await openPage(host);
+  await page.addInitScript(() => (globalThis.fakeContactsOptions = { contactCount: 6 }));
+  await page.reload();
+  await pressButton(page, 'New event');
+  await expect(page.getByLabel('Event name')).toBeFocused();
+  await page.keyboard.type('Friday drinks');
+  for (const stepNumber of [2, 3, 4]) {
+    await pressButton(page, 'Next');
+    await expect(page.getByText(`Step ${stepNumber} of 4`)).toBeVisible();
+  }
+  await pressButton(page, 'Save');
+  for (const name of ['Noor Haddad', 'Mei Lin', 'Iris Novak', 'Theo Park', 'José García']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await page.getByRole('button', { name: 'Review and send' }).click();
+  await pressButton(page, 'Send');
+
+  await expect(page.getByRole('button', { name: /^Fri, .* 7:00 PM/ })).toBeVisible();
+  await expect(page.getByText('5 Pending')).toBeVisible();
+});
+
 test('saving again after a lost response gives one event with the latest values', async ({
   server,
   openPage,

@@ -21,7 +21,6 @@ import { EventFacts } from './event-facts';
 import { leaveEvent } from './leave-event';
 import { ScheduleChangeBanner } from './schedule-change-banner';
 import { UnconfirmedGuestsBanner } from './unconfirmed-guests-banner';
-import { HEADER_COVER_HEIGHT } from './use-collapsing-header';
 
 const MAX_LARGE_TITLE_LENGTH = 40;
 
@@ -98,7 +97,7 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
 }
 
 const styles = StyleSheet.create({
-  cover: { height: HEADER_COVER_HEIGHT },
+  cover: { aspectRatio: 2.5 },
   fadedCover: { opacity: 0.4 },
   buttons: {
     position: 'absolute',

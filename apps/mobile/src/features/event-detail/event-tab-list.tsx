@@ -10,15 +10,17 @@ const BOTTOM_PADDING = 96;
 
 interface EventTabListProps<Row> extends Omit<
   FlashListProps<Row>,
-  'ListHeaderComponent' | 'contentContainerStyle' | 'onScroll'
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'contentContainerStyle' | 'onScroll'
 > {
   ListHeaderComponent?: ReactNode;
+  ListEmptyComponent?: ReactNode;
   horizontalPadding?: number;
 }
 
 /** The list of an event tab. The event's header scrolls with it and collapses into a bar. */
 export function EventTabList<Row>({
   ListHeaderComponent: listHeader,
+  ListEmptyComponent: emptyState,
   horizontalPadding = SPACING.lg,
   ...listProps
 }: EventTabListProps<Row>) {
@@ -50,6 +52,8 @@ export function EventTabList<Row>({
       }}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
+      // The wrapper keeps an empty state from centring itself in `minContentHeight`.
+      ListEmptyComponent={<View>{emptyState}</View>}
       ListHeaderComponent={
         <>
           <View style={{ marginHorizontal: -horizontalPadding, marginBottom: SPACING.lg }}>

@@ -2,8 +2,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { ScrollableList } from './event-tab-context';
 
-export const HEADER_COVER_HEIGHT = 168;
-const TITLE_BAR_OFFSET = HEADER_COVER_HEIGHT - 40;
+/** By this offset the buttons over the cover have scrolled out of view. */
+const TITLE_BAR_OFFSET = 120;
 
 /** `titled` pins the title bar over the scrolling header; `collapsed` also pins the tab strip. */
 type HeaderState = 'expanded' | 'titled' | 'collapsed';
@@ -22,7 +22,7 @@ export function useCollapsingHeader() {
   const [headerState, setHeaderState] = useState<HeaderState>('expanded');
   const [list, setList] = useState<ScrollableList | null>(null);
   const scrollOffsetRef = useRef(0);
-  const collapseOffset = Math.max(heights.overview - heights.titleBar, HEADER_COVER_HEIGHT);
+  const collapseOffset = Math.max(heights.overview - heights.titleBar, TITLE_BAR_OFFSET);
 
   const attachList = useCallback((attachedList: ScrollableList) => {
     setList(attachedList);

@@ -42,8 +42,10 @@ function useNewEventSaver(sourceEventId?: string) {
   };
 }
 
-function openNewEvent(eventId: string, { participantIds = [] }: EventFormValues) {
-  router.replace(`/events/${eventId}/${participantIds.length > 0 ? 'guests' : 'invite'}`);
+function openCopy(eventId: string, { participantIds = [] }: EventFormValues) {
+  // The router would otherwise reuse the source event's stack, and with it that event's id.
+  router.dismissTo('/');
+  router.push(`/events/${eventId}/${participantIds.length > 0 ? 'guests' : 'invite'}`);
 }
 
 export function CreateEventScreen() {
@@ -55,7 +57,7 @@ export function CreateEventScreen() {
       draftName={NEW_EVENT_DRAFT_NAME}
       initialValues={initialValues}
       saveEvent={useNewEventSaver()}
-      onSaved={openNewEvent}
+      onSaved={(eventId) => router.replace(`/events/${eventId}/invite`)}
     />
   );
 }
@@ -123,7 +125,7 @@ function CopyEventWizard({ source }: { source: EventDetail }) {
       initialStepIndex={STEP_INDEXES.time}
       reviewOptions={<CopyOptions source={source} />}
       saveEvent={useNewEventSaver(event.id)}
-      onSaved={openNewEvent}
+      onSaved={openCopy}
     />
   );
 }

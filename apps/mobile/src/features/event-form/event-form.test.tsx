@@ -1,8 +1,21 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import nativeDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderApp } from '../../../testing/render-app';
 import { addTestGuest, createTestEvent, server, signInUser } from '../../../testing/test-backend';
+
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  open: jest.fn(),
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
@@ -11,16 +24,16 @@ async function pressButton(name) {
 
 /** Gives the platform's picker the result that its native side would report. */
 async function pickStart(localDateTime) {
-  let pickerProps;
+  const result = { timestamp: Date.parse(`${localDateTime}Z`), utcOffset: 0 };
   if (Platform.OS === 'android') {
-    const openPicker = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+    nativeDatePicker.open.mockResolvedValueOnce({ action: 'dateSetAction', ...result });
     await pressButton(/^Start date/);
-    [pickerProps] = openPicker.mock.lastCall;
+    expect(nativeDatePicker.open.mock.lastCall).toMatchObject([{ timeZoneName: 'UTC' }]);
   } else {
-    pickerProps = screen.UNSAFE_getByType(DateTimePicker).props;
+    const picker = await screen.findByLabelText('Start');
+    expect(picker).toHaveProp('timeZoneName', 'UTC');
+    await act(async () => fireEvent(picker, 'change', { nativeEvent: result }));
   }
-  expect(pickerProps.timeZoneName).toBe('UTC');
-  await act(async () => pickerProps.onValueChange({}, new Date(`${localDateTime}Z`)));
 }
 
 test('a host creates an event with the platform picker, across a restart', async () => {

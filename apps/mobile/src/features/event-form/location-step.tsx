@@ -42,7 +42,7 @@ export function LocationStep({ onSubmit }: { onSubmit: () => void }) {
         onSubmitEditing={onSubmit}
       />
       {!values.locationText && hostedLocations.length > 0 && (
-        <Field label="From your other events">
+        <Field label="Places you've used">
           <ListCard>
             {hostedLocations.map((locationText) => (
               <ListRow
