@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { subscribeToForeground } from '../../device/connectivity/subscribe-to-foreground';
 import { useDeviceAdapters } from '../../device/device-adapters';
 import { useIsOnline } from '../session/use-is-online';
@@ -12,6 +12,7 @@ export function PushObserver() {
   const { push } = useDeviceAdapters();
   const { state } = useSession();
   const isOnline = useIsOnline();
+  const pathname = usePathname();
   const syncClient = state.status === 'signedIn' ? state.syncClient : null;
   const isSignedOut = state.status === 'signedOut';
 
@@ -22,11 +23,18 @@ export function PushObserver() {
     return subscribeToForeground(updateRegistration);
   }, [push, syncClient, isOnline]);
 
+  const openPush = useEffectEvent((data: unknown) => {
+    const path = isPushData(data) ? getNotificationPath(data) : ACTIVITY_PATH;
+    if (path === pathname) return;
+    // From one event straight to another, the router ignores the new `eventId`. A screen between
+    // them prevents that, and keeps an open form of the first event on the stack.
+    if (path !== ACTIVITY_PATH && pathname.startsWith('/events/')) router.push(ACTIVITY_PATH);
+    router.push(path);
+  });
+
   useEffect(() => {
     if (!syncClient) return;
-    return push.subscribeToOpenedPushes((data) =>
-      router.push(isPushData(data) ? getNotificationPath(data) : ACTIVITY_PATH),
-    );
+    return push.subscribeToOpenedPushes((data) => openPush(data));
   }, [push, syncClient]);
 
   // The next user of the device must not read the previous account's pushes.

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { QueueWorker } from '../../infrastructure/job-runner';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { setBackgroundLockTimeout } from './lock-timeout';
 import { INITIAL_PUSH_OUTCOME_SQL } from './queue-guest-notifications';
 
 const BATCH_SIZE = 50;
@@ -87,6 +88,7 @@ async function advanceBursts({ transaction }: TransactionScope, bursts: ChatBurs
 
 function fanOutBatch(context: ServerContext, eventIds: string[]): Promise<void> {
   return runTransaction(context, async (scope) => {
+    await setBackgroundLockTimeout(scope.transaction);
     // The key-share lock lets commands proceed, and holds back only the deletion of the event.
     const { rows: bursts } = await sql<ChatBurst>`
       select event_id, first_sequence_number, last_message_sequence_number as last_sequence_number

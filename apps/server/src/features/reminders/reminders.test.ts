@@ -168,6 +168,15 @@ describe('the day-before reminder', () => {
     expect(listReminders(guest)).toEqual([]);
   });
 
+  test('is dropped when an outage delays it into the day of the event', async () => {
+    const guest = await addLinkGuest(server, await createAucklandEvent(), { rsvp: 'going' });
+    server.smsSender.failureKindByPhone.set(guest.phone, 'retryable');
+    await deliverAt('2027-06-11T19:00');
+    server.smsSender.failureKindByPhone.clear();
+    await deliverAt('2027-06-12T00:00');
+    expect(listReminders(guest)).toEqual([]);
+  });
+
   test('follows a start that moves to another day, and is not repeated for another hour', async () => {
     const testEvent = await createAucklandEvent();
     const guest = await addLinkGuest(server, testEvent, { rsvp: 'going' });

@@ -1,4 +1,5 @@
 import { getEventPhase } from '@potluck/domain/event-phase';
+import { countCalendarDays } from '@potluck/domain/event-time';
 import type { NotificationContent } from '@potluck/domain/notification';
 import dayjs from 'dayjs';
 import { sql } from 'kysely';
@@ -109,6 +110,9 @@ export function getUnsentOutcome(
 ): DeliveryOutcome | null {
   const isPast = getEventPhase({ startsAt: content.startsAt, endsAt }, now) === 'past';
   const isMessageDeleted = content.type === 'chat-message' && !content.messageBody;
-  if (isObsolete || isPast || isMessageDeleted) return 'skipped';
+  const isReminderMistimed =
+    content.type === 'event-reminder' &&
+    countCalendarDays(now, content.startsAt, content.timeZone) !== 1;
+  if (isObsolete || isPast || isMessageDeleted || isReminderMistimed) return 'skipped';
   return isSuppressed ? 'suppressed' : null;
 }

@@ -51,7 +51,8 @@ async function processDeliveryBatch(
   try {
     const sendResults = await sendDeliveries(context, sendableDeliveries);
     results.push(...sendResults.map((result) => applyDeliveryTimeout(result, now)));
-    await recordResults(context, results);
+    // An unrecorded batch is sent again, so a lock timeout or a lost connection gets a second try.
+    await recordResults(context, results).catch(() => recordResults(context, results));
   } finally {
     clearInterval(renewalTimer);
   }

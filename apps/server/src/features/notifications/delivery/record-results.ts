@@ -7,6 +7,7 @@ import {
   type TransactionScope,
 } from '../../../infrastructure/run-transaction';
 import type { ServerContext } from '../../../infrastructure/server-context';
+import { setBackgroundLockTimeout } from '../lock-timeout';
 import type { Delivery } from './claim-deliveries';
 import { refreshDeliveryStatuses } from './delivery-status';
 
@@ -59,6 +60,7 @@ export function recordResults(context: ServerContext, results: AttemptResult[]):
       trackedDeliveries.map(({ eventId }) => eventId),
       ['participants'],
     );
+    await setBackgroundLockTimeout(scope.transaction);
     // A provider's callback can set the outcome before the send is recorded, and then prevails.
     await sql`
       with changed as (

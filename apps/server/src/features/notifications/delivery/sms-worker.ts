@@ -1,3 +1,4 @@
+import { buildPersonalLinkUrl } from '@potluck/contract/links';
 import { isSmsNotification } from '@potluck/domain/notification';
 import { getPhoneRegion } from '@potluck/domain/phone-number';
 import { buildSmsText } from '@potluck/domain/sms-text';
@@ -24,7 +25,10 @@ async function prepareSmsMessage(
   if (!(await consumeSmsQuota(context, delivery, phone))) return 'limitReached';
   return {
     to: phone,
-    body: buildSmsText(content, smsLinkToken && `${config.publicUrl}/i/${smsLinkToken}`),
+    body: buildSmsText(
+      content,
+      smsLinkToken && buildPersonalLinkUrl(config.publicUrl, smsLinkToken),
+    ),
     purpose: 'event',
     statusCallbackUrl: buildStatusCallbackUrl(config, id),
   };
