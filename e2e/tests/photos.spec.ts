@@ -232,8 +232,9 @@ test('an album of 500 photos mounts few tiles and refuses one more', async ({
 
 test('a profile photo is added and removed in Settings', async ({ server, openPage }) => {
   const page = await openPage(await signInUser(server), '/settings');
+  await page.getByRole('button', { name: 'Edit profile' }).click();
   await chooseFiles(page, { 'portrait.heic': await readHeicImage() }, 'Add a photo');
-  await expectImageToLoad(page.locator('img[src*="/avatars/"]'));
+  await expectImageToLoad(page.getByRole('button', { name: 'Change photo' }).locator('img'));
   await page.getByRole('button', { name: 'Change photo' }).click();
   await page.getByRole('button', { name: 'Remove photo' }).click();
   await expect(page.getByRole('button', { name: 'Add a photo' })).toBeVisible();
