@@ -99,8 +99,8 @@ test('a host sends a link, corrects a number, answers for a guest, removes guest
   });
 
   await expect(getGuestRow(page, 'Theo')).toContainText('Text failed');
-  await pressButtons(page, 'Send link to Theo');
-  await expect(page.getByText('Link for Theo copied')).toBeVisible();
+  await pressButtons(page, 'Send link to Theo (contact)');
+  await expect(page.getByText('Link for Theo (contact) copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
     `/i/${theo.sharedLinkToken}`,
   );

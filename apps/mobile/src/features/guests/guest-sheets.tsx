@@ -1,8 +1,10 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import { formatConjunction } from '@potluck/domain/menu/labels';
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
 import { useState } from 'react';
 import { ActionSheet } from '../../ui/action-sheet';
 import { Field } from '../../ui/field';
+import { Text } from '../../ui/text';
 import { useModerationActions } from '../moderation/use-moderation-actions';
 import { PartySheet } from '../rsvp/party-sheet';
 import { RsvpButtons } from '../rsvp/rsvp-buttons';
@@ -31,11 +33,7 @@ export function GuestSheets({ detail, participant, isMenuOpen, onMenuClose }: Gu
   const { rsvp, phone, contactName } = participant;
   const guestName = getGuestName(participant);
   const claimedItemNames = listClaimedItemNames(detail.items, participant.id);
-  const subtitle = [
-    contactName,
-    phone && formatPhoneNumber(phone),
-    claimedItemNames.length > 0 && `Bringing ${claimedItemNames.join(', ')}`,
-  ]
+  const subtitle = [contactName, phone && formatPhoneNumber(phone)]
     .filter((text) => text && text !== guestName)
     .join(' · ');
   const formProps = { participant, onClose: () => setFormType(null) };
@@ -49,6 +47,7 @@ export function GuestSheets({ detail, participant, isMenuOpen, onMenuClose }: Gu
         subtitle={subtitle}
         actions={[...actions, getBlockAction(participant)]}
       >
+        {claimedItemNames.length > 0 && <Text>Bringing {formatConjunction(claimedItemNames)}</Text>}
         {participant.role !== 'host' &&
           participant.id !== detail.viewerParticipantId &&
           isPermitted('setRsvpForOthers') && (

@@ -56,7 +56,9 @@ function formatResponseStatus(
   if (participant.role === 'host') return null;
   if (participant.rsvp === 'pending') return formatPendingStatus(participant, now);
   const timeText = participant.respondedAt && formatRelativeTime(participant.respondedAt, now);
-  if (!participant.isRsvpEnteredByHost) return timeText;
+  if (!participant.isRsvpEnteredByHost) {
+    return timeText && isSingleAdult(getParty(participant)) ? `Answered ${timeText}` : timeText;
+  }
   const isViewerOnlyHost =
     detail.viewer.role === 'host' && !detail.participants.some(({ role }) => role === 'cohost');
   return `${isViewerOnlyHost ? 'You answered for them' : 'Entered by the host'} · ${timeText}`;

@@ -70,7 +70,9 @@ export function ImportSheet({ defaultRegion, onImport, onClose }: ImportSheetPro
     >
       <TextField
         label="Paste names and numbers"
-        placeholder={'Noor Haddad 202-555-0143\nSam Ortiz, (202) 555-0144\nGrandma June'}
+        placeholder={
+          'For example:\nNoor Haddad 202-555-0143\nSam Ortiz, (202) 555-0144\nGrandma June'
+        }
         multiline
         autoCorrect={false}
         style={{ height: 160 }}

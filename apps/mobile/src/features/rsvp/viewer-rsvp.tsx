@@ -1,3 +1,4 @@
+import { formatPartySize } from '@potluck/domain/participant-text';
 import { SPACING } from '@potluck/theme/tokens';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -8,7 +9,7 @@ import { Text } from '../../ui/text';
 import { useEnqueueWrite } from '../session/use-enqueue-write';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { PartySheet } from './party-sheet';
-import { formatParty, getParty, isDefaultParty } from './party-summary';
+import { getParty, hasDietaryDetails, isDefaultParty } from './party-summary';
 import { RsvpButtons } from './rsvp-buttons';
 import { SavedPartyOffer } from './saved-party-offer';
 import { listClaimedItemNames } from './use-set-rsvp';
@@ -26,6 +27,7 @@ export function ViewerRsvp({ detail }: { detail: EventDetailView }) {
   const party = getParty(viewer);
   const hasFood = detail.items.some(({ category }) => category === 'food');
   const partyPrompt = hasFood ? 'Add people, diets or allergies' : 'Bringing anyone?';
+  const partyLabel = `${formatPartySize(party)}${hasDietaryDetails(party) ? ' · Dietary needs' : ''}`;
 
   return (
     <View style={styles.container}>
@@ -54,7 +56,7 @@ export function ViewerRsvp({ detail }: { detail: EventDetailView }) {
             />
           )}
           <Button
-            label={isDefaultParty(party) ? partyPrompt : formatParty({ ...party, dietaryNote: '' })}
+            label={isDefaultParty(party) ? partyPrompt : partyLabel}
             variant="plain"
             size="small"
             icon={Users}
