@@ -56,8 +56,9 @@ test('a guest reports a message, blocks its author and undoes the block in Setti
   const messageId = randomUUID();
   await author.callApi('sendMessage', { eventId, body: { id: messageId, body: 'Buy my knives' } });
   const page = await openPage(await addTestGuest(server, testEvent), `/events/${eventId}/chat`);
+  const messageText = page.getByText('Buy my knives', { exact: true });
 
-  await page.getByText('Buy my knives').click();
+  await messageText.click();
   await clickButton(page, 'Report message');
   await page.getByLabel("What's wrong?").fill('Advertising');
   await expectNoAxeViolations(page);
@@ -67,10 +68,10 @@ test('a guest reports a message, blocks its author and undoes the block in Setti
     await server.database.selectFrom('report').selectAll().where('eventId', '=', eventId).execute(),
   ).toMatchObject([{ targetId: messageId, reason: 'Advertising' }]);
 
-  await page.getByText('Buy my knives').click();
+  await messageText.click();
   await clickButton(page, 'Block Sam');
   await clickButton(page, 'Block');
-  await expect(page.getByText('Buy my knives')).toBeHidden();
+  await expect(messageText).toBeHidden();
 
   await page.goto('/settings/blocked');
   await expect(page.getByText('Blocked just now')).toBeVisible();
@@ -78,7 +79,7 @@ test('a guest reports a message, blocks its author and undoes the block in Setti
   await clickButton(page, 'Unblock Sam');
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
   await page.goto(`/events/${eventId}/chat`);
-  await expect(page.getByText('Buy my knives')).toBeVisible();
+  await expect(messageText).toBeVisible();
 });
 
 test('a host hands one event over and deletes the account with its content', async ({

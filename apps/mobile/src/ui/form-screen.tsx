@@ -1,6 +1,6 @@
-import { SPACING } from '@potluck/theme/tokens';
+import { MAX_CONTENT_WIDTH, SPACING } from '@potluck/theme/tokens';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Platform, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardScrollView, KeyboardStickyContainer } from './keyboard';
 import { Screen } from './screen';
@@ -15,12 +15,15 @@ interface FormScreenProps {
 export function FormScreen({ header, footer, children }: PropsWithChildren<FormScreenProps>) {
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
+  // In a desktop browser the footer follows the fields instead of the window's bottom edge.
+  const isDesktop = useWindowDimensions().width > MAX_CONTENT_WIDTH && Platform.OS === 'web';
   return (
     <Screen edges={footer ? ['top'] : ['top', 'bottom']}>
       {header}
       <KeyboardScrollView
         footerHeight={footerHeight}
         keyboardShouldPersistTaps="handled"
+        style={isDesktop && styles.fitContent}
         contentContainerStyle={styles.content}
       >
         <View style={styles.fields}>{children}</View>
@@ -46,6 +49,7 @@ export function ScreenFooter({ style, ...viewProps }: ViewProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  fitContent: { flexGrow: 0 },
   content: { padding: SPACING.lg },
   fields: { gap: 20 },
   footerBackground: { backgroundColor: colors.background },

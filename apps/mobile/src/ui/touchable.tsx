@@ -41,10 +41,10 @@ export function Touchable({
       disabled={isDisabled}
       onPress={onPress && (() => onPress())}
       style={({ hovered, pressed }) => [
+        isDisabled && styles.disabled,
         style,
         hovered && styles[`${feedback}Hover`],
         pressed && styles[feedback],
-        isDisabled && styles.disabled,
       ]}
       {...keyboardProps}
       {...pressableProps}

@@ -17,7 +17,9 @@ export function ProfileCard({ profile }: { profile: Profile }) {
       <Card style={styles.card}>
         <Avatar name={profile.displayName ?? ''} source={avatarSource} size={56} />
         <View style={styles.texts}>
-          <Text variant="heading">{profile.displayName}</Text>
+          <Text variant="heading" numberOfLines={2}>
+            {profile.displayName}
+          </Text>
           <Text variant="caption" color="textMuted">
             {formatPhoneNumber(profile.phone)}
           </Text>

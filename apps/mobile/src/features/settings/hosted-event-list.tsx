@@ -1,11 +1,10 @@
 import type { EventSummary } from '@potluck/contract/events';
 import { formatEventStart } from '@potluck/domain/event-time-format';
-import { RADII, SPACING } from '@potluck/theme/tokens';
+import { SPACING } from '@potluck/theme/tokens';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
-import { EventCover } from '../../ui/event-cover';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useNow } from '../session/use-now';
@@ -30,7 +29,6 @@ export function HostedEventList({ events }: { events: EventSummary[] }) {
             key={event.id}
             title={event.name}
             subtitle={formatEventStart(event, { now })}
-            leading={<EventCover theme={event.coverTheme} style={styles.cover} />}
             action={
               <Button
                 label="Hand over"
@@ -53,5 +51,4 @@ export function HostedEventList({ events }: { events: EventSummary[] }) {
 const styles = StyleSheet.create({
   section: { gap: SPACING.xs },
   list: { marginTop: SPACING.sm },
-  cover: { width: 44, height: 44, borderRadius: RADII.medium },
 });
