@@ -1,8 +1,8 @@
 import { ALLERGENS, DIETS } from '@potluck/domain/dietary-needs';
-import { getServingCountPerUnit } from '@potluck/domain/item';
+import { getServingCountPerUnit, isConsumable } from '@potluck/domain/item';
 import { MAX_SERVING_COUNT_PER_UNIT } from '@potluck/domain/limits';
 import { findTagContradiction, formatTagContradiction } from '@potluck/domain/menu/dish-tags';
-import { DIETARY_NEED_LABELS } from '@potluck/domain/menu/labels';
+import { ALLERGEN_DECLARATION_LABELS, DIETARY_NEED_LABELS } from '@potluck/domain/menu/labels';
 import { CheckboxField, NumberField, SelectField, TextField } from '../link-page/form-controls';
 import { FormError } from '../link-page/form-error';
 import type { FormFields } from '../link-page/form-submission';
@@ -11,7 +11,7 @@ import { formatDishTagFields, parseDishTagFields } from './dish-tag-fields';
 import { findFormFailure, type ClaimedItem, type ViewProps } from './invitation-view';
 import { PageForm } from './page-form';
 
-const DECLARATION_LABELS = { '': 'Not stated', contains: 'Contains', madeWithout: 'Made without' };
+const DECLARATION_LABELS = { '': 'Not stated', ...ALLERGEN_DECLARATION_LABELS };
 
 function DishTagFields({ values }: { values: FormFields }) {
   return (
@@ -42,7 +42,6 @@ export function DishForm({ view, item, claim }: ViewProps & ClaimedItem) {
   const failure = findFormFailure(view, 'dish');
   const values = failure?.fields ?? claim;
   const contradiction = failure && findTagContradiction(parseDishTagFields(failure.fields));
-  const isConsumable = item.category === 'food' || item.category === 'drink';
   return (
     <PageForm formName="dish" scrollTargetId="items" hiddenFields={{ itemId: item.id }}>
       <h3 dir="auto">{item.name}</h3>
@@ -50,7 +49,7 @@ export function DishForm({ view, item, claim }: ViewProps & ClaimedItem) {
         failure={failure}
         message={contradiction && formatTagContradiction(contradiction)}
       />
-      {isConsumable && <AllergyNotice view={view} />}
+      {isConsumable(item) && <AllergyNotice view={view} />}
       <TextField
         label="What are you bringing? (optional)"
         name="dishName"
@@ -65,7 +64,7 @@ export function DishForm({ view, item, claim }: ViewProps & ClaimedItem) {
           max={claim.quantity + item.remainingQuantity}
           required
         />
-        {isConsumable && (
+        {isConsumable(item) && (
           <NumberField
             label="Each serves"
             name="servingCountPerUnit"
@@ -76,7 +75,9 @@ export function DishForm({ view, item, claim }: ViewProps & ClaimedItem) {
           />
         )}
       </fieldset>
-      {isConsumable && <DishTagFields values={failure?.fields ?? formatDishTagFields(claim)} />}
+      {isConsumable(item) && (
+        <DishTagFields values={failure?.fields ?? formatDishTagFields(claim)} />
+      )}
       <div class="columns">
         <a class="button" href="?#items">
           Cancel

@@ -1,5 +1,6 @@
 import { ALLERGENS, DIETS, type DietaryNeed } from '@potluck/domain/dietary-needs';
 import { countPeople } from '@potluck/domain/headcount';
+import { hasFood } from '@potluck/domain/item';
 import { MAX_PEOPLE_PER_RSVP } from '@potluck/domain/limits';
 import { DIETARY_NEED_LABELS, formatNeedCounts } from '@potluck/domain/menu/labels';
 import { DEFAULT_GUEST_NAME } from '@potluck/domain/participant';
@@ -111,12 +112,11 @@ export function GuestForms({ view }: ViewProps) {
   const canSetName = view.isPermitted('setOwnName');
   const canSetParty = view.isPermitted('setOwnRsvp') && (rsvp === 'going' || rsvp === 'maybe');
   if (!canSetName && !canSetParty) return null;
-  const hasFood = view.items.some(({ category }) => category === 'food');
   return (
     <div class="card list">
       {canSetName && <NameForm view={view} />}
       {canSetParty && <PartySizeForm view={view} />}
-      {canSetParty && hasFood && <DietaryNeedsForm view={view} />}
+      {canSetParty && hasFood(view.items) && <DietaryNeedsForm view={view} />}
     </div>
   );
 }

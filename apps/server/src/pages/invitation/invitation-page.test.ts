@@ -187,6 +187,11 @@ test.each([
   },
 );
 
+test('punctuation that was copied with the link is ignored', async () => {
+  const { smsLinkToken } = await addLinkGuest(server, await createTestEvent(server));
+  expect((await server.app.inject(`/i/${smsLinkToken}).`)).body).toContain('Can you come?');
+});
+
 test('the calendar file is served without a cookie and holds no token', async () => {
   const { smsLinkToken } = await addLinkGuest(server, await createTestEvent(server));
   const { body } = await server.app.inject(`/i/${smsLinkToken}/calendar.ics`);

@@ -1,5 +1,5 @@
 import type { Item } from '@potluck/contract/items';
-import { findClaim } from '@potluck/domain/item';
+import { findClaim, hasFood } from '@potluck/domain/item';
 import { createTagsForNeed } from '@potluck/domain/menu/dish-tags';
 import { findRequestedNeed } from '@potluck/domain/menu/requested-need';
 import type { ComponentChildren } from 'preact';
@@ -77,7 +77,7 @@ export function ItemSections({ view }: ViewProps) {
         </>
       )}
       {openItems.length > 0 && <h2>Still needed</h2>}
-      {openItems.some(({ category }) => category === 'food') && <AllergyNotice view={view} />}
+      {hasFood(openItems) && <AllergyNotice view={view} />}
       <div class="card list">
         <ItemRows
           view={view}

@@ -38,6 +38,11 @@ function sendErrorPage(thrownError: FastifyError, request: FastifyRequest, reply
 /** Makes `app` accept HTML forms only, compress its pages and answer errors with a page. */
 export async function configureLinkPageScope(app: FastifyInstance): Promise<void> {
   app.setErrorHandler(sendErrorPage);
+  // A link that is copied out of a sentence often includes the punctuation after it.
+  app.addHook<{ Params: { token: string } }>('onRequest', ({ params }, _reply, done) => {
+    params.token = params.token.replace(/[^\w-]+$/, '');
+    done();
+  });
   app.removeAllContentTypeParsers();
   await app.register(fastifyFormbody, {
     parser: (text) => Object.fromEntries(new URLSearchParams(text)),
