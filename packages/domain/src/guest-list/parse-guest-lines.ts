@@ -7,7 +7,7 @@ import {
 } from './guest-list-row';
 
 const LIST_MARKER_PATTERN = /^\s*([-*•·–]\s+|\d{1,3}([.)]\s*|[,;\t|]\s*)(?=["\p{L}]))/u;
-const EMAIL_PATTERN = /[^\s,;|]+@[^\s,;|]+/g;
+const EMAIL_PATTERN = /[^\s,;|]{1,64}@[^\s,;|]+/g;
 const PHONE_LABEL_PATTERN = /(^|[\s(,])(mobile|cell|home|work|phone|tel|or)[\s.:)]*$/i;
 const HEADING_PATTERN =
   /^#|:$|^((full|names?|guests?|members?|list|phones?|mobile|cell|numbers?)([\s,;|"-]+|$))+$/i;
@@ -20,7 +20,7 @@ function extractName(text: string): string {
     // A comma inside quotes belongs to a name such as "Haddad, Noor".
     .replace(/"([^"]*)"|[,;|]/g, ' $1 ')
     .replace(/\s+/g, ' ')
-    .replace(/^[\s:=>)/.'"–—-]+|[\s:=<(/'"–—-]+$/g, '');
+    .replace(/^[\s:=>)/.'"–—-]+|[\s:=<(/'"–—-]{1,40}$/g, '');
   return /\p{L}/u.test(name) ? name : '';
 }
 

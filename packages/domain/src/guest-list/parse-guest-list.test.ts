@@ -31,6 +31,7 @@ const EQUIVALENT_LISTS = {
   'French headers': 'Nom;Prénom;Téléphone\nGarcía;José;2025550143\nLin;Zoë;+447400123456',
   'unknown phone header':
     'Name,Zip,Reach at\nJosé García,20001,2025550143\nZoë Lin,20002,+447400123456',
+  'missing delimiter': 'Name,Phone\nJosé García 2025550143\nZoë Lin,+447400123456',
   'unclosed quote': 'Name,Phone\n"José García,2025550143\nZoë Lin,+447400123456',
   'Markdown table':
     '| Name | Phone |\n|---|---|\n| José García | 2025550143 (cell) |\n| Zoë Lin | +447400123456 |',
@@ -78,6 +79,19 @@ describe('parseGuestList', () => {
     expect(listNamesAndPhones(`202-555-0143${separator}202-555-0144`)).toEqual([
       ['', '+12025550143'],
       ['', '+12025550144'],
+    ]);
+  });
+
+  test('does not take a note about a guest for a header', () => {
+    expect(listNamesAndPhones('June, has no phone yet\nSam, 202-555-0144')).toEqual([
+      ['June has no phone yet', null],
+      ['Sam', '+12025550144'],
+    ]);
+  });
+
+  test('finds a number that an unquoted comma has shifted', () => {
+    expect(listNamesAndPhones('Name,Phone,Notes\nHaddad, Noor,2025550143,')).toEqual([
+      ['Haddad', '+12025550143'],
     ]);
   });
 

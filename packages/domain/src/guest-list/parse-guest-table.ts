@@ -7,8 +7,10 @@ import {
   selectPhoneInput,
   type GuestListRow,
 } from './guest-list-row';
+import { parseGuestLines } from './parse-guest-lines';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const PLAIN_HEADER_PATTERN = /^\S+( (name|number|#))?$/i;
 const MAX_TITLE_ROW_COUNT = 10;
 /** Google Contacts puts several values in one cell. */
 const MULTI_VALUE_SEPARATOR = ':::';
@@ -49,9 +51,14 @@ function findGuestTable(text: string): GuestTable | undefined {
         columnTypes: headers.map(getColumnType),
         records: records.slice(index + 1),
       };
-      // One known word in a later row is more likely a guest's note than a header.
-      const minTypeCount = index === firstMultiCellIndex ? 1 : 2;
-      return countColumnTypes(table) >= minTypeCount && !hasPhoneLikeCell(headers) ? table : [];
+      const typeCount = countColumnTypes(table);
+      // A single known word may be a note about a guest, as in `June, no phone`.
+      const isHeader =
+        typeCount > 1 ||
+        (index === firstMultiCellIndex &&
+          !records.slice(0, index).some(hasPhoneLikeCell) &&
+          headers.some((header) => getColumnType(header) && PLAIN_HEADER_PATTERN.test(header)));
+      return isHeader && !hasPhoneLikeCell(headers) ? table : [];
     });
   });
   return tables.sort((left, right) => countColumnTypes(right) - countColumnTypes(left))[0];
@@ -86,8 +93,11 @@ function listPhoneInputs({ headers, columnTypes }: GuestTable, record: string[])
   const mobileInputs: string[] = [];
   const otherInputs: string[] = [];
   for (const [index, cell] of record.entries()) {
-    // An unquoted delimiter in a name shifts the number past the last header.
-    const isShiftedPhone = index >= headers.length && hasPhoneLikeCell([cell]);
+    // An unquoted delimiter in a name shifts the rest of the name into the phone column.
+    const isShiftedPhone =
+      columnTypes[index - 1] === 'phone' &&
+      /^\D+$/.test(record[index - 1] ?? '') &&
+      hasPhoneLikeCell([cell]);
     if (columnTypes[index] !== 'phone' && !isShiftedPhone) continue;
     const hasLabelColumn = /label|type/i.test(headers[index - 1] ?? '');
     const label = (hasLabelColumn ? record[index - 1] : headers[index]) ?? '';
@@ -112,7 +122,7 @@ export function parseGuestTable(
 
   return table.records
     .filter((record) => record.join() !== headerText)
-    .map((record) => {
+    .flatMap((record) => {
       const getCell = (columnType: ColumnType) =>
         record.find((cell, index) => cell && table.columnTypes[index] === columnType) ?? '';
       const givenName = getCell('givenName');
@@ -121,11 +131,11 @@ export function parseGuestTable(
       const nameParts = [givenName, getCell('middleName'), fullName, getCell('familyName')].filter(
         (part) => part && (part === fullName || !fullName.includes(part)),
       );
-      return {
-        contactName: [...new Set(nameParts)].join(' ') || getCell('fallbackName'),
-        givenName,
-        phoneInput: selectPhoneInput(listPhoneInputs(table, record), defaultRegion),
-        sourceText: record.filter(Boolean).join(', '),
-      };
+      const contactName = [...new Set(nameParts)].join(' ') || getCell('fallbackName');
+      const phoneInput = selectPhoneInput(listPhoneInputs(table, record), defaultRegion);
+      // A row without the delimiter has its number in the name cell.
+      if (!phoneInput && hasPhoneLikeCell([contactName]))
+        return parseGuestLines(contactName, defaultRegion);
+      return { contactName, givenName, phoneInput, sourceText: record.filter(Boolean).join(', ') };
     });
 }
