@@ -64,8 +64,7 @@ export function NotificationToggles() {
         ))}
       </ListCard>
       <Text variant="caption" color="textMuted" style={styles.footnote}>
-        Invitations, changes and cancellations are always on. They come by text when we can't notify
-        your phone.
+        Invitations, changes and cancellations always come, as a notification or a text.
       </Text>
     </>
   );

@@ -16,7 +16,7 @@ export function PushPermissionBanner() {
       tone="accent"
       icon={BellRing}
       title="Notifications are off"
-      message="Turn them on to hear about answers and chat."
+      message="You may miss answers and chat."
       action={
         permission === 'denied'
           ? { label: 'Open settings', onPress: () => void Linking.openSettings() }
