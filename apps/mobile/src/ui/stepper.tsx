@@ -1,6 +1,7 @@
 import { SPACING } from '@potluck/theme/tokens';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -12,6 +13,8 @@ interface StepperProps {
   minimum?: number;
   maximum: number;
   onChange: (value: number) => void;
+  /** Replaces the displayed value. */
+  children?: ReactNode;
 }
 
 export function Stepper({
@@ -21,6 +24,7 @@ export function Stepper({
   minimum = 0,
   maximum,
   onChange,
+  children,
 }: StepperProps) {
   return (
     <View role="group" aria-label={label} style={styles.row}>
@@ -39,9 +43,11 @@ export function Stepper({
         isDisabled={value <= minimum}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="heading" align="center" aria-live="polite" style={styles.value}>
-        {value}
-      </Text>
+      {children ?? (
+        <Text variant="heading" align="center" aria-live="polite" style={styles.value}>
+          {value}
+        </Text>
+      )}
       <IconButton
         icon={Plus}
         label={`Increase ${label}`}

@@ -44,7 +44,7 @@ export function WelcomeHeader() {
                 allowFontScaling={false}
                 style={{ fontSize: cardHeight * 0.085 }}
               >
-                You're invited
+                You&apos;re invited
               </Text>
             )}
           </View>
@@ -54,7 +54,7 @@ export function WelcomeHeader() {
         Potluck
       </Text>
       <Text color="textMuted" align="center" style={styles.tagline}>
-        Invite your people, see who's coming and sort out who brings what.
+        Invite your people, see who&apos;s coming and sort out who brings what.
       </Text>
     </View>
   );

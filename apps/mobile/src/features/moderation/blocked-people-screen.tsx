@@ -50,7 +50,7 @@ function BlockList({ blocks }: { blocks: Block[] }) {
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Text variant="caption" color="textMuted" style={styles.description}>
-          You don't see their messages or photos, and their invitations don't reach you.
+          You don&apos;t see their messages or photos, and their invitations don&apos;t reach you.
         </Text>
       }
       renderItem={({ item: block, index }) => (

@@ -71,7 +71,7 @@ export function DeleteAccountScreen() {
     >
       <Text>
         This removes your name, photo and phone number, takes you off every guest list, and frees up
-        what you were bringing. Signing up again won't bring anything back.
+        what you were bringing. Signing up again won&apos;t bring anything back.
       </Text>
       <Card>
         <Checkbox
