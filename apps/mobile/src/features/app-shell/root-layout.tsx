@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useTheme } from '../../ui/theme';
@@ -9,7 +9,7 @@ import { PhotoUploadResumer } from '../photos/upload/photo-upload-resumer';
 import { SyncClientProvider } from '../session/sync-client-context';
 import { SyncRuntimeProvider } from '../session/sync-runtime-context';
 import { useSession } from '../session/use-session';
-import { RouteGuard } from './route-guard';
+import { GuardedStack } from './guarded-stack';
 
 /** Work that continues for the signed-in account whichever screen is open. */
 function AccountServices() {
@@ -37,10 +37,7 @@ function RootNavigator() {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => <RouteGuard route={route}>{children}</RouteGuard>}
-      />
+      <GuardedStack />
       <AccountServices />
     </ThemeProvider>
   );

@@ -9,7 +9,7 @@ import { EventPathRestorer } from './event-path-restorer';
 import { LoadingScreen } from './loading-screen';
 
 /** `EventLayout` guards an event itself, because a personal link opens it without an account. */
-const EVENT_ROUTE_NAME = 'events/[eventId]';
+const EVENT_ROUTE_NAME = '[eventId]';
 const PUBLIC_ROUTE_NAMES = ['sign-in', 'i/[token]', 'j/[token]', EVENT_ROUTE_NAME, '+not-found'];
 
 type RouteGuardProps = PropsWithChildren<{ route: { name: string; params?: object } }>;
@@ -25,7 +25,7 @@ function ProfileGuard({ route, children }: RouteGuardProps) {
   return returnPath && !isNameMissing ? <Redirect href={returnPath} /> : children;
 }
 
-/** Wraps every root route. A route needs an account with a name unless it is listed as public. */
+/** A route needs an account with a name unless it is listed as public. */
 export function RouteGuard({ route, children }: RouteGuardProps) {
   const { anonymousClient } = useSyncRuntime();
   const { state } = useSession();

@@ -1,0 +1,1 @@
+export { GuardedStack as default } from '../../features/app-shell/guarded-stack';
