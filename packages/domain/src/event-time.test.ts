@@ -67,6 +67,12 @@ test('a viewer in another zone gets the zone name and their own time', () => {
   expect(formatViewerTime(THANKSGIVING, toronto)).toBeNull();
 });
 
+test('an event in a zone that the device lacks shows in UTC, with the time of the viewer', () => {
+  const event = { ...THANKSGIVING, timeZone: 'America/Future_City' };
+  expect(formatEventStart(event, NEW_YORK)).toBe('Thu, Nov 25 · 9:00 PM UTC');
+  expect(formatViewerTime(event, NEW_YORK)).toBe('Thursday 4:00 PM your time');
+});
+
 test('a range repeats the date only for another day, and the year only for another year', () => {
   expect(formatEventTimeRange({ ...THANKSGIVING, endsAt: '2027-11-26T01:00Z' }, NEW_YORK)).toBe(
     'Thu, Nov 25 · 4:00 PM – 8:00 PM EST',

@@ -25,6 +25,7 @@ const WALL_CLOCK_FORMAT = {
 // Constructing a formatter costs far more than using one.
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
+/** A zone that is newer than this device's zone data formats as UTC, which keeps the instant right. */
 export function getDateTimeFormatter(
   locale: string | undefined,
   options: Intl.DateTimeFormatOptions,
@@ -33,7 +34,9 @@ export function getDateTimeFormatter(
   const cachedFormatter = formatterCache.get(cacheKey);
   if (cachedFormatter) return cachedFormatter;
   if (formatterCache.size >= MAX_CACHED_FORMATTER_COUNT) formatterCache.clear();
-  const formatter = new Intl.DateTimeFormat(locale, options);
+  const timeZone =
+    options.timeZone && !isValidTimeZone(options.timeZone) ? 'UTC' : options.timeZone;
+  const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone });
   formatterCache.set(cacheKey, formatter);
   return formatter;
 }
@@ -45,7 +48,7 @@ export function getDeviceTimeZone(): string {
 export function isValidTimeZone(timeZone: string): boolean {
   if (!TIME_ZONE_NAME_PATTERN.test(timeZone)) return false;
   try {
-    getDateTimeFormatter('en-US', { ...WALL_CLOCK_FORMAT, timeZone });
+    new Intl.DateTimeFormat('en-US', { timeZone });
     return true;
   } catch {
     return false;

@@ -6,7 +6,7 @@ interface Schedule extends EventTime {
   locationText: string;
 }
 
-export interface ScheduleDifference {
+interface ScheduleDifference {
   field: 'time' | 'location';
   /** Empty for a location that was not set. */
   previousText: string;

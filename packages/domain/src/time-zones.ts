@@ -1,6 +1,6 @@
 import { getAllTimezones, getCountry, getTimezone } from 'countries-and-timezones';
 
-export interface TimeZoneOption {
+interface TimeZoneOption {
   value: string;
   /** The city. */
   label: string;

@@ -21,7 +21,7 @@ interface EventMenuProps {
 }
 
 export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
-  const { event, viewer } = detail;
+  const { event } = detail;
   const { isPermitted } = useEventPermissions(event.id);
   const { getReportAction, getBlockAction, reportSheet } = useModerationActions(event.id);
   const chatMuteAction = useChatMuteAction(event.id);

@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen, ScreenScrollView } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { createThemedStyles } from '../../ui/theme';
+import { useReducedMotion } from '../../ui/use-reduced-motion';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';
 import { RejectedWrites } from '../session/rejected-writes';
@@ -39,6 +40,7 @@ function EventShell({ detail }: { detail: EventDetailView }) {
   const { event, viewer } = detail;
   const styles = useStyles();
   const now = useNow();
+  const isMotionReduced = useReducedMotion();
   const { isPermitted } = useEventPermissions(event.id);
   const { state } = Navigator.useContext();
   const { headerState, tabStripHeight, list, createLayoutHandler, listBindings } =
@@ -54,7 +56,8 @@ function EventShell({ detail }: { detail: EventDetailView }) {
   const isTitlePinned = isChat || (hasTabs && headerState !== 'expanded');
 
   function selectTab(tabName: string) {
-    if (tabName === activeTab) return list?.scrollToOffset({ offset: 0, animated: true });
+    if (tabName === activeTab)
+      return list?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
     setHasSwitchedTab(true);
     router.replace(`/events/${event.id}/${tabName}`);
   }

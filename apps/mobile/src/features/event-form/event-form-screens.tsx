@@ -43,7 +43,7 @@ function useNewEventSaver(sourceEventId?: string) {
 }
 
 function openCopy(eventId: string, { participantIds = [] }: EventFormValues) {
-  // The router would otherwise reuse the source event's stack, and with it that event's id.
+  // Back from the copy leads to the Events tab, where it is listed, also when the source is past.
   router.dismissTo('/');
   router.push(`/events/${eventId}/${participantIds.length > 0 ? 'guests' : 'invite'}`);
 }

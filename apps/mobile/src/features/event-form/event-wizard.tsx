@@ -71,6 +71,7 @@ function WizardForm(
   const { errors, isSubmitting } = form.formState;
   const showToast = useToast();
   const isReview = stepIndex === STEP_INDEXES.review;
+  const canSave = isReview || isEditing;
 
   async function closeWizard() {
     if (await storeDraft({ isOpen: false })) showToast('Kept as a draft');
@@ -94,22 +95,15 @@ function WizardForm(
       <FieldError message={errors.root?.message} />
       {isEditing && <NotificationHint initialValues={initialValues} />}
       <View style={styles.buttons}>
-        {!isReview && (
-          <Button
-            label="Next"
-            variant={isEditing ? 'secondary' : 'primary'}
-            onPress={openNextStep}
-            style={styles.button}
-          />
+        {isEditing && !isReview && (
+          <Button label="Next" variant="secondary" onPress={openNextStep} style={styles.button} />
         )}
-        {(isReview || isEditing) && (
-          <Button
-            label="Save"
-            isLoading={isSubmitting}
-            onPress={submitForm}
-            style={styles.button}
-          />
-        )}
+        <Button
+          label={canSave ? 'Save' : 'Next'}
+          isLoading={isSubmitting}
+          onPress={canSave ? submitForm : openNextStep}
+          style={styles.button}
+        />
       </View>
     </>
   );

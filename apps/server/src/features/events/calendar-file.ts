@@ -36,6 +36,6 @@ export async function sendCalendarFile(
   });
   return reply
     .type('text/calendar; charset=utf-8')
-    .header('content-disposition', 'attachment; filename="event.ics"')
+    .header('content-disposition', 'attachment')
     .send(`${calendar.toString()}\r\n`);
 }
