@@ -28,7 +28,7 @@ export function GroupLinkCard({ url, onShare }: { url: string; onShare: () => vo
       <View accessible role="img" aria-label="QR code of the group link" style={styles.qrCode}>
         <SvgBackground svg={qrCodeSvg} />
       </View>
-      <Text selectable variant="caption" color="textMuted" align="center">
+      <Text selectable variant="small" color="textMuted" align="center">
         {url}
       </Text>
       <View style={styles.actions}>

@@ -28,7 +28,11 @@ export function LinkGuestBanner({ detail }: { detail: EventDetail }) {
       tone="accent"
       icon={Link}
       title={`You're here as ${guest.displayName}`}
-      message="Keep this event in your account."
+      message={
+        viewer.hasAccountActed
+          ? 'Chat and photos need your account.'
+          : 'Keep this event in your account.'
+      }
       action={
         isSignedIn
           ? { label: 'Keep it', onPress: () => void addToAccount().catch(showError) }

@@ -29,6 +29,14 @@ function AppLinks({ view }: ViewProps) {
 export function InvitationPage({ view }: ViewProps) {
   const { failure } = view;
   const isClosed = isEventClosed(view);
+  // Until the guest answers, the items come first.
+  const isPending = view.guest.rsvp === 'pending';
+  const guestSections = (
+    <>
+      {!isClosed && <GuestForms view={view} />}
+      <AppLinks view={view} />
+    </>
+  );
   return (
     <>
       <InvitationHeading view={view} />
@@ -41,10 +49,9 @@ export function InvitationPage({ view }: ViewProps) {
       )}
       {!isClosed && <ScheduleChangeNotice view={view} />}
       <EventDescription description={view.event.description} />
-      {!isClosed && view.guest.rsvp !== 'pending' && <GuestForms view={view} />}
+      {!isPending && guestSections}
       {view.isPermitted('contributeItems') && <ItemSections view={view} />}
-      {!isClosed && view.guest.rsvp === 'pending' && <GuestForms view={view} />}
-      <AppLinks view={view} />
+      {isPending && guestSections}
       <InvitationFooter view={view} />
     </>
   );

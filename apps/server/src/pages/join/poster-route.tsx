@@ -12,7 +12,7 @@ import { createPrintStyleSheet, PRINT_SCRIPT, PrintButton } from '../print/print
 
 const POSTER_STYLE_SHEET = createPrintStyleSheet(
   `
-  main { text-align: center }
+  main { text-align: center; text-wrap: balance }
   h1 { font-size: 2.5rem }
   p { font-size: 1.25rem }
   svg { display: block; margin: auto; border-radius: ${RADII.card}px }
