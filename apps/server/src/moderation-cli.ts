@@ -6,8 +6,9 @@ import { exitWithError } from './infrastructure/settings';
 async function main(): Promise<void> {
   const runCommand = parseOperatorCommand(process.argv.slice(2));
   const dependencies = await createDependencies(process.env);
+  const config = { ...dependencies.config, webDirectory: undefined };
   // This process neither listens nor runs jobs: the running servers notify and delete files.
-  const { app, context } = await buildServer(dependencies);
+  const { app, context } = await buildServer({ ...dependencies, config });
   try {
     console.log(await runCommand(context));
   } finally {
