@@ -1,6 +1,6 @@
 import { FakeImages } from '@potluck/dev-app/src/fake-images';
 import { MAX_IMAGE_BYTES } from '@potluck/domain/limits';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../testing/render-app';
 import { createTestEvent, server, uploadTestPhoto } from '../../../testing/test-backend';
 import { ImagePermissionError } from '../../device/images/image-adapter';
@@ -11,7 +11,8 @@ jest.mock('react-native-zoom-toolkit', () => ({
 }));
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 test('a memory opens its album, where a photo is saved and deleted', async () => {

@@ -20,7 +20,10 @@ export type UploadReceiver = <Result>(
 ) => Promise<Result>;
 
 function createMalformedUploadError(): ApiError {
-  return new ApiError('INVALID_INPUT', 'body must be complete multipart/form-data with a file in the field "file"');
+  return new ApiError(
+    'INVALID_INPUT',
+    'body must be complete multipart/form-data with a file in the field "file"',
+  );
 }
 
 async function* readChunks({ file }: MultipartFile): AsyncGenerator<Buffer> {
@@ -60,7 +63,8 @@ export function createUploadReceiver(request: FastifyRequest): UploadReceiver {
     let part: MultipartFile | undefined;
     try {
       await unlink(temporaryPath);
-      part = await request.file().catch(() => undefined);
+      // The parser never settles on a request that was aborted before it started.
+      if (!request.raw.destroyed) part = await request.file().catch(() => undefined);
       if (part?.fieldname !== 'file') throw createMalformedUploadError();
       return await handleFile(await writeTemporaryFile(part, handle));
     } catch (error) {

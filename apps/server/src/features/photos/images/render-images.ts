@@ -28,11 +28,18 @@ async function computeThumbhash(thumbnail: Buffer): Promise<string> {
 export function renderPhoto(file: UploadedFile): Promise<RenderedPhoto> {
   return withDecodedImage(file, async (image) => {
     const { data: full, info } = await image
-      .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 84 })
+      .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      // Optimised Huffman tables take a quarter of the time and save about 1% of the bytes.
+      .jpeg({ quality: 84, optimiseCoding: false })
       .toBuffer({ resolveWithObject: true });
     const thumbnail = await sharp(full)
-      .resize(THUMBNAIL_SHORT_EDGE_PIXELS, THUMBNAIL_SHORT_EDGE_PIXELS, { fit: 'outside', withoutEnlargement: true })
+      .resize(THUMBNAIL_SHORT_EDGE_PIXELS, THUMBNAIL_SHORT_EDGE_PIXELS, {
+        fit: 'outside',
+        withoutEnlargement: true,
+      })
       .jpeg({ quality: 74 })
       .toBuffer();
     return {
