@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-// Each worker opens up to 14 connections, and PostgreSQL allows 100 by default.
+// Each worker opens up to 11 connections, and PostgreSQL allows 100 by default.
 const MAX_WORKER_COUNT = 4;
 
 // Vitest runs `*.test.ts`. Jest runs `*.test.tsx` and Playwright runs `*.spec.ts`.

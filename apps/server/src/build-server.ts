@@ -18,7 +18,6 @@ import { serviceFeature } from './features/service/service-feature';
 import { ChangePublisher } from './infrastructure/change-publisher';
 import { createHttpServer } from './infrastructure/http/create-http-server';
 import { registerRoutes } from './infrastructure/http/register-routes';
-import { JobQueue } from './infrastructure/job-queue';
 import { JobRunner } from './infrastructure/job-runner';
 import type { ServerContext, ServerDependencies } from './infrastructure/server-context';
 import { createSessionTokenCodec } from './infrastructure/session-token';
@@ -64,22 +63,16 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   const context: ServerContext = {
     ...dependencies,
     logger: app.log,
-    jobQueue: new JobQueue(config.databaseUrl, app.log),
     changePublisher: new ChangePublisher(database, app.log),
     sessionTokenCodec: createSessionTokenCodec(config.sessionSecret),
   };
 
-  const jobHandlers = features.flatMap((feature) => feature.jobHandlers ?? []);
   const queueWorkers = features.flatMap((feature) => feature.queueWorkers ?? []);
   const scheduledTasks = features.flatMap((feature) => feature.scheduledTasks ?? []);
-  const jobRunner = new JobRunner(context, jobHandlers, queueWorkers, scheduledTasks);
-  await context.jobQueue.start(
-    database,
-    jobHandlers.map((handler) => handler.job),
-  );
+  const jobRunner = new JobRunner(context, queueWorkers, scheduledTasks);
   app.addHook('onClose', async () => {
     await jobRunner.stop();
-    await Promise.all([context.changePublisher.close(), context.jobQueue.close()]);
+    await context.changePublisher.close();
   });
 
   for (const { routes = [], registerHttp } of features) {

@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { Transaction } from '../database/database';
 import type { EventRow } from '../database/tables/events';
 import type { Change } from './change-publisher';
-import type { EnqueueOptions, JobDefinition } from './job-queue';
 import type { ServerContext } from './server-context';
 
 /** Inside a transaction, query only through `transaction`: a second connection can exhaust the pool. */
@@ -11,12 +10,6 @@ export interface TransactionScope {
   context: ServerContext;
   transaction: Transaction;
   now: Date;
-  /** The job exists only if the transaction commits. */
-  enqueueJob<Payload extends object>(
-    job: JobDefinition<Payload>,
-    payload: Payload,
-    options?: EnqueueOptions,
-  ): Promise<void>;
   publishAfterCommit(change: Change): void;
 }
 
@@ -30,8 +23,6 @@ export async function runTransaction<Result>(
       context,
       transaction,
       now: context.clock.getNow(),
-      enqueueJob: (job, payload, options) =>
-        context.jobQueue.enqueueJob(transaction, job, payload, options),
       publishAfterCommit: (change) => changes.push(change),
     }),
   );

@@ -3,7 +3,6 @@ import type { PooledDatabase } from '../database/database';
 import type { ChangePublisher } from './change-publisher';
 import type { Clock } from './clock';
 import type { Config } from './config';
-import type { JobQueue } from './job-queue';
 import type { PhotoStorage } from './photo-storage';
 import type { PushSender } from './push-sender';
 import type { SessionTokenCodec } from './session-token';
@@ -22,7 +21,6 @@ export interface ServerDependencies {
 /** The first parameter of every operation. */
 export interface ServerContext extends ServerDependencies {
   logger: FastifyBaseLogger;
-  jobQueue: JobQueue;
   changePublisher: ChangePublisher;
   sessionTokenCodec: SessionTokenCodec;
 }
