@@ -8,9 +8,11 @@ import {
 
 const LIST_MARKER_PATTERN = /^\s*([-*•·–]\s+|\d{1,3}([.)]\s*|[,;\t|]\s*)(?=["\p{L}]))/u;
 const EMAIL_PATTERN = /[^\s,;|]{1,64}@[^\s,;|]+/g;
-const PHONE_LABEL_PATTERN = /(^|[\s(,])(mobile|cell|home|work|phone|tel|or)[\s.:)]*$/i;
+const PHONE_LABEL_PATTERN = /(^|[\s(,])(no )?(mobile|cell|home|work|phone|tel|or)[\s.:)]*$/i;
 const HEADING_PATTERN =
   /^#|:$|^((full|names?|guests?|members?|list|phones?|mobile|cell|numbers?)([\s,;|"-]+|$))+$/i;
+/** Up to two title lines above the header of a list with a single column. */
+const TITLE_PATTERN = /^(.+\n+){1,2}(?=((full|guest|member) )?names?[ ,;]*\n)/i;
 const MAX_PHONE_DIGIT_COUNT = 15;
 const CELL_SEPARATOR_PATTERN = /[,;\t|]/;
 
@@ -82,6 +84,8 @@ function mergeAlternatingRows(rows: GuestListRow[]): GuestListRow[] {
 export function parseGuestLines(text: string, defaultRegion: string | undefined): GuestListRow[] {
   const isInlineNameList = !/[\n\d]/.test(text.trim());
   const rows = text
+    .trimStart()
+    .replace(TITLE_PATTERN, '')
     .split(isInlineNameList ? CELL_SEPARATOR_PATTERN : '\n')
     .map((line) => line.trim())
     .filter(hasLetterOrDigit)

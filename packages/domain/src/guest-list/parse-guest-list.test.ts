@@ -65,15 +65,16 @@ describe('parseGuestList', () => {
     });
   });
 
-  test.each(['Name\nGrandma June\nSam Ortiz', 'Grandma June, Sam Ortiz'])(
-    'reads names without numbers from %j',
-    (text) => {
-      expect(listNamesAndPhones(text)).toEqual([
-        ['Grandma June', null],
-        ['Sam Ortiz', null],
-      ]);
-    },
-  );
+  test.each([
+    'Hall members\n\nName\nGrandma June\nSam Ortiz',
+    'Grandma June (no phone)\nSam Ortiz',
+    'Grandma June, Sam Ortiz',
+  ])('reads names without numbers from %j', (text) => {
+    expect(listNamesAndPhones(text)).toEqual([
+      ['Grandma June', null],
+      ['Sam Ortiz', null],
+    ]);
+  });
 
   test.each([', ', ' ', '\n'])('reads numbers without names, separated by %j', (separator) => {
     expect(listNamesAndPhones(`202-555-0143${separator}202-555-0144`)).toEqual([

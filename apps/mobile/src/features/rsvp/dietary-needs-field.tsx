@@ -47,7 +47,7 @@ export function DietaryNeedsField({
             <Stepper
               key={need}
               label={DIETARY_NEED_LABELS[need]}
-              description={`How many of the ${personCount}?`}
+              description={`Out of ${personCount} people`}
               value={needCounts[need] ?? 1}
               minimum={1}
               maximum={personCount}
