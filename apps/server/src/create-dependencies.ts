@@ -19,6 +19,10 @@ export async function createDependencies(environment: Environment): Promise<Serv
     smsSender: createSmsSender(environment),
     pushSender: createPushSender(environment),
     photoStorage: await createPhotoStorage(environment),
-    database: createDatabase(config.databaseUrl, config.databasePoolSize),
+    database: createDatabase(
+      config.databaseUrl,
+      config.databasePoolSize,
+      config.statementTimeoutMs,
+    ),
   };
 }

@@ -1,65 +1,10 @@
-import { Socket } from 'node:net';
 import type { CompiledQuery } from 'kysely';
-import pg from 'pg';
+import type pg from 'pg';
 
-export const CONNECTION_TIMEOUT_MS = 5000;
 const MAX_PREPARED_STATEMENT_COUNT = 500;
 const MAX_PREPARED_PARAMETER_COUNT = 32;
 
-/** No connection could be obtained. */
-export class DatabaseUnavailableError extends Error {}
-
 export type Statement = Pick<CompiledQuery, 'sql' | 'parameters'>;
-
-/** Sends the statements of one tick in one system call, which costs more than a simple statement. */
-class CoalescingSocket extends Socket {
-  private isFlushScheduled = false;
-
-  override write(chunk: Uint8Array | string, ...options: unknown[]): boolean {
-    if (!this.isFlushScheduled) {
-      this.isFlushScheduled = true;
-      this.cork();
-      process.nextTick(() => {
-        this.isFlushScheduled = false;
-        this.uncork();
-      });
-    }
-    return super.write(chunk, ...(options as []));
-  }
-}
-
-// A lost connection rejects its running query and leaves the pool. Without a listener, the
-// accompanying `error` event would end the process.
-function ignoreConnectionError(): void {}
-
-/** The connections are pipelined: a statement is sent without waiting for the previous result. */
-export function createPool(databaseUrl: string, poolSize: number): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    idleTimeoutMillis: 300_000,
-    keepAlive: true,
-    pipeline: true,
-    stream: () => new CoalescingSocket(),
-  });
-  pool.on('error', ignoreConnectionError);
-  pool.on('connect', (client) => {
-    client.on('error', ignoreConnectionError);
-    // Every statement is a short index lookup; the defaults assume rotating disks and analytics.
-    client.query('set random_page_cost = 1.1; set jit = off').catch(ignoreConnectionError);
-  });
-  return pool;
-}
-
-export function acquireClient(pool: pg.Pool): Promise<pg.PoolClient> {
-  return pool.connect().catch((cause: NodeJS.ErrnoException) => {
-    throw new DatabaseUnavailableError(
-      `cannot connect to PostgreSQL: ${cause.message || cause.code}`,
-      { cause },
-    );
-  });
-}
 
 const statementNames = new Map<string, string>();
 

@@ -1,6 +1,6 @@
 import { Kysely } from 'kysely';
-import type pg from 'pg';
-import { acquireClient, createPool, sendStatement } from './connection';
+import { sendStatement } from './connection';
+import { ConnectionPool } from './connection-pool';
 import { createKyselyConfig } from './kysely-config';
 import type { Tables } from './tables/tables';
 import { Transaction } from './transaction';
@@ -11,10 +11,10 @@ export type { Tables, Transaction };
 export type Database = Kysely<Tables>;
 
 export class PooledDatabase extends Kysely<Tables> {
-  constructor(readonly pool: pg.Pool) {
+  constructor(readonly pool: ConnectionPool) {
     super(
       createKyselyConfig(async () => {
-        const client = await acquireClient(pool);
+        const client = await pool.acquireClient();
         return {
           sendStatement: (statement) => sendStatement(client, statement),
           release: () => client.release(),
@@ -26,7 +26,7 @@ export class PooledDatabase extends Kysely<Tables> {
   async runInTransaction<Result>(
     operation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    const client = await acquireClient(this.pool);
+    const client = await this.pool.acquireClient();
     try {
       return await new Transaction(client).runOperation(operation);
     } finally {
@@ -39,6 +39,10 @@ export class PooledDatabase extends Kysely<Tables> {
   }
 }
 
-export function createDatabase(databaseUrl: string, poolSize = 10): PooledDatabase {
-  return new PooledDatabase(createPool(databaseUrl, poolSize));
+export function createDatabase(
+  databaseUrl: string,
+  poolSize = 10,
+  statementTimeoutMs = 0,
+): PooledDatabase {
+  return new PooledDatabase(new ConnectionPool(databaseUrl, poolSize, statementTimeoutMs));
 }

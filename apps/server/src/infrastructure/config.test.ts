@@ -24,6 +24,8 @@ test.each([
   ['PUBLIC_URL', 'potluck.example'],
   ['PUBLIC_URL', 'https://potluck.example/app'],
   ['PORT', 'secret-value'],
+  ['TRUSTED_PROXIES', 'true'],
+  ['TRUSTED_PROXIES', '10.0.0.0/8, 0.0.0.0/0'],
   ['SMS_ALLOWED_REGIONS', 'USA'],
 ])('%s=%s is refused in one line that names the setting and not its value', (name, value) => {
   expect(() => readConfig({ ...ENVIRONMENT, [name]: value })).toThrow(

@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+import ipaddr from 'ipaddr.js';
 import { boolean, number, string } from 'yup';
 import { readSettings, type Environment } from './settings';
 
@@ -6,6 +8,13 @@ const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 function isHttpOrigin(text: string | undefined): boolean {
   const url = URL.parse(text ?? '');
   return url !== null && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`;
+}
+
+/** A prefix length of 0 would trust every client. */
+function isAddressRange(text: string): boolean {
+  const [address = '', prefixLength] = text.split('/');
+  if (!isIP(address)) return false;
+  return prefixLength === undefined || (Number(prefixLength) > 0 && ipaddr.isValidCIDR(text));
 }
 
 function createLimitSetting(defaultValue: number) {
@@ -21,6 +30,7 @@ const settingSchemas = {
     .required()
     .matches(/^postgres(ql)?:\/\//, 'DATABASE_URL must start with postgresql://'),
   DATABASE_POOL_SIZE: number().integer().min(2).default(10),
+  DATABASE_STATEMENT_TIMEOUT_MS: number().integer().min(1000).max(3_600_000).default(10_000),
   SESSION_SECRET: string().required().min(32),
   PUBLIC_URL: string()
     .required()
@@ -36,7 +46,11 @@ const settingSchemas = {
     ),
   HOST: string().default('127.0.0.1'),
   PORT: number().integer().min(0).max(65_535).default(3000),
-  TRUSTED_PROXIES: string().default(''),
+  TRUSTED_PROXIES: string()
+    .default('')
+    .test('addresses', 'TRUSTED_PROXIES must list IP addresses or CIDR ranges', (text) =>
+      splitList(text).every(isAddressRange),
+    ),
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
   SUPPORT_EMAIL: string().required().email(),
   SMS_ALLOWED_REGIONS: string()
@@ -78,6 +92,7 @@ export function readConfig(environment: Environment, webDirectory?: string) {
   return {
     databaseUrl: settings.DATABASE_URL,
     databasePoolSize: settings.DATABASE_POOL_SIZE,
+    statementTimeoutMs: settings.DATABASE_STATEMENT_TIMEOUT_MS,
     sessionSecret: settings.SESSION_SECRET,
     /** An origin, without a trailing slash. */
     publicUrl,

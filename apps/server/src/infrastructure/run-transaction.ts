@@ -1,6 +1,7 @@
 import type { ResourceType } from '@potluck/contract/socket';
 import { sql } from 'kysely';
 import type { Transaction } from '../database/database';
+import { isTransientDatabaseError } from '../database/database-errors';
 import type { EventRow } from '../database/tables/events';
 import type { Change } from './change-publisher';
 import type { ServerContext } from './server-context';
@@ -18,16 +19,25 @@ export async function runTransaction<Result>(
   runOperation: (scope: TransactionScope) => Promise<Result>,
 ): Promise<Result> {
   const changes: Change[] = [];
-  const result = await context.database.runInTransaction((transaction) =>
-    runOperation({
-      context,
-      transaction,
-      now: context.clock.getNow(),
-      publishAfterCommit: (change) => changes.push(change),
-    }),
-  );
-  for (const change of changes) context.changePublisher.publishChange(change);
-  return result;
+  function publishChanges(): void {
+    for (const change of changes) context.changePublisher.publishChange(change);
+  }
+  try {
+    const result = await context.database.runInTransaction((transaction) =>
+      runOperation({
+        context,
+        transaction,
+        now: context.clock.getNow(),
+        publishAfterCommit: (change) => changes.push(change),
+      }),
+    );
+    publishChanges();
+    return result;
+  } catch (error) {
+    // The commit may have succeeded with only its reply lost. A needless change costs one refetch.
+    if (isTransientDatabaseError(error)) publishChanges();
+    throw error;
+  }
 }
 
 /**

@@ -55,13 +55,14 @@ async function startChangeDelivery(
   );
   const changeListener = new ChangeListener({
     databaseUrl: context.config.databaseUrl,
+    pool: context.database.pool,
     logger: context.logger,
     onChange(change) {
       if (!registry.isEmpty) batchProcessor.addEntry(change);
     },
-    onReconnected: restartConnections,
+    onChangesMissed: restartConnections,
   });
-  await changeListener.connect();
+  await changeListener.start();
   const pingTimer = setInterval(() => registry.pingConnections(), PING_INTERVAL_MS);
 
   app.addHook('onClose', async () => {

@@ -2,16 +2,25 @@ import { randomUUID } from 'node:crypto';
 import fastifyCookie from '@fastify/cookie';
 import fastifyMultipart from '@fastify/multipart';
 import fastifyUnderPressure from '@fastify/under-pressure';
+import { API_PREFIX } from '@potluck/contract/endpoint';
 import { ApiError } from '@potluck/contract/errors';
+import { serviceEndpoints } from '@potluck/contract/service';
 import { MAX_IMAGE_BYTES, MAX_JSON_BODY_BYTES } from '@potluck/domain/limits';
-import Fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyRequest,
+} from 'fastify';
 import helmet from 'helmet';
 import pino from 'pino';
 import type { Config } from '../config';
+import { drainConnectionsOnClose } from './drain-connections';
 import { sendErrorResponse } from './error-handler';
 import { registerWriteLimit } from './write-limit';
 
 const REQUEST_TIMEOUT_MS = 300_000;
+const SOCKET_INACTIVITY_TIMEOUT_MS = 60_000;
 const MAX_EVENT_LOOP_DELAY_MS = 2000;
 
 // One write per line would cost a system call per request. pino flushes at exit.
@@ -20,6 +29,16 @@ const logDestination = pino.destination({ sync: false, minLength: 4096, periodic
 /** PostgreSQL's `detail` and providers' responses can quote a phone number, so they are left out. */
 function serializeError({ name, code, message, stack = '' }: FastifyError) {
   return { type: name, code, message, stack };
+}
+
+/** Liveness is exempt, because restarting an overloaded process adds to the load of the others. */
+async function shedRequest({ routeOptions }: FastifyRequest): Promise<void> {
+  if (routeOptions.url === `${API_PREFIX}${serviceEndpoints.getHealth.path}`) return;
+  throw new ApiError(
+    'SERVICE_UNAVAILABLE',
+    `event-loop delay exceeds ${MAX_EVENT_LOOP_DELAY_MS} ms`,
+    { retryAfterSeconds: 2 },
+  );
 }
 
 /** Creates the Fastify instance with the plugins that every route shares. */
@@ -35,8 +54,12 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
+    // A request that is already on an open connection at shutdown is served.
+    return503OnClosing: false,
     frameworkErrors: sendErrorResponse,
   });
+  drainConnectionsOnClose(app);
   app.setErrorHandler<FastifyError>(sendErrorResponse);
   app.setNotFoundHandler((request) => {
     throw new ApiError('NOT_FOUND', `no ${request.method} route matches the path`);
@@ -89,7 +112,10 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
   });
   await registerWriteLimit(app, config);
   if (config.isLoadSheddingEnabled) {
-    await app.register(fastifyUnderPressure, { maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS });
+    await app.register(fastifyUnderPressure, {
+      maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS,
+      pressureHandler: shedRequest,
+    });
   }
   return app;
 }

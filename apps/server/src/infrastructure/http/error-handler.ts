@@ -1,21 +1,7 @@
 import { ApiError, type ErrorResponse } from '@potluck/contract/errors';
 import { MAX_JSON_BODY_BYTES } from '@potluck/domain/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnavailableError } from '../../database/connection';
-
-// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, cancel), and socket errors.
-const UNAVAILABLE_CODE_PATTERN = /^(08...|53...|57...|ECONNRESET|EPIPE|ETIMEDOUT)$/;
-// pg gives these errors no code.
-const UNAVAILABLE_MESSAGE_PATTERN =
-  /^(Connection terminated|Client has encountered|Query read timeout)/;
-
-function isDatabaseUnavailable(error: Partial<FastifyError>): boolean {
-  return (
-    UNAVAILABLE_CODE_PATTERN.test(error.code ?? '') ||
-    UNAVAILABLE_MESSAGE_PATTERN.test(error.message ?? '') ||
-    error instanceof DatabaseUnavailableError
-  );
-}
+import { isTransientDatabaseError } from '../../database/database-errors';
 
 export function convertToApiError(error: Partial<FastifyError>): ApiError {
   if (error instanceof ApiError) return error;
@@ -26,7 +12,7 @@ export function convertToApiError(error: Partial<FastifyError>): ApiError {
     });
   }
   if (statusCode < 500) return new ApiError('INVALID_INPUT', message);
-  if (statusCode === 503 || isDatabaseUnavailable(error)) {
+  if (statusCode === 503 || isTransientDatabaseError(error)) {
     return new ApiError(
       'SERVICE_UNAVAILABLE',
       'the server is overloaded or cannot reach its database',
@@ -48,6 +34,7 @@ export function sendErrorResponse(
   reply
     .status(statusCode)
     .header('cache-control', 'no-store')
+    .header('x-request-id', request.id)
     .removeHeader('content-disposition')
     .type('application/json')
     .send({ code, message, details } satisfies ErrorResponse);
