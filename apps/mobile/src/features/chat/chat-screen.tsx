@@ -75,7 +75,7 @@ export function ChatScreen() {
             )
           }
         </QueryStateView>
-        <MessageAnnouncer message={lastReceivedMessage} />
+        {chat.data && <MessageAnnouncer message={lastReceivedMessage} />}
       </View>
       <View style={[styles.footer, { marginBottom: insets.bottom }]}>
         {sendDenial === null && <MessageComposer eventId={eventId} />}

@@ -1,13 +1,16 @@
 import type { ChatMessage } from '@potluck/contract/chat';
+import { useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useIsScreenVisible } from './use-is-screen-visible';
 
-/** Speaks the newest message. The list cannot be a live region, because it recycles its rows. */
+/** Speaks a message as it arrives. The list cannot be a live region, because it recycles its rows. */
 export function MessageAnnouncer({ message }: { message: ChatMessage | undefined }) {
   const isVisible = useIsScreenVisible();
+  const [initialSequenceNumber] = useState(message?.sequenceNumber ?? 0);
+  const isNew = message && message.sequenceNumber > initialSequenceNumber;
   const announcement =
-    isVisible && message?.body ? `${message.authorName} says: ${message.body}` : null;
+    isVisible && isNew && message.body ? `${message.authorName} says: ${message.body}` : null;
   useAnnouncement(announcement);
   return (
     <Text role="status" style={styles.visuallyHidden}>

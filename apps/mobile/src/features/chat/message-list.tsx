@@ -2,7 +2,7 @@ import type { ChatMessage } from '@potluck/contract/chat';
 import { SPACING } from '@potluck/theme/tokens';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -47,14 +47,16 @@ export function MessageList({
     [messages, chat.queuedMessages],
   );
 
+  // FlashList's own `scrollToEnd` finishes in a timer, which throws if the list has unmounted.
+  const scrollToEnd = useCallback(
+    () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+    [],
+  );
+
   const lastQueuedMessageId = chat.queuedMessages.at(-1)?.id;
   useEffect(() => {
-    if (lastQueuedMessageId) listRef.current?.scrollToEnd({ animated: false });
-  }, [lastQueuedMessageId]);
-
-  function scrollToEnd() {
-    listRef.current?.scrollToEnd({ animated: false });
-  }
+    if (lastQueuedMessageId) requestAnimationFrame(scrollToEnd);
+  }, [lastQueuedMessageId, scrollToEnd]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
