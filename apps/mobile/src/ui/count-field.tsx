@@ -1,10 +1,7 @@
 import { MIN_TOUCH_TARGET, SPACING } from '@potluck/theme/tokens';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FieldError } from './field';
-import { IconButton } from './icon-button';
-import { Text } from './text';
+import { Stepper } from './stepper';
 import { TextField } from './text-field';
 
 const INPUT_WIDTH = 56;
@@ -22,7 +19,7 @@ export interface CountFieldProps {
   onSubmitEditing?: () => void;
 }
 
-/** A positive integer that can be stepped or typed, for ranges too wide for `Stepper`. */
+/** A `Stepper` for a positive integer that can also be typed. */
 export function CountField({
   label,
   description,
@@ -34,7 +31,6 @@ export function CountField({
   onSubmitEditing,
 }: CountFieldProps) {
   const { fontScale } = useWindowDimensions();
-  const count = value ?? defaultValue;
 
   function parseText(text: string) {
     const digits = text.normalize('NFKC').trim();
@@ -43,22 +39,11 @@ export function CountField({
 
   return (
     <View style={styles.field}>
-      <View style={styles.row}>
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">{label}</Text>
-          {description ? (
-            <Text variant="caption" color="textMuted">
-              {description}
-            </Text>
-          ) : null}
-        </View>
-        <IconButton
-          icon={Minus}
-          label={`Decrease ${label}`}
-          variant="secondary"
-          isDisabled={count <= 1}
-          onPress={() => onChange(count - 1)}
-        />
+      <Stepper
+        {...{ label, description, maximum, onChange }}
+        value={value ?? defaultValue}
+        minimum={1}
+      >
         <TextField
           isLabelHidden
           selectTextOnFocus
@@ -74,14 +59,7 @@ export function CountField({
           frameStyle={[styles.frame, { width: INPUT_WIDTH * fontScale }]}
           style={styles.input}
         />
-        <IconButton
-          icon={Plus}
-          label={`Increase ${label}`}
-          variant="secondary"
-          isDisabled={count >= maximum}
-          onPress={() => onChange(count + 1)}
-        />
-      </View>
+      </Stepper>
       <FieldError message={error} />
     </View>
   );
@@ -89,8 +67,6 @@ export function CountField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  texts: { flex: 1, paddingRight: SPACING.sm },
   frame: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: 0 },
   input: { paddingVertical: 0, textAlign: 'center', fontWeight: '600' },
 });
