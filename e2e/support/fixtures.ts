@@ -16,7 +16,6 @@ function convertToMilliseconds(duration) {
 
 export const test = baseTest.extend({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provideFixture) => {
       const serverProcess = await startServerProcess();
       const server = connectToServer(serverProcess);

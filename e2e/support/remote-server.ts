@@ -60,7 +60,7 @@ export function connectToServer({ url, databaseUrl, photoDirectory, sessionSecre
     findLatestSignInCode: async (phone) => (await callControlRoute('sign-in-code', { phone })).code,
     /** A `failureKind` of `null` makes sends to `phone` succeed again. */
     setSmsFailure: (phone, failureKind) => callControlRoute('sms-failure', { phone, failureKind }),
-    runPendingJobs: (options = {}) => callControlRoute('pending-jobs', options),
+    runPendingJobs: () => callControlRoute('pending-jobs', {}),
     runScheduledTasks: () => callControlRoute('scheduled-tasks', {}),
     async setClockOffset(offsetMs) {
       clock.offsetMs = offsetMs;

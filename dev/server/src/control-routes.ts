@@ -32,13 +32,10 @@ export function registerControlRoutes(
     clock.offsetMs = body.offsetMs;
     return {};
   });
-  app.post<{ Body: { shouldIgnoreDelays?: boolean } }>(
-    '/control/pending-jobs',
-    async ({ body }) => {
-      await jobRunner.runPendingJobs(body);
-      return {};
-    },
-  );
+  app.post('/control/pending-jobs', async () => {
+    await jobRunner.runPendingJobs();
+    return {};
+  });
   app.post('/control/scheduled-tasks', async () => {
     await jobRunner.runScheduledTasks();
     return {};

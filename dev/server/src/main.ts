@@ -7,7 +7,6 @@ import { createDatabase } from '@potluck/server/database/database';
 import { migrateDatabase } from '@potluck/server/database/migrate';
 import { systemClock } from '@potluck/server/infrastructure/clock';
 import { exitWithError } from '@potluck/server/infrastructure/settings';
-import closeWithGrace from 'close-with-grace';
 import { seedDemoData } from './demo/seed-demo-data';
 import { readDevConfig } from './dev-config';
 import { FakePushSender } from './fake-push-sender';
@@ -44,14 +43,11 @@ async function main(): Promise<void> {
   await metro.waitUntilListening();
   await app.listen({ host: config.host, port: config.port });
   jobRunner.start();
+  console.log('Building the app. The first start takes about a minute.');
+  await metro.buildWebBundle();
   printAddresses(config, metroPort);
-
-  closeWithGrace(async ({ err: error }) => {
-    if (error) console.error(error);
-    await metro.stopMetro();
-    await app.close();
-    await database.destroy();
-  });
 }
 
+// Unlike the default handling of a signal, `process.exit` runs the hook that stops Metro.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 main().catch(exitWithError);
