@@ -1,5 +1,3 @@
-/* global navigator, window */
-
 // A new release's worker waits while any tab is open, because activating it deletes the chunks
 // that the tab may still import. Every tab holds this lock in shared mode.
 const OPEN_TAB_LOCK_NAME = 'potluck-open-tab';

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import * as SecureStore from 'expo-secure-store';
 import { renderApp } from '../../../testing/render-app';
@@ -91,6 +92,16 @@ test('a link that is revoked while its event is open says so', async () => {
     participantId,
   });
   expect(await screen.findByText('This link no longer works')).toBeOnTheScreen();
+});
+
+test('a session that is revoked elsewhere leads to sign-in and clears the cached photos', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  const { host } = await createTestEvent(server);
+  renderApp(host);
+  await screen.findByText('Saturday Supper');
+  await host.callApi('signOutEverywhere');
+  await screen.findByLabelText('Phone number');
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });
 
 test('an unknown path leads back into the app', async () => {

@@ -10,10 +10,12 @@ import { SyncClientProvider } from '../session/sync-client-context';
 import { SyncRuntimeProvider } from '../session/sync-runtime-context';
 import { useSession } from '../session/use-session';
 import { GuardedStack } from './guarded-stack';
+import { useImageCacheErasure } from './use-image-cache-erasure';
 
 /** Work that continues for the signed-in account whichever screen is open. */
 function AccountServices() {
   const { state } = useSession();
+  useImageCacheErasure();
   return (
     <>
       <PushObserver />

@@ -25,11 +25,7 @@ export function QueryStateView<Data>({ query, loadingView, children }: QueryStat
   if (data !== undefined) return children(data);
   if (!isOnline || error instanceof ConnectionError) {
     return (
-      <ErrorState
-        title="No connection"
-        message="This will load as soon as you're back online."
-        onRetry={retryQuery}
-      />
+      <ErrorState title="No connection" message="This will load as soon as you're back online." />
     );
   }
   if (isRejection(error)) {

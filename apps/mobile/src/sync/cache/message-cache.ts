@@ -4,6 +4,7 @@ import type { ApiClient } from '../api-client';
 import {
   getFirstSequenceNumber,
   getLastSequenceNumber,
+  isPageBehind,
   mergeNewestPage,
   mergeOlderPage,
   trimToNewestPage,
@@ -24,11 +25,13 @@ export class MessageCache {
     return queryOptions({
       queryKey: buildQueryKey('messageHistory', { params: { eventId } }),
       queryFn: async (): Promise<MessageHistory> => {
+        const initialHistory = this.getHistory(eventId);
         const page = await this.apiClient.callApi('listMessages', {
           params: { eventId },
-          query: { deletedAfterEventVersion: this.getHistory(eventId)?.eventVersion },
+          query: { deletedAfterEventVersion: initialHistory?.eventVersion },
         });
-        return mergeNewestPage(this.getHistory(eventId), page);
+        const isObsolete = initialHistory && isPageBehind(initialHistory, page);
+        return mergeNewestPage(isObsolete ? undefined : this.getHistory(eventId), page);
       },
     });
   }

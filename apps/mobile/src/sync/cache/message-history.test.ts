@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { mergeNewestPage, mergeOlderPage } from './message-history';
+import { isPageBehind, mergeNewestPage, mergeOlderPage } from './message-history';
 
 function createPage(firstSequenceNumber, lastSequenceNumber, eventVersion = 1) {
   const messages = Array.from(
@@ -19,6 +19,12 @@ test.each([
 ])('the newest page %s', (_description, historyRange, pageRange, expectedRange) => {
   const { messages } = mergeNewestPage(createPage(...historyRange), createPage(...pageRange));
   expect(messages).toEqual(createPage(...expectedRange).messages);
+});
+
+test('fewer messages or a lower version reveal a restored backup', () => {
+  const history = createPage(1, 6, 9);
+  const pages = [createPage(1, 6, 9), createPage(1, 5, 9), createPage(1, 6, 8)];
+  expect(pages.map((page) => isPageBehind(history, page))).toEqual([false, true, true]);
 });
 
 test('an older page is merged once, and lowers the version from which deletions are read', () => {

@@ -19,6 +19,14 @@ export function getLastSequenceNumber({ messages }: MessageHistory): number {
   return messages.at(-1)?.sequenceNumber ?? 0;
 }
 
+/** A page requested after `history` was cached lags behind it only if the server restored a backup. */
+export function isPageBehind(history: MessageHistory, page: MessagePage): boolean {
+  return (
+    page.eventVersion < history.eventVersion ||
+    page.lastSequenceNumber < getLastSequenceNumber(history)
+  );
+}
+
 /** Cached messages that a gap separates from `page` are dropped; they load again on scroll. */
 export function mergeNewestPage(
   history: MessageHistory | undefined,

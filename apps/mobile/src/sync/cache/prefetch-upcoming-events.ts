@@ -26,7 +26,7 @@ export function prefetchUpcomingEvents(
     eventVersion: number,
   ): Promise<void> {
     const state = queryClient.getQueryState<Versioned>(options.queryKey);
-    if (state?.data && !(state.isInvalidated && state.data.eventVersion < eventVersion)) return;
+    if (state?.data && !(state.isInvalidated && state.data.eventVersion !== eventVersion)) return;
     await queryClient.prefetchQuery(options);
   }
 

@@ -89,6 +89,8 @@ export class AccountSession {
     const userId = await storage.getItem(USER_ID_STORAGE_KEY);
     const state = this.state.getValue();
     if (state.status === 'signedIn' && state.userId === userId) return;
+    // Another tab ended the session, and this one may have saved its cache since.
+    await this.syncClient?.stopAndEraseCache();
     if (userId) return this.openSession(userId);
     if (state.status !== 'loading' || (await hasDeferredRevocation(this.environment))) {
       return this.setSignedOut();
