@@ -10,7 +10,7 @@ const MAX_INTEGER_VALUE = 2 ** 31 - 1;
 const INSTANT_PATTERN = /^(2\d{3}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 // With the `u` flag, the surrogate range matches only unpaired surrogates.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
-const INVISIBLE_TEXT_PATTERN = /^[\s\u200B-\u200F\u202A-\u202E\u2060-\u2069]*$/;
+const INVISIBLE_TEXT_PATTERN = /^[\s\u0085\u200B-\u200F\u202A-\u202E\u2060-\u2069]*$/;
 
 function restoreOriginalValue(_castValue: unknown, originalValue: unknown): unknown {
   return originalValue;

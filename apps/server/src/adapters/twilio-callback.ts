@@ -5,18 +5,30 @@ export const OPTED_OUT_ERROR_CODE = 21610;
 
 const FAILED_STATUSES = new Set(['failed', 'undelivered']);
 const OPT_OUT_PATTERN = /^(stop|stopall|unsubscribe|cancel|end|quit|optout|revoke)$/i;
-const OPT_IN_PATTERN = /^(start|unstop)$/i;
+const OPT_IN_PATTERN = /^(start|unstop|yes)$/i;
+
+/** Twilio signs the URL either with its port or without it, and its SDK accepts both. */
+function listSignedUrls(url: string): string[] {
+  const { protocol, hostname, port, origin } = new URL(url);
+  const explicitPort = port || (protocol === 'https:' ? '443' : '80');
+  return [hostname, `${hostname}:${explicitPort}`].map(
+    (host) => `${protocol}//${host}${url.slice(origin.length)}`,
+  );
+}
 
 function hasValidSignature(authToken: string, { url, headers, form }: SmsCallbackRequest): boolean {
   const sortedForm = new URLSearchParams(form);
   sortedForm.sort();
-  const expectedSignature = createHmac('sha1', authToken)
-    .update(url + [...sortedForm].flat().join(''))
-    .digest();
+  const formText = [...sortedForm].flat().join('');
   const signature = Buffer.from(String(headers['x-twilio-signature']), 'base64');
-  return (
-    signature.length === expectedSignature.length && timingSafeEqual(signature, expectedSignature)
-  );
+  return listSignedUrls(url).some((signedUrl) => {
+    const expectedSignature = createHmac('sha1', authToken)
+      .update(signedUrl + formText)
+      .digest();
+    return (
+      signature.length === expectedSignature.length && timingSafeEqual(signature, expectedSignature)
+    );
+  });
 }
 
 // Only final failures are reported, so the order in which statuses arrive has no effect.

@@ -25,6 +25,14 @@ export function omitCredential(principal: AuthenticatedPrincipal): Principal {
     : { type: 'link', eventId: principal.eventId, participantId: principal.participantId };
 }
 
+/**
+ * The account whose blocks filter what `principal` reads. A link has none: a host can open it, and
+ * would learn whom the number's owner has blocked.
+ */
+export function getBlockerUserId(principal: Principal): string | null {
+  return principal.type === 'session' ? principal.userId : null;
+}
+
 /** A session last used at or before the returned instant has expired. */
 export function getSessionExpiryCutoff(now: Date): Date {
   return dayjs(now)

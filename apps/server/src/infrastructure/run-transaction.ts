@@ -57,8 +57,16 @@ export async function lockEvents(
     )
     update event set version = version + 1 from locked where event.id = locked.id returning event.*
   `.execute(scope.transaction);
+  publishEventChanges(scope, events, changedResourceTypes);
+  return events;
+}
+
+export function publishEventChanges(
+  scope: TransactionScope,
+  events: EventRow[],
+  changedResourceTypes: ResourceType[],
+): void {
   for (const { id: eventId, version: eventVersion } of events) {
     scope.publishAfterCommit({ type: 'eventChanged', eventId, eventVersion, changedResourceTypes });
   }
-  return events;
 }

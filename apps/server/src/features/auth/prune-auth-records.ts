@@ -13,5 +13,12 @@ export async function pruneAuthRecords({ database, clock }: ServerContext): Prom
     .deleteFrom('signInCode')
     .where('expiresAt', '<=', dayjs(now).subtract(1, 'hour').toDate())
     .execute();
-  await database.deleteFrom('rateLimitCounter').where('expiresAt', '<=', now).execute();
+  // A request locks several counters in an order of its own, so waiting for one could deadlock.
+  const expiredKeys = database
+    .selectFrom('rateLimitCounter')
+    .select('key')
+    .where('expiresAt', '<=', now)
+    .forUpdate()
+    .skipLocked();
+  await database.deleteFrom('rateLimitCounter').where('key', 'in', expiredKeys).execute();
 }

@@ -2,6 +2,7 @@ import type { Profile } from '@potluck/contract/profile';
 import type { AuthenticatedSession } from '../../infrastructure/authentication';
 import { runTransaction } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { lockProfile } from '../profile/get-profile';
 import { serializeProfile } from '../profile/serialize-profile';
 import { findOrCreateProfile, linkInvitations } from './account-linking';
 
@@ -15,6 +16,7 @@ export async function createSession(context: ServerContext, phone: string): Prom
   const profile = await findOrCreateProfile(context, phone);
   const session = await runTransaction(context, async (scope) => {
     await linkInvitations(scope, profile.id, phone);
+    await lockProfile(scope.transaction, profile.id, 'share');
     return scope.transaction
       .insertInto('session')
       .values({ userId: profile.id, createdAt: scope.now, lastUsedAt: scope.now })

@@ -102,10 +102,21 @@ test('a used idempotency key returns its first response even after the caller ha
   const { eventVersion } = await guest.callApi('setRsvp', { eventId, body: { rsvp: 'declined' } });
 
   expect(await guest.callApi('sendMessage', request)).toEqual(firstResponse);
+  const changedRequest = { ...request, body: { id: randomUUID(), body: 'Changed' } };
+  expect(await guest.callApi('sendMessage', changedRequest)).toEqual(firstResponse);
   expect(await testEvent.host.callApi('listMessages', testEvent)).toMatchObject({
     eventVersion,
     lastSequenceNumber: 1,
   });
+});
+
+test('one id that is sent to several events at once is stored in one of them', async () => {
+  const testEvents = await Promise.all(Array.from({ length: 4 }, () => createTestEvent(server)));
+  const body = { id: randomUUID(), body: 'Hello' };
+  const outcomes = await Promise.all(
+    testEvents.map(({ host, eventId }) => host.getOutcome('sendMessage', { eventId, body })),
+  );
+  expect(outcomes.toSorted()).toEqual([...Array(3).fill('ID_CONFLICT'), 'OK']);
 });
 
 test('the author or a host deletes a message, and a client learns of it outside its page', async () => {

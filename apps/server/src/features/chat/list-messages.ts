@@ -4,6 +4,7 @@ import {
   type MessagePage,
 } from '@potluck/contract/chat';
 import { sql } from 'kysely';
+import { getBlockerUserId } from '../../infrastructure/authentication';
 import {
   createEventNotFoundError,
   requireEventAccess,
@@ -35,7 +36,7 @@ export async function listMessages(
   caller: EventCaller,
   input: ListMessagesInput,
 ): Promise<MessagePage> {
-  const { actor, event } = await requireEventAccess(context, caller, 'viewChat');
+  const { event } = await requireEventAccess(context, caller, 'viewChat');
   const { blockedParticipantIds, ...chatState } = await context.database
     .selectFrom('event')
     .select([
@@ -46,7 +47,7 @@ export async function listMessages(
         where event_id = event.id and deleted_in_event_version > ${input.deletedAfterEventVersion ?? event.version}
       )`.as('deletedSequenceNumbers'),
       sql<string[]>`array(
-        select participant_id from blocked_participant where blocker_user_id = ${actor.userId}
+        select participant_id from blocked_participant where blocker_user_id = ${getBlockerUserId(caller.principal)}
       )`.as('blockedParticipantIds'),
     ])
     .where('id', '=', event.id)

@@ -1,6 +1,7 @@
 import type { SendMessageInput } from '@potluck/contract/chat';
 import { ApiError } from '@potluck/contract/errors';
 import { sql } from 'kysely';
+import pg from 'pg';
 import { defineBatchedLookup } from '../../database/batched-lookup';
 import { defineBatchedStatement } from '../../database/batched-statement';
 import type { Tables } from '../../database/database';
@@ -11,8 +12,11 @@ import { notifyChatMessage } from '../notifications/notify-chat-message';
 
 const findMessage = defineBatchedLookup<
   { id: string },
-  { authorId: string; sequenceNumber: number }
->({ id: 'uuid' }, sql`select author_id, sequence_number from chat_message where id = input.id`);
+  { authorId: string; sequenceNumber: number; body: string }
+>(
+  { id: 'uuid' },
+  sql`select author_id, sequence_number, body from chat_message where id = input.id`,
+);
 
 const MESSAGE_INSERT = defineBatchedStatement<Omit<Tables['chatMessage'], 'deletedInEventVersion'>>(
   {
@@ -32,15 +36,13 @@ const COUNTER_UPDATE = defineBatchedStatement<{ eventId: string; sequenceNumber:
   sql`update event set last_message_sequence_number = sequence_number from input where id = event_id`,
 );
 
-async function storeMessage(
-  command: EventCommand,
-  { id, body }: SendMessageInput,
-): Promise<number> {
-  const { transaction, event, actor, subject, now } = command;
-  const storedMessage = await findMessage(transaction, { id });
-  if (storedMessage?.authorId === actor.id) return storedMessage.sequenceNumber;
-  if (storedMessage) throw new ApiError('ID_CONFLICT', `message id ${id} is in use`);
+function createIdConflictError(id: string): ApiError {
+  return new ApiError('ID_CONFLICT', `message id ${id} is in use`);
+}
 
+/** Returns the sequence number of the new message. */
+function insertMessage(command: EventCommand, { id, body }: SendMessageInput): number {
+  const { transaction, event, actor, subject, now } = command;
   const position = { eventId: event.id, sequenceNumber: event.lastMessageSequenceNumber + 1 };
   transaction.queueRow(MESSAGE_INSERT, {
     ...position,
@@ -62,12 +64,28 @@ export async function sendMessage(
   caller: EventCaller,
   input: SendMessageInput,
 ) {
-  const { eventVersion, id, sequenceNumber } = await runEventCommand(
+  // The body stays out of the stored response, which would outlive the message's deletion.
+  let body: string | undefined;
+  const response = await runEventCommand(
     context,
     caller,
     { action: 'sendMessage', changedResourceTypes: [], canShareTransaction: true },
-    async (command) => ({ id: input.id, sequenceNumber: await storeMessage(command, input) }),
-  );
-  // The body stays out of the stored response, which would outlive the message's deletion.
-  return { eventVersion, message: { id, sequenceNumber, body: input.body } };
+    async (command) => {
+      const { id } = input;
+      const stored = await findMessage(command.transaction, { id });
+      if (stored && stored.authorId !== command.actor.id) throw createIdConflictError(id);
+      body = (stored ?? input).body;
+      return { id, sequenceNumber: stored?.sequenceNumber ?? insertMessage(command, input) };
+    },
+  ).catch((error: unknown) => {
+    // The event's lock does not exclude a simultaneous insert of the id into another event.
+    const isIdInUse = error instanceof pg.DatabaseError && error.constraint === 'chat_message_pkey';
+    throw isIdInUse ? createIdConflictError(input.id) : error;
+  });
+  // An idempotency key that was first used on another endpoint returns that endpoint's response.
+  if (!('sequenceNumber' in response)) return response;
+
+  const { eventVersion, id, sequenceNumber } = response;
+  body ??= (await findMessage(context.database, { id }))?.body ?? '';
+  return { eventVersion, message: { id, sequenceNumber, body } };
 }

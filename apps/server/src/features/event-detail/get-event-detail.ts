@@ -9,7 +9,7 @@ import {
   type EventCaller,
 } from '../../infrastructure/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { UNREAD_MESSAGE_COUNT_SQL } from '../chat/unread-message-count';
+import { buildUnreadMessageCountSql } from '../chat/unread-message-count';
 import { EVENT_REVISION_SQL, type SnapshotParticipant } from './event-snapshot';
 import { getEventSnapshot } from './event-snapshot-cache';
 
@@ -19,7 +19,7 @@ const findViewer = defineActorLookup<{
   unreadMessageCount: number;
   revision: string;
 }>(
-  sql`participant.id, is_chat_muted, ${UNREAD_MESSAGE_COUNT_SQL} as unread_message_count, ${EVENT_REVISION_SQL} as revision`,
+  sql`participant.id, is_chat_muted, ${buildUnreadMessageCountSql(sql`input.user_id`)} as unread_message_count, ${EVENT_REVISION_SQL} as revision`,
 );
 
 function sumDietaryNeeds(participants: SnapshotParticipant[]): DietaryNeedCounts {

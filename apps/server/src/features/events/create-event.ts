@@ -8,6 +8,7 @@ import { generatePersonalLinkTokens } from '../../infrastructure/link-token';
 import type { EventCommand } from '../../infrastructure/run-event-command';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { lockProfile } from '../profile/get-profile';
 import { requireValidSchedule } from './require-valid-schedule';
 
 /** For an account that has not finished Profile setup. */
@@ -24,19 +25,13 @@ export function createEvent(
   populateEvent?: (command: EventCommand) => Promise<void>,
 ) {
   return runTransaction(context, async (scope) => {
-    const profile = await scope.transaction
-      .selectFrom('profile')
-      .select(['phone', 'displayName', 'avatarId'])
-      .where('id', '=', userId)
-      .forShare()
-      .executeTakeFirstOrThrow(() => new ApiError('UNAUTHENTICATED', 'the account was deleted'));
-
+    const { phone, displayName, avatarId } = await lockProfile(scope.transaction, userId, 'share');
     const existingEvent = await findOwnEvent(scope, userId, input.id);
     if (existingEvent) return existingEvent;
 
     requireValidSchedule(input, scope.now);
     const event = await insertEvent(scope, userId, input);
-    const actor = await insertHost(scope, event, profile);
+    const actor = await insertHost(scope, event, { phone, displayName, avatarId });
     const subject = getPermissionSubject(actor, { type: 'session' });
     await populateEvent?.({ ...scope, event, actor, subject });
 

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { formatInstantSql } from '../../database/format-instant';
 import { getPermissionSubject } from '../../infrastructure/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { UNREAD_MESSAGE_COUNT_SQL } from '../chat/unread-message-count';
+import { buildUnreadMessageCountSql } from '../chat/unread-message-count';
 
 interface EventSummaryRow extends Omit<EventSummary, 'coverPhoto'> {
   coverPhoto: { id: string; thumbhash: string } | null;
@@ -81,7 +81,7 @@ export async function listEvents(
       participant.rsvp as viewer_rsvp,
       (${VIEWER_CLAIMS_SQL}) as viewer_claims,
       (${GOING_PERSON_COUNT_SQL}) as going_person_count,
-      ${UNREAD_MESSAGE_COUNT_SQL} as unread_message_count,
+      ${buildUnreadMessageCountSql(sql`participant.user_id`)} as unread_message_count,
       (select count(*)::integer from ${VISIBLE_PHOTOS_SQL}) as photo_count,
       (select json_build_object('id', photo.id, 'thumbhash', thumbhash) from ${VISIBLE_PHOTOS_SQL}
         order by sequence_number limit 1) as cover_photo

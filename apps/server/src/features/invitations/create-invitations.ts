@@ -30,7 +30,7 @@ export async function createInvitations(
       : { ...invitee, phone: phoneResult?.phone ?? null };
   });
 
-  const { eventVersion, outcomes } = await runEventCommand(
+  const response = await runEventCommand(
     context,
     caller,
     { action: 'inviteGuests', changedResourceTypes: ['participants'] },
@@ -38,10 +38,11 @@ export async function createInvitations(
       outcomes: await insertInvitations(command, normalizedInvitees, { shouldSendSms }),
     }),
   );
-  // An idempotency key first used on another endpoint returns a response without `outcomes`.
-  const invitationResults = (outcomes ?? []).map((outcome, index) => ({
+  // An idempotency key that was first used on another endpoint returns that endpoint's response.
+  if (!('outcomes' in response)) return response;
+  const invitationResults = response.outcomes.map((outcome, index) => ({
     ...outcome,
     ...serializePhoneResult(phoneResults[index]),
   }));
-  return { eventVersion, invitationResults };
+  return { eventVersion: response.eventVersion, invitationResults };
 }

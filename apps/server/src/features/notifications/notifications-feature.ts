@@ -8,7 +8,7 @@ import { pushWorker } from './delivery/push-worker';
 import { registerSmsCallbackRoute } from './delivery/sms-callback-route';
 import { smsWorker } from './delivery/sms-worker';
 import { listNotifications, markNotificationsRead } from './list-notifications';
-import { eraseInviteePhones, pruneNotifications } from './prune-records';
+import { pruneNotifications } from './prune-records';
 import { registerPushDevice, unregisterPushDevice } from './push-devices';
 
 export const notificationsFeature: Feature = {
@@ -34,10 +34,5 @@ export const notificationsFeature: Feature = {
   scheduledTasks: [
     { name: 'check-push-receipts', intervalSeconds: 60, runTask: checkPushReceipts },
     { name: 'prune-notifications', intervalSeconds: SECONDS_PER_HOUR, runTask: pruneNotifications },
-    {
-      name: 'erase-invitee-phones',
-      intervalSeconds: SECONDS_PER_HOUR,
-      runTask: eraseInviteePhones,
-    },
   ],
 };

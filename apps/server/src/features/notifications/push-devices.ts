@@ -12,10 +12,12 @@ export async function registerPushDevice(
   { userId, sessionId }: AuthenticatedSession,
   { token, platform }: PushDevice,
 ): Promise<void> {
-  // Selecting from `session` inserts nothing when a simultaneous sign-out has won.
+  // Selecting from `session` inserts nothing when a simultaneous sign-out has won. The profile is
+  // locked first, as in an account deletion.
   await sql`
     insert into push_device (token, user_id, session_id, platform, updated_at)
-    select ${token}, user_id, id, ${platform}, ${clock.getNow()} from session where id = ${sessionId}
+    select ${token}, user_id, id, ${platform}, ${clock.getNow()} from session
+    where id = ${sessionId} and user_id = (select id from profile where id = ${userId} for key share)
     for key share
     on conflict (token) do update set
       user_id = excluded.user_id, session_id = excluded.session_id,

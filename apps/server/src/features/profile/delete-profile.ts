@@ -1,64 +1,26 @@
-import type { DeleteProfileInput, Profile } from '@potluck/contract/profile';
-import type { Transaction } from '../../database/database';
-import {
-  lockEvents,
-  runTransaction,
-  type TransactionScope,
-} from '../../infrastructure/run-transaction';
+import type { DeleteProfileInput } from '@potluck/contract/profile';
+import { publishEventChanges } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { deleteLockedEvents } from '../events/delete-event';
 import { anonymizeModerationRecords } from '../moderation/anonymize-moderation-records';
 import { deleteParticipantContent, eraseParticipants } from './erase-participants';
-import { getProfile } from './get-profile';
+import { runAccountTransaction, type AccountScope } from './run-account-transaction';
 
 /** Deletes the account and its hosted events, and leaves tombstones in the other events. */
-export async function deleteProfile(
+export function deleteProfile(
   context: ServerContext,
   userId: string,
   input: DeleteProfileInput,
 ): Promise<void> {
-  const profile = await getProfile(context.database, userId);
-  let isDeleted = false;
-  while (!isDeleted) {
-    isDeleted = await runTransaction(context, (scope) => attemptDeletion(scope, profile, input));
-  }
+  return runAccountTransaction(context, userId, (scope) => deleteLockedAccount(scope, input));
 }
 
-function listParticipants(transaction: Transaction, { id: userId, phone }: Profile) {
-  return transaction
-    .selectFrom('participant')
-    .select(['id', 'eventId'])
-    .where((builder) => builder.or({ userId, phone }))
-    .execute();
-}
-
-/** Returns false, having deleted nothing, if the account joined an event that is not locked. */
-async function attemptDeletion(
-  scope: TransactionScope,
-  profile: Profile,
+async function deleteLockedAccount(
+  scope: AccountScope,
   { shouldDeleteContent }: DeleteProfileInput,
-): Promise<boolean> {
-  const { transaction } = scope;
+): Promise<void> {
+  const { transaction, profile, participants, events } = scope;
   const userId = profile.id;
-  const eventIds = new Set(
-    (await listParticipants(transaction, profile)).map((row) => row.eventId),
-  );
-  const events = await lockEvents(
-    scope,
-    [...eventIds],
-    ['participants', 'items', 'messages', 'photos'],
-  );
-
-  // The row lock blocks new references to the profile, so the second list is final.
-  await transaction
-    .selectFrom('profile')
-    .select('id')
-    .where('id', '=', userId)
-    .forUpdate()
-    .execute();
-  const participants = await listParticipants(transaction, profile);
-  if (participants.some(({ eventId }) => !eventIds.has(eventId))) return false;
-
   const participantIds = participants.map(({ id }) => id);
   await deleteLockedEvents(
     scope,
@@ -74,6 +36,6 @@ async function attemptDeletion(
     .execute();
   // Sessions, push devices, blocks and the avatar's files go with the profile.
   await transaction.deleteFrom('profile').where('id', '=', userId).execute();
+  publishEventChanges(scope, events, ['participants', 'items', 'messages', 'photos']);
   scope.publishAfterCommit({ type: 'credentialsRevoked', userId });
-  return true;
 }

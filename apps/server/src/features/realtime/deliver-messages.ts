@@ -2,6 +2,7 @@ import type { MessageAddedFrame } from '@potluck/contract/socket';
 import { isPermitted } from '@potluck/domain/permissions';
 import { sql } from 'kysely';
 import type { ParticipantRow } from '../../database/tables/events';
+import { getBlockerUserId } from '../../infrastructure/authentication';
 import { getPermissionSubject } from '../../infrastructure/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { selectMessages, serializeMessage } from '../chat/message-query';
@@ -68,7 +69,8 @@ export async function deliverMessages(
         const subject = getPermissionSubject(recipient, connection.principal);
         if (!recipient.credentials.includes(getCredential(connection))) continue;
         if (!isPermitted('viewChat', { subject, event: row, now })) continue;
-        const isAuthorBlocked = row.blockerUserIds.some((userId) => userId === recipient.userId);
+        const blockerUserId = getBlockerUserId(connection.principal);
+        const isAuthorBlocked = row.blockerUserIds.some((userId) => userId === blockerUserId);
         sendFrameText(connection, isAuthorBlocked ? serializeFrame(true) : frameText);
       }
     }

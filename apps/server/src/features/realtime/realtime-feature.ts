@@ -77,6 +77,10 @@ export const realtimeFeature: Feature = {
     const registry = new ConnectionRegistry();
     await app.register(fastifyWebsocket, {
       options: { maxPayload: MAX_CLIENT_FRAME_BYTES },
+      errorHandler({ message }, socket, request) {
+        request.log.info({ reason: message }, 'socket closed after a client error');
+        socket.terminate();
+      },
       // A close handshake with a silent client would delay shutdown by 30 seconds.
       async preClose() {
         for (const { socket } of registry.listConnections()) socket.terminate();

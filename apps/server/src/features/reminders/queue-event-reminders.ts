@@ -2,7 +2,9 @@ import { getLocalDate } from '@potluck/domain/event-time';
 import { isEventReminderDue } from '@potluck/domain/reminders';
 import dayjs from 'dayjs';
 import { sql } from 'kysely';
+import { runTransaction } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { setBackgroundLockTimeout } from '../notifications/lock-timeout';
 import { INITIAL_CHANNEL_SQL, IS_REACHABLE_SQL } from '../notifications/queue-guest-notifications';
 
 const LOOKAHEAD_HOURS = 48;
@@ -13,9 +15,9 @@ const MINIMUM_RSVP_AGE_MINUTES = 30;
  * Queues the day-before reminders that are due. The key holds the event's local date, so each guest
  * gets one, and another only if the event moves to a different day.
  */
-export async function queueEventReminders({ database, clock }: ServerContext): Promise<void> {
-  const now = clock.getNow();
-  const events = await database
+export async function queueEventReminders(context: ServerContext): Promise<void> {
+  const now = context.clock.getNow();
+  const events = await context.database
     .selectFrom('event')
     .select(['id', 'startsAt', 'timeZone'])
     .where('status', '=', sql.lit('active'))
@@ -25,7 +27,7 @@ export async function queueEventReminders({ database, clock }: ServerContext): P
   const dueEvents = events.filter((event) => isEventReminderDue(event, now));
   if (dueEvents.length === 0) return;
 
-  await sql`
+  const insertion = sql`
     insert into notification (
       type, participant_id, actor_id, deduplication_key, channel, sms_quota, created_at, next_attempt_at, details)
     select 'event-reminder', participant.id, host.id, due.key, ${INITIAL_CHANNEL_SQL}, 'eventSms', ${now}, ${now},
@@ -45,5 +47,9 @@ export async function queueEventReminders({ database, clock }: ServerContext): P
         select from notification where participant_id = participant.id and deduplication_key = due.key)
     order by participant.id
     on conflict do nothing
-  `.execute(database);
+  `;
+  await runTransaction(context, async ({ transaction }) => {
+    await setBackgroundLockTimeout(transaction);
+    await insertion.execute(transaction);
+  });
 }

@@ -15,6 +15,7 @@ import Fastify, {
 import helmet from 'helmet';
 import pino from 'pino';
 import type { Config } from '../config';
+import { closeUnupgradedConnection } from './close-unupgraded-connection';
 import { drainConnectionsOnClose } from './drain-connections';
 import { sendErrorResponse } from './error-handler';
 import { registerWriteLimit } from './write-limit';
@@ -57,7 +58,10 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
     connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
     // A request that is already on an open connection at shutdown is served.
     return503OnClosing: false,
-    frameworkErrors: sendErrorResponse,
+    frameworkErrors(error, request, reply) {
+      closeUnupgradedConnection(request, reply);
+      sendErrorResponse(error, request, reply);
+    },
   });
   drainConnectionsOnClose(app);
   app.setErrorHandler<FastifyError>(sendErrorResponse);
@@ -103,9 +107,10 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  app.addHook('onRequest', (request, reply, done) => {
+    closeUnupgradedConnection(request, reply);
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
   await app.register(fastifyCookie);
   await app.register(fastifyMultipart, {
     limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 10, fieldSize: 1024 },

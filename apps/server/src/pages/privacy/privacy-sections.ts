@@ -25,6 +25,7 @@ export const PRIVACY_SECTIONS = [
       'Only an event’s hosts see its guests’ phone numbers and who has which dietary need. Other guests see totals.',
       'Being invited reveals nothing about your account. Your profile name and photo appear in an event only after you take part in it while signed in.',
       'Anyone with your personal link can act as you in that event, and anyone with a group link can join it. A link’s preview shows the event’s name, date and cover.',
+      'Anyone who can read the texts to your number can sign in as you. Delete your account before you give up the number.',
       'The people who run this service can reach stored data, and they read what is reported to them.',
     ],
   },

@@ -103,3 +103,17 @@ test('the error 21610 is remembered as an opt-out, from a response or a callback
     expect((await getRow()).deliveryStatus).toBe('optedOut');
   }
 });
+
+test('YES undoes STOP, in a callback whose signed URL includes the default port', async () => {
+  const phone = generatePhone();
+  await postCallback(INBOUND_WEBHOOK_URL, { From: phone, Body: 'STOP' });
+  await server.app.inject({
+    method: 'POST',
+    url: '/api/sms-callbacks',
+    ...buildTwilioCallback(`${TEST_PUBLIC_URL}:443/api/sms-callbacks`, {
+      From: phone,
+      Body: 'Yes',
+    }),
+  });
+  expect(await isSmsOptedOut(server.database, phone)).toBe(false);
+});
