@@ -54,7 +54,7 @@ export class TestDevice {
   async stop() {
     for (const unsubscribe of this.unsubscribeCallbacks.splice(0)) unsubscribe();
     this.runtime?.stop();
-    await Promise.all(this.network.pendingDeliveries);
+    await Promise.allSettled(this.network.pendingDeliveries);
   }
 
   async restart() {

@@ -4,6 +4,7 @@ import { string } from 'yup';
 import type { PhotoStorage } from '../infrastructure/photo-storage';
 import { readSettings, StartupError, type Environment } from '../infrastructure/settings';
 import { DiskPhotoStorage } from './disk-photo-storage';
+import { readProviderTimeoutMs } from './provider-timeout';
 import { S3PhotoStorage } from './s3-photo-storage';
 
 async function createDiskStorage(directory: string): Promise<PhotoStorage> {
@@ -26,6 +27,7 @@ function createS3Storage(environment: Environment, bucketUrl: string): PhotoStor
     region: settings.S3_REGION,
     accessKeyId: settings.S3_ACCESS_KEY_ID,
     secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+    timeoutMs: readProviderTimeoutMs(environment),
   });
 }
 

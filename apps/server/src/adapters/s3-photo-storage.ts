@@ -2,7 +2,6 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
 import type { PhotoStorage } from '../infrastructure/photo-storage';
 
-const DEFAULT_TIMEOUT_MS = 30_000;
 const MAX_ATTEMPT_COUNT = 4;
 const RETRY_DELAY_MS = 100;
 
@@ -12,7 +11,7 @@ export interface S3PhotoStorageOptions {
   region: string;
   accessKeyId: string;
   secretAccessKey: string;
-  timeoutMs?: number;
+  timeoutMs: number;
 }
 
 class S3RequestError extends Error {
@@ -31,11 +30,7 @@ export class S3PhotoStorage implements PhotoStorage {
   private readonly bucketUrl: string;
   private readonly timeoutMs: number;
 
-  constructor({
-    bucketUrl,
-    timeoutMs = DEFAULT_TIMEOUT_MS,
-    ...credentials
-  }: S3PhotoStorageOptions) {
+  constructor({ bucketUrl, timeoutMs, ...credentials }: S3PhotoStorageOptions) {
     this.client = new AwsClient({ ...credentials, service: 's3' });
     this.bucketUrl = bucketUrl.replace(/\/$/, '');
     this.timeoutMs = timeoutMs;

@@ -10,6 +10,7 @@ import { gunzipSync } from 'node:zlib';
 export async function startFakeHttpProvider(handleRequest) {
   const server = createServer(async (request, response) => {
     const { url, headers } = request;
+    provider.requestCount += 1;
     const bytes = await buffer(request).catch(() => null);
     if (!bytes || provider.fault === 'hang') return;
     if (provider.fault === 'reset') return request.socket.destroy();
@@ -22,6 +23,7 @@ export async function startFakeHttpProvider(handleRequest) {
   const provider = {
     url: `http://127.0.0.1:${server.address().port}`,
     fault: null,
+    requestCount: 0,
     async close() {
       server.close().closeAllConnections();
       await once(server, 'close');

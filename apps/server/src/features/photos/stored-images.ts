@@ -3,6 +3,7 @@ import { ApiError } from '@potluck/contract/errors';
 import dayjs from 'dayjs';
 import type { Transaction } from '../../database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { throwStorageUnavailable } from './images/image-errors';
 
 export const IMAGE_VARIANTS = ['full', 'thumbnail'] as const;
 export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
@@ -15,16 +16,12 @@ export interface ImageLocation {
   storageId: string;
 }
 
-export function buildStorageKey({ eventId, storageId }: ImageLocation, variant: ImageVariant): string {
+export function buildStorageKey(
+  { eventId, storageId }: ImageLocation,
+  variant: ImageVariant,
+): string {
   const directory = eventId ? `events/${eventId}` : 'avatars';
   return `${directory}/${storageId}${variant === 'thumbnail' ? '.thumbnail' : ''}.jpg`;
-}
-
-function throwStorageUnavailable({ logger }: ServerContext, error: unknown): never {
-  logger.error({ err: error }, 'photo storage failed');
-  throw new ApiError('PHOTO_STORAGE_UNAVAILABLE', 'photo storage is full or unreachable', {
-    retryAfterSeconds: 10,
-  });
 }
 
 /**
@@ -37,14 +34,20 @@ export async function writeImage(
   variants: Partial<Record<ImageVariant, Buffer>>,
 ): Promise<string> {
   const location = { eventId, storageId: randomUUID() };
-  const deleteAfter = dayjs(context.clock.getNow()).add(UNCOMMITTED_IMAGE_LIFETIME_MINUTES, 'minute').toDate();
-  await context.database.insertInto('unreferencedImage').values({ ...location, deleteAfter }).execute();
+  const deleteAfter = dayjs(context.clock.getNow())
+    .add(UNCOMMITTED_IMAGE_LIFETIME_MINUTES, 'minute')
+    .toDate();
+  await context.database
+    .insertInto('unreferencedImage')
+    .values({ ...location, deleteAfter })
+    .execute();
   await Promise.all(
     IMAGE_VARIANTS.map(async (variant) => {
       const content = variants[variant];
-      if (content) await context.photoStorage.writeFile(buildStorageKey(location, variant), content);
+      if (content)
+        await context.photoStorage.writeFile(buildStorageKey(location, variant), content);
     }),
-  ).catch((error: unknown) => throwStorageUnavailable(context, error));
+  ).catch((error: unknown) => throwStorageUnavailable(context.logger, error));
   return location.storageId;
 }
 
@@ -55,7 +58,11 @@ export async function retainImage(transaction: Transaction, storageId: string): 
     .where('hasDeletionStarted', '=', false)
     .returning('storageId')
     .executeTakeFirstOrThrow(
-      () => new ApiError('SERVICE_UNAVAILABLE', `image ${storageId} expired before its upload committed`),
+      () =>
+        new ApiError(
+          'SERVICE_UNAVAILABLE',
+          `image ${storageId} expired before its upload committed`,
+        ),
     );
 }
 
@@ -66,7 +73,7 @@ export function readImage(
 ): Promise<Buffer | null> {
   return context.photoStorage
     .readFile(buildStorageKey(location, variant))
-    .catch((error: unknown) => throwStorageUnavailable(context, error));
+    .catch((error: unknown) => throwStorageUnavailable(context.logger, error));
 }
 
 /** `location` is the result of a lookup, and `undefined` when that found no row. */

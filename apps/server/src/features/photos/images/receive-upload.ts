@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { MultipartFile } from '@fastify/multipart';
 import { ApiError } from '@potluck/contract/errors';
 import type { FastifyRequest } from 'fastify';
-import { createImageTooLargeError } from './image-errors';
+import { createImageTooLargeError, throwStorageUnavailable } from './image-errors';
 
 const MAX_QUOTED_FILE_NAME_LENGTH = 100;
 
@@ -57,16 +57,20 @@ async function writeTemporaryFile(part: MultipartFile, handle: FileHandle): Prom
  * before it is written, so a killed process leaves no original behind.
  */
 export function createUploadReceiver(request: FastifyRequest): UploadReceiver {
+  function convertDiskError(error: unknown): never {
+    if (error instanceof ApiError) throw error;
+    throwStorageUnavailable(request.log, error);
+  }
   return async (handleFile) => {
     const temporaryPath = path.join(tmpdir(), `potluck-upload-${randomUUID()}`);
-    const handle = await open(temporaryPath, 'wx+', 0o600);
+    const handle = await open(temporaryPath, 'wx+', 0o600).catch(convertDiskError);
     let part: MultipartFile | undefined;
     try {
       await unlink(temporaryPath);
       // The parser never settles on a request that was aborted before it started.
       if (!request.raw.destroyed) part = await request.file().catch(() => undefined);
       if (part?.fieldname !== 'file') throw createMalformedUploadError();
-      return await handleFile(await writeTemporaryFile(part, handle));
+      return await handleFile(await writeTemporaryFile(part, handle).catch(convertDiskError));
     } catch (error) {
       if (error instanceof ApiError && error.statusCode < 500 && part?.filename) {
         error.message = `file "${part.filename.slice(0, MAX_QUOTED_FILE_NAME_LENGTH)}": ${error.message}`;

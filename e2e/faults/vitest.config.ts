@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+// Each worker opens up to 30 connections, and PostgreSQL allows 100 by default.
+const WORKER_COUNT = 3;
+
+export default defineConfig({
+  test: {
+    include: ['e2e/faults/*.test.ts'],
+    globalSetup: 'apps/server/testing/check-postgres.ts',
+    maxWorkers: WORKER_COUNT,
+    reporters: 'verbose',
+    testTimeout: 300_000,
+    hookTimeout: 60_000,
+  },
+});
