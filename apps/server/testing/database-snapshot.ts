@@ -17,15 +17,22 @@ export async function createDatabaseSnapshot(database) {
   await sql`create schema snapshot`.execute(database);
   await executePerTable((name) => `create table snapshot.${name} as table ${name}`);
 
+  async function listTablesWithRows(buildQuery) {
+    const result = await executePerTable(
+      (name) => `select '${name}' as table_name where exists (${buildQuery(name)})`,
+      ' union all ',
+    );
+    return result.rows.map(({ tableName }) => tableName);
+  }
+
   return {
-    async listChangedTables() {
-      const result = await executePerTable(
-        (name) => `select '${name}' as table_name where exists (
-          (table ${name} except table snapshot.${name}) union all (table snapshot.${name} except table ${name}))`,
-        ' union all ',
-      );
-      return result.rows.map(({ tableName }) => tableName);
-    },
+    listChangedTables: () =>
+      listTablesWithRows(
+        (name) =>
+          `(table ${name} except table snapshot.${name}) union all (table snapshot.${name} except table ${name})`,
+      ),
+    listTablesContaining: (text) =>
+      listTablesWithRows((name) => `select from ${name} where ${name}::text like '%${text}%'`),
     async restoreTables() {
       await executePerTable((name) => `delete from ${name}`);
       await executePerTable(
