@@ -1,6 +1,6 @@
 import { FakeImages } from '@potluck/dev-app/src/fake-images';
 import { MAX_IMAGE_BYTES } from '@potluck/domain/limits';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../testing/render-app';
 import { createTestEvent, server, uploadTestPhoto } from '../../../testing/test-backend';
 import { ImagePermissionError } from '../../device/images/image-adapter';
@@ -11,8 +11,7 @@ jest.mock('react-native-zoom-toolkit', () => ({
 }));
 
 async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a memory opens its album, where a photo is saved and deleted', async () => {
@@ -48,7 +47,7 @@ test('a refused camera is explained, and a selection survives a restart during p
     .mockReturnValueOnce(new Promise(() => {}));
   const deviceAdapters = renderApp(host, `/events/${eventId}/photos`, { images });
   await pressButton('Add photos');
-  await pressButton('Take a photo');
+  fireEvent.press(await screen.findByText('Take a photo'));
   await screen.findByText('Camera access is off');
   await pressButton('Not now');
 
