@@ -7,6 +7,7 @@ import type {
 import type { Item } from '@potluck/contract/items';
 import { buildParticipantAvatarUrl } from '@potluck/contract/photos';
 import { sql } from 'kysely';
+import { defineBatchedLookup } from '../../database/batched-lookup';
 import type { Database } from '../../database/database';
 import { formatInstantSql } from '../../database/format-instant';
 
@@ -68,11 +69,9 @@ interface SnapshotRow extends EventSnapshot {
 }
 
 /** One statement reads everything, so the parts agree with `eventVersion`. */
-export async function loadEventSnapshot(
-  database: Database,
-  eventId: string,
-): Promise<EventSnapshot | undefined> {
-  const { rows } = await sql<SnapshotRow>`
+const findSnapshotRow = defineBatchedLookup<{ eventId: string }, SnapshotRow>(
+  { eventId: 'uuid' },
+  sql`
     select ${EVENT_REVISION_SQL} as revision, version as event_version,
       json_build_object(
         'id', id, 'name', name, 'description', description, 'locationText', location_text,
@@ -87,9 +86,14 @@ export async function loadEventSnapshot(
       select id as host_participant_id, display_name as host_name
       from participant where event_id = event.id and role = 'host'
     ) as host
-    where id = ${eventId}
-  `.execute(database);
-  const [snapshot] = rows;
+    where id = input.event_id`,
+);
+
+export async function loadEventSnapshot(
+  database: Database,
+  eventId: string,
+): Promise<EventSnapshot | undefined> {
+  const snapshot = await findSnapshotRow(database, { eventId });
   for (const { publicFields, avatarId } of snapshot?.participants ?? []) {
     publicFields.avatarUrl = buildParticipantAvatarUrl(eventId, avatarId);
   }

@@ -1,23 +1,27 @@
 import { ApiError } from '@potluck/contract/errors';
 import { sql } from 'kysely';
+import { defineBatchedLookup } from '../../database/batched-lookup';
 import type { AuthenticatedLink } from '../../infrastructure/authentication';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { setSmsOptOut } from '../notifications/sms-opt-out';
 
+const findRecipientByToken = defineBatchedLookup<
+  { token: string },
+  { phone: string; isOptedOut: boolean }
+>(
+  { token: 'text' },
+  sql`
+    select phone, exists (select from sms_opt_out where phone = recipient.phone) as is_opted_out
+    from (
+      select coalesce(phone, (select phone from profile where id = participant.user_id)) as phone
+      from participant where sms_link_token = input.token
+    ) as recipient
+    where phone is not null`,
+);
+
 /** Returns the number that received `link` by SMS. A link that a host passed on has none. */
 export async function findSmsRecipient({ database }: ServerContext, link: AuthenticatedLink) {
-  if (!link.isSmsLink) return undefined;
-  const phoneSql = sql<string>`coalesce(participant.phone, profile.phone)`;
-  return database
-    .selectFrom('participant')
-    .leftJoin('profile', 'profile.id', 'participant.userId')
-    .select([
-      phoneSql.as('phone'),
-      sql<boolean>`exists (select from sms_opt_out where phone = ${phoneSql})`.as('isOptedOut'),
-    ])
-    .where('smsLinkToken', '=', link.token)
-    .where(phoneSql, 'is not', null)
-    .executeTakeFirst();
+  return link.isSmsLink ? findRecipientByToken(database, { token: link.token }) : undefined;
 }
 
 export async function setSmsOptOutByLink(

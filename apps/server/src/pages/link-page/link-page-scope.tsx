@@ -1,4 +1,5 @@
-import fastifyCompress from '@fastify/compress';
+import { constants as zlibConstants } from 'node:zlib';
+import fastifyCompress, { type FastifyCompressOptions } from '@fastify/compress';
 import fastifyFormbody from '@fastify/formbody';
 import { getErrorResponseMessage } from '@potluck/contract/error-wording';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -7,6 +8,16 @@ import { sendPage } from '../document/send-page';
 import { Cover } from './cover';
 import { setErrorStatus } from './form-submission';
 import { LINK_PAGE_STYLE_SHEET } from './link-page-styles';
+
+// Every page is personal, so it is compressed per request. The default levels save a tenth of the
+// bytes for more than twice the CPU, and a stream costs more than compressing a page in one call.
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  encodings: ['br', 'gzip'],
+  brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+  zlibOptions: { level: 1 },
+  syncThreshold: 128 * 1024,
+  globalDecompression: false,
+};
 
 function sendErrorPage(thrownError: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const error = convertToApiError(thrownError);
@@ -47,5 +58,5 @@ export async function configureLinkPageScope(app: FastifyInstance): Promise<void
   await app.register(fastifyFormbody, {
     parser: (text) => Object.fromEntries(new URLSearchParams(text)),
   });
-  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(fastifyCompress, COMPRESSION_OPTIONS);
 }
