@@ -10,5 +10,7 @@ const CHROMIUM_COMMANDS = [
 
 export function findChromiumPath(): string | undefined {
   const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
-  return commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  return commands
+    .map((command) => which.sync(command, { nothrow: true }))
+    .find((commandPath) => commandPath !== null);
 }
