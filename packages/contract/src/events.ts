@@ -3,12 +3,13 @@ import type { EventStatus } from '@potluck/domain/event-phase';
 import { isValidTimeZone } from '@potluck/domain/event-time';
 import { MAX_PARTICIPANTS_PER_EVENT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import type { ParticipantRole, Rsvp } from '@potluck/domain/participant';
-import { array, object, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import { declareJsonResponse, FILE_RESPONSE, type EndpointTable, type Versioned } from './endpoint';
 import {
   booleanSchema,
   createEnumSchema,
   createIntegerSchema,
+  createListSchema,
   createNameSchema,
   createTextSchema,
   idSchema,
@@ -73,7 +74,7 @@ export type CreateEventInput = InferType<typeof createEventSchema>;
 
 export const copyEventSchema = createEventSchema.shape({
   /** Participants of the source event to invite to the copy. Unknown ids are skipped. */
-  participantIds: array(idSchema.required()).max(MAX_PARTICIPANTS_PER_EVENT),
+  participantIds: createListSchema(idSchema.required(), MAX_PARTICIPANTS_PER_EVENT),
   /** The default is `true`. */
   shouldCopyItems: booleanSchema,
 });

@@ -1,5 +1,5 @@
 import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
-import { boolean, mixed, number, string, type Schema } from 'yup';
+import { array, boolean, mixed, number, string, type Schema } from 'yup';
 
 // Field schemas for JSON bodies. None coerces: the number 7 is not a name and "7" is not a count.
 
@@ -68,6 +68,13 @@ export function createQueryIntegerSchema(minimum: number, maximum = MAX_INTEGER_
 
 export function createEnumSchema<Value extends string>(values: readonly Value[]) {
   return createStringSchema().oneOf(values);
+}
+
+/** yup casts every element before it checks the length, so the excess is dropped first. */
+export function createListSchema<Element>(elementSchema: Schema<Element>, maxLength: number) {
+  return array(elementSchema)
+    .transform((list: unknown) => (Array.isArray(list) ? list.slice(0, maxLength + 1) : list))
+    .max(maxLength);
 }
 
 /** A map with some of `keys`. An unknown key is refused, because dropping it could hide an allergy. */

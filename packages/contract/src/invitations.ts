@@ -1,11 +1,12 @@
 import { MAX_PARTICIPANTS_PER_EVENT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { PARTICIPANT_ROLES } from '@potluck/domain/participant';
 import type { InvalidPhoneReason } from '@potluck/domain/phone-number';
-import { array, object, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import { declareJsonResponse, type EndpointTable, type Versioned } from './endpoint';
 import {
   booleanSchema,
   createEnumSchema,
+  createListSchema,
   createTextSchema,
   idSchema,
   phoneInputSchema,
@@ -48,7 +49,9 @@ export const inviteeSchema = object({
 export type Invitee = InferType<typeof inviteeSchema>;
 
 export const createInvitationsSchema = object({
-  invitees: array(inviteeSchema.required()).min(1).max(MAX_PARTICIPANTS_PER_EVENT).required(),
+  invitees: createListSchema(inviteeSchema.required(), MAX_PARTICIPANTS_PER_EVENT)
+    .min(1)
+    .required(),
   defaultRegion: regionSchema,
   /** `false` when the host sends the links from their own phone. The default is `true`. */
   shouldSendSms: booleanSchema,
@@ -89,7 +92,9 @@ export const invitationEndpoints = {
     path: '/events/:eventId/participant-removals',
     access: 'participant',
     bodySchema: object({
-      participantIds: array(idSchema.required()).min(1).max(MAX_PARTICIPANTS_PER_EVENT).required(),
+      participantIds: createListSchema(idSchema.required(), MAX_PARTICIPANTS_PER_EVENT)
+        .min(1)
+        .required(),
     }),
     response: declareJsonResponse<Versioned>(),
   },

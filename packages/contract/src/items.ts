@@ -11,11 +11,12 @@ import {
   MAX_SERVING_COUNT_PER_UNIT,
   MAX_TEXT_LENGTH,
 } from '@potluck/domain/limits';
-import { array, object, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import { declareJsonResponse, type EndpointTable, type Versioned } from './endpoint';
 import {
   createEnumSchema,
   createIntegerSchema,
+  createListSchema,
   createNameSchema,
   createRecordSchema,
   createTextSchema,
@@ -71,13 +72,15 @@ export const createItemSchema = updateItemSchema.shape({
 export type CreateItemInput = InferType<typeof createItemSchema>;
 
 export const createItemsSchema = object({
-  items: array(createItemSchema.required()).min(1).max(MAX_ITEMS_PER_EVENT).required(),
+  items: createListSchema(createItemSchema.required(), MAX_ITEMS_PER_EVENT).min(1).required(),
 });
 
 export const resizeItemsSchema = object({
-  items: array(createItemSchema.pick(['id', 'quantityNeeded']).required())
+  items: createListSchema(
+    createItemSchema.pick(['id', 'quantityNeeded']).required(),
+    MAX_ITEMS_PER_EVENT,
+  )
     .min(1)
-    .max(MAX_ITEMS_PER_EVENT)
     .required(),
 });
 export type ResizeItemsInput = InferType<typeof resizeItemsSchema>;
@@ -87,7 +90,7 @@ export const setItemClaimSchema = object({
   quantity: claimQuantitySchema.required(),
   dishName: createTextSchema(MAX_TEXT_LENGTH.dishName),
   servingCountPerUnit: servingCountSchema,
-  suitableDiets: array(createEnumSchema(DIETS).required()).max(DIETS.length),
+  suitableDiets: createListSchema(createEnumSchema(DIETS).required(), DIETS.length),
   allergenDeclarations: createRecordSchema(
     ALLERGENS,
     createEnumSchema(ALLERGEN_DECLARATION_VALUES).required(),

@@ -1,9 +1,15 @@
 import { RSVP_CHOICES } from '@potluck/domain/participant';
 import type { Principal } from '@potluck/domain/principal';
-import { array, object, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import { declareJsonResponse, type EndpointTable, type Versioned } from './endpoint';
 import type { EventHeader } from './event-detail';
-import { createEnumSchema, displayNameSchema, idSchema, linkTokenSchema } from './fields';
+import {
+  createEnumSchema,
+  createListSchema,
+  displayNameSchema,
+  idSchema,
+  linkTokenSchema,
+} from './fields';
 
 export const LINK_ERROR_STATUSES = {
   /** The token is unknown, revoked or replaced. */
@@ -59,7 +65,7 @@ export type JoinWithNameInput = InferType<typeof joinWithNameSchema>;
 
 /** A phone sends the personal links that it holds. A browser's are in its cookies. */
 const heldLinksSchema = object({
-  tokens: array(linkTokenSchema.required()).max(MAX_LINK_TOKENS_PER_REQUEST),
+  tokens: createListSchema(linkTokenSchema.required(), MAX_LINK_TOKENS_PER_REQUEST),
 });
 
 export const linkEndpoints = {

@@ -131,6 +131,11 @@ test.each([
   await expectRefusal(endpointName, replaceBodyField(endpointName, path, `"${id}"`), statusCode);
 });
 
+test('a refused join by a participant leaves the event version unchanged', async () => {
+  const overrides = replaceBodyField('joinEventWithAccount', ['rsvp'], '"declined"');
+  await expectRefusal('joinEventWithAccount', overrides, 403);
+});
+
 test('an upload refuses a body that is not a complete multipart form with a file', async () => {
   const partHeader = '--b\r\nContent-Disposition: form-data; name="file"';
   for (const endpointName of listEndpointNames(({ isUpload }) => isUpload)) {

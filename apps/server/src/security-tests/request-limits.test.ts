@@ -1,3 +1,4 @@
+import { createItemsSchema } from '@potluck/contract/items';
 import { expect, test } from 'vitest';
 import { createItemScenario } from '../../testing/test-items';
 import { createTestServer } from '../../testing/test-server';
@@ -60,9 +61,14 @@ test.each([
 );
 
 test('a list of more invitees than an event can hold is refused with the limit', async () => {
-  const body = { invitees: Array(80_000).fill({}) };
+  const body = { invitees: Array(1001).fill({ displayName: 'June' }) };
   expect(await host.sendRequest('createInvitations', { eventId, body })).toMatchObject({
     statusCode: 400,
     body: { message: expect.stringMatching(/^invitees .* 1000 items$/) },
   });
+});
+
+test('the elements of a list past its limit are not processed', () => {
+  const { items } = createItemsSchema.cast({ items: Array(80_000).fill({}) }, { assert: false });
+  expect(items).toHaveLength(501);
 });

@@ -1,13 +1,33 @@
 import { authEndpoints } from '@potluck/contract/auth';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { authenticateSession } from '../../infrastructure/authentication';
 import type { Feature } from '../../infrastructure/feature';
-import { clearSessionCookie, setSessionCookie } from '../../infrastructure/http/credential-cookies';
+import {
+  clearSessionCookie,
+  readSessionCookie,
+  setSessionCookie,
+} from '../../infrastructure/http/credential-cookies';
 import { defineRoute } from '../../infrastructure/http/define-route';
 import { hasAllowedOrigin } from '../../infrastructure/http/request-principal';
 import { SECONDS_PER_HOUR } from '../../infrastructure/rate-limit';
+import type { ServerContext } from '../../infrastructure/server-context';
 import { pruneAuthRecords } from './prune-auth-records';
 import { requestCode } from './request-code';
 import { revokeSessions } from './sessions';
 import { verifyCode } from './verify-code';
+
+/** The browser could no longer sign out of the session whose cookie is overwritten, so it ends. */
+async function replaceCookieSession(
+  context: ServerContext,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  token: string,
+): Promise<void> {
+  const previousToken = readSessionCookie(request, context.config);
+  const previousSession = previousToken && (await authenticateSession(context, previousToken));
+  if (previousSession) await revokeSessions(context, previousSession, 'current');
+  setSessionCookie(reply, context.config, token);
+}
 
 export const authFeature: Feature = {
   routes: [
@@ -18,7 +38,7 @@ export const authFeature: Feature = {
       const session = await verifyCode(context, body, request.ip);
       // Only the browser build sends `Origin`; a phone keeps the token in secure storage.
       if (hasAllowedOrigin(context.config, request))
-        setSessionCookie(reply, context.config, session.token);
+        await replaceCookieSession(context, request, reply, session.token);
       return session;
     }),
     defineRoute(authEndpoints.signOut, async ({ context, session, reply }) => {

@@ -12,12 +12,12 @@ import { openTestSocket } from '../../../testing/test-socket';
 
 const server = await createTestServer();
 
-async function signInBrowser() {
+async function signInBrowser(cookie = '') {
   const phone = generatePhone();
   await server.anonymous.callApi('requestCode', { body: { phone } });
   const { headers } = await server.anonymous.sendRequest('verifyCode', {
     body: { phone, code: server.smsSender.findLatestSignInCode(phone) },
-    headers: { origin: TEST_PUBLIC_URL },
+    headers: { origin: TEST_PUBLIC_URL, cookie },
   });
   return headers['set-cookie'];
 }
@@ -56,7 +56,7 @@ test('a token with another subject or no signature is refused', async () => {
 
 test('the session cookie is HttpOnly and needs a matching Origin on writes and on the socket', async () => {
   const setCookieHeader = await signInBrowser();
-  expect(setCookieHeader).toMatch(/HttpOnly; Secure; SameSite=Lax/);
+  expect(setCookieHeader).toMatch(/^__Host-.*Path=\/; HttpOnly; Secure; SameSite=Lax/);
   const cookie = setCookieHeader.split(';')[0];
   const body = { displayName: 'Mei' };
 
@@ -69,6 +69,14 @@ test('the session cookie is HttpOnly and needs a matching Origin on writes and o
   const sameOriginClient = createTestClient(server.app, { cookie, origin: TEST_PUBLIC_URL });
   expect(await sameOriginClient.getOutcome('updateProfile', { body })).toBe('OK');
   await openTestSocket(server, sameOriginClient);
+});
+
+test('signing in again in one browser revokes the session that it replaces', async () => {
+  const [cookie] = (await signInBrowser()).split(';');
+  await signInBrowser(cookie);
+  expect(await server.anonymous.getOutcome('getProfile', { headers: { cookie } })).toBe(
+    'UNAUTHENTICATED',
+  );
 });
 
 test('a request meant for another principal is refused', async () => {

@@ -16,8 +16,10 @@ import {
 import type { ServerContext } from '../../infrastructure/server-context';
 import { requireParticipantCapacity } from '../invitations/insert-invitations';
 import { notifyRsvpReceived } from '../notifications/notify-rsvp-received';
+import { lockProfile } from '../profile/get-profile';
 import { setRsvp } from '../rsvp/set-rsvp';
-import { findAccountParticipant } from './account-participant';
+import { findAccountParticipant, isAccountParticipant } from './account-participant';
+import { requireEventPreview } from './group-link';
 import { findIssuedToken, storeIssuedToken } from './issued-tokens';
 import { createLinkNotFoundError } from './link-errors';
 
@@ -104,16 +106,22 @@ export async function joinEventWithAccount(
   ipAddress: string,
   { token, rsvp }: JoinWithAccountInput,
 ) {
-  const { event, wasParticipant } = await runTransaction(context, async (scope) => {
+  const { userId } = session;
+  const { id: eventId } = await requireEventPreview(context, token);
+
+  async function addAccount(scope: TransactionScope) {
     const event = await lockEventByGroupLink(scope, token);
-    const participant = await findAccountParticipant(scope.transaction, event.id, session.userId);
+    await lockProfile(scope.transaction, userId, 'share');
+    const participant = await findAccountParticipant(scope.transaction, eventId, userId);
     if (participant?.removedAt)
-      throw new ApiError('PARTICIPANT_REMOVED', `the caller was removed from event ${event.id}`);
-    if (!participant)
-      await addParticipant(scope, event, { userId: session.userId, rsvp, ipAddress });
-    return { event, wasParticipant: participant !== undefined };
-  });
-  const eventId = event.id;
-  if (!wasParticipant) return { eventId, eventVersion: event.version };
-  return { eventId, ...(await setRsvp(context, { principal: session, eventId }, 'me', { rsvp })) };
+      throw new ApiError('PARTICIPANT_REMOVED', `the caller was removed from event ${eventId}`);
+    if (participant) return null;
+    await addParticipant(scope, event, { userId, rsvp, ipAddress });
+    return { eventVersion: event.version };
+  }
+
+  const isParticipant = await isAccountParticipant(context.database, eventId, userId);
+  const result = isParticipant ? null : await runTransaction(context, addAccount);
+  const caller = { principal: session, eventId };
+  return { eventId, ...(result ?? (await setRsvp(context, caller, 'me', { rsvp }))) };
 }

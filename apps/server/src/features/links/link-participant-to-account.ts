@@ -8,6 +8,7 @@ import { copyProfileToParticipant } from '../../infrastructure/event-command/cop
 import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { markParticipantsRemoved } from '../invitations/remove-participants';
+import { lockProfile } from '../profile/get-profile';
 import { findAccountParticipant } from './account-participant';
 import { createLinkNotFoundError } from './link-errors';
 import { mergeActorIntoParticipant } from './merge-participants';
@@ -80,6 +81,7 @@ export async function linkParticipantToAccount(
     async (command) => {
       const { transaction, actor } = command;
       if (!actor.phone && actor.userId === userId) return { eventId };
+      await lockProfile(transaction, userId, 'share');
       const accountParticipant = await findAccountParticipant(transaction, eventId, userId);
       if (actor.phone || actor.userId) {
         throw new ApiError(

@@ -30,12 +30,12 @@ export const linksFeature: Feature = {
     defineRoute(
       linkEndpoints.listLinkableParticipants,
       async ({ context, session, body, request }) => {
-        const tokens = listRequestLinkTokens(request, body.tokens);
+        const tokens = listRequestLinkTokens(context, request, body.tokens);
         return { participants: await listLinkableParticipants(context, session, tokens) };
       },
     ),
     defineRoute(linkEndpoints.linkParticipantToAccount, ({ context, session, body, request }) => {
-      const tokens = listRequestLinkTokens(request, body.tokens);
+      const tokens = listRequestLinkTokens(context, request, body.tokens);
       return linkParticipantToAccount(context, session, { ...body, tokens });
     }),
     defineRoute(linkEndpoints.getGroupLink, ({ context, caller }) => getGroupLink(context, caller)),

@@ -1,11 +1,9 @@
 import { LINK_TOKEN_PATTERN } from '@potluck/contract/fields';
 import type { FastifyRequest } from 'fastify';
 import type { AuthenticatedSession } from '../../infrastructure/authentication';
-import { getLinkCookieName } from '../../infrastructure/http/credential-cookies';
+import { readAllLinkCookies } from '../../infrastructure/http/credential-cookies';
 import { findRequestPrincipal } from '../../infrastructure/http/request-principal';
 import type { ServerContext } from '../../infrastructure/server-context';
-
-const LINK_COOKIE_PREFIX = getLinkCookieName('');
 
 export async function findRequestSession(
   context: ServerContext,
@@ -17,11 +15,11 @@ export async function findRequestSession(
 
 /** Returns the personal link tokens of the request's cookies, and `bodyTokens`. */
 export function listRequestLinkTokens(
+  { config }: ServerContext,
   request: FastifyRequest,
   bodyTokens: string[] = [],
 ): string[] {
-  const cookieTokens = Object.entries(request.cookies).flatMap(([name, token = '']) =>
-    name.startsWith(LINK_COOKIE_PREFIX) && LINK_TOKEN_PATTERN.test(token) ? token : [],
+  return [...readAllLinkCookies(request, config), ...bodyTokens].filter((token) =>
+    LINK_TOKEN_PATTERN.test(token),
   );
-  return [...cookieTokens, ...bodyTokens];
 }

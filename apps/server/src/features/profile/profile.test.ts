@@ -11,6 +11,7 @@ import {
   signInUser,
 } from '../../../testing/test-data';
 import { createTestImage, createUploadForm, uploadTestPhoto } from '../../../testing/test-images';
+import { enableTestGroupLink, joinByName } from '../../../testing/test-links';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
 
@@ -203,12 +204,21 @@ test('deletion that races with the user’s own writes gives no server error and
       timeZone: 'UTC',
     };
 
+    const otherEvent = await createTestEvent(server);
+    const { linkToken, participantId } = await joinByName(server, otherEvent);
+    const token = await enableTestGroupLink(otherEvent);
+
     const responses = await Promise.all([
       user.sendRequest('deleteProfile'),
       user.sendRequest('deleteProfile'),
       user.sendRequest('setRsvp', { eventId: testEvent.eventId, body: { rsvp: 'going' } }),
       user.sendRequest('createEvent', { body: newEvent }),
       user.sendRequest('updateProfile', { body: { displayName: 'Quillon Marsh' } }),
+      user.sendRequest('joinEventWithAccount', { body: { token, rsvp: 'going' } }),
+      user.sendRequest('linkParticipantToAccount', {
+        body: { tokens: [linkToken], participantId },
+      }),
+      user.sendRequest('registerPushDevice', { body: { token, platform: 'ios' } }),
     ]);
     expect(responses.filter(({ statusCode }) => statusCode >= 500)).toEqual([]);
   }

@@ -1,5 +1,5 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { AuthenticatedLink } from '../authentication';
 import type { Config } from '../config';
 import { SECONDS_PER_DAY } from '../rate-limit';
@@ -13,22 +13,50 @@ export function getLinkCookieName(eventId: string): string {
   return `potluck_link_${eventId}`;
 }
 
-function getCookieOptions({ publicUrl }: Config): CookieSerializeOptions {
+function isHttps({ publicUrl }: Config): boolean {
+  return publicUrl.startsWith('https:');
+}
+
+/** No sibling domain can set a cookie with this prefix. Browsers accept it only over HTTPS. */
+function addHostPrefix(config: Config, cookieName: string): string {
+  return isHttps(config) ? `__Host-${cookieName}` : cookieName;
+}
+
+function getCookieOptions(config: Config): CookieSerializeOptions {
   return {
     path: '/',
     httpOnly: true,
     sameSite: 'lax',
-    secure: publicUrl.startsWith('https:'),
+    secure: isHttps(config),
     maxAge: COOKIE_LIFETIME_SECONDS,
   };
 }
 
+export function readSessionCookie(request: FastifyRequest, config: Config): string | undefined {
+  return request.cookies[addHostPrefix(config, SESSION_COOKIE_NAME)];
+}
+
 export function setSessionCookie(reply: FastifyReply, config: Config, token: string): void {
-  reply.setCookie(SESSION_COOKIE_NAME, token, getCookieOptions(config));
+  reply.setCookie(addHostPrefix(config, SESSION_COOKIE_NAME), token, getCookieOptions(config));
 }
 
 export function clearSessionCookie(reply: FastifyReply, config: Config): void {
-  reply.clearCookie(SESSION_COOKIE_NAME, getCookieOptions(config));
+  reply.clearCookie(addHostPrefix(config, SESSION_COOKIE_NAME), getCookieOptions(config));
+}
+
+export function readLinkCookie(
+  request: FastifyRequest,
+  config: Config,
+  eventId: string,
+): string | undefined {
+  return request.cookies[addHostPrefix(config, getLinkCookieName(eventId))];
+}
+
+export function readAllLinkCookies(request: FastifyRequest, config: Config): string[] {
+  const namePrefix = addHostPrefix(config, getLinkCookieName(''));
+  return Object.entries(request.cookies).flatMap(
+    ([name, token]) => (name.startsWith(namePrefix) && token) || [],
+  );
 }
 
 export function setLinkCookie(
@@ -36,5 +64,6 @@ export function setLinkCookie(
   config: Config,
   link: Pick<AuthenticatedLink, 'eventId' | 'token'>,
 ): void {
-  reply.setCookie(getLinkCookieName(link.eventId), link.token, getCookieOptions(config));
+  const cookieName = addHostPrefix(config, getLinkCookieName(link.eventId));
+  reply.setCookie(cookieName, link.token, getCookieOptions(config));
 }

@@ -8,7 +8,7 @@ import {
 import type { Config } from '../config';
 import { findActor } from '../event-access';
 import type { ServerContext } from '../server-context';
-import { getLinkCookieName, SESSION_COOKIE_NAME } from './credential-cookies';
+import { readLinkCookie, readSessionCookie } from './credential-cookies';
 
 export function isWriteRequest(request: FastifyRequest): boolean {
   return request.method !== 'GET' && request.method !== 'HEAD';
@@ -46,8 +46,8 @@ export async function findRequestPrincipal(
       : authenticateSession(context, token);
   }
 
-  const sessionToken = request.cookies[SESSION_COOKIE_NAME];
-  const linkToken = eventId && request.cookies[getLinkCookieName(eventId)];
+  const sessionToken = readSessionCookie(request, context.config);
+  const linkToken = eventId && readLinkCookie(request, context.config, eventId);
   if (!sessionToken && !linkToken) return null;
   if (isWriteRequest(request) || upgrade) requireAllowedOrigin(context.config, request);
 

@@ -12,7 +12,7 @@ function GuestNames({ label, participants }: { label: string; participants: Part
   const unlistedCount = participants.length - names.length;
   return (
     <p>
-      <b>{label}:</b> {names.join(', ')}
+      <b>{label}:</b> {names.map((name, index) => [index > 0 && ', ', <bdi>{name}</bdi>])}
       {unlistedCount > 0 && ` and ${unlistedCount} more`}
     </p>
   );

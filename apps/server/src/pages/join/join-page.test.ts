@@ -58,7 +58,7 @@ test('a browser that opened a personal link is led back to it', async () => {
 
 test('a signed-in visitor joins with the account, and no other site can submit the form', async () => {
   const { testEvent, url } = await createGroupLink();
-  const cookie = `${SESSION_COOKIE_NAME}=${(await signInUser(server, 'Mei')).token}`;
+  const cookie = `__Host-${SESSION_COOKIE_NAME}=${(await signInUser(server, 'Mei')).token}`;
   const fields = { rsvp: 'going', displayName: 'Sam' };
   for (const headers of [{ cookie }, {}]) {
     const foreignResponse = await submitForm(server, url, fields, {

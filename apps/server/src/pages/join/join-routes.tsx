@@ -11,7 +11,7 @@ import { requireEventPreview } from '../../features/links/group-link';
 import { joinEventWithAccount, joinEventWithName } from '../../features/links/join-event';
 import { findRequestSession } from '../../features/links/request-credentials';
 import { authenticateLink } from '../../infrastructure/authentication';
-import { getLinkCookieName, setLinkCookie } from '../../infrastructure/http/credential-cookies';
+import { readLinkCookie, setLinkCookie } from '../../infrastructure/http/credential-cookies';
 import { requireAllowedOrigin } from '../../infrastructure/http/request-principal';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { createFormFailure, type FormFailure, type FormFields } from '../link-page/form-submission';
@@ -46,7 +46,8 @@ async function identifyVisitor(context: ServerContext, request: JoinRequest) {
   if (account && (await isAccountParticipant(context.database, event.id, account.session.userId))) {
     return { event, account, participantPath: `/events/${event.id}` };
   }
-  const link = await authenticateLink(context, request.cookies[getLinkCookieName(event.id)] ?? '');
+  const linkToken = readLinkCookie(request, context.config, event.id);
+  const link = await authenticateLink(context, linkToken ?? '');
   const participantPath =
     link?.eventId === event.id ? buildPersonalLinkUrl('', link.token) : undefined;
   return { event, account, participantPath };
