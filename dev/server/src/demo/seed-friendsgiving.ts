@@ -40,6 +40,10 @@ async function seedGuests(demo: DemoContext, { host, inviteGuest }: DemoEvent) {
   setHoursBeforeSeedTime(demo, 25);
   await host.callApi('sendReminders', { participantId: iris.participantId });
   await demo.jobRunner.runPendingJobs();
+  const [latestNotification] = (await host.callApi('listNotifications')).notifications;
+  if (latestNotification)
+    await host.callApi('markNotificationsRead', { throughId: latestNotification.id });
+
   setHoursBeforeSeedTime(demo, 3);
   const noor = await inviteGuest('noor', {
     rsvp,
