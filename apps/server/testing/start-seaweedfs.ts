@@ -8,6 +8,7 @@ import { AwsClient } from 'aws4fetch';
 import { expect, vi } from 'vitest';
 
 const CREDENTIALS = { accessKeyId: 'test-access-key', secretAccessKey: 'test-secret-key' };
+const WAIT_OPTIONS = { timeout: 90_000, interval: 500 };
 const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap((service) => [
   `-${service}.port`,
   `-${service}.port.grpc`,
@@ -60,9 +61,22 @@ export async function startSeaweedFs() {
 
   const bucketUrl = `http://127.0.0.1:${ports[0]}/photos`;
   const client = new AwsClient({ ...CREDENTIALS, service: 's3', retries: 0 });
-  const createBucket = async () =>
-    expect((await client.fetch(bucketUrl, { method: 'PUT' })).status).toBe(200);
-  await vi.waitFor(createBucket, { timeout: 90_000, interval: 250 }).catch(async (error) => {
+  const sendPut = async (url, body) =>
+    expect((await client.fetch(url, { method: 'PUT', body })).status).toBe(200);
+  async function prepareBucket() {
+    await vi.waitFor(() => sendPut(bucketUrl), WAIT_OPTIONS);
+    // A new server fails simultaneous writes for about 20 seconds, while it allocates volumes.
+    await vi.waitFor(() => sendPut(`${bucketUrl}/probe`, 'content'), WAIT_OPTIONS);
+    const probeUrls = Array.from(
+      { length: 20 },
+      (_element, index) => `${bucketUrl}/probe-${index}`,
+    );
+    await vi.waitFor(
+      () => Promise.all(probeUrls.map((url) => sendPut(url, 'content'))),
+      WAIT_OPTIONS,
+    );
+  }
+  await prepareBucket().catch(async (error) => {
     await stopServer();
     throw error;
   });
