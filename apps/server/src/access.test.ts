@@ -4,6 +4,7 @@ import { createDatabaseSnapshot } from '../testing/database-snapshot';
 import { createPopulatedEvent } from '../testing/populated-event';
 import { createTestServer } from '../testing/test-server';
 import { buildValidRequest } from '../testing/valid-requests';
+import { loadEventSnapshot } from './features/event-detail/event-snapshot';
 
 const server = await createTestServer();
 const populatedEvent = await createPopulatedEvent(server);
@@ -126,6 +127,20 @@ const PRIVATE_VALUES = [
   ...linkTokenRows.flatMap(Object.values).filter(Boolean),
 ];
 
+async function loadEventData() {
+  return { ...(await loadEventSnapshot(server.database, populatedEvent.eventId)), revision: null };
+}
+
+const initialEventData = await loadEventData();
+
+/** Reads are cached by version, so a write that keeps the version must keep the data. */
+async function expectVersionedWrite() {
+  const eventData = await loadEventData();
+  if (eventData.eventVersion === initialEventData.eventVersion) {
+    expect(eventData).toEqual(initialEventData);
+  }
+}
+
 /** Also checks that a refusal changes nothing, and that no guest reads a private value. */
 async function collectStatusCodes(endpointName, requestOverrides = {}) {
   const statusCodes = {};
@@ -136,9 +151,10 @@ async function collectStatusCodes(endpointName, requestOverrides = {}) {
     });
     statusCodes[callerKind] = statusCode;
 
-    if (statusCode === 200 && endpoints[endpointName].method !== 'GET')
+    if (statusCode === 200 && endpoints[endpointName].method !== 'GET') {
+      await expectVersionedWrite();
       await snapshot.restoreTables();
-    else expect(await snapshot.listChangedTables(), callerKind).toEqual([]);
+    } else expect(await snapshot.listChangedTables(), callerKind).toEqual([]);
 
     if (callerKind === 'host' || callerKind === 'cohost') continue;
     const responseText = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
