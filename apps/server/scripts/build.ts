@@ -3,6 +3,7 @@ import { build } from 'esbuild';
 import packageJson from '../package.json' with { type: 'json' };
 
 // Workspace packages are TypeScript source, and Node cannot resolve dayjs's plugin paths.
+// Kysely and libphonenumber-js have hundreds of modules, which cost memory and start-up time.
 const BUNDLED_PACKAGE_PATTERN = /^(@potluck\/|dayjs$|kysely$|libphonenumber-js$)/;
 
 await rm('dist', { recursive: true, force: true });

@@ -1,5 +1,6 @@
 import type { CompiledQuery } from 'kysely';
 import type pg from 'pg';
+import { zipRecord } from './zip-record';
 
 const MAX_PREPARED_STATEMENT_COUNT = 500;
 const MAX_PREPARED_PARAMETER_COUNT = 32;
@@ -46,10 +47,5 @@ export async function sendStatement<Row>(client: pg.PoolClient, statement: State
     rowMode: 'array',
   });
   const keys = fields.map(getPropertyName);
-  function convertRow(values: unknown[]): Row {
-    const row: Record<string, unknown> = {};
-    keys.forEach((key, index) => (row[key] = values[index]));
-    return row as Row;
-  }
-  return { command, rowCount, rows: rows.map(convertRow) };
+  return { command, rowCount, rows: rows.map((values) => zipRecord<Row>(keys, values)) };
 }

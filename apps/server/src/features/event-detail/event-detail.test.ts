@@ -8,6 +8,8 @@ import {
 } from '../../../testing/test-data';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
+import { findSerializedSnapshot } from './event-snapshot';
+import { getEventSnapshot } from './event-snapshot-cache';
 
 const server = await createTestServer();
 
@@ -109,4 +111,34 @@ test('the query count does not depend on the number of guests or items', async (
     );
   }
   expect(queryCounts[1]).toBe(queryCounts[0]);
+});
+
+test('simultaneous reads of a changed event share one load', async () => {
+  const testEvent = await createTestEvent(server);
+  const { database } = server;
+  await testEvent.host.callApi('getEvent', testEvent);
+  const { eventVersion } = await createItem(testEvent);
+  const { revision } = await findSerializedSnapshot(database, { eventId: testEvent.eventId });
+
+  const queryCount = await server.countQueries(async () => {
+    const snapshots = await Promise.all(
+      Array.from({ length: 120 }, () => getEventSnapshot(database, testEvent.eventId, revision)),
+    );
+    expect(new Set(snapshots.map((snapshot) => snapshot.eventVersion))).toEqual(
+      new Set([eventVersion]),
+    );
+  });
+  expect(queryCount).toBe(1);
+});
+
+test("a read includes the caller's write while other reads are loading older versions", async () => {
+  const testEvent = await createTestEvent(server);
+  async function alternateWritesAndReads() {
+    for (let writeIndex = 0; writeIndex < 10; writeIndex += 1) {
+      const { eventVersion } = await createItem(testEvent);
+      const detail = await testEvent.host.callApi('getEvent', testEvent);
+      expect(detail.eventVersion).toBeGreaterThanOrEqual(eventVersion);
+    }
+  }
+  await Promise.all(Array.from({ length: 6 }, alternateWritesAndReads));
 });
