@@ -28,5 +28,7 @@ const NEEDS_BY_NAME_KEY = new Map(
 export function findRequestedNeed(
   item: Pick<ItemFields, 'name' | 'course'>,
 ): DietaryNeed | undefined {
-  return item.course === 'main' ? NEEDS_BY_NAME_KEY.get(getDishNameKey(item.name)) : undefined;
+  // Every key has this word, and inflecting a name costs far more than the test.
+  if (item.course !== 'main' || !/main/i.test(item.name)) return undefined;
+  return NEEDS_BY_NAME_KEY.get(getDishNameKey(item.name));
 }

@@ -11,7 +11,7 @@ import type { AuthenticatedLink } from '../../infrastructure/authentication';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { FormFailure, FormFields } from '../link-page/form-submission';
 import type { LinkPageView } from '../link-page/send-link-page';
-import { getTimeFormatOptions } from '../link-page/time-format';
+import { createTimeView } from '../link-page/time-format';
 import type { FormName } from './invitation-forms';
 
 /** The page has no script, so its state is in the URL. The values are only compared. */
@@ -92,8 +92,7 @@ export async function loadInvitationView(
     pageUrl: buildPersonalLinkUrl(context.config.publicUrl, link.token),
     pagePath: buildPersonalLinkUrl('', link.token),
     query: request.query,
-    now,
-    timeFormatOptions: getTimeFormatOptions(request, now),
+    ...createTimeView(request, detail.event, now),
     failure,
     isSmsOptedOut: smsRecipient?.isOptedOut,
     isPermitted: (action) =>

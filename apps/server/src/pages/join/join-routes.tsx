@@ -16,7 +16,7 @@ import { requireAllowedOrigin } from '../../infrastructure/http/request-principa
 import type { ServerContext } from '../../infrastructure/server-context';
 import { createFormFailure, type FormFailure, type FormFields } from '../link-page/form-submission';
 import { sendLinkPage } from '../link-page/send-link-page';
-import { getTimeFormatOptions } from '../link-page/time-format';
+import { createTimeView } from '../link-page/time-format';
 import { JoinPage } from './join-page';
 
 interface JoinRoute {
@@ -65,8 +65,7 @@ export function registerJoinRoutes(app: FastifyInstance, context: ServerContext)
     const view = {
       event,
       pageUrl,
-      now,
-      timeFormatOptions: getTimeFormatOptions(request, now),
+      ...createTimeView(request, event, now),
       failure,
     };
     return sendLinkPage(reply, view, <JoinPage view={view} accountName={account?.displayName} />);

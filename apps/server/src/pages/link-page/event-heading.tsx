@@ -1,4 +1,3 @@
-import { formatEventTimeRange } from '@potluck/domain/event-time-format';
 import type { ComponentChildren } from 'preact';
 import { Icon } from './icon';
 import type { LinkPageView } from './send-link-page';
@@ -11,7 +10,7 @@ interface EventHeadingProps {
 }
 
 export function EventHeading({ view, guestName, calendarLinks, location }: EventHeadingProps) {
-  const { event, timeFormatOptions } = view;
+  const { event, timeText } = view;
   return (
     <header>
       <div>
@@ -28,7 +27,7 @@ export function EventHeading({ view, guestName, calendarLinks, location }: Event
       <div class="row">
         <Icon name="calendar" />
         <div>
-          <b>{formatEventTimeRange(event, timeFormatOptions)}</b>
+          <b>{timeText}</b>
           <p class="muted">
             <time id="viewer-time" dateTime={event.startsAt} data-time-zone={event.timeZone} />
           </p>

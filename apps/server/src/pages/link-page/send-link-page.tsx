@@ -1,5 +1,4 @@
 import type { EventPreview } from '@potluck/contract/links';
-import { formatEventTimeRange, type TimeFormatOptions } from '@potluck/domain/event-time-format';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren } from 'preact';
 import { sendPage } from '../document/send-page';
@@ -7,19 +6,16 @@ import { Cover } from './cover';
 import { setErrorStatus, type FormFailure } from './form-submission';
 import { LINK_PAGE_STYLE_SHEET } from './link-page-styles';
 import { getPreviewImagePath, PREVIEW_IMAGE_SIZE } from './preview-images';
-import { VIEWER_TIME_SCRIPT } from './time-format';
+import { VIEWER_TIME_SCRIPT, type TimeView } from './time-format';
 
-export interface LinkPageView {
+export interface LinkPageView extends TimeView {
   event: EventPreview;
   pageUrl: string;
-  now: Date;
-  timeFormatOptions: TimeFormatOptions;
   failure?: FormFailure;
 }
 
 /** A preview reaches everyone who sees the link, so it has the name, date and cover only. */
-function LinkPreviewTags({ event, pageUrl, timeFormatOptions }: LinkPageView) {
-  const timeText = formatEventTimeRange(event, timeFormatOptions);
+function LinkPreviewTags({ event, pageUrl, timeText }: LinkPageView) {
   const properties = {
     site_name: 'Potluck',
     type: 'website',

@@ -1,4 +1,8 @@
-import type { TimeFormatOptions } from '@potluck/domain/event-time-format';
+import {
+  formatEventTimeRange,
+  type EventTime,
+  type TimeFormatOptions,
+} from '@potluck/domain/event-time-format';
 import type { FastifyRequest } from 'fastify';
 import { createInlineSource } from '../document/inline-source';
 
@@ -8,6 +12,18 @@ const LOCALE_PATTERN = /^[a-z]{2,3}(-[a-z]{4})?(-[a-z]{2})?\b/i;
 export function getTimeFormatOptions(request: FastifyRequest, now: Date): TimeFormatOptions {
   const requestedLocale = LOCALE_PATTERN.exec(request.headers['accept-language'] ?? '')?.[0];
   return { locale: requestedLocale ?? DEFAULT_LOCALE, now, isLong: true };
+}
+
+export interface TimeView {
+  now: Date;
+  timeFormatOptions: TimeFormatOptions;
+  /** The event's date and hours. */
+  timeText: string;
+}
+
+export function createTimeView(request: FastifyRequest, event: EventTime, now: Date): TimeView {
+  const timeFormatOptions = getTimeFormatOptions(request, now);
+  return { now, timeFormatOptions, timeText: formatEventTimeRange(event, timeFormatOptions) };
 }
 
 /** A request does not carry the viewer's time zone, so the browser fills in `#viewer-time`. */
