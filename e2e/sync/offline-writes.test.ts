@@ -115,6 +115,18 @@ test('a claim queued before a cancellation stays rejected until dismissed, and l
   expect(device.listEntries('rejected')).toEqual([]);
 });
 
+test('a delayed duplicate of a rejected write is rejected again, although it would now fit', async () => {
+  const { device, host, guest, eventId, itemId } = await createFixture();
+  const buildClaim = (quantity) => ({ eventId, itemId, body: { quantity } });
+  await host.callApi('setItemClaim', buildClaim(3));
+  const entryId = await device.enqueueWrite('setItemClaim', buildClaim(1));
+  await waitUntilSent(device);
+
+  await host.callApi('setItemClaim', buildClaim(0));
+  const duplicate = { ...buildClaim(1), headers: { 'idempotency-key': entryId } };
+  expect(await guest.getOutcome('setItemClaim', duplicate)).toBe('CLAIM_EXCEEDS_REMAINING');
+});
+
 test('a write that keeps failing holds back only its own event, until it is discarded', async () => {
   const fixture = await createFixture();
   const { device, guest, itemId } = fixture;

@@ -10,6 +10,7 @@ import {
   type PendingCommand,
 } from './event-command/execute-command';
 import { lockCommandEvents, undoVersionIncrement } from './event-command/lock-command-events';
+import { replayFirstResponse, storeRefusal } from './event-command/store-refusal';
 import { runTransaction } from './run-transaction';
 import type { ServerContext } from './server-context';
 
@@ -18,7 +19,7 @@ export type { EventCommand, EventCommandOptions };
 /**
  * The write path of an event. The event's row lock serializes all of its writes, so
  * `runOperation` may read, decide and write without further locks. A thrown error leaves no
- * effect. With an idempotency key the result is stored for the life of the event.
+ * effect. With an idempotency key the outcome is stored for the life of the event.
  */
 export function runEventCommand(
   context: ServerContext,
@@ -46,8 +47,8 @@ export async function runEventCommand(
     if (outcome?.status === 'rejected') throw outcome.reason;
     return outcome?.value ?? (await runInOwnTransaction(context, command));
   } catch (error) {
-    if (error instanceof RepeatedCommandError) return error.firstResponse;
-    throw error;
+    if (error instanceof RepeatedCommandError) return replayFirstResponse(error.firstResponse);
+    return storeRefusal(context.database, caller, error);
   }
 }
 

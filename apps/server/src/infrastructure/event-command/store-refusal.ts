@@ -1,0 +1,38 @@
+import { ApiError, type ErrorResponse } from '@potluck/contract/errors';
+import { getPrincipalKey } from '@potluck/domain/principal';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+import type { EventCaller } from '../event-access';
+
+/** Returns the stored result of a command, or throws its stored refusal. */
+export function replayFirstResponse(firstResponse: { refusal?: ErrorResponse }): object {
+  const { refusal } = firstResponse;
+  if (refusal) throw new ApiError(refusal.code, refusal.message, refusal.details);
+  return firstResponse;
+}
+
+/**
+ * Makes the refusal of a rolled-back command final for its key. Otherwise a delayed duplicate,
+ * from a timed-out attempt or a second browser tab, could succeed after the client's later writes.
+ * A duplicate that succeeded since the rollback holds the key, and its response is returned.
+ */
+export async function storeRefusal(
+  database: Database,
+  { eventId, principal, idempotencyKey }: EventCaller,
+  error: unknown,
+): Promise<object> {
+  const isFinal = error instanceof ApiError && error.statusCode < 429;
+  // Only a participant may add rows to an event.
+  if (!idempotencyKey || !isFinal || error.code === 'EVENT_NOT_FOUND') throw error;
+  const response = {
+    refusal: { code: error.code, message: error.message, details: error.details },
+  };
+  const { rows } = await sql<{ response: object }>`
+    insert into idempotency_record (event_id, principal_key, idempotency_key, response)
+    select id, ${getPrincipalKey(principal)}, ${idempotencyKey}, ${response} from event where id = ${eventId}
+    for share
+    on conflict (event_id, principal_key, idempotency_key) do update set response = idempotency_record.response
+    returning response
+  `.execute(database);
+  return replayFirstResponse(rows[0]?.response ?? response);
+}
