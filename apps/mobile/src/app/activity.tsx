@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../features/notifications/activity-screen')).ActivityScreen,
-}));
+export { ActivityScreen as default } from '../features/app-shell/lazy-screens';

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../features/profile/profile-setup-screen')).ProfileSetupScreen,
-}));
+export { ProfileSetupScreen as default } from '../features/app-shell/lazy-screens';

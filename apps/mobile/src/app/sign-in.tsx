@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../features/auth/sign-in-screen')).SignInScreen,
-}));
+export { SignInScreen as default } from '../features/app-shell/lazy-screens';

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../features/navigation/main-tabs')).MainTabs,
-}));
+export { MainTabs as default } from '../../features/app-shell/lazy-screens';

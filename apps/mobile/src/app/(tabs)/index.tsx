@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../features/events/events-screen')).EventsScreen,
-}));
+export { EventsScreen as default } from '../../features/app-shell/lazy-screens';

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../features/memories/memories-screen')).MemoriesScreen,
-}));
+export { MemoriesScreen as default } from '../../features/app-shell/lazy-screens';

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../features/settings/settings-screen')).SettingsScreen,
-}));
+export { SettingsScreen as default } from '../../features/app-shell/lazy-screens';

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../features/event-form/event-form-screens')).CreateEventScreen,
-}));
+export { CreateEventScreen as default } from '../../features/app-shell/lazy-screens';

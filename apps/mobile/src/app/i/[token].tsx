@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../features/links/personal-link-screen')).PersonalLinkScreen,
-}));
+export { PersonalLinkScreen as default } from '../../features/app-shell/lazy-screens';

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../features/links/join-screen')).JoinScreen,
-}));
+export { JoinScreen as default } from '../../features/app-shell/lazy-screens';

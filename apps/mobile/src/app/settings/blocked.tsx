@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../features/moderation/blocked-people-screen')).BlockedPeopleScreen,
-}));
+export { BlockedPeopleScreen as default } from '../../features/app-shell/lazy-screens';

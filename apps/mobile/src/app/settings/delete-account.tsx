@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../features/settings/delete-account-screen')).DeleteAccountScreen,
-}));
+export { DeleteAccountScreen as default } from '../../features/app-shell/lazy-screens';

@@ -3,7 +3,7 @@ import { ErrorState } from '../../ui/error-state';
 import { Screen } from '../../ui/screen';
 import { UiProvider } from '../../ui/ui-provider';
 
-/** Replaces the root layout. It reloads the app, because `React.lazy` never retries a failed import. */
+/** Replaces the root layout. It reloads the app, which also recovers from a chunk that a release removed. */
 export function CrashScreen() {
   return (
     <UiProvider>

@@ -14,6 +14,7 @@ import type { QueuedMessage } from '../../sync/outbox/views';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/icon-button';
 import { useTheme } from '../../ui/theme';
+import { useDrawDistance } from '../../ui/use-draw-distance';
 import type { useChatMessages } from '../session/use-chat-messages';
 import { getMessagePosition } from './message-position';
 import { MessageRow, QueuedMessageRow } from './message-row';
@@ -40,6 +41,7 @@ export function MessageList({
   onOpenOptions,
 }: MessageListProps) {
   const { colors } = useTheme();
+  const drawDistance = useDrawDistance();
   const listRef = useRef<FlashListRef<ListedMessage>>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const rows = useMemo(
@@ -82,6 +84,7 @@ export function MessageList({
     <View role="log" aria-label="Messages" aria-live="off" style={styles.container}>
       <FlashList
         ref={listRef}
+        drawDistance={drawDistance}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(message) => message.id}

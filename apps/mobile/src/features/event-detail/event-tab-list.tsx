@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { use, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDrawDistance } from '../../ui/use-draw-distance';
 import { EventTabContext } from './event-tab-context';
 
 /** Keeps the last row clear of a floating action button. */
@@ -28,6 +29,7 @@ export function EventTabList<Row>({
   if (!context) throw new Error('EventTabList must be rendered inside EventTabsLayout');
   const { header, minContentHeight, getInitialScrollOffset, attachList, setScrollOffset } = context;
   const insets = useSafeAreaInsets();
+  const drawDistance = useDrawDistance();
   const listRef = useRef<FlashListRef<Row>>(null);
   const [contentOffset] = useState(() => ({ x: 0, y: getInitialScrollOffset() }));
 
@@ -41,6 +43,7 @@ export function EventTabList<Row>({
   return (
     <FlashList
       ref={listRef}
+      drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       {...listProps}

@@ -1,11 +1,8 @@
 import { formatEventStart } from '@potluck/domain/event-time-format';
 import { Navigator, router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { EventDetailView } from '../../sync/outbox/views';
-import { IconButton } from '../../ui/icon-button';
 import { Screen, ScreenScrollView } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { createThemedStyles } from '../../ui/theme';
@@ -17,6 +14,7 @@ import { useEventDetail } from '../session/use-event-detail';
 import { useEventId } from '../session/use-event-id';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { useNow } from '../session/use-now';
+import { EventActions } from './event-actions';
 import { EventMenu } from './event-menu';
 import { EventOverview } from './event-overview';
 import { EventTabContext } from './event-tab-context';
@@ -47,6 +45,8 @@ function EventShell({ detail }: { detail: EventDetailView }) {
     useCollapsingHeader();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [hasSwitchedTab, setHasSwitchedTab] = useState(false);
+  // A list attaches during the first commit, and would discard a header that had mounted outside it.
+  const isMounted = useDeferredValue(true, false);
 
   const activeTab = state.routes[state.index]?.name;
   const isChat = activeTab === 'chat';
@@ -62,24 +62,19 @@ function EventShell({ detail }: { detail: EventDetailView }) {
     router.replace(`/events/${event.id}/${tabName}`);
   }
 
-  const variant = isTitlePinned ? 'plain' : 'secondary';
-  const actions = (
-    <>
-      {isPermitted('inviteGuests') && (
-        <IconButton
-          icon={Share}
-          label="Share"
-          variant={variant}
-          onPress={() => router.push(`/events/${event.id}/share`)}
-        />
-      )}
-      <IconButton
-        icon={Ellipsis}
-        label="Event options"
-        variant={variant}
-        onPress={() => setIsMenuOpen(true)}
+  const actions = useMemo(
+    () => (
+      <EventActions
+        variant={isTitlePinned ? 'plain' : 'secondary'}
+        onOpenMenu={() => setIsMenuOpen(true)}
       />
-    </>
+    ),
+    [isTitlePinned],
+  );
+  // One tab switch renders the shell several times, as the list attaches and is measured.
+  const overview = useMemo(
+    () => <EventOverview detail={detail} actions={actions} isTitlePinned={isTitlePinned} />,
+    [detail, actions, isTitlePinned],
   );
   const tabStrip = (
     <View onLayout={createLayoutHandler('tabStrip')}>
@@ -97,9 +92,7 @@ function EventShell({ detail }: { detail: EventDetailView }) {
   );
   const header = (
     <>
-      <View onLayout={createLayoutHandler('overview')}>
-        <EventOverview detail={detail} actions={actions} isTitlePinned={isTitlePinned} />
-      </View>
+      <View onLayout={createLayoutHandler('overview')}>{overview}</View>
       {isStripPinned ? <View key="spacer" style={{ height: tabStripHeight }} /> : tabStrip}
     </>
   );
@@ -121,7 +114,7 @@ function EventShell({ detail }: { detail: EventDetailView }) {
           {isStripPinned && tabStrip}
         </View>
       )}
-      {!list && !isTitlePinned && (
+      {isMounted && !list && !isTitlePinned && (
         <ScreenScrollView
           style={styles.detachedHeader}
           contentContainerStyle={styles.detachedContent}

@@ -5,6 +5,7 @@ import { RSVP_LABELS } from '@potluck/domain/participant-text';
 import { RADII, SPACING } from '@potluck/theme/tokens';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EventSummaryView } from '../../sync/outbox/views';
 import { Badge, CountBadge } from '../../ui/badge';
@@ -31,7 +32,7 @@ function StatusBadge({
   );
 }
 
-export function EventRow({ event }: { event: EventSummaryView }) {
+export const EventRow = memo(function EventRow({ event }: { event: EventSummaryView }) {
   const { unreadMessageCount } = event;
   const now = useNow();
   const isCancelled = event.status === 'cancelled';
@@ -80,7 +81,7 @@ export function EventRow({ event }: { event: EventSummaryView }) {
       </Touchable>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },

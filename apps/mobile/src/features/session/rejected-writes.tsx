@@ -71,7 +71,9 @@ function FailedWriteBanner({
 
 /** The writes that the server refused or that keep failing, for `eventId` or for every event. */
 export function RejectedWrites({ eventId }: { eventId?: string }) {
-  const failedEntries = useOutboxEntries(eventId).filter(isFailedEntry);
+  const failedEntries = useOutboxEntries(
+    (entry) => isFailedEntry(entry) && (!eventId || entry.eventId === eventId),
+  );
   if (failedEntries.length === 0) return null;
   return (
     <ScrollView style={styles.list} contentContainerStyle={styles.content}>

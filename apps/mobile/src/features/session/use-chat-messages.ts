@@ -10,7 +10,7 @@ export function useChatMessages(eventId: string) {
   const messageCache = useSyncClient().cache.messages;
   const { data: history, error, refetch } = useQuery(messageCache.buildHistoryQuery(eventId));
   const olderPage = useMutation({ mutationFn: () => messageCache.loadOlderMessages(eventId) });
-  const entries = useOutboxEntries(eventId);
+  const entries = useOutboxEntries((entry) => entry.eventId === eventId);
   const queuedMessages = useMemo(() => listQueuedMessages(history, entries), [history, entries]);
   const hasOlderMessages = history !== undefined && getFirstSequenceNumber(history) > 1;
 

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { applyOutboxEntries } from '../../sync/outbox/apply-outbox-entries';
+import { isMessageEntry } from '../../sync/outbox/event-writes';
 import type { EventDetailView } from '../../sync/outbox/views';
 import type { QueryState } from './query-state';
 import { useApiQuery } from './use-api-query';
@@ -7,7 +8,7 @@ import { useOutboxEntries } from './use-outbox-entries';
 
 export function useEventDetail(eventId: string): QueryState<EventDetailView> {
   const { data: detail, error, refetch } = useApiQuery('getEvent', { params: { eventId } });
-  const entries = useOutboxEntries();
+  const entries = useOutboxEntries((entry) => entry.eventId === eventId && !isMessageEntry(entry));
   const data = useMemo(() => detail && applyOutboxEntries(detail, entries), [detail, entries]);
   return { data, error, refetch };
 }

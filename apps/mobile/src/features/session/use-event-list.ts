@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { selectPastEvents, selectUpcomingEvents } from '../../sync/cache/select-events';
 import { applyToEventSummary } from '../../sync/outbox/apply-to-event-summary';
+import { isMessageEntry } from '../../sync/outbox/event-writes';
 import type { EventSummaryView } from '../../sync/outbox/views';
 import type { QueryState } from './query-state';
 import { useApiQuery } from './use-api-query';
@@ -10,15 +11,19 @@ import { useOutboxEntries } from './use-outbox-entries';
 export function useEventList(period: 'upcoming' | 'past'): QueryState<EventSummaryView[]> {
   const { data: response, error, refetch } = useApiQuery('listEvents', { query: { period } });
   const upcomingEvents = useApiQuery('listEvents', { query: { period: 'upcoming' } }).data?.events;
-  const entries = useOutboxEntries();
   const now = useNow();
-  const data = useMemo(() => {
+  const events = useMemo(() => {
     if (!response) return undefined;
-    const events =
-      period === 'upcoming'
-        ? selectUpcomingEvents(response.events, now)
-        : selectPastEvents(response.events, upcomingEvents ?? [], now);
-    return events.map((summary) => applyToEventSummary(summary, entries));
-  }, [response, upcomingEvents, period, entries, now]);
+    return period === 'upcoming'
+      ? selectUpcomingEvents(response.events, now)
+      : selectPastEvents(response.events, upcomingEvents ?? [], now);
+  }, [response, upcomingEvents, period, now]);
+  const entries = useOutboxEntries(
+    (entry) => !isMessageEntry(entry) && Boolean(events?.some(({ id }) => id === entry.eventId)),
+  );
+  const data = useMemo(
+    () => events?.map((summary) => applyToEventSummary(summary, entries)),
+    [events, entries],
+  );
   return { data, error, refetch };
 }

@@ -1,12 +1,22 @@
-import { useMemo } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useRef, useSyncExternalStore } from 'react';
 import { eventWriteOutbox, type EventOutboxEntry } from '../../sync/outbox/event-writes';
-import { useOutbox } from './use-outbox';
+import { useSyncClient } from './sync-client-context';
 
-/** The queued RSVPs, items, claims and messages of `eventId`, or of every event. */
-export function useOutboxEntries(eventId?: string): EventOutboxEntry[] {
-  const { entries } = useOutbox(eventWriteOutbox);
-  return useMemo(
-    () => (eventId ? entries.filter((entry) => entry.eventId === eventId) : entries),
-    [entries, eventId],
-  );
+/**
+ * The queued RSVPs, items, claims and messages that satisfy `isRelevant`. A change to any other
+ * entry does not render the caller, so a write leaves the screens that it does not affect alone.
+ */
+export function useOutboxEntries(
+  isRelevant: (entry: EventOutboxEntry) => boolean,
+): EventOutboxEntry[] {
+  const { entries } = useSyncClient().outboxes.getOutbox(eventWriteOutbox);
+  const snapshotRef = useRef<EventOutboxEntry[]>([]);
+  return useSyncExternalStore(entries.subscribe, () => {
+    snapshotRef.current = replaceEqualDeep(
+      snapshotRef.current,
+      entries.getValue().filter(isRelevant),
+    );
+    return snapshotRef.current;
+  });
 }

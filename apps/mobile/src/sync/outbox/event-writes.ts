@@ -25,6 +25,10 @@ export type EventWrite<Name extends EventWriteName = EventWriteName> = {
 
 export type EventOutboxEntry = OutboxEntry<EventWrite>;
 
+export function isMessageEntry({ write }: EventOutboxEntry): boolean {
+  return write.endpointName === 'sendMessage';
+}
+
 /** RSVPs, items, claims and messages share a queue, because an RSVP decides whether the rest may follow. */
 export const eventWriteOutbox: OutboxDefinition<EventWrite> = {
   name: 'writes',

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../../features/invite/invite-screen')).InviteScreen,
-}));
+export { InviteScreen as default } from '../../../features/app-shell/lazy-screens';

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../../features/links/share-screen')).ShareScreen,
-}));
+export { ShareScreen as default } from '../../../features/app-shell/lazy-screens';

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../../../features/event-detail/event-tabs-layout')).EventTabsLayout,
-}));
+export { EventTabsLayout as default } from '../../../../features/app-shell/lazy-screens';

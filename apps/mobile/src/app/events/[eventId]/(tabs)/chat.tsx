@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../../../features/chat/chat-screen')).ChatScreen,
-}));
+export { ChatScreen as default } from '../../../../features/app-shell/lazy-screens';

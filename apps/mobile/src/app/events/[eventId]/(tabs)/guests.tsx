@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../../../features/guests/guests-screen')).GuestsScreen,
-}));
+export { GuestsScreen as default } from '../../../../features/app-shell/lazy-screens';

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../../../features/items/items-screen')).ItemsScreen,
-}));
+export { ItemsScreen as default } from '../../../../features/app-shell/lazy-screens';

@@ -1,5 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({
-  default: (await import('../../../../features/photos/photos-screen')).PhotosScreen,
-}));
+export { PhotosScreen as default } from '../../../../features/app-shell/lazy-screens';

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import { IconButton } from '../../ui/icon-button';
+import { useEventId } from '../session/use-event-id';
+import { useEventPermissions } from '../session/use-event-permissions';
+
+interface EventActionsProps {
+  variant: 'plain' | 'secondary';
+  onOpenMenu: () => void;
+}
+
+export function EventActions({ variant, onOpenMenu }: EventActionsProps) {
+  const eventId = useEventId();
+  const { isPermitted } = useEventPermissions(eventId);
+  return (
+    <>
+      {isPermitted('inviteGuests') && (
+        <IconButton
+          icon={Share}
+          label="Share"
+          variant={variant}
+          onPress={() => router.push(`/events/${eventId}/share`)}
+        />
+      )}
+      <IconButton icon={Ellipsis} label="Event options" variant={variant} onPress={onOpenMenu} />
+    </>
+  );
+}
