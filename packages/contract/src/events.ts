@@ -126,7 +126,11 @@ export const eventEndpoints = {
     method: 'PUT',
     path: '/events/:eventId/schedule-confirmation',
     access: 'participant',
-    bodySchema: object({ scheduleRevision: createIntegerSchema(0).required() }),
+    bodySchema: object({
+      scheduleRevision: createIntegerSchema(0).required(),
+      /** The guest for whom a host confirms. The default is the caller. */
+      participantId: idSchema,
+    }),
     response: declareJsonResponse<Versioned>(),
   },
   getCalendarFile: {

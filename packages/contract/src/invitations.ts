@@ -73,7 +73,7 @@ export const invitationEndpoints = {
     bodySchema: createInvitationsSchema,
     response: declareJsonResponse<Versioned & { invitationResults: InvitationResult[] }>(),
   },
-  /** Removes the participant and invites `phone` as a new one. */
+  /** Removes the participant and invites `phone` as a new one. A guest added by name is kept. */
   correctParticipantPhone: {
     method: 'PUT',
     path: '/events/:eventId/participants/:participantId/phone',

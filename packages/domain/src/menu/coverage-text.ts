@@ -9,6 +9,12 @@ import {
 import type { CourseCoverage, MenuCoverage, NeedCoverage } from './menu-coverage';
 import { formatMainForNeed } from './requested-need';
 
+/** "Is there enough for 24?" The count is left out while only the host is going. */
+export function formatCoverageTitle({ goingCount, courses }: MenuCoverage): string {
+  if (courses.length === 0) return 'Can everyone eat?';
+  return goingCount > 1 ? `Is there enough for ${goingCount}?` : 'Is there enough?';
+}
+
 /** "Enough", "for 16" or "None yet", beside the name of the course. */
 export function formatCourseStatus({ servingCount, isEnough }: CourseCoverage): string {
   if (isEnough) return 'Enough';

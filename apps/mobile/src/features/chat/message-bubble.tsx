@@ -1,10 +1,9 @@
 import { splitTextLinks } from '@potluck/domain/text-links';
 import { RADII, SPACING, type ColorName } from '@potluck/theme/tokens';
-import { Link } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
+import { LinkedText } from '../../ui/linked-text';
 import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
@@ -23,25 +22,7 @@ export function MessageBubble({ body, variant, onOpenOptions }: MessageBubblePro
   const styles = useStyles();
   const segments = splitTextLinks(body);
   const bubbleStyle = [styles.bubble, styles[variant]];
-  const content = (
-    <Text color={TEXT_COLORS[variant]}>
-      {segments.map(({ text, url }, index) =>
-        url ? (
-          <Link
-            key={index}
-            href={url}
-            target="_blank"
-            rel="noopener noreferrer"
-            style={styles.link}
-          >
-            {text}
-          </Link>
-        ) : (
-          text
-        ),
-      )}
-    </Text>
-  );
+  const content = <LinkedText color={TEXT_COLORS[variant]} segments={segments} />;
 
   if (onOpenOptions && !segments.some(({ url }) => url)) {
     return (
@@ -83,5 +64,4 @@ const useStyles = createThemedStyles((colors) => ({
   own: { backgroundColor: colors.accent, borderColor: colors.accent },
   other: { backgroundColor: colors.surface, borderColor: colors.border },
   queued: { backgroundColor: colors.border, borderColor: colors.border },
-  link: { textDecorationLine: 'underline' },
 }));

@@ -1,24 +1,32 @@
+import { splitTextLinks } from '@potluck/domain/text-links';
 import { MIN_TOUCH_TARGET } from '@potluck/theme/tokens';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LinkedText } from '../../ui/linked-text';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 
-const PREVIEW_LINE_COUNT = 3;
-const MAX_UNTRUNCATED_LENGTH = 220;
+const PREVIEW_LINE_COUNT = 2;
+// The toggle is two lines high, so truncating a shorter description would save no space.
+const MAX_UNTRUNCATED_LINE_COUNT = 4;
+const MAX_UNTRUNCATED_LENGTH = 180;
 
 export function EventDescription({ description }: { description: string }) {
   const [isExpanded, setIsExpanded] = useState(false);
   if (!description) return null;
   const isLong =
     description.length > MAX_UNTRUNCATED_LENGTH ||
-    description.split('\n').length > PREVIEW_LINE_COUNT + 1;
+    description.split('\n').length > MAX_UNTRUNCATED_LINE_COUNT;
 
   return (
     <View>
-      <Text selectable numberOfLines={isLong && !isExpanded ? PREVIEW_LINE_COUNT : undefined}>
-        {description}
-      </Text>
+      <LinkedText
+        selectable
+        variant="caption"
+        color="textMuted"
+        numberOfLines={isLong && !isExpanded ? PREVIEW_LINE_COUNT : undefined}
+        segments={splitTextLinks(description)}
+      />
       {isLong && (
         <Touchable
           aria-expanded={isExpanded}

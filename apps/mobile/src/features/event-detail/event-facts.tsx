@@ -2,49 +2,30 @@ import type { EventDetail } from '@potluck/contract/event-detail';
 import { buildDirectionsUrl } from '@potluck/domain/event-links';
 import { formatEventTimeRange, formatViewerTime } from '@potluck/domain/event-time-format';
 import { formatConjunction } from '@potluck/domain/menu/labels';
-import { MIN_TOUCH_TARGET, SPACING } from '@potluck/theme/tokens';
+import { SPACING } from '@potluck/theme/tokens';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
-import { Touchable } from '../../ui/touchable';
 import { useOpenUrl } from '../../ui/use-open-url';
 import { useNow } from '../session/use-now';
 import { CalendarSheet } from './calendar-sheet';
 
-interface FactRowProps {
-  icon: IconComponent;
-  text: string;
-  note?: string | null;
-  action?: { label: string; onPress: () => void } | false;
-}
-
-function FactRow({ icon, text, note, action }: FactRowProps) {
-  const content = (
-    <>
-      <Icon icon={icon} color="textMuted" />
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{text}</Text>
-        {note ? (
-          <Text variant="caption" color="textMuted">
-            {note}
-          </Text>
-        ) : null}
-        {action && (
-          <Text variant="caption" color="accent">
-            {action.label}
-          </Text>
-        )}
-      </View>
-    </>
-  );
-  if (!action) return <View style={styles.row}>{content}</View>;
+function FactRow({ icon, text }: { icon: IconComponent; text: string }) {
+  if (!text) return null;
   return (
-    <Touchable onPress={action.onPress} style={[styles.row, styles.pressableRow]}>
-      {content}
-    </Touchable>
+    <View style={styles.row}>
+      <Icon icon={icon} size={16} color="textMuted" />
+      <Text selectable variant="caption" style={styles.text}>
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -64,23 +45,31 @@ export function EventFacts({ detail, hasActions }: { detail: EventDetail; hasAct
   }
 
   return (
-    <View style={styles.facts}>
-      <Text variant="caption" color="textMuted">
-        Hosted by {formatConjunction([event.hostName, ...cohostNames])}
-      </Text>
-      <FactRow
-        icon={Calendar}
-        text={formatEventTimeRange(event, { now })}
-        note={formatViewerTime(event)}
-        action={hasActions && { label: 'Add to calendar', onPress: () => setIsCalendarOpen(true) }}
-      />
-      {event.locationText ? (
+    <View style={styles.row}>
+      <View style={styles.facts}>
         <FactRow
-          icon={MapPin}
-          text={event.locationText}
-          action={hasActions && { label: 'Directions', onPress: openDirections }}
+          icon={Calendar}
+          text={[formatEventTimeRange(event, { now }), formatViewerTime(event)]
+            .filter(Boolean)
+            .join('\n')}
         />
-      ) : null}
+        <FactRow icon={MapPin} text={event.locationText} />
+        <FactRow
+          icon={User}
+          text={`Hosted by ${formatConjunction([event.hostName, ...cohostNames])}`}
+        />
+      </View>
+      {hasActions && (
+        <IconButton
+          icon={CalendarPlus}
+          label="Add to calendar"
+          variant="tonal"
+          onPress={() => setIsCalendarOpen(true)}
+        />
+      )}
+      {hasActions && event.locationText !== '' && (
+        <IconButton icon={Navigation} label="Directions" variant="tonal" onPress={openDirections} />
+      )}
       <CalendarSheet
         event={event}
         isOpen={isCalendarOpen}
@@ -91,8 +80,7 @@ export function EventFacts({ detail, hasActions }: { detail: EventDetail; hasAct
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  pressableRow: { minHeight: MIN_TOUCH_TARGET },
-  texts: { flex: 1 },
+  facts: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1 },
 });

@@ -61,7 +61,7 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
       )}
       <View style={styles.content}>
         {phase === 'inProgress' && !isCancelled && <Badge label="Happening now" tone="accent" />}
-        <View>
+        <View style={styles.summary}>
           <Text
             variant={event.name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'display'}
             headingLevel={isTitlePinned ? undefined : 1}
@@ -97,7 +97,7 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 2.5 },
+  cover: { aspectRatio: 3 },
   fadedCover: { opacity: 0.4 },
   buttons: {
     position: 'absolute',
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   backButton: { marginRight: 'auto' },
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  summary: { gap: SPACING.xs },
 });

@@ -5,25 +5,23 @@ import { View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useErrorToast } from '../session/use-error-toast';
+import { useEnqueueWrite } from '../session/use-enqueue-write';
 
 /** Shows the viewer the latest change of time or location until they confirm it. */
 export function ScheduleChangeBanner({ detail }: { detail: EventDetail }) {
   const { event, participants, viewerParticipantId } = detail;
   const { previousSchedule, scheduleRevision } = event;
   const styles = useStyles();
-  const confirmation = useApiMutation('confirmScheduleChange');
-  const showError = useErrorToast();
+  const enqueueWrite = useEnqueueWrite();
   const viewer = participants.find(({ id }) => id === viewerParticipantId);
   if (!previousSchedule || !viewer || !isConfirmationDue(viewer, event)) return null;
   const differences = listScheduleDifferences(previousSchedule, event);
 
   function confirmChange() {
-    confirmation.mutate(
-      { params: { eventId: event.id }, body: { scheduleRevision } },
-      { onError: showError },
-    );
+    void enqueueWrite('confirmScheduleChange', {
+      params: { eventId: event.id },
+      body: { scheduleRevision },
+    });
   }
 
   return (
@@ -32,13 +30,7 @@ export function ScheduleChangeBanner({ detail }: { detail: EventDetail }) {
         <Text variant="bodyStrong" color="warning" style={styles.title}>
           The {differences.map(({ field }) => field).join(' and ')} changed
         </Text>
-        <Button
-          label="Got it"
-          variant="secondary"
-          size="small"
-          isLoading={confirmation.isPending}
-          onPress={confirmChange}
-        />
+        <Button label="Got it" variant="secondary" size="small" onPress={confirmChange} />
       </View>
       {differences.map(({ field, previousText, currentText }) => (
         <View key={field}>

@@ -1,18 +1,55 @@
-import type { EventDetail } from '@potluck/contract/event-detail';
+import type { EventDetail, EventHeader, Participant } from '@potluck/contract/event-detail';
 import { formatGuestCount, RSVP_LABELS } from '@potluck/domain/participant-text';
+import { formatPhoneNumber } from '@potluck/domain/phone-number';
 import { isConfirmationDue } from '@potluck/domain/schedule-change';
 import { SPACING } from '@potluck/theme/tokens';
 import { FlashList } from '@shopify/flash-list';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../ui/avatar';
-import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
 import { CardSegment, getSegmentPosition } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { RSVP_TONES } from '../rsvp/rsvp-tones';
+import { Text } from '../../ui/text';
+import { getDeliveryFailureLabel, getGuestName } from '../guests/guest-status';
+import { useEnqueueWrite } from '../session/use-enqueue-write';
+
+function UnconfirmedGuestRow({ event, guest }: { event: EventHeader; guest: Participant }) {
+  const enqueueWrite = useEnqueueWrite();
+  const guestName = getGuestName(guest);
+  const failureLabel = getDeliveryFailureLabel(guest);
+
+  function confirmForGuest() {
+    void enqueueWrite('confirmScheduleChange', {
+      params: { eventId: event.id },
+      body: { scheduleRevision: event.scheduleRevision, participantId: guest.id },
+    });
+  }
+
+  return (
+    <ListRow
+      title={guestName}
+      subtitle={`${RSVP_LABELS[guest.rsvp]} · ${guest.phone ? formatPhoneNumber(guest.phone) : 'No phone number'}`}
+      action={
+        <Button
+          label="I told them"
+          aria-label={`I told them: ${guestName}`}
+          variant="tonal"
+          size="small"
+          onPress={confirmForGuest}
+        />
+      }
+    >
+      {failureLabel ? (
+        <Text variant="caption" color="danger">
+          {failureLabel}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}
 
 /** Tells hosts, who alone receive the confirmations, who has not seen the latest change. */
 export function UnconfirmedGuestsBanner({ detail }: { detail: EventDetail }) {
@@ -21,7 +58,11 @@ export function UnconfirmedGuestsBanner({ detail }: { detail: EventDetail }) {
     (participant) =>
       participant.id !== detail.viewerParticipantId && isConfirmationDue(participant, detail.event),
   );
-  if (guests.length === 0) return null;
+  if (guests.length === 0) {
+    // Otherwise the sheet would reopen by itself after the next change.
+    if (isSheetOpen) setIsSheetOpen(false);
+    return null;
+  }
 
   return (
     <>
@@ -42,13 +83,9 @@ export function UnconfirmedGuestsBanner({ detail }: { detail: EventDetail }) {
           keyExtractor={({ id }) => id}
           tabIndex={0}
           contentContainerStyle={styles.list}
-          renderItem={({ item: { contactName, displayName, rsvp }, index }) => (
+          renderItem={({ item: guest, index }) => (
             <CardSegment position={getSegmentPosition(index, guests.length)}>
-              <ListRow
-                title={contactName ?? displayName}
-                leading={<Avatar name={displayName} />}
-                trailing={<Badge label={RSVP_LABELS[rsvp]} tone={RSVP_TONES[rsvp]} />}
-              />
+              <UnconfirmedGuestRow event={detail.event} guest={guest} />
             </CardSegment>
           )}
         />

@@ -12,6 +12,8 @@ import { CheckboxIndicator } from '../../ui/checkbox';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { SwitchRow } from '../../ui/switch-row';
+import { InvitationText } from '../invite/invitation-text';
+import { buildSchedule } from './event-form-values';
 import { useEventForm } from './use-event-form';
 
 function listOtherParticipants({ participants, viewerParticipantId }: EventDetail) {
@@ -24,6 +26,7 @@ export function CopyOptions({ source }: { source: EventDetail }) {
   const { participantIds = [], shouldCopyItems = true } = values;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const guests = listOtherParticipants(source);
+  const schedule = buildSchedule(values);
   if (guests.length === 0 && source.items.length === 0) return null;
 
   return (
@@ -39,17 +42,22 @@ export function CopyOptions({ source }: { source: EventDetail }) {
           />
         )}
         {guests.length > 0 && (
-          <ListRow
-            icon={Users}
-            title={
-              participantIds.length > 0
-                ? `Invite ${formatGuestCount(participantIds.length)} again`
-                : 'Choose guests to invite again'
-            }
-            subtitle="Invitations go out when you save"
-            hasChevron
-            onPress={() => setIsSheetOpen(true)}
-          />
+          <View>
+            <ListRow
+              icon={Users}
+              title={
+                participantIds.length > 0
+                  ? `Invite ${formatGuestCount(participantIds.length)} again`
+                  : 'Choose guests to invite again'
+              }
+              subtitle="Invitations go out when you save"
+              hasChevron
+              onPress={() => setIsSheetOpen(true)}
+            />
+            {schedule && participantIds.length > 0 && (
+              <InvitationText event={{ ...schedule, name: values.name }} />
+            )}
+          </View>
         )}
       </ListCard>
       {isSheetOpen && (

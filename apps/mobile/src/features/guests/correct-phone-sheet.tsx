@@ -13,6 +13,18 @@ import { useToast } from '../../ui/use-toast';
 import { getErrorMessage } from '../session/error-messages';
 import { useApiMutation } from '../session/use-api-mutation';
 
+const CORRECTION_WORDING = {
+  title: 'Correct the number',
+  subtitle:
+    'This removes the old invitation, with its answer, items and links, and sends a new one.',
+  submitLabel: 'Send new invitation',
+};
+const ADDITION_WORDING = {
+  title: 'Add their number',
+  subtitle: 'They get the invitation and any changes by text. Their answer and items stay.',
+  submitLabel: 'Send invitation',
+};
+
 interface CorrectPhoneSheetProps {
   eventId: string;
   participant: Participant;
@@ -23,6 +35,7 @@ export function CorrectPhoneSheet({ eventId, participant, onClose }: CorrectPhon
   const correctionMutation = useApiMutation('correctParticipantPhone');
   const showToast = useToast();
   const phone = participant.phone ?? '';
+  const { submitLabel, ...headings } = phone ? CORRECTION_WORDING : ADDITION_WORDING;
   // The mistyped number's owner may have replaced `displayName` with their own.
   const { displayName } = createInviteeDraft(
     { contactName: participant.contactName ?? participant.displayName },
@@ -30,7 +43,9 @@ export function CorrectPhoneSheet({ eventId, participant, onClose }: CorrectPhon
   );
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: yupResolver(correctPhoneSchema),
-    defaultValues: { phone: formatPhoneNumber(phone), displayName },
+    defaultValues: phone
+      ? { phone: formatPhoneNumber(phone), displayName }
+      : { phone, displayName: participant.displayName },
   });
 
   const sendInvitation = handleSubmit(async (body) => {
@@ -39,7 +54,7 @@ export function CorrectPhoneSheet({ eventId, participant, onClose }: CorrectPhon
         params: { eventId, participantId: participant.id },
         body,
       });
-      showToast('New invitation on its way', { tone: 'success' });
+      showToast('Invitation on its way', { tone: 'success' });
       onClose();
     } catch (error) {
       setError('phone', { type: USER_MESSAGE_ERROR_TYPE, message: getErrorMessage(error) });
@@ -48,16 +63,11 @@ export function CorrectPhoneSheet({ eventId, participant, onClose }: CorrectPhon
 
   return (
     <Sheet
-      title="Correct the number"
-      subtitle="This removes the old invitation, with its answer, items and links, and sends a new one."
+      {...headings}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
-        <Button
-          label="Send new invitation"
-          isLoading={formState.isSubmitting}
-          onPress={sendInvitation}
-        />
+        <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={sendInvitation} />
       }
     >
       <FormTextField

@@ -10,6 +10,7 @@ import { SearchField } from '../../ui/search-field';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 import { EventTabList } from '../event-detail/event-tab-list';
+import { ViewerParty } from '../rsvp/viewer-party';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { useNow } from '../session/use-now';
 import {
@@ -104,6 +105,7 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
         renderItem={renderEntry}
         ListHeaderComponent={
           <View style={styles.header}>
+            <ViewerParty detail={detail} />
             <HeadcountCard detail={detail} now={now} />
             <HostToolbar detail={detail} />
             {(participants.length >= MIN_SEARCHABLE_PARTICIPANT_COUNT || searchText !== '') && (

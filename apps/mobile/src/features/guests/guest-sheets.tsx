@@ -11,6 +11,7 @@ import { RsvpButtons } from '../rsvp/rsvp-buttons';
 import { listClaimedItemNames } from '../rsvp/use-set-rsvp';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { CorrectPhoneSheet } from './correct-phone-sheet';
+import { GuestClaimSheets } from './guest-claim-sheets';
 import { getGuestName } from './guest-status';
 import { RenameGuestSheet } from './rename-guest-sheet';
 import { useGuestActions, type GuestFormType } from './use-guest-actions';
@@ -64,6 +65,7 @@ export function GuestSheets({ detail, participant, isMenuOpen, onMenuClose }: Gu
       {formType === 'party' && rsvp !== 'pending' && (
         <PartySheet detail={detail} rsvp={rsvp} {...formProps} />
       )}
+      <GuestClaimSheets detail={detail} isOpen={formType === 'claim'} {...formProps} />
       {formType === 'name' && <RenameGuestSheet eventId={eventId} {...formProps} />}
       {formType === 'phone' && <CorrectPhoneSheet eventId={eventId} {...formProps} />}
     </>

@@ -1,6 +1,8 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
 import { canBecomeHost } from '@potluck/domain/host-handover';
+import { findClaim } from '@potluck/domain/item';
 import Crown from 'lucide-react-native/icons/crown';
+import HandPlatter from 'lucide-react-native/icons/hand-platter';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Send from 'lucide-react-native/icons/send';
@@ -16,7 +18,7 @@ import { useGuestLinks } from './use-guest-links';
 import { useRemoveGuests } from './use-remove-guests';
 import { useSetRole } from './use-set-role';
 
-export type GuestFormType = 'party' | 'name' | 'phone';
+export type GuestFormType = 'party' | 'claim' | 'name' | 'phone';
 
 /** The actions that the viewer may perform on `participant`. */
 export function useGuestActions(
@@ -47,6 +49,16 @@ export function useGuestActions(
         icon: Users,
         onPress: () => openForm('party'),
       },
+    !isViewer &&
+      rsvp !== 'declined' &&
+      isPermitted('manageItems') &&
+      detail.items.some(
+        (item) => item.remainingQuantity > 0 || findClaim(item, participant.id),
+      ) && {
+        label: 'Sign them up for an item',
+        icon: HandPlatter,
+        onPress: () => openForm('claim'),
+      },
     canManageGuest && {
       label: 'Send link',
       description: 'Their personal link, from your own phone',
@@ -55,9 +67,9 @@ export function useGuestActions(
     },
     canRename && { label: 'Change name', icon: Pencil, onPress: () => openForm('name') },
     role === 'guest' &&
-      Boolean(phone) &&
+      Boolean(phone || (participant.contactName && !hasAccountActed)) &&
       isPermitted('inviteGuests') && {
-        label: 'Correct the number',
+        label: phone ? 'Correct the number' : 'Add their number',
         icon: Phone,
         onPress: () => openForm('phone'),
       },

@@ -30,17 +30,13 @@ export function InviteePicker({ detail }: { detail: EventDetail }) {
   const eventId = detail.event.id;
   const { status, contacts, reloadContacts } = useContacts();
   const selection = useInviteeSelection(detail);
-  const manualEntry = useManualEntry(selection);
+  const manualEntry = useManualEntry(eventId, selection);
   const promptForPushPermission = usePushPermissionPrompt();
   const [openSheet, setOpenSheet] = useState<'import' | 'preview' | null>(null);
   const [skippedRows, setSkippedRows] = useState<SkippedRow[]>([]);
   const [isFormExpanded, setIsFormExpanded] = useState(false);
+  if (manualEntry.hasText && !isFormExpanded) setIsFormExpanded(true);
   const hasNoContacts = status !== 'loading' && contacts.length === 0;
-
-  function openManualEntry(contactName: string, phoneInput: string) {
-    manualEntry.prefillEntry(contactName, phoneInput);
-    setIsFormExpanded(true);
-  }
 
   function importRows(rows: GuestListRow[]) {
     setSkippedRows(selection.addRows(rows));
@@ -51,13 +47,12 @@ export function InviteePicker({ detail }: { detail: EventDetail }) {
   function fixRow(row: SkippedRow) {
     setSkippedRows(skippedRows.filter((skippedRow) => skippedRow !== row));
     setOpenSheet(null);
-    openManualEntry(row.contactName, row.phoneInput);
+    manualEntry.prefillEntry(row.contactName, row.phoneInput);
   }
 
   function openPreview() {
     // A guest who is typed in but not yet added belongs to the selection too.
     if (!manualEntry.hasText || manualEntry.submitEntry()) setOpenSheet('preview');
-    else setIsFormExpanded(true);
   }
 
   function resetSelection() {
@@ -121,7 +116,7 @@ export function InviteePicker({ detail }: { detail: EventDetail }) {
         selection={selection}
         header={header}
         onManualEntryRequest={(text) =>
-          /\d/.test(text) ? openManualEntry('', text) : openManualEntry(text, '')
+          /\d/.test(text) ? manualEntry.prefillEntry('', text) : manualEntry.prefillEntry(text, '')
         }
       />
       <SelectionFooter

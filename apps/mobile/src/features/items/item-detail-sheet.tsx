@@ -83,9 +83,10 @@ export function ItemDetailSheet({ detail, item, onOpenSheet, onClose }: ItemDeta
           },
         canManage &&
           isClaimed && {
-            label: 'Change quantity needed',
+            label:
+              item.category === 'food' ? 'Change course or quantity' : 'Change quantity needed',
             icon: Diff,
-            onPress: () => onOpenSheet({ type: 'itemQuantity', itemId }),
+            onPress: () => onOpenSheet({ type: 'editClaimedItem', itemId }),
           },
         canEdit &&
           !isClaimed && {
@@ -124,7 +125,7 @@ export function ItemDetailSheet({ detail, item, onOpenSheet, onClose }: ItemDeta
       )}
       {canEdit && isClaimed && (
         <Text variant="caption" color="textMuted">
-          Editing is off while someone is bringing it.
+          {"It can't be renamed or deleted while someone is bringing it."}
         </Text>
       )}
     </ActionSheet>

@@ -1,5 +1,10 @@
 import type { CreateItemInput } from '@potluck/contract/items';
-import { COURSES, getServingCountPerUnit, ITEM_CATEGORIES } from '@potluck/domain/item';
+import {
+  COURSES,
+  getServingCountPerUnit,
+  ITEM_CATEGORIES,
+  type Course,
+} from '@potluck/domain/item';
 import { MAX_SERVING_COUNT_PER_UNIT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { CATEGORY_LABELS, COURSE_LABELS } from '@potluck/domain/menu/labels';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
@@ -13,6 +18,23 @@ const COURSE_OPTIONS = COURSES.map((value) => ({ value, label: COURSE_LABELS[val
 
 interface ItemFieldProps {
   control: Control<CreateItemInput>;
+}
+
+interface CourseFieldProps {
+  value: Course | null | undefined;
+  onChange: (course: Course | null) => void;
+}
+
+export function CourseField({ value, onChange }: CourseFieldProps) {
+  return (
+    <ChoiceGroup
+      label="Course (optional)"
+      hint="Lets everyone see whether there is enough."
+      options={COURSE_OPTIONS}
+      value={value}
+      onChange={(course) => onChange(course === value ? null : course)}
+    />
+  );
 }
 
 export function CategoryFields({ control }: ItemFieldProps) {
@@ -30,13 +52,7 @@ export function CategoryFields({ control }: ItemFieldProps) {
         }}
       />
       {categoryField.value === 'food' && (
-        <ChoiceGroup
-          label="Course (optional)"
-          hint="Lets everyone see whether there is enough."
-          options={COURSE_OPTIONS}
-          value={courseField.value}
-          onChange={(course) => courseField.onChange(course === courseField.value ? null : course)}
-        />
+        <CourseField value={courseField.value} onChange={courseField.onChange} />
       )}
     </>
   );

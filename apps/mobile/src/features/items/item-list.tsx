@@ -9,6 +9,7 @@ import { CardSegment, getSegmentPosition, type SegmentPosition } from '../../ui/
 import { EmptyState } from '../../ui/empty-state';
 import { FloatingActionButton } from '../../ui/floating-action-button';
 import { SectionHeading } from '../../ui/section-heading';
+import { Text } from '../../ui/text';
 import { EventTabList } from '../event-detail/event-tab-list';
 import { CoverageCard } from '../menu/coverage-card';
 import { HostTools } from '../menu/host-tools';
@@ -17,12 +18,18 @@ import { ItemRow } from './item-row';
 import type { OpenItemSheet } from './item-sheet-state';
 
 type ItemListRow =
-  | { type: 'heading'; key: string; label: string }
+  | { type: 'heading'; key: string; label: string; isUncounted: boolean }
   | { type: 'item'; key: string; item: ItemView; position: SegmentPosition };
 
 function buildRows(items: ItemView[]): ItemListRow[] {
+  const hasCourses = items.some(({ course }) => course);
   return groupItems(items).flatMap((group): ItemListRow[] => [
-    { type: 'heading', key: group.key, label: group.label },
+    {
+      type: 'heading',
+      key: group.key,
+      label: group.label,
+      isUncounted: hasCourses && group.key === 'food',
+    },
     ...group.items.map((item, index): ItemListRow => ({
       type: 'item',
       key: item.id,
@@ -90,7 +97,16 @@ export const ItemList = memo(function ItemList({ detail, onOpenSheet }: ItemList
         }
         renderItem={({ item: row }) =>
           row.type === 'heading' ? (
-            <SectionHeading title={row.label} />
+            <SectionHeading
+              title={row.label}
+              trailing={
+                row.isUncounted && (
+                  <Text variant="small" color="textMuted">
+                    Not counted until it has a course
+                  </Text>
+                )
+              }
+            />
           ) : (
             <CardSegment position={row.position}>
               <ItemRow

@@ -2,7 +2,7 @@
 export type ItemSheetState =
   | { type: 'addItem' }
   | { type: 'template' }
-  | { type: 'itemDetail' | 'editItem' | 'itemQuantity' | 'claimantPicker'; itemId: string }
+  | { type: 'itemDetail' | 'editItem' | 'editClaimedItem' | 'claimantPicker'; itemId: string }
   | { type: 'claim'; itemId: string; participantId: string };
 
 export type OpenItemSheet = (sheet: ItemSheetState) => void;

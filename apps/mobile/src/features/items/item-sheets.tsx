@@ -4,9 +4,9 @@ import type { EventDetailView } from '../../sync/outbox/views';
 import { PickerSheet } from '../../ui/picker-sheet';
 import { TemplateSheet } from '../menu/template-sheet';
 import { ClaimSheet } from './claim-sheet';
+import { ClaimedItemSheet } from './claimed-item-sheet';
 import { ItemDetailSheet } from './item-detail-sheet';
 import { ItemFormSheet } from './item-form-sheet';
-import { ItemQuantitySheet } from './item-quantity-sheet';
 import type { ItemSheetState, OpenItemSheet } from './item-sheet-state';
 
 interface ItemSheetsProps {
@@ -30,8 +30,8 @@ export function ItemSheets({ sheet, detail, onOpenSheet, onClose }: ItemSheetsPr
       );
     case 'editItem':
       return <ItemFormSheet detail={detail} item={item} onClose={onClose} />;
-    case 'itemQuantity':
-      return <ItemQuantitySheet eventId={detail.event.id} item={item} onClose={onClose} />;
+    case 'editClaimedItem':
+      return <ClaimedItemSheet eventId={detail.event.id} item={item} onClose={onClose} />;
     case 'claimantPicker':
       return (
         <PickerSheet

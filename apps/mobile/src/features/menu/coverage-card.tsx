@@ -2,6 +2,7 @@ import type { EventDetail } from '@potluck/contract/event-detail';
 import {
   formatCourseCoverage,
   formatCourseStatus,
+  formatCoverageTitle,
   formatTentativeCoverage,
 } from '@potluck/domain/menu/coverage-text';
 import { COURSE_PLURAL_LABELS } from '@potluck/domain/menu/labels';
@@ -59,7 +60,7 @@ export function CoverageCard({ detail }: { detail: EventDetail }) {
   return (
     <Card style={styles.card}>
       <Text variant="heading" headingLevel={2}>
-        {courses.length > 0 ? `Is there enough for ${goingCount}?` : 'Can everyone eat?'}
+        {formatCoverageTitle(coverage)}
       </Text>
       <View style={styles.courses}>
         {courses.map((course) => (

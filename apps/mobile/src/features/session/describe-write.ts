@@ -14,6 +14,8 @@ export function describeWrite({
   switch (endpointName) {
     case 'setRsvp':
       return { subject: 'Your answer', typedText: request.body.dietaryNote };
+    case 'confirmScheduleChange':
+      return { subject: 'Confirming the change' };
     case 'createItem':
       return { subject: `Adding ${request.body.name}` };
     case 'updateItem':

@@ -105,3 +105,18 @@ test("a row of the event list shows only the viewer's own writes", () => {
     isUnconfirmed: true,
   });
 });
+
+test.each([
+  [undefined, [2, undefined]],
+  ['other', [undefined, 2]],
+])(
+  'a queued schedule confirmation for participantId %s applies at once',
+  (participantId, expectedRevisions) => {
+    const { participants } = applyOutboxEntries(DETAIL, [
+      createEntry('confirmScheduleChange', { scheduleRevision: 2, participantId }),
+    ]);
+    expect(participants.map((participant) => participant.confirmedScheduleRevision)).toEqual(
+      expectedRevisions,
+    );
+  },
+);

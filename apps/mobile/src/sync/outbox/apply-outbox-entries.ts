@@ -60,6 +60,15 @@ function applyEntry(detail: EventDetailView, entry: EventOutboxEntry): EventDeta
   switch (endpointName) {
     case 'setRsvp':
       return applyRsvp(detail, request, entry);
+    case 'confirmScheduleChange': {
+      const { participantId = detail.viewerParticipantId, scheduleRevision } = request.body;
+      const participants = detail.participants.map((participant) =>
+        participant.id === participantId
+          ? { ...participant, confirmedScheduleRevision: scheduleRevision }
+          : participant,
+      );
+      return { ...detail, participants };
+    }
     case 'createItem': {
       if (detail.items.some(({ id }) => id === request.body.id)) return detail;
       const item = buildItem(request.body, getWriteContext(detail, 'me', isUnconfirmed));

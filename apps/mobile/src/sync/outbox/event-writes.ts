@@ -4,6 +4,7 @@ import type { OutboxDefinition, OutboxEntry } from './outbox-entry';
 
 const CHANGED_RESOURCE_TYPES = {
   setRsvp: ['participants', 'items'],
+  confirmScheduleChange: ['participants'],
   createItem: ['items'],
   updateItem: ['items'],
   deleteItem: ['items'],

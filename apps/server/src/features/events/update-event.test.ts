@@ -99,6 +99,22 @@ test('a guest confirms only the revision that they saw', async () => {
   expect(await confirmRevision(0)).toEqual([2, 2]);
 });
 
+test('only a host confirms a change for another guest', async () => {
+  const testEvent = await createTestEvent(server);
+  const { eventId, host } = testEvent;
+  const guest = await addTestGuest(server, testEvent);
+  const { participantId } = await addTestGuest(server, testEvent);
+  await host.callApi('updateEvent', { eventId, body: { locationText: 'The park' } });
+  const request = { eventId, body: { scheduleRevision: 1, participantId } };
+
+  expect(await guest.getOutcome('confirmScheduleChange', request)).toBe('FORBIDDEN');
+  expect(await host.getOutcome('confirmScheduleChange', request)).toBe('OK');
+  const { participants } = await host.callApi('getEvent', { eventId });
+  expect(
+    participants.filter((participant) => participant.confirmedScheduleRevision === 0),
+  ).toMatchObject([{ id: guest.participantId }]);
+});
+
 test('a calendar file keeps its UID, raises its SEQUENCE and escapes user text', async () => {
   const { eventId, host } = await createTestEvent(server, {
     name: 'Soup; bread, pie\u0007',

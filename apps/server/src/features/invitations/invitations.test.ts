@@ -185,6 +185,32 @@ describe('removal', () => {
     expect(await listParticipants(testEvent)).toHaveLength(2);
   });
 
+  test('a guest added by name keeps their RSVP when given a number, and links to its account', async () => {
+    const testEvent = await createTestEvent(server);
+    const { eventId, host } = testEvent;
+    const { invitationResults } = await host.callApi('createInvitations', {
+      eventId,
+      body: { invitees: [{ contactName: 'Grandma June' }] },
+    });
+    const params = { eventId, participantId: invitationResults[0].participantId };
+    await host.callApi('setRsvp', { ...params, body: { rsvp: 'going' } });
+    const addPhone = (phone) =>
+      host.getOutcome('correctParticipantPhone', { ...params, body: { phone } });
+    const user = await signInUser(server);
+
+    expect(await addPhone(host.phone)).toBe('PHONE_ALREADY_INVITED');
+    expect(await addPhone(user.phone)).toBe('OK');
+
+    expect((await listParticipants(testEvent)).slice(1)).toMatchObject([
+      { id: params.participantId, phone: user.phone, displayName: 'Grandma June', rsvp: 'going' },
+    ]);
+    expect((await user.callApi('getEvent', { eventId })).viewerParticipantId).toBe(
+      params.participantId,
+    );
+    await server.runPendingJobs();
+    expect(server.smsSender.listEventSmsBodies(user.phone)).toHaveLength(1);
+  });
+
   test('correcting a number replaces the invitation, or changes nothing when refused', async () => {
     const testEvent = await createTestEvent(server);
     const { eventId, host } = testEvent;

@@ -17,13 +17,7 @@ const COMMAND_OPTIONS: EventCommandOptions = {
 };
 
 /** What a claimant agreed to bring; these fields are fixed while the item has a claim. */
-const FIELDS_FIXED_BY_CLAIM = [
-  'name',
-  'category',
-  'course',
-  'unit',
-  'servingCountPerUnit',
-] as const;
+const FIELDS_FIXED_BY_CLAIM = ['name', 'category', 'unit', 'servingCountPerUnit'] as const;
 
 export function updateItem(
   context: ServerContext,

@@ -104,7 +104,7 @@ describe('editing', () => {
     expect(await listItems()).toMatchObject([{ id: hostItemId }]);
   });
 
-  test('a claimed item changes only in quantity, by a host, and not below the claimed sum', async () => {
+  test('a claimed item changes only in course and quantity, by a host, and not below the claimed sum', async () => {
     const { eventId, host, guest, listItems } = await createItemScenario(server);
     const item = buildItemInput({ claimQuantity: 2 });
     const params = { eventId, itemId: item.id };
@@ -116,7 +116,13 @@ describe('editing', () => {
     expect(await updateItem(guest, { quantityNeeded: 5 })).toBe('ITEM_CLAIMED');
     expect(await updateItem(host, { quantityNeeded: 1 })).toBe('QUANTITY_BELOW_CLAIMED');
     expect(await updateItem(host, { name: item.name, quantityNeeded: 2 })).toBe('OK');
-    expect((await listItems())[1]).toMatchObject({ quantityNeeded: 2, remainingQuantity: 0 });
+    expect(await updateItem(guest, { course: 'side' })).toBe('ITEM_CLAIMED');
+    expect(await updateItem(host, { course: 'side' })).toBe('OK');
+    expect((await listItems())[1]).toMatchObject({
+      course: 'side',
+      quantityNeeded: 2,
+      remainingQuantity: 0,
+    });
   });
 
   test('resizing changes all quantities or none', async () => {

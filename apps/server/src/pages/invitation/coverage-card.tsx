@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { formatCourseStatus, formatNeedCoverage } from '@potluck/domain/menu/coverage-text';
+import {
+  formatCourseStatus,
+  formatCoverageTitle,
+  formatNeedCoverage,
+} from '@potluck/domain/menu/coverage-text';
 import { COURSE_PLURAL_LABELS } from '@potluck/domain/menu/labels';
 import {
   computeMenuCoverage,
@@ -29,10 +33,9 @@ function CourseRow({ coverage, goingCount }: { coverage: CourseCoverage; goingCo
 
 function NeedRow({ coverage }: { coverage: NeedCoverage }) {
   const { need, isCovered, isRequested } = coverage;
+  // A covered need repeats a cook's declaration, and the success colour would read as "safe".
   if (isCovered || isRequested)
-    return (
-      <p class={isCovered ? 'notice success' : 'notice warning'}>{formatNeedCoverage(coverage)}</p>
-    );
+    return <p class={isCovered ? 'muted' : 'notice warning'}>{formatNeedCoverage(coverage)}</p>;
   return (
     <div class="notice row warning">
       <span>{formatNeedCoverage(coverage)}</span>
@@ -48,11 +51,12 @@ function NeedRow({ coverage }: { coverage: NeedCoverage }) {
 }
 
 export function CoverageCard({ view }: ViewProps) {
-  const { goingCount, maybeCount, courses, needs } = computeMenuCoverage(view);
+  const menuCoverage = computeMenuCoverage(view);
+  const { goingCount, maybeCount, courses, needs } = menuCoverage;
   if (courses.length === 0 && needs.length === 0) return null;
   return (
     <div class="card">
-      <h2>{courses.length > 0 ? `Is there enough for ${goingCount}?` : 'Can everyone eat?'}</h2>
+      <h2>{formatCoverageTitle(menuCoverage)}</h2>
       {courses.length > 0 && (
         <div class="coverage">
           {courses.map((coverage) => (

@@ -6,7 +6,7 @@ import { DIETARY_NEED_LABELS, formatNeedCounts } from '@potluck/domain/menu/labe
 import { DEFAULT_GUEST_NAME } from '@potluck/domain/participant';
 import { formatPartySize } from '@potluck/domain/participant-text';
 import { CheckboxField, NumberField, TextField } from '../link-page/form-controls';
-import { findFormFailure, type ViewProps } from './invitation-view';
+import { findFormFailure, type InvitationView, type ViewProps } from './invitation-view';
 import { CollapsibleForm } from './page-form';
 
 function NameForm({ view }: ViewProps) {
@@ -31,6 +31,18 @@ function NameForm({ view }: ViewProps) {
       />
     </CollapsibleForm>
   );
+}
+
+/** Guests often answer before the host has listed any food, so they can ask for the form. */
+function hasDietaryNeedsForm({ items, guest, query }: InvitationView): boolean {
+  return hasFood(items) || query.view === 'diet' || formatDietarySummary(guest) !== '';
+}
+
+function formatDietarySummary({
+  dietaryNeedCounts = {},
+  dietaryNote,
+}: InvitationView['guest']): string {
+  return [...formatNeedCounts(dietaryNeedCounts), dietaryNote].filter(Boolean).join(', ');
 }
 
 function PartySizeForm({ view }: ViewProps) {
@@ -61,6 +73,11 @@ function PartySizeForm({ view }: ViewProps) {
           max={MAX_PEOPLE_PER_RSVP}
         />
       </fieldset>
+      {!hasDietaryNeedsForm(view) && (
+        <p class="links">
+          <a href="?view=diet#dietaryNeeds">Add a diet or an allergy</a>
+        </p>
+      )}
     </CollapsibleForm>
   );
 }
@@ -72,7 +89,6 @@ function DietaryNeedsForm({ view }: ViewProps) {
     dietaryNote,
   };
   const personCount = countPeople(view.guest);
-  const summary = [...formatNeedCounts(dietaryNeedCounts), dietaryNote].filter(Boolean).join(', ');
 
   function renderNeedFields(legend: string, needs: readonly DietaryNeed[]) {
     return (
@@ -95,7 +111,8 @@ function DietaryNeedsForm({ view }: ViewProps) {
       view={view}
       formName="dietaryNeeds"
       title="Diets and allergies"
-      subtitle={summary || 'None given'}
+      subtitle={formatDietarySummary(view.guest) || 'None given'}
+      isOpen={view.query.view === 'diet'}
       submitLabel="Save diets and allergies"
       hiddenFields={{ rsvp }}
     >
@@ -116,7 +133,9 @@ export function GuestForms({ view }: ViewProps) {
     <div class="card list">
       {canSetName && <NameForm view={view} />}
       {canSetParty && <PartySizeForm view={view} />}
-      {canSetParty && hasFood(view.items) && <DietaryNeedsForm view={view} />}
+      {canSetParty && (hasDietaryNeedsForm(view) || findFormFailure(view, 'dietaryNeeds')) && (
+        <DietaryNeedsForm view={view} />
+      )}
     </div>
   );
 }

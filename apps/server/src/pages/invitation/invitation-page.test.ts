@@ -26,6 +26,22 @@ function createClaimedItem(guest, { eventId }, name) {
   });
 }
 
+test('without food on the list, the form for dietary needs appears only on request', async () => {
+  const testEvent = await createTestEvent(server);
+  const guest = await addLinkGuest(server, testEvent, { rsvp: 'going' });
+  expect((await fetchPage(guest)).body).not.toContain('Diets and allergies');
+  expect((await fetchPage(guest)).body).toContain('href="?view=diet#dietaryNeeds"');
+  expect((await server.app.inject(`/i/${guest.smsLinkToken}?view=diet`)).body).toContain(
+    'Diets and allergies',
+  );
+
+  await guest.callApi('setRsvp', {
+    ...testEvent,
+    body: { rsvp: 'going', dietaryNeedCounts: { peanut: 1 } },
+  });
+  expect((await fetchPage(guest)).body).toContain('1 peanut allergy');
+});
+
 test('HEAD and GET on the link and on every link in its page change nothing', async () => {
   const testEvent = await createTestEvent(server);
   const guest = await addLinkGuest(server, testEvent);

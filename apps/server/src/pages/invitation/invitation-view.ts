@@ -20,7 +20,7 @@ interface InvitationQuery {
   saved?: unknown;
   /** The id of the item whose claim is being edited. */
   edit?: unknown;
-  /** `decline` asks before claims are released; `all` lifts the limit on listed items. */
+  /** `decline` asks before claims are released; `all` lists every item; `diet` opens the needs form. */
   view?: unknown;
 }
 

@@ -7,21 +7,23 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Stepper } from '../../ui/stepper';
 import { useEnqueueWrite } from '../session/use-enqueue-write';
+import { CourseField } from './item-form-fields';
 
-interface ItemQuantitySheetProps {
+interface ClaimedItemSheetProps {
   eventId: string;
   item: Item;
   onClose: () => void;
 }
 
-/** The quantity is the only field of a claimed item that can change. */
-export function ItemQuantitySheet({ eventId, item, onClose }: ItemQuantitySheetProps) {
+/** Edits the fields that leave each claimant's promise unchanged: quantity needed and course. */
+export function ClaimedItemSheet({ eventId, item, onClose }: ClaimedItemSheetProps) {
   const enqueueWrite = useEnqueueWrite();
   const [quantityNeeded, setQuantityNeeded] = useState(item.quantityNeeded);
+  const [course, setCourse] = useState(item.course);
   const claimedQuantity = getClaimedQuantity(item);
 
-  async function saveQuantity() {
-    const request = { params: { eventId, itemId: item.id }, body: { quantityNeeded } };
+  async function saveChanges() {
+    const request = { params: { eventId, itemId: item.id }, body: { quantityNeeded, course } };
     if (await enqueueWrite('updateItem', request)) onClose();
   }
 
@@ -29,8 +31,9 @@ export function ItemQuantitySheet({ eventId, item, onClose }: ItemQuantitySheetP
     <Sheet
       title={item.name}
       onClose={onClose}
-      footer={<Button label="Save" onPress={saveQuantity} />}
+      footer={<Button label="Save" onPress={saveChanges} />}
     >
+      {item.category === 'food' && <CourseField value={course} onChange={setCourse} />}
       <Stepper
         label="Quantity needed"
         description={`${formatQuantity(claimedQuantity, item.unit)} already coming`}

@@ -1,0 +1,60 @@
+import { hasFood } from '@potluck/domain/item';
+import { formatPartySize } from '@potluck/domain/participant-text';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import type { EventDetailView } from '../../sync/outbox/views';
+import { Button } from '../../ui/button';
+import { useEnqueueWrite } from '../session/use-enqueue-write';
+import { useEventPermissions } from '../session/use-event-permissions';
+import { PartySheet } from './party-sheet';
+import { getParty, hasDietaryDetails, isDefaultParty } from './party-summary';
+import { SavedPartyOffer } from './saved-party-offer';
+
+/** Asks a viewer who has answered for their party. The host is asked only while a menu lacks it. */
+export function ViewerParty({ detail }: { detail: EventDetailView }) {
+  const eventId = detail.event.id;
+  const { isPermitted } = useEventPermissions(eventId);
+  const enqueueWrite = useEnqueueWrite();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const viewer = detail.participants.find(({ id }) => id === detail.viewerParticipantId);
+  if (!viewer || !isPermitted('setOwnRsvp')) return null;
+
+  const { rsvp, role } = viewer;
+  const party = getParty(viewer);
+  const isUnanswered = isDefaultParty(party);
+  const isNeededByMenu = isUnanswered && hasFood(detail.items);
+  if (rsvp === 'pending' || rsvp === 'declined' || (role === 'host' && !isNeededByMenu))
+    return null;
+  const prompt = isNeededByMenu ? 'Add your family, diets or allergies' : 'Bringing anyone?';
+  const summary = `${formatPartySize(party)}${hasDietaryDetails(party) ? ' · Dietary needs' : ''}`;
+
+  return (
+    <>
+      {isNeededByMenu && (
+        <SavedPartyOffer
+          onAccept={(savedParty) =>
+            void enqueueWrite('setRsvp', {
+              params: { eventId, participantId: 'me' },
+              body: { rsvp, ...savedParty },
+            })
+          }
+        />
+      )}
+      <Button
+        label={isUnanswered ? prompt : `You: ${summary}`}
+        variant={isUnanswered ? 'tonal' : 'secondary'}
+        size="small"
+        icon={Users}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <PartySheet
+          detail={detail}
+          participant={viewer}
+          rsvp={rsvp}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
