@@ -5,6 +5,7 @@ import type { ServerContext } from '../../infrastructure/server-context';
 
 // Expo keeps a receipt for one day.
 const PUSH_TICKET_RETENTION_DAYS = 1;
+const BATCH_SIZE = 10_000;
 
 function getCutoff({ clock }: ServerContext, dayCount: number): Date {
   return dayjs(clock.getNow())
@@ -12,13 +13,25 @@ function getCutoff({ clock }: ServerContext, dayCount: number): Date {
     .toDate();
 }
 
+/** Ids grow with time, so each statement reads one batch and stays within the statement timeout. */
+async function deleteOldestNotifications(context: ServerContext): Promise<void> {
+  const { database } = context;
+  const { numDeletedRows } = await database
+    .deleteFrom('notification')
+    .where(
+      'id',
+      'in',
+      database.selectFrom('notification').select('id').orderBy('id').limit(BATCH_SIZE),
+    )
+    .where('createdAt', '<=', getCutoff(context, NOTIFICATION_RETENTION_DAYS))
+    .executeTakeFirst();
+  if (numDeletedRows > 0) await deleteOldestNotifications(context);
+}
+
 export async function pruneNotifications(context: ServerContext): Promise<void> {
   await context.database
     .deleteFrom('pushTicket')
     .where('createdAt', '<=', getCutoff(context, PUSH_TICKET_RETENTION_DAYS))
     .execute();
-  await context.database
-    .deleteFrom('notification')
-    .where('createdAt', '<=', getCutoff(context, NOTIFICATION_RETENTION_DAYS))
-    .execute();
+  await deleteOldestNotifications(context);
 }
