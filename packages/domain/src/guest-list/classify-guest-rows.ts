@@ -6,6 +6,7 @@ import { inferGivenName, truncateName } from './guest-name';
 export type SkipReason =
   | InvalidPhoneReason
   | 'scientificNotation'
+  | 'heading'
   | 'ownNumber'
   | 'alreadyInvited'
   | 'duplicateNumber'
@@ -60,6 +61,7 @@ export function classifyGuestRows(
   const selectedKeys = new Set(selectedInvitees.map(({ key }) => key));
 
   function classifyRow(row: GuestListRow): InviteeDraft | SkipReason {
+    if (row.isHeading) return 'heading';
     if (!row.phoneInput && row.contactName) {
       const invitee = createInviteeDraft(row, null);
       return selectedKeys.has(invitee.key) || invitedNames.has(invitee.key)

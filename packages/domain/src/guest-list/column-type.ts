@@ -16,7 +16,7 @@ const COLUMN_PATTERNS: [RegExp, ColumnType | null][] = [
   [/\b(last|family|sur) ?name$|^(last|apellidos?|nachname)$/, 'familyName'],
   [/^(nick ?name|file as|organization( 1)? name|company( name)?)$/, 'fallbackName'],
   [
-    /^(full|display|your|guest|member|contact|attendee|invitee)? ?names?( s)?$|^(guest|member|contact|attendee|invitee|person|household|who|nom|nombre|nome)$/,
+    /\byour (full )?name$|^(full|display|guest|member|contact|attendee|invitee)? ?names?( s)?$|^(guest|member|contact|attendee|invitee|person|household|who|nom|nombre|nome)$/,
     'fullName',
   ],
 ];

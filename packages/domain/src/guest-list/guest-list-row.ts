@@ -10,6 +10,8 @@ export interface GuestListRow {
   phoneInput: string;
   /** Identifies a row that has neither a name nor a number. */
   sourceText?: string;
+  /** The row appears to be a title, a section heading or a total. */
+  isHeading?: boolean;
 }
 
 /** Five or more digits with a number's punctuation, or a spreadsheet's scientific notation. */

@@ -8,6 +8,10 @@ import {
 
 const LIST_MARKER_PATTERN = /^\s*([-*•·–]\s+|\d{1,3}([.)]\s*|[,;\t|]\s*)(?=["\p{L}]))/u;
 const EMAIL_PATTERN = /[^\s,;|]{1,64}@[^\s,;|]+/g;
+const DATE_PATTERN =
+  /(^|[\s,;|])(\d\d?\/\d\d?\/(19|20)?\d\d|(19|20)\d\d-[01]\d-[0-3]\d)( \d\d?(:\d\d){1,2})?(?=[,;\t|]| \D|$)/g;
+/** A member number, an amount or a street address. */
+const NUMERIC_CELL_PATTERN = /(^|[,;\t|]) ?[#$]?\d[^,;\t|]*(?=[,;\t|])/g;
 const PHONE_LABEL_PATTERN = /(^|[\s(,])(no )?(mobile|cell|home|work|phone|tel|or)[\s.:)]*$/i;
 const HEADING_PATTERN =
   /^#|:$|^((full|names?|guests?|members?|list|phones?|mobile|cell|numbers?)([\s,;|"-]+|$))+$/i;
@@ -17,7 +21,8 @@ const MAX_PHONE_DIGIT_COUNT = 15;
 const CELL_SEPARATOR_PATTERN = /[,;\t|]/;
 
 function extractName(text: string): string {
-  const name = text
+  const textCells = text.replace(NUMERIC_CELL_PATTERN, '');
+  const name = (/\p{L}/u.test(textCells) ? textCells : text)
     .replace(PHONE_LABEL_PATTERN, '')
     // A comma inside quotes belongs to a name such as "Haddad, Noor".
     .replace(/"([^"]*)"|[,;|]/g, ' $1 ')
@@ -42,7 +47,10 @@ function separateAdjacentPhones(line: string, defaultRegion = ''): string {
 
 function parseLine(sourceText: string, defaultRegion: string | undefined): GuestListRow[] {
   const line = separateAdjacentPhones(
-    sourceText.replace(LIST_MARKER_PATTERN, '').replace(EMAIL_PATTERN, ''),
+    sourceText
+      .replace(LIST_MARKER_PATTERN, '')
+      .replace(EMAIL_PATTERN, '')
+      .replace(DATE_PATTERN, '$1'),
     defaultRegion,
   );
   const phoneInputs = line.match(PHONE_LIKE_PATTERN);

@@ -40,6 +40,8 @@ const EQUIVALENT_LISTS = {
     'José,García,Ho-zay,"Met at work,\nlikes pie",Home,202-555-0199,Mobile,611 ::: 202-555-0143',
     'Zoë,Lin,,,Mobile,+44 7400 123456 ::: +44 7400 123457,,',
   ].join('\n'),
+  'Google Contacts with moved columns':
+    'Name,Phone 1 - Value,Phone 2 - Value,Phone 2 - Type\nJosé García,2025550199,2025550143,Mobile\nZoë Lin,+447400123456,,',
   Outlook: [
     "First Name,Middle Name,Last Name,Home Phone,Mobile Phone,Business Fax,Assistant's Name,Assistant's Phone",
     'José,,García,202-555-0199,202-555-0143,,Pat,202-555-0198',
@@ -47,6 +49,14 @@ const EQUIVALENT_LISTS = {
   ].join('\n'),
   'CSV without a header':
     '1,José García,jose@example.com,202-555-0143,vegan\n2,Zoë Lin,,+44 7400 123456,',
+  'member numbers':
+    'Member #,Last Name,First Name,Cell\n1001,García,José,2025550143\n1002,Lin,Zoë,+447400123456',
+  'row numbers under Number':
+    'Number,Name,Email / Phone\n1,José García,2025550143\n2,Zoë Lin,+447400123456',
+  'responses to a form':
+    'Timestamp,What is your name?,Best number?,Dish\n1/5/2027 10:00:00,José García,2025550143,Pie\n1/5/2027 10:01:00,Zoë Lin,+447400123456,Soup',
+  'cells pasted without their header':
+    '1001\tJosé García\t12 Main St\t03/14/2019\t202-555-0143\n1002\tZoë Lin\t4 Oak Ave\t2019-03-14\t+44 7400 123456',
   'typed note':
     'Guest list\n\nFamily:\n1. José García - cell: (202) 555-0143\n• +44 7400 123456 Zoë Lin',
   'single line': 'José García 202 555 0143, Zoë Lin <+44 7400 123456>',
@@ -132,6 +142,17 @@ describe('classifyGuestRows', () => {
       'duplicateName',
       'empty',
     ]);
+  });
+
+  test.each([
+    ["St Brendan's\n\nNoor 2025550143\nGrandma June", ["St Brendan's"]],
+    ['Hall members 2027\nNoor 2025550143\nGrandma June', ['Hall members 2027']],
+    ['Name,Phone\nNoor,2025550143\nNew:,\nGrandma June,\nTotal,2', ['New:', 'Total']],
+  ])('skips the headings and totals of %j', (text, expectedHeadings) => {
+    expect(importList(text)).toMatchObject({
+      invitees: [{ contactName: 'Noor' }, { contactName: 'Grandma June' }],
+      skippedRows: expectedHeadings.map((contactName) => ({ contactName, skipReason: 'heading' })),
+    });
   });
 
   test('truncates names to the limits of the server', () => {

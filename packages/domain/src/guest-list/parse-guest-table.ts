@@ -10,7 +10,8 @@ import {
 import { parseGuestLines } from './parse-guest-lines';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const PLAIN_HEADER_PATTERN = /^\S+( (name|number|#))?$/i;
+const PLAIN_HEADER_PATTERN = /^\S+( (name|number|#))?$|\?$/i;
+const IDENTIFIER_PATTERN = /^\D{0,3}\d{1,6}$/;
 const MAX_TITLE_ROW_COUNT = 10;
 /** Google Contacts puts several values in one cell. */
 const MULTI_VALUE_SEPARATOR = ':::';
@@ -64,28 +65,54 @@ function findGuestTable(text: string): GuestTable | undefined {
   return tables.sort((left, right) => countColumnTypes(right) - countColumnTypes(left))[0];
 }
 
-/** Finds by its content a phone or name column whose header is unknown. */
-function inferColumnTypes({ columnTypes, records }: GuestTable, defaultRegion: string | undefined) {
-  const inferredTypes = [...columnTypes];
+function isColumnMatch(
+  records: string[][],
+  columnIndex: number,
+  isMatch: (cell: string) => boolean,
+): boolean {
+  const cells = records.flatMap((record) => record[columnIndex] || []);
+  return cells.filter(isMatch).length > cells.length / 2;
+}
+
+/** Corrects by content what the headers say: `Member #` and `Number` may hold identifiers. */
+function inferColumnTypes(
+  { headers, columnTypes, records }: GuestTable,
+  defaultRegion: string | undefined,
+) {
+  const inferredTypes = columnTypes.map((columnType, index) =>
+    /member|guest|^number/i.test(headers[index] ?? '') &&
+    isColumnMatch(records, index, (cell) => IDENTIFIER_PATTERN.test(cell))
+      ? null
+      : columnType,
+  );
   function assignColumnType(
     columnType: ColumnType,
     isMatch: (cell: string) => boolean,
     columnCount?: number,
   ) {
-    const columnIndex = inferredTypes.slice(0, columnCount).findIndex((knownType, index) => {
-      const cells = records.flatMap((record) => record[index] || []);
-      return !knownType && cells.filter(isMatch).length > cells.length / 2;
-    });
+    const columnIndex = inferredTypes
+      .slice(0, columnCount)
+      .findIndex((knownType, index) => !knownType && isColumnMatch(records, index, isMatch));
     if (columnIndex >= 0) inferredTypes[columnIndex] = columnType;
   }
-  if (!columnTypes.includes('phone')) {
+  if (!inferredTypes.includes('phone')) {
     assignColumnType('phone', (cell) => normalizePhoneNumber(cell, defaultRegion).isValid);
   }
-  if (columnTypes.every((columnType) => !columnType || columnType === 'phone')) {
+  if (inferredTypes.every((columnType) => !columnType || columnType === 'phone')) {
     // Text in a later column is more likely a note than a name.
     assignColumnType('fullName', (cell) => !/[\d@]/.test(cell), 2);
   }
   return inferredTypes;
+}
+
+/** Google Contacts describes `Phone 1 - Value` in `Phone 1 - Label`, formerly `Phone 1 - Type`. */
+function findLabelColumnIndex(headers: string[], valueColumnIndex: number): number {
+  const valueHeader = headers[valueColumnIndex]?.toLowerCase();
+  return headers.findIndex(
+    (header, index) =>
+      index !== valueColumnIndex &&
+      header.toLowerCase().replace(/(label|type)$/, 'value') === valueHeader,
+  );
 }
 
 /** Mobile numbers come first, because the invitation is an SMS. */
@@ -99,8 +126,7 @@ function listPhoneInputs({ headers, columnTypes }: GuestTable, record: string[])
       /^\D+$/.test(record[index - 1] ?? '') &&
       hasPhoneLikeCell([cell]);
     if (columnTypes[index] !== 'phone' && !isShiftedPhone) continue;
-    const hasLabelColumn = /label|type/i.test(headers[index - 1] ?? '');
-    const label = (hasLabelColumn ? record[index - 1] : headers[index]) ?? '';
+    const label = record[findLabelColumnIndex(headers, index)] ?? headers[index] ?? '';
     const inputs = cell
       .split(MULTI_VALUE_SEPARATOR)
       .flatMap((value) => [value.trim(), ...findPhoneLikeTexts(value)])

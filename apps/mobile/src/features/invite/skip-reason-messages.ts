@@ -8,6 +8,7 @@ export const SKIP_REASON_MESSAGES: Record<SkipReason, string> = {
   tooLong: 'Too long. For another country, start with + and its code.',
   invalid: 'Not a valid number. For another country, start with + and its code.',
   scientificNotation: 'The spreadsheet rounded this number. Format the column as text.',
+  heading: 'This looks like a heading or a total, not a guest',
   ownNumber: "That's your own number",
   alreadyInvited: 'Already invited',
   duplicateNumber: 'This number is already on the list',
