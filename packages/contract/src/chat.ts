@@ -55,6 +55,10 @@ export const messageBodySchema = createTextSchema(MAX_TEXT_LENGTH.messageBody, {
 export const sendMessageSchema = object({ id: idSchema.required(), body: messageBodySchema });
 export type SendMessageInput = InferType<typeof sendMessageSchema>;
 
+export interface SendMessageResponse extends Versioned {
+  messages: [Pick<ChatMessage, 'id' | 'sequenceNumber' | 'body'>];
+}
+
 export const updateChatStateSchema = object({
   /** Never moves backwards. */
   lastReadSequenceNumber: createIntegerSchema(0),
@@ -75,9 +79,7 @@ export const chatEndpoints = {
     path: '/events/:eventId/messages',
     access: 'participant',
     bodySchema: sendMessageSchema,
-    response: declareJsonResponse<
-      Versioned & { message: Pick<ChatMessage, 'id' | 'sequenceNumber' | 'body'> }
-    >(),
+    response: declareJsonResponse<SendMessageResponse>(),
   },
   deleteMessage: {
     method: 'DELETE',

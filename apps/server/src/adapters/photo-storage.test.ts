@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { testPhotoStorageContract } from '../../testing/photo-storage-contract';
+import { startFakeHttpProvider } from '../../testing/providers/fake-http-provider';
 import { createPhotoStorage } from './create-photo-storage';
 import { S3PhotoStorage } from './s3-photo-storage';
 
@@ -14,17 +13,27 @@ const diskStorage = await createPhotoStorage({ PHOTO_DIRECTORY: path.join(direct
 
 describe('DiskPhotoStorage', () => testPhotoStorageContract(diskStorage));
 
-test('an S3 request without a response times out', async () => {
-  const silentServer = createServer().listen(0, '127.0.0.1');
-  await once(silentServer, 'listening');
-  onTestFinished(() => silentServer.close().closeAllConnections());
+async function createFailingS3Storage(fault, timeoutMs = 60_000) {
+  const provider = Object.assign(await startFakeHttpProvider(), { fault });
+  onTestFinished(() => provider.close());
   const storage = new S3PhotoStorage({
-    bucketUrl: `http://127.0.0.1:${silentServer.address().port}/photos`,
+    bucketUrl: `${provider.url}/photos`,
     region: 'us-east-1',
     accessKeyId: 'test-access-key',
     secretAccessKey: 'test-secret-key',
-    timeoutMs: 50,
+    timeoutMs,
   });
+  return { provider, storage };
+}
+
+test('a throttled S3 request is attempted four times', async () => {
+  const { provider, storage } = await createFailingS3Storage({ status: 429, body: '' });
+  await expect(storage.readFile('avatars/missing.jpg')).rejects.toThrow('status 429');
+  expect(provider.requestCount).toBe(4);
+});
+
+test('an S3 request without a response times out', async () => {
+  const { storage } = await createFailingS3Storage('hang', 50);
   await expect(storage.readFile('avatars/missing.jpg')).rejects.toMatchObject({
     name: 'TimeoutError',
   });

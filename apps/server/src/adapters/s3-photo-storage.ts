@@ -61,7 +61,8 @@ export class S3PhotoStorage implements PhotoStorage {
       const response = await fetch(request, { signal });
       const content = Buffer.from(await response.arrayBuffer());
       if (response.ok) return content;
-      if (response.status < 500 || attemptNumber === MAX_ATTEMPT_COUNT) {
+      const isRetryable = response.status === 429 || response.status >= 500;
+      if (!isRetryable || attemptNumber === MAX_ATTEMPT_COUNT) {
         const s3Code = /<Code>(\w+)<\/Code>/.exec(content.toString())?.[1] ?? 'unknown';
         throw new S3RequestError(method, response.status, s3Code);
       }

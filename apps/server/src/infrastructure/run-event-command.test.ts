@@ -11,7 +11,7 @@ const server = await createTestServer();
 function postMessage(user, { eventId }, { id = randomUUID(), idempotencyKey } = {}) {
   const caller = { principal: { type: 'session', userId: user.userId }, eventId, idempotencyKey };
   return sendMessage(server.context, caller, { id, body: 'Hello' }).then(
-    ({ message }) => message.sequenceNumber,
+    ({ messages }) => messages[0].sequenceNumber,
     (error) => error.code,
   );
 }

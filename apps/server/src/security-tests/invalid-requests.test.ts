@@ -155,7 +155,7 @@ test('an upload refuses a body that is not a complete multipart form with a file
 test('an idempotency key of another endpoint returns its first response', async () => {
   const headers = { 'idempotency-key': 'used-key' };
   const { body: firstResponse } = await sendPermittedRequest('updateEvent', { headers });
-  for (const endpointName of ['sendMessage', 'createInvitations', 'createItem']) {
+  for (const endpointName of ['sendMessage', 'uploadPhoto', 'createInvitations', 'createItem']) {
     expect((await sendPermittedRequest(endpointName, { headers })).body).toEqual(firstResponse);
   }
   await snapshot.restoreTables();

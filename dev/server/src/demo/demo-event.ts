@@ -67,8 +67,10 @@ export async function createDemoEvent(
   async function sendMessages(...messages: [author: DemoClient, body: string][]): Promise<void> {
     for (const [author, body] of messages) {
       demo.clock.advanceTime({ minutes: 4 });
-      const { message } = await author.callApi('sendMessage', { id: randomUUID(), body });
-      await author.callApi('updateChatState', { lastReadSequenceNumber: message.sequenceNumber });
+      const { messages } = await author.callApi('sendMessage', { id: randomUUID(), body });
+      await author.callApi('updateChatState', {
+        lastReadSequenceNumber: messages[0].sequenceNumber,
+      });
     }
   }
 

@@ -14,11 +14,11 @@ import { openTestSocket } from '../../../testing/test-socket';
 const server = await createTestServer();
 
 async function sendMessage(client, { eventId }, body = 'Hello') {
-  const { message } = await client.callApi('sendMessage', {
+  const { messages } = await client.callApi('sendMessage', {
     eventId,
     body: { id: randomUUID(), body },
   });
-  return message;
+  return messages[0];
 }
 
 async function listSequenceNumbers({ host, eventId }, query) {

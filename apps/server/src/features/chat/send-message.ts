@@ -1,4 +1,4 @@
-import type { SendMessageInput } from '@potluck/contract/chat';
+import type { SendMessageInput, SendMessageResponse } from '@potluck/contract/chat';
 import { ApiError } from '@potluck/contract/errors';
 import { sql } from 'kysely';
 import pg from 'pg';
@@ -63,7 +63,7 @@ export async function sendMessage(
   context: ServerContext,
   caller: EventCaller,
   input: SendMessageInput,
-) {
+): Promise<SendMessageResponse> {
   // The body stays out of the stored response, which would outlive the message's deletion.
   let body: string | undefined;
   const response = await runEventCommand(
@@ -87,5 +87,5 @@ export async function sendMessage(
 
   const { eventVersion, id, sequenceNumber } = response;
   body ??= (await findMessage(context.database, { id }))?.body ?? '';
-  return { eventVersion, message: { id, sequenceNumber, body } };
+  return { eventVersion, messages: [{ id, sequenceNumber, body }] };
 }

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { addLinkGuest, addTestGuest, createTestEvent } from '../../../testing/test-data';
+import {
+  addLinkGuest,
+  addTestGuest,
+  createLinkClient,
+  createTestEvent,
+} from '../../../testing/test-data';
 import { uploadTestPhoto } from '../../../testing/test-images';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
@@ -85,6 +90,21 @@ describe('blocks', () => {
         }),
       );
     }
+  });
+
+  test('a personal link, which a host can open, does not reveal the blocks of its account', async () => {
+    const testEvent = await createTestEvent(server);
+    const { eventId, host } = testEvent;
+    const user = await addTestGuest(server, testEvent, { rsvp: 'pending' });
+    await user.callApi('blockParticipant', { eventId, participantId: host.participantId });
+    const linkClient = await createLinkClient(server, user.participantId);
+    const { waitForFrame } = await openTestSocket(server, linkClient);
+    await sendMessage(host, eventId, 'Hello');
+    await uploadTestPhoto(host, eventId);
+
+    expect((await waitForFrame(({ message }) => message)).message.body).toBe('Hello');
+    expect(await readContent(linkClient, eventId)).toEqual({ bodies: ['Hello'], photoCount: 1 });
+    expect((await linkClient.callApi('getEvent', { eventId })).viewer.unreadMessageCount).toBe(1);
   });
 
   test('blocking an invited number does not reach its account in other events', async () => {

@@ -4,9 +4,9 @@ import {
   requirePermission,
   type EventCaller,
 } from '../../infrastructure/event-access';
-import { runTransaction } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { applyProfileChanges } from '../profile/update-profile';
+import { runAccountTransaction } from '../profile/run-account-transaction';
+import { applyVisibleChanges } from '../profile/update-profile';
 import type { UploadReceiver } from './images/receive-upload';
 import { renderAvatar } from './images/render-images';
 import { requireImage, retainImage, writeImage } from './stored-images';
@@ -18,8 +18,8 @@ export async function uploadAvatar(
   receiveUpload: UploadReceiver,
 ): Promise<Profile> {
   const avatarId = await writeImage(context, null, { full: await receiveUpload(renderAvatar) });
-  return runTransaction(context, async (scope) => {
-    const profile = await applyProfileChanges(scope, userId, { avatarId });
+  return runAccountTransaction(context, userId, async (scope) => {
+    const profile = await applyVisibleChanges(scope, { avatarId });
     await retainImage(scope.transaction, avatarId);
     return profile;
   });

@@ -12,8 +12,8 @@ export async function createPhotoArchive(
   context: ServerContext,
   caller: EventCaller,
 ): Promise<Readable> {
-  const { actor } = await requireEventAccess(context, caller, 'viewPhotos');
-  const photos = await selectVisiblePhotos(context.database, actor)
+  await requireEventAccess(context, caller, 'viewPhotos');
+  const photos = await selectVisiblePhotos(context.database, caller)
     .select(['photo.eventId', 'photo.storageId'])
     .orderBy('photo.sequenceNumber')
     .execute();

@@ -3,7 +3,8 @@ import { FORMER_MEMBER_NAME } from '@potluck/domain/participant';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { formatInstantSql } from '../../database/format-instant';
-import type { ParticipantRow } from '../../database/tables/events';
+import { getBlockerUserId } from '../../infrastructure/authentication';
+import type { EventCaller } from '../../infrastructure/event-access';
 
 export const PHOTO_COLUMNS = [
   'photo.id',
@@ -16,7 +17,7 @@ export const PHOTO_COLUMNS = [
 ] as const;
 
 /** Selects the album as `viewer` sees it, without the photos of people whom they blocked. */
-export function selectVisiblePhotos(database: Database, viewer: ParticipantRow) {
+export function selectVisiblePhotos(database: Database, viewer: EventCaller) {
   return database
     .selectFrom('photo')
     .innerJoin('participant as uploader', 'uploader.id', 'photo.uploaderId')
@@ -24,7 +25,7 @@ export function selectVisiblePhotos(database: Database, viewer: ParticipantRow) 
     .where('photo.eventId', '=', viewer.eventId)
     .where(
       sql<boolean>`photo.uploader_id not in (
-        select participant_id from blocked_participant where blocker_user_id = ${viewer.userId}
+        select participant_id from blocked_participant where blocker_user_id = ${getBlockerUserId(viewer.principal)}
       )`,
     );
 }
@@ -33,5 +34,9 @@ export function serializePhoto(
   eventId: string,
   row: Omit<Photo, 'url' | 'thumbnailUrl' | 'uploaderName'> & { uploaderName?: string | null },
 ): Photo {
-  return { ...row, ...buildPhotoUrls(eventId, row.id), uploaderName: row.uploaderName ?? FORMER_MEMBER_NAME };
+  return {
+    ...row,
+    ...buildPhotoUrls(eventId, row.id),
+    uploaderName: row.uploaderName ?? FORMER_MEMBER_NAME,
+  };
 }

@@ -69,6 +69,17 @@ describe('album', () => {
     expect(await listStoredFiles(eventId)).toHaveLength(2);
   });
 
+  test('a retried upload returns its first response after the uploader has declined', async () => {
+    const testEvent = await createTestEvent(server);
+    const { eventId } = testEvent;
+    const guest = await addTestGuest(server, testEvent);
+    const body = createUploadForm(await createTestImage());
+    const request = { eventId, body, headers: { 'idempotency-key': 'first' } };
+    const firstResponse = await guest.callApi('uploadPhoto', request);
+    await guest.callApi('setRsvp', { eventId, body: { rsvp: 'declined' } });
+    expect(await guest.callApi('uploadPhoto', request)).toEqual(firstResponse);
+  });
+
   test('a retried upload does not restore a photo that was deleted since', async () => {
     const { eventId, host } = await createTestEvent(server);
     const request = {

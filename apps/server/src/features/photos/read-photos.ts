@@ -11,8 +11,8 @@ export async function listPhotos(
   caller: EventCaller,
   { beforeSequenceNumber, pageSize = MAX_PHOTOS_PER_EVENT }: ListPhotosInput,
 ): Promise<PhotoList> {
-  const { actor, event } = await requireEventAccess(context, caller, 'viewPhotos');
-  const rows = await selectVisiblePhotos(context.database, actor)
+  const { event } = await requireEventAccess(context, caller, 'viewPhotos');
+  const rows = await selectVisiblePhotos(context.database, caller)
     .where('photo.sequenceNumber', '<', beforeSequenceNumber ?? event.version + 1)
     .orderBy('photo.sequenceNumber', 'desc')
     .limit(pageSize)

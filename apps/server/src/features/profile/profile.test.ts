@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { CREDENTIAL_REVOKED_CLOSE_CODE } from '@potluck/contract/socket';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   addLinkGuest,
   addTestGuest,
@@ -65,10 +65,34 @@ test('a new name appears only in the events in which the account has acted', asy
   await addTestGuest(server, pendingEvent, { user, rsvp: 'pending' });
   expect(await listDisplayNames(answeredEvent)).toEqual(['Alex', 'Noor']);
 
+  const answeredSocket = await openTestSocket(server, answeredEvent.host);
+  const pendingSocket = await openTestSocket(server, pendingEvent.host);
+  const isProfileFrame = (frame) => frame.changedResourceTypes?.includes('photos');
+
   await user.callApi('updateProfile', { body: { displayName: 'Noor Haddad' } });
 
+  await answeredSocket.waitForFrame(isProfileFrame);
+  await pendingSocket.flushFrames();
+  expect(pendingSocket.frames.filter(isProfileFrame)).toEqual([]);
   expect(await listDisplayNames(answeredEvent)).toEqual(['Alex', 'Noor Haddad']);
   expect(await listDisplayNames(pendingEvent)).toEqual(['Alex', 'Noor']);
+});
+
+test('a new name reaches an event that is created while the change waits for a lock', async () => {
+  const { eventId, host } = await createTestEvent(server);
+  const waitingQuery = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  const { renaming, newEvent } = await server.database.runInTransaction(async (transaction) => {
+    await sql`select from event where id = ${eventId} for update`.execute(transaction);
+    const renaming = host.callApi('updateProfile', { body: { displayName: 'Alex Kim' } });
+    await vi.waitUntil(
+      async () => (await waitingQuery.execute(server.database)).rows.length,
+      60_000,
+    );
+    return { renaming, newEvent: await createTestEvent(server, { host }) };
+  });
+  await renaming;
+  expect(await listDisplayNames(newEvent)).toEqual(['Alex Kim']);
 });
 
 test('deletion erases the name and the number, and a new sign-up restores nothing', async () => {

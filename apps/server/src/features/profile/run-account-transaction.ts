@@ -12,7 +12,7 @@ import { getProfile, lockProfile } from './get-profile';
 export interface AccountScope extends TransactionScope {
   profile: Profile;
   /** The account's rows in all events, removed ones included. */
-  participants: Pick<ParticipantRow, 'id' | 'eventId' | 'hasAccountActed'>[];
+  participants: Pick<ParticipantRow, 'id' | 'eventId'>[];
   /** Their events, whose versions have advanced. The operation publishes what it changes. */
   events: EventRow[];
 }
@@ -20,7 +20,7 @@ export interface AccountScope extends TransactionScope {
 function listParticipants(transaction: Transaction, { id: userId, phone }: Profile) {
   return transaction
     .selectFrom('participant')
-    .select(['id', 'eventId', 'hasAccountActed'])
+    .select(['id', 'eventId'])
     .where((builder) => builder.or({ userId, phone }))
     .execute();
 }

@@ -1,59 +1,48 @@
 import type { Profile, UpdateProfileInput } from '@potluck/contract/profile';
-import {
-  lockEvents,
-  runTransaction,
-  type TransactionScope,
-} from '../../infrastructure/run-transaction';
+import type { Database } from '../../database/database';
+import { publishEventChanges } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getProfile } from './get-profile';
+import { runAccountTransaction, type AccountScope } from './run-account-transaction';
 
 type ProfileChanges = UpdateProfileInput & { avatarId?: string | null };
+
+async function storeProfileChanges(
+  database: Database,
+  userId: string,
+  changes: ProfileChanges,
+): Promise<Profile> {
+  if (Object.keys(changes).length > 0) {
+    await database.updateTable('profile').set(changes).where('id', '=', userId).execute();
+  }
+  return getProfile(database, userId);
+}
 
 export function updateProfile(
   context: ServerContext,
   userId: string,
   changes: ProfileChanges,
 ): Promise<Profile> {
-  return runTransaction(context, (scope) => applyProfileChanges(scope, userId, changes));
+  return changes.displayName === undefined && changes.avatarId === undefined
+    ? storeProfileChanges(context.database, userId, changes)
+    : runAccountTransaction(context, userId, (scope) => applyVisibleChanges(scope, changes));
 }
 
-/** Locks the user's events, so call it before the transaction takes any other lock. */
-export async function applyProfileChanges(
-  scope: TransactionScope,
-  userId: string,
+/** `changes` has a name or an avatar. Only the events that the account has acted in hear of it. */
+export async function applyVisibleChanges(
+  scope: AccountScope,
   changes: ProfileChanges,
 ): Promise<Profile> {
-  const { displayName, avatarId } = changes;
-  if (displayName !== undefined || avatarId !== undefined) {
-    await copyToParticipants(scope, userId, { displayName, avatarId });
-  }
-  if (Object.keys(changes).length > 0) {
-    await scope.transaction.updateTable('profile').set(changes).where('id', '=', userId).execute();
-  }
-  return getProfile(scope.transaction, userId);
-}
-
-async function copyToParticipants(
-  scope: TransactionScope,
-  userId: string,
-  fields: Pick<ProfileChanges, 'displayName' | 'avatarId'>,
-): Promise<void> {
-  const participants = await scope.transaction
-    .selectFrom('participant')
-    .select('eventId')
-    .where('userId', '=', userId)
-    .execute();
-  // Events that the account has not acted in are locked too: a simultaneous first action there
-  // would copy the previous values.
-  await lockEvents(
-    scope,
-    participants.map(({ eventId }) => eventId),
-    ['participants', 'messages', 'photos'],
-  );
-  await scope.transaction
+  const { transaction, profile, events } = scope;
+  const participants = await transaction
     .updateTable('participant')
-    .set(fields)
-    .where('userId', '=', userId)
+    .set({ displayName: changes.displayName, avatarId: changes.avatarId })
+    .where('userId', '=', profile.id)
     .where('hasAccountActed', '=', true)
+    .returning('eventId')
     .execute();
+  const changedEventIds = new Set(participants.map(({ eventId }) => eventId));
+  const changedEvents = events.filter(({ id }) => changedEventIds.has(id));
+  publishEventChanges(scope, changedEvents, ['participants', 'messages', 'photos']);
+  return storeProfileChanges(transaction, profile.id, changes);
 }
