@@ -25,11 +25,11 @@ function describeFailure({ code = '', message }: NodeJS.ErrnoException): Startup
   );
 }
 
-async function executeAdminStatement(statement: string): Promise<void> {
+async function executeAdminStatements(...statements: string[]): Promise<void> {
   const client = new pg.Client(getServerUrl());
   try {
     await client.connect();
-    await client.query(statement);
+    for (const statement of statements) await client.query(statement);
   } catch (error) {
     const isDuplicate = error instanceof pg.DatabaseError && error.code === DUPLICATE_DATABASE_CODE;
     if (!isDuplicate) throw error instanceof Error ? describeFailure(error) : error;
@@ -40,7 +40,7 @@ async function executeAdminStatement(statement: string): Promise<void> {
 
 /** Creates the database unless it exists, and returns its URL. */
 export async function ensureDatabase(databaseName: string): Promise<string> {
-  await executeAdminStatement(
+  await executeAdminStatements(
     `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
   );
   const databaseUrl = new URL(getServerUrl());
@@ -57,6 +57,12 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const databaseName = `potluck_temporary_${randomBytes(8).toString('hex')}`;
   return {
     databaseUrl: await ensureDatabase(databaseName),
-    dropDatabase: () => executeAdminStatement(`drop database ${databaseName} with (force)`),
+    // `with (force)` is refused while autovacuum is connected; a plain drop stops that worker itself.
+    dropDatabase: () =>
+      executeAdminStatements(
+        `select pg_terminate_backend(pid) from pg_stat_activity
+         where datname = '${databaseName}' and usename = current_user`,
+        `drop database ${databaseName}`,
+      ),
   };
 }
