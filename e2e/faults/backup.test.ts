@@ -71,5 +71,5 @@ test('the documented backup restores everything into an empty database and direc
   expect(await verifyPhotoFiles(restoredGuest, eventId)).toHaveLength(3);
   expect(
     await restoredGuest.callApi('sendMessage', buildMessageRequest(eventId, 'Hello')),
-  ).toMatchObject({ message: { sequenceNumber: 2 } });
+  ).toMatchObject({ messages: [{ sequenceNumber: 2 }] });
 });

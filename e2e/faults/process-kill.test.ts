@@ -44,12 +44,12 @@ function createFailoverWriter(target, survivor, fatalWriteCount) {
 function runGuestLoad({ sendWrite }, guest, eventId, acknowledged) {
   async function sendMessages() {
     for (let index = 0; index < 10; index += 1) {
-      const { message } = await sendWrite(
+      const { messages } = await sendWrite(
         guest,
         'sendMessage',
         buildMessageRequest(eventId, `Message ${index}`),
       );
-      acknowledged.messages.push(message);
+      acknowledged.messages.push(...messages);
     }
   }
   async function claimItems() {
