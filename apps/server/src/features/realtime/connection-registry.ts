@@ -1,8 +1,10 @@
+import type { Socket } from 'node:net';
 import type { WebSocket } from '@fastify/websocket';
 import type { AuthenticatedPrincipal } from '../../infrastructure/authentication';
 
 export interface Connection {
   socket: WebSocket;
+  tcpSocket: Socket;
   principal: AuthenticatedPrincipal;
   isPongPending: boolean;
 }
@@ -17,7 +19,10 @@ const MAX_BUFFERED_BYTES = 1024 * 1024;
 const MAX_CONNECTIONS_PER_PRINCIPAL = 50;
 
 /** A client that does not read its frames is dropped; it catches up when it reconnects. */
-export function sendFrameText({ socket }: Connection, frameText: string): void {
+export function sendFrameText({ socket, tcpSocket }: Connection, frameText: string): void {
+  // The frames of one tick share a system call, so a process that falls behind catches up.
+  tcpSocket.cork();
+  process.nextTick(() => tcpSocket.uncork());
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
   else socket.send(frameText);
 }

@@ -15,14 +15,16 @@ interface MessageRecipient
   credentials: string[];
 }
 
-const RECIPIENTS_SQL = sql<MessageRecipient[]>`(
+/** Only the first message of each event in a batch has the list. */
+const RECIPIENTS_SQL = sql<MessageRecipient[] | null>`case sequence_number
+when min(sequence_number) over (partition by event.id) then (
   select json_agg(json_build_object(
     'participantId', id, 'userId', user_id, 'role', role, 'rsvp', rsvp,
     'hasAccountActed', has_account_acted,
     'credentials', array[sms_link_token, shared_link_token]
       || array(select id::text from session where user_id = participant.user_id)))
   from participant where event_id = event.id and removed_at is null
-)`;
+) end`;
 
 const BLOCKER_USER_IDS_SQL = sql<string[]>`array(
   select blocker_user_id from blocked_participant where participant_id = author.id
@@ -56,7 +58,9 @@ export async function deliverMessages(
     .execute();
 
   const now = clock.getNow();
+  const recipientsByEventId = new Map<string, MessageRecipient[]>();
   for (const row of rows) {
+    if (row.recipients) recipientsByEventId.set(row.eventId, row.recipients);
     const serializeFrame = (isAuthorBlocked: boolean) =>
       JSON.stringify({
         type: 'messageAdded',
@@ -64,7 +68,7 @@ export async function deliverMessages(
         message: serializeMessage(row, isAuthorBlocked),
       } satisfies MessageAddedFrame);
     const frameText = serializeFrame(false);
-    for (const recipient of row.recipients) {
+    for (const recipient of recipientsByEventId.get(row.eventId) ?? []) {
       for (const connection of registry.findConnections(recipient)) {
         const subject = getPermissionSubject(recipient, connection.principal);
         if (!recipient.credentials.includes(getCredential(connection))) continue;

@@ -1,9 +1,8 @@
-import fastifyWebsocket, { type WebSocket } from '@fastify/websocket';
+import fastifyWebsocket from '@fastify/websocket';
 import { idSchema } from '@potluck/contract/fields';
 import { parseInput } from '@potluck/contract/parse-input';
 import { SOCKET_PATH, SOCKET_PING_TEXT, type SocketFrame } from '@potluck/contract/socket';
 import type { FastifyInstance } from 'fastify';
-import type { AuthenticatedPrincipal } from '../../infrastructure/authentication';
 import { BatchProcessor } from '../../infrastructure/batch-processor';
 import { ChangeListener } from '../../infrastructure/change-listener';
 import type { Change } from '../../infrastructure/change-publisher';
@@ -19,12 +18,8 @@ const MAX_CLIENT_FRAME_BYTES = 1024;
 const SERVICE_RESTART_CLOSE_CODE = 1012;
 const PONG_FRAME_TEXT = JSON.stringify({ type: 'pong' } satisfies SocketFrame);
 
-function acceptSocket(
-  registry: ConnectionRegistry,
-  socket: WebSocket,
-  principal: AuthenticatedPrincipal,
-): void {
-  const connection: Connection = { socket, principal, isPongPending: false };
+function acceptSocket(registry: ConnectionRegistry, connection: Connection): void {
+  const { socket } = connection;
   registry.addConnection(connection);
   socket.on('close', () => registry.removeConnection(connection));
   socket.on('pong', () => {
@@ -101,7 +96,13 @@ export const realtimeFeature: Feature = {
           );
         },
       },
-      (socket, request) => acceptSocket(registry, socket, request.getDecorator('principal')),
+      (socket, request) =>
+        acceptSocket(registry, {
+          socket,
+          tcpSocket: request.socket,
+          principal: request.getDecorator('principal'),
+          isPongPending: false,
+        }),
     );
   },
 };
