@@ -4,6 +4,7 @@ import {
   type MessagePage,
 } from '@potluck/contract/chat';
 import { sql } from 'kysely';
+import { defineBatchedLookup } from '../../database/batched-lookup';
 import { getBlockerUserId } from '../../infrastructure/authentication';
 import {
   createEventNotFoundError,
@@ -12,6 +13,23 @@ import {
 } from '../../infrastructure/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { selectMessages, serializeMessage } from './message-query';
+
+const findChatState = defineBatchedLookup<
+  { eventId: string; blockerUserId: string | null; deletedAfterEventVersion: number },
+  Omit<MessagePage, 'messages'> & { blockedParticipantIds: string[] }
+>(
+  { eventId: 'uuid', blockerUserId: 'uuid', deletedAfterEventVersion: 'integer' },
+  sql`
+    select version as event_version, last_message_sequence_number as last_sequence_number,
+      array(
+        select sequence_number from chat_message
+        where event_id = event.id and deleted_in_event_version > deleted_after_event_version
+      ) as deleted_sequence_numbers,
+      array(
+        select participant_id from blocked_participant where blocker_user_id = input.blocker_user_id
+      ) as blocked_participant_ids
+    from event where id = input.event_id`,
+);
 
 /** Sequence numbers have no gaps, so a page is a range of them. */
 function getSequenceRange(
@@ -37,23 +55,16 @@ export async function listMessages(
   input: ListMessagesInput,
 ): Promise<MessagePage> {
   const { event } = await requireEventAccess(context, caller, 'viewChat');
-  const { blockedParticipantIds, ...chatState } = await context.database
-    .selectFrom('event')
-    .select([
-      'version as eventVersion',
-      'lastMessageSequenceNumber as lastSequenceNumber',
-      sql<number[]>`array(
-        select sequence_number from chat_message
-        where event_id = event.id and deleted_in_event_version > ${input.deletedAfterEventVersion ?? event.version}
-      )`.as('deletedSequenceNumbers'),
-      sql<string[]>`array(
-        select participant_id from blocked_participant where blocker_user_id = ${getBlockerUserId(caller.principal)}
-      )`.as('blockedParticipantIds'),
-    ])
-    .where('id', '=', event.id)
-    .executeTakeFirstOrThrow(() => createEventNotFoundError(event.id));
+  const chatState = await findChatState(context.database, {
+    eventId: event.id,
+    blockerUserId: getBlockerUserId(caller.principal),
+    deletedAfterEventVersion: input.deletedAfterEventVersion ?? event.version,
+  });
+  if (!chatState) throw createEventNotFoundError(event.id);
+  const { eventVersion, lastSequenceNumber, deletedSequenceNumbers, blockedParticipantIds } =
+    chatState;
 
-  const { exclusiveStart, inclusiveEnd } = getSequenceRange(input, chatState.lastSequenceNumber);
+  const { exclusiveStart, inclusiveEnd } = getSequenceRange(input, lastSequenceNumber);
   const rows = await selectMessages(context.database)
     .where('chatMessage.eventId', '=', event.id)
     .where('sequenceNumber', '>', exclusiveStart)
@@ -61,7 +72,9 @@ export async function listMessages(
     .orderBy('sequenceNumber')
     .execute();
   return {
-    ...chatState,
+    eventVersion,
+    lastSequenceNumber,
+    deletedSequenceNumbers,
     messages: rows.map((row) =>
       serializeMessage(row, blockedParticipantIds.includes(row.authorId)),
     ),

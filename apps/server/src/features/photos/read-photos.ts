@@ -1,9 +1,11 @@
 import type { ListPhotosInput, PhotoList } from '@potluck/contract/photos';
 import { MAX_PHOTOS_PER_EVENT } from '@potluck/domain/limits';
+import { sql } from 'kysely';
+import { defineBatchedLookup } from '../../database/batched-lookup';
 import { requireEventAccess, type EventCaller } from '../../infrastructure/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { selectVisiblePhotos, serializePhoto } from './photo-query';
-import { requireImage, type ImageVariant } from './stored-images';
+import { requireImage, type ImageLocation, type ImageVariant } from './stored-images';
 
 /** Returns photos newest first; without `pageSize`, the whole album. */
 export async function listPhotos(
@@ -20,6 +22,11 @@ export async function listPhotos(
   return { eventVersion: event.version, photos: rows.map((row) => serializePhoto(event.id, row)) };
 }
 
+const findPhotoLocation = defineBatchedLookup<{ id: string; eventId: string }, ImageLocation>(
+  { id: 'uuid', eventId: 'uuid' },
+  sql`select event_id, storage_id from photo where id = input.id and event_id = input.event_id`,
+);
+
 export async function readPhotoFile(
   context: ServerContext,
   caller: EventCaller,
@@ -27,11 +34,9 @@ export async function readPhotoFile(
   variant: ImageVariant,
 ): Promise<Buffer> {
   await requireEventAccess(context, caller, 'viewPhotos');
-  const location = await context.database
-    .selectFrom('photo')
-    .select(['eventId', 'storageId'])
-    .where('id', '=', photoId)
-    .where('eventId', '=', caller.eventId)
-    .executeTakeFirst();
+  const location = await findPhotoLocation(context.database, {
+    id: photoId,
+    eventId: caller.eventId,
+  });
   return requireImage(context, location, variant);
 }
