@@ -2,6 +2,7 @@ import { getAvatarColor, getAvatarInitial } from '@potluck/theme/avatar';
 import { AVATAR_TEXT_COLOR, RADII } from '@potluck/theme/tokens';
 import { Image, type ImageSource } from 'expo-image';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 interface AvatarProps {
@@ -11,7 +12,7 @@ interface AvatarProps {
 }
 
 /** Decorative. The initial stays under the image, so it shows while loading and after a failure. */
-export function Avatar({ name, source, size = 40 }: AvatarProps) {
+export const Avatar = memo(function Avatar({ name, source, size = 40 }: AvatarProps) {
   const initial = getAvatarInitial(name);
   return (
     <View
@@ -38,7 +39,7 @@ export function Avatar({ name, source, size = 40 }: AvatarProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: {

@@ -1,11 +1,12 @@
 import { FONT_SIZES, type ColorName } from '@potluck/theme/tokens';
+import { memo } from 'react';
 import {
   Text as NativeText,
   Platform,
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { useTheme } from './theme';
+import { createThemedStyles, useTheme } from './theme';
 
 export const HEADING_FONT_FAMILY = 'Fraunces_600SemiBold';
 
@@ -26,6 +27,16 @@ const fontStyles = StyleSheet.create({
   fallback: { fontFamily: Platform.OS === 'ios' ? 'Georgia' : 'serif', fontWeight: '600' },
 });
 
+// react-native-web caches the classes of a style sheet, but compiles an inline style in each render.
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([colorName, color]) => [colorName, { color }])),
+);
+
+const alignmentStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
 export type TextVariant = keyof typeof variantStyles;
 
 const SERIF_VARIANTS = new Set<TextVariant>(['display', 'title', 'heading']);
@@ -38,7 +49,7 @@ export interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -46,7 +57,8 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const { colors, isHeadingFontLoaded } = useTheme();
+  const { isHeadingFontLoaded } = useTheme();
+  const colorStyles = useColorStyles();
   const serifStyle = isHeadingFontLoaded ? fontStyles.heading : fontStyles.fallback;
   return (
     <NativeText
@@ -55,10 +67,11 @@ export function Text({
       style={[
         variantStyles[variant],
         SERIF_VARIANTS.has(variant) && serifStyle,
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        align && alignmentStyles[align],
         style,
       ]}
       {...textProps}
     />
   );
-}
+});

@@ -29,7 +29,11 @@ export function EventHeading({ view, guestName, calendarLinks, location }: Event
         <div>
           <b>{timeText}</b>
           <p class="muted">
-            <time id="viewer-time" dateTime={event.startsAt} data-time-zone={event.timeZone} />
+            <time
+              id="viewer-time"
+              dateTime={event.startsAt}
+              data-utc-offset={view.utcOffsetMinutes}
+            />
           </p>
           {calendarLinks}
         </div>

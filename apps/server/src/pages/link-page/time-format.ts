@@ -1,3 +1,4 @@
+import { getUtcOffsetMinutes } from '@potluck/domain/event-time';
 import {
   formatEventTimeRange,
   type EventTime,
@@ -19,16 +20,26 @@ export interface TimeView {
   timeFormatOptions: TimeFormatOptions;
   /** The event's date and hours. */
   timeText: string;
+  /** The offset of the event's zone at its start. */
+  utcOffsetMinutes: number;
 }
 
 export function createTimeView(request: FastifyRequest, event: EventTime, now: Date): TimeView {
   const timeFormatOptions = getTimeFormatOptions(request, now);
-  return { now, timeFormatOptions, timeText: formatEventTimeRange(event, timeFormatOptions) };
+  return {
+    now,
+    timeFormatOptions,
+    timeText: formatEventTimeRange(event, timeFormatOptions),
+    utcOffsetMinutes: getUtcOffsetMinutes(event.startsAt, event.timeZone),
+  };
 }
 
-/** A request does not carry the viewer's time zone, so the browser fills in `#viewer-time`. */
+/**
+ * A request does not carry the viewer's time zone, so the browser fills in `#viewer-time`. It
+ * compares offsets first, because the first use of `Intl` costs more than the page's layout.
+ */
 export const VIEWER_TIME_SCRIPT = createInlineSource(`
 const element = document.getElementById('viewer-time');
-const formatStart = (timeZone) => new Date(element.dateTime).toLocaleString([], { weekday: 'long', hour: 'numeric', minute: '2-digit', timeZone });
-if (formatStart() !== formatStart(element.dataset.timeZone)) element.textContent = formatStart() + ' your time';
+const start = new Date(element.dateTime);
+if (-start.getTimezoneOffset() !== Number(element.dataset.utcOffset)) element.textContent = start.toLocaleString([], { weekday: 'long', hour: 'numeric', minute: '2-digit' }) + ' your time';
 `);
