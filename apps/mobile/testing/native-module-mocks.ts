@@ -1,14 +1,5 @@
-import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+// Third-party native modules that any screen may load. A test mocks those of one adapter itself.
 
-// The first render of a screen also compiles it.
-configure({ asyncUtilTimeout: 60_000 });
-
-// React Native's networking is native code; Node's takes its place.
-Object.assign(globalThis, globalThis.testBackend.networkGlobals);
-
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -17,6 +8,23 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+for (const pickerName of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${pickerName}Picker`,
+    () => ({ open: jest.fn() }),
+  );
+}
+
+// Gestures and their animations run on the native UI thread, where the gallery also lays itself out.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-worklets', () => ({}));
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView: require('react-native').View,
+}));
+jest.mock('react-native-zoom-toolkit', () => ({
+  Gallery: ({ data, initialIndex, renderItem }) => renderItem(data[initialIndex]),
+}));
 
 // FlashList renders rows only after native code has measured them.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -6,9 +6,9 @@ import { FakeStorage } from '@potluck/dev-app/src/fake-storage';
 import { FakeTokenStorage } from '@potluck/dev-app/src/fake-token-storage';
 import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 import { DeviceAdaptersContext } from '../src/device/device-adapters';
 import { createDeviceNetwork } from '../src/device/network/device-network';
+import { routeContext } from './route-context';
 import { server } from './test-backend';
 
 /**
@@ -29,7 +29,7 @@ export function renderApp(user, location = '/', adapterOverrides = {}) {
   };
   render(
     <DeviceAdaptersContext value={deviceAdapters}>
-      <ExpoRoot context={getMockContext('./src/app')} location={location} />
+      <ExpoRoot context={routeContext} location={location} />
     </DeviceAdaptersContext>,
   );
   return deviceAdapters;

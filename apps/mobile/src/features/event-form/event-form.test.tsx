@@ -1,26 +1,9 @@
 import nativeDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { pressButton } from '../../../testing/press-button';
 import { renderApp } from '../../../testing/render-app';
 import { addTestGuest, createTestEvent, server, signInUser } from '../../../testing/test-backend';
-
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
-  open: jest.fn(),
-}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
-  () => ({}),
-);
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
-  () => ({}),
-);
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
 
 /** Gives the platform's picker the result that its native side would report. */
 async function pickStart(localDateTime) {

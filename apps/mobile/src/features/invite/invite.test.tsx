@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Contact, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 import { Linking, Share } from 'react-native';
+import { pressButton } from '../../../testing/press-button';
 import { renderApp } from '../../../testing/render-app';
 import { createTestEvent, server } from '../../../testing/test-backend';
 import { deviceContacts } from '../../device/contacts/device-contacts';
@@ -32,10 +33,6 @@ async function renderInviteScreen(permissionResponse) {
   const testEvent = await createTestEvent(server);
   renderApp(testEvent.host, `/events/${testEvent.eventId}/invite`, { contacts: deviceContacts });
   return testEvent;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test('a host with limited access shares a contact and invites them', async () => {

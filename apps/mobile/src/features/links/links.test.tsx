@@ -1,11 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { pressButton } from '../../../testing/press-button';
 import { renderApp } from '../../../testing/render-app';
 import { addLinkGuest, createTestEvent, server, signInUser } from '../../../testing/test-backend';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function listParticipantNames({ host, eventId }) {
   const { participants } = await host.callApi('getEvent', { eventId });

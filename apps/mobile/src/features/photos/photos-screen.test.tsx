@@ -1,18 +1,10 @@
 import { FakeImages } from '@potluck/dev-app/src/fake-images';
 import { MAX_IMAGE_BYTES } from '@potluck/domain/limits';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../testing/press-button';
 import { renderApp } from '../../../testing/render-app';
 import { createTestEvent, server, uploadTestPhoto } from '../../../testing/test-backend';
 import { ImagePermissionError } from '../../device/images/image-adapter';
-
-// The gallery lays itself out on Reanimated's native UI thread.
-jest.mock('react-native-zoom-toolkit', () => ({
-  Gallery: ({ data, initialIndex, renderItem }) => renderItem(data[initialIndex]),
-}));
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('a memory opens its album, where a photo is saved and deleted', async () => {
   const { eventId, host } = await createTestEvent(server);

@@ -1,11 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { pressButton } from '../../../testing/press-button';
 import { renderApp } from '../../../testing/render-app';
 import { addTestGuest, createTestEvent, server } from '../../../testing/test-backend';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('a host renames the profile, unblocks a guest, hands over and deletes the account', async () => {
   const testEvent = await createTestEvent(server, { name: 'Pie Swap' });
