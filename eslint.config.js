@@ -10,6 +10,23 @@ const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
 const DEVELOPMENT_PACKAGES = ['dev-app', 'dev-server', 'e2e', 'benchmarks'];
 const APPLICATION_PACKAGES = [...DEVELOPMENT_PACKAGES, 'mobile', 'server'];
 
+// Jest runs on Node, which has all of these.
+const MEMBERS_MISSING_IN_HERMES = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  { object: 'crypto' },
+  { property: 'formatRange' },
+  { property: 'toSorted' },
+].map((member) => ({ ...member, message: 'Hermes, the engine on phones, lacks it.' }));
+
 /** Forbids the source in `directory` to import the given workspaces, sibling directories and libraries. */
 function restrictImports(directory, { packages, directories = [], libraries = [] }) {
   const patterns = [
@@ -94,6 +111,13 @@ export default defineConfig(
     files: TEST_FILES,
     // `jest.mock` factories need `require`, and Playwright fixtures need a destructuring pattern.
     rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' },
+  },
+  {
+    files: ['apps/mobile/src/**', 'dev/app/**', 'packages/**'].map(
+      (pattern) => `${pattern}/*.{ts,tsx}`,
+    ),
+    ignores: [...TEST_FILES, '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...MEMBERS_MISSING_IN_HERMES] },
   },
 
   restrictImports('packages/domain', { packages: [...APPLICATION_PACKAGES, 'contract', 'theme'] }),

@@ -14,6 +14,11 @@ const serverUrl = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
 // Both platforms verify a domain over HTTPS only.
 const linkHosts = serverUrl?.protocol === 'https:' ? [serverUrl.hostname] : [];
 
+// Android refuses plain HTTP in a release build, and without an address the app stops at launch.
+if (process.env.EAS_BUILD && serverUrl?.protocol !== 'https:') {
+  throw new Error('EXPO_PUBLIC_SERVER_URL must be an https URL in an EAS build');
+}
+
 const config: ExpoConfig = {
   name: 'Potluck',
   description: 'Plan a gathering together: invitations, a shared list, chat and photos.',
@@ -58,7 +63,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-router', { root: 'src/app' }],
+    ['expo-router', { root: 'src/app', sitemap: false }],
     [
       'expo-splash-screen',
       {
@@ -94,7 +99,8 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-localization',
+    // Android would mirror the English interface on a phone set to a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
   ],
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },

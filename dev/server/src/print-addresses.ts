@@ -23,5 +23,6 @@ Potluck is running. Press Ctrl-C to stop it.
 
 Sign in with one of these numbers, or with any other for a new account.
 No text is really sent: sign-in codes appear here.
+Expo Go on an iPhone needs an Expo account: see docs/phone-builds.md.
 `);
 }

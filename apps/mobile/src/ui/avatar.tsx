@@ -22,7 +22,10 @@ export const Avatar = memo(function Avatar({ name, source, size = 40 }: AvatarPr
       {initial ? (
         <Text
           allowFontScaling={false}
-          style={[styles.initial, { fontSize: Math.round(size * 0.42) }]}
+          style={[
+            styles.initial,
+            { fontSize: Math.round(size * 0.42), lineHeight: Math.round(size * 0.6) },
+          ]}
         >
           {initial}
         </Text>

@@ -9,6 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
+/** For a list that stays on screen while the user types. An iPhone's keyboard has no key that hides it. */
+export const KEYBOARD_DISMISS_MODE: ScrollViewProps['keyboardDismissMode'] = 'on-drag';
+
 // The keyboard covers the bottom safe area, so both containers subtract that inset while it is open.
 
 /** Fills its parent and shrinks above the keyboard. Its last child pads the bottom safe area. */

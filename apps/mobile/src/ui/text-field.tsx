@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { Field, type FieldProps } from './field';
 import { useInputStyles } from './input-styles';
+import { MAX_FONT_SCALE } from './text';
 import { useTheme } from './theme';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -50,6 +51,7 @@ export function TextField({
           cursorColor={colors.accent}
           // In a browser, Enter keeps the focus, so that an error can be corrected at once.
           blurOnSubmit={Platform.OS === 'web' ? false : undefined}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={colorScheme}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           onFocus={(event) => {

@@ -41,6 +41,9 @@ export type TextVariant = keyof typeof variantStyles;
 
 const SERIF_VARIANTS = new Set<TextVariant>(['display', 'title', 'heading']);
 
+// iOS scales text up to 3.6 times, at which a word of a heading is wider than the screen.
+export const MAX_FONT_SCALE = 2;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -64,6 +67,7 @@ export const Text = memo(function Text({
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         variantStyles[variant],
         SERIF_VARIANTS.has(variant) && serifStyle,

@@ -1,7 +1,6 @@
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { createExpoPush } from './expo-push';
 import type { PushAdapter } from './push-adapter';
 import { unavailablePush } from './unavailable-push';
 
@@ -11,5 +10,11 @@ const projectId: string | undefined =
 // Expo Go on Android has no push service, and its token functions throw.
 const hasPushService = !(Platform.OS === 'android' && isRunningInExpoGo());
 
+/** In Expo Go, loading expo-notifications puts warnings over the first screen. */
+function loadExpoPush(): typeof import('./expo-push') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('./expo-push');
+}
+
 export const devicePush: PushAdapter =
-  projectId && hasPushService ? createExpoPush(projectId) : unavailablePush;
+  projectId && hasPushService ? loadExpoPush().createExpoPush(projectId) : unavailablePush;
