@@ -60,10 +60,16 @@ test('the header collapses on scroll, stays so across tabs, and offers a calenda
   server,
   openPage,
 }) => {
-  const { eventId, host } = await createTestEvent(server);
+  const { eventId, host } = await createTestEvent(server, {
+    description: 'Bring a chair.\nPark on Elm Street.\nSee example.com/menu',
+  });
   const page = await openPage(host, `/events/${eventId}/items`);
   const hostLine = page.getByText('Hosted by Alex');
   await expect(page.getByText('Nothing in the pot yet')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'example.com/menu' })).toHaveAttribute(
+    'href',
+    'https://example.com/menu',
+  );
   await hostLine.hover();
   await page.mouse.wheel(0, 2000);
   await expect(hostLine).not.toBeInViewport();

@@ -32,6 +32,8 @@ test('acceptance check 4: without contacts permission, a typed number becomes a 
   await phoneField.press('Enter');
   await expect(page.getByText('Too short. Include the area code.')).toBeVisible();
   await expectNoAxeViolations(page);
+  await page.reload();
+  await expect(phoneField).toHaveValue('555-0171');
   await phoneField.fill('(202) 555-0171');
   await page.getByRole('button', { name: 'Review and send' }).click();
 
@@ -44,6 +46,10 @@ test('acceptance check 4: without contacts permission, a typed number becomes a 
   await expect(page.getByText('1 Pending')).toBeVisible();
   expect(await listGuests(testEvent)).toEqual([['Guest', '+12025550171', 'pending']]);
   await expect.poll(() => server.listSmsMessages('+12025550171')).toHaveLength(1);
+
+  await page.getByRole('button', { name: 'Invite', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await expect(phoneField).toBeEmpty();
 });
 
 test('only the chosen ones of 5,000 contacts leave the device', async ({ server, openPage }) => {

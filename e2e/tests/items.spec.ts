@@ -99,7 +99,19 @@ test('participants add, claim, reduce, release, edit and delete items, and see e
     );
 
     await hostCiderRow.click();
-    await expect(hostPage.getByRole('button', { name: 'Change quantity needed' })).toBeVisible();
+    await getButton(hostPage, 'Change quantity needed').click();
+    await getButton(hostPage, 'Increase Quantity needed').click();
+    await getButton(hostPage, 'Save').click();
+    await hostPage.getByRole('tab', { name: 'Guests' }).click();
+    await hostPage.getByRole('button', { name: /^June/ }).click();
+    await getButton(hostPage, 'Sign them up for an item').click();
+    await hostPage.getByRole('button', { name: 'Already bringing Cider, dry' }).click();
+    await getButton(hostPage, 'Increase Quantity').click();
+    await getButton(hostPage, 'Save').click();
+    await expect(getItemRow(guestPage, 'Cider, dry')).toContainText('2 of 4 bottles left');
+
+    await hostPage.getByRole('tab', { name: 'Items' }).click();
+    await hostCiderRow.click();
     await expect(getButton(hostPage, 'Delete item')).toBeHidden();
     await hostPage.getByRole('dialog').getByRole('button', { name: 'June' }).click();
     await getButton(hostPage, "They can't bring this").click();

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { addLinkGuest, addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
-import { getButton, openClaimSheet, scrollToLocator } from '../support/items-tab';
+import { getButton, getItemRow, openClaimSheet, scrollToLocator } from '../support/items-tab';
 
 /** With the host, 17 adults and 7 children are going. */
 async function createThanksgiving(server) {
@@ -146,4 +146,21 @@ test('a Thanksgiving for 24 with a peanut allergy and two vegans, from template 
     expect(download.suggestedFilename()).toBe('Thanksgiving.csv');
     expect(await readFile(await download.path(), 'utf8')).toContain('Pecan pie');
   });
+
+  await test.step('a dish claimed without a course counts once the host chooses one', async () => {
+    await getButton(hostPage, 'Add item').click();
+    await hostPage.getByRole('textbox', { name: 'Name' }).fill('Cornbread');
+    await hostPage.getByRole('checkbox', { name: "I'm bringing this" }).click();
+    await getButton(hostPage, 'Add to the pot').click();
+    await (await scrollToLocator(getItemRow(hostPage, 'Cornbread'), -200)).click();
+    await getButton(hostPage, 'Change course or quantity').click();
+    await hostPage.getByRole('radio', { name: 'Side' }).click();
+    await getButton(hostPage, 'Save').click();
+    await expect(hostPage.getByRole('progressbar', { name: 'Sides for 8' })).toBeVisible();
+  });
+
+  await (
+    await scrollToLocator(hostPage.getByRole('button', { name: "Share what's still needed" }))
+  ).click();
+  await expect(hostPage).toHaveURL(`/events/${eventId}/share`);
 });

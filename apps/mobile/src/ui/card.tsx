@@ -56,9 +56,11 @@ const useStyles = createThemedStyles((colors) => ({
   padded: { padding: SPACING.lg, gap: SPACING.md },
   only: { borderRadius: RADII.card },
   first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  middle: { borderTopWidth: 0 },
+  // FlashList ignores a height change of 1 px, so padding takes the place of the top border.
+  middle: { borderTopWidth: 0, paddingTop: 1 },
   last: {
     borderTopWidth: 0,
+    paddingTop: 1,
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },

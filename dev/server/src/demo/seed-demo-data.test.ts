@@ -1,5 +1,7 @@
 import { formatCourseStatus, formatNeedCoverage } from '@potluck/domain/menu/coverage-text';
 import { computeMenuCoverage } from '@potluck/domain/menu/menu-coverage';
+import { suggestQuantities } from '@potluck/domain/menu/quantity-suggestions';
+import { isConfirmationDue } from '@potluck/domain/schedule-change';
 import { signInUser } from '@potluck/server/testing/test-data';
 import { createTestServer } from '@potluck/server/testing/test-server';
 import { expect, test } from 'vitest';
@@ -19,6 +21,7 @@ test('seeds invitations, a menu with gaps and past albums, once', async () => {
     { name: 'Friendsgiving', viewerRole: 'host', goingPersonCount: 24, unreadMessageCount: 3 },
     { name: 'Pie Swap', viewerClaims: [{ quantity: 2 }] },
     { name: 'Rooftop Drinks', viewerRsvp: 'maybe' },
+    { name: 'Family Brunch', viewerRole: 'host', goingPersonCount: 13 },
   ]);
 
   const detail = await alex.callApi('getEvent', { eventId: events[1].id });
@@ -30,6 +33,12 @@ test('seeds invitations, a menu with gaps and past albums, once', async () => {
   );
   expect(failedGuests).toMatchObject([{ displayName: 'Theo Park' }]);
   expect(server.smsSender.listEventSmsBodies(DEMO_PEOPLE.iris.phone)).toHaveLength(2);
+
+  const brunch = await alex.callApi('getEvent', { eventId: events[4].id });
+  expect(suggestQuantities(brunch.items, 13)).toMatchObject([{ item: { name: 'Pastries' } }]);
+  expect(
+    brunch.participants.filter((guest) => isConfirmationDue(guest, brunch.event)),
+  ).toHaveLength(3);
 
   const pastList = await alex.callApi('listEvents', { query: { period: 'past' } });
   expect(pastList.events.map(({ photoCount }) => photoCount)).toEqual([12, 4, 0, 2]);

@@ -6,6 +6,7 @@ import { createImageForm } from './create-image-form';
 import { signInPerson, type DemoContext } from './demo-context';
 import { DEMO_PEOPLE } from './demo-people';
 import { renderPortrait } from './demo-scenes';
+import { seedFamilyBrunch } from './seed-family-brunch';
 import { seedFriendsgiving } from './seed-friendsgiving';
 import { seedInvitations } from './seed-invitations';
 import { seedMemories } from './seed-memories';
@@ -34,6 +35,7 @@ export async function seedDemoData(
   try {
     await seedAvatars(demo);
     await seedMemories(demo);
+    await seedFamilyBrunch(demo);
     await seedInvitations(demo);
     await seedFriendsgiving(demo);
     await demo.jobRunner.runPendingJobs();
