@@ -24,8 +24,8 @@ const COMMANDS = [
   [0, 'cancelEvent'],
 ];
 
-function sumQuantities(claims) {
-  return claims.reduce((sum, quantity) => sum + quantity, 0);
+function sumQuantities(quantities) {
+  return quantities.reduce((sum, quantity) => sum + quantity, 0);
 }
 
 /** Replays the acknowledged commands in commit order. Each must have been valid at its turn. */

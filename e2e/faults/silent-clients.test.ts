@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { SOCKET_PATH } from '@potluck/contract/socket';
-import { signInUser } from '@potluck/server/testing/test-data';
+import { createTestEvent, signInUser } from '@potluck/server/testing/test-data';
 import { openTestSocket } from '@potluck/server/testing/test-socket';
 import { expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { createCluster } from './support/cluster';
+import { buildMessageRequest } from './support/event-actions';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 const INCOMPLETE_REQUESTS = [
@@ -39,3 +40,21 @@ test(
     expect(responsiveSocket.socket.readyState).toBe(WebSocket.OPEN);
   },
 );
+
+test('a socket that does not read its frames is dropped', async () => {
+  const server = await (await createCluster({ MAX_WRITES_PER_MINUTE: '100000' })).startServer();
+  const { eventId, host } = await createTestEvent(server);
+  const { socket, frames, closeCode } = await openTestSocket(server, host);
+  socket.pause();
+
+  // 12 MB exceeds the kernel's socket buffers and the server's own 1 MiB together.
+  const messageCount = 1500;
+  const sendMessage = () =>
+    host.callApi('sendMessage', buildMessageRequest(eventId, '🍮'.repeat(2000)));
+  for (let sentCount = 0; sentCount < messageCount; sentCount += 10) {
+    await Promise.all(Array.from({ length: 10 }, sendMessage));
+  }
+  socket.resume();
+  expect(await closeCode).toBe(ABNORMAL_CLOSE_CODE);
+  expect(frames.length).toBeLessThan(messageCount);
+});

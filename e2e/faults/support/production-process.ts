@@ -1,7 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { expect } from 'vitest';
 import { ROOT_DIRECTORY } from '../../support/paths';
+import { waitUntilPassing } from '../../sync/test-device';
 
 /** One production server, which a test can stop and start again on the same port. */
 export class ProductionProcess {
@@ -11,7 +13,7 @@ export class ProductionProcess {
     this.environment = environment;
   }
 
-  /** Resolves when the server listens. A write past `maxFileKibibytes` fails, as on a full disk. */
+  /** Resolves when the server is ready. A write past `maxFileKibibytes` fails, as on a full disk. */
   async start({ maxFileKibibytes = 'unlimited' } = {}) {
     const command = `ulimit -f ${maxFileKibibytes} && exec "$0" apps/server/dist/main.js`;
     this.childProcess = spawn('bash', ['-c', command, process.execPath], {
@@ -32,6 +34,8 @@ export class ProductionProcess {
         reject(new Error(`the server exited with code ${exitCode} before listening`)),
       );
     });
+    const readinessUrl = `http://127.0.0.1:${this.environment.PORT}/api/ready`;
+    await waitUntilPassing(async () => expect((await fetch(readinessUrl)).status).toBe(200));
   }
 
   /** Resolves with the exit code. */
