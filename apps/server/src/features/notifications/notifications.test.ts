@@ -247,6 +247,7 @@ test("notifications are pruned after 90 days, and an invitee's number 180 days a
   const testEvent = await createTestEvent(server, { endsAt: '2027-06-08T14:00:00.000Z' });
   const guest = await addTestGuest(server, testEvent);
   const linkGuest = await addLinkGuest(server, testEvent);
+  const pendingGuest = await addTestGuest(server, testEvent, { rsvp: 'pending' });
   async function pruneAt(instant) {
     server.clock.setTime(instant);
     await server.runScheduledTasks();
@@ -260,9 +261,12 @@ test("notifications are pruned after 90 days, and an invitee's number 180 days a
   }
 
   await pruneAt('2027-08-30T11:59:00.000Z');
-  expect(await listNotifications(guest)).toHaveLength(1);
+  for (const user of [guest, pendingGuest]) expect(await listNotifications(user)).toHaveLength(1);
   await pruneAt('2027-08-30T12:00:00.000Z');
   expect(await listNotifications(guest)).toEqual([]);
+  expect(await listNotifications(pendingGuest)).toHaveLength(1);
+  await pruneAt('2027-09-06T12:00:00.000Z');
+  expect(await listNotifications(pendingGuest)).toEqual([]);
 
   await pruneAt('2027-12-05T13:59:00.000Z');
   expect(await listPhones()).toEqual([guest.phone, linkGuest.phone]);
