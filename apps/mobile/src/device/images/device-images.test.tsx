@@ -16,6 +16,12 @@ jest.mock('expo-file-system', () => {
       return destination;
     }
     create() {}
+    open() {
+      const signature = this.uri.endsWith('png')
+        ? [0x89, 0x50, 0x4e, 0x47]
+        : [0xff, 0xd8, 0xff, 0xe0];
+      return { readBytes: () => Uint8Array.from(signature), close() {} };
+    }
     async move(destination) {
       mockFileOperations.push(['move', this.uri, destination.uri]);
     }
@@ -80,6 +86,13 @@ test('uploads a file that cannot be decoded as it is', async () => {
   await deviceImages.uploadStoredImage('file-2', UPLOAD_REQUEST);
   expect(mockFileOperations).toEqual([['upload', 'document/uploads/file-2', 'PUT', 'file']]);
   expect(context.release).toHaveBeenCalled();
+});
+
+test('leaves a PNG to the server, which flattens it on white', async () => {
+  const context = mockManipulator(jest.fn());
+  await deviceImages.uploadStoredImage('file-png', UPLOAD_REQUEST);
+  expect(mockFileOperations).toEqual([['upload', 'document/uploads/file-png', 'PUT', 'file']]);
+  expect(context.renderAsync).not.toHaveBeenCalled();
 });
 
 test('reports a refused camera permission', async () => {

@@ -27,7 +27,18 @@ function convertAsset(asset: ImagePicker.ImagePickerAsset): PickedImage {
   };
 }
 
-async function compressImage(file: File): Promise<File> {
+/** PNG and WebP. The manipulator has no background colour, so transparent pixels would turn black. */
+function canHaveAlphaChannel(file: File): boolean {
+  const handle = file.open();
+  try {
+    return ['\x89PNG', 'RIFF'].includes(String.fromCharCode(...handle.readBytes(4)));
+  } finally {
+    handle.close();
+  }
+}
+
+async function compressImage(file: File): Promise<File | null> {
+  if (canHaveAlphaChannel(file)) return null;
   const context = ImageManipulator.manipulate(file.uri);
   // A decoded bitmap is invisible to the garbage collector, so a batch needs explicit releases.
   const nativeObjects: { release(): void }[] = [context];
