@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_MESSAGE_PAGE_SIZE } from '@potluck/contract/chat';
+import { buildAlbumQuery } from '@potluck/mobile/src/sync/cache/album-query';
 import { MAX_PERSISTED_PAST_QUERY_COUNT } from '@potluck/mobile/src/sync/cache/persist-query-cache';
 import { buildQueryKey } from '@potluck/mobile/src/sync/cache/query-keys';
 import { createSession } from '@potluck/server/features/auth/sessions';
 import { addLinkGuest, addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
+import { uploadTestPhoto } from '@potluck/server/testing/test-images';
 import { createTestServer } from '@potluck/server/testing/test-server';
 import { describe, expect, test } from 'vitest';
 import { TestDevice, waitUntilPassing } from './test-device';
@@ -72,6 +74,40 @@ describe('cache', () => {
     await waitUntilPassing(() => expect(device.getStoredText()).toContain('Hello'));
     await host.callApi('removeParticipant', { eventId, participantId: guest.participantId });
     await waitUntilPassing(() => expect(device.getStoredText()).not.toContain(eventId));
+  });
+
+  test('refetches only the new photos of an album, and all of it after a deletion or a new name', async () => {
+    const { device, host, guest, eventId } = await createFixture();
+    const { cache, apiClient } = device.syncClient;
+    async function expectRefetch({ isIncremental }) {
+      const album = await cache.queryClient.fetchQuery({
+        ...buildAlbumQuery(apiClient, eventId),
+        staleTime: 0,
+      });
+      expect(album).toEqual({ ...(await guest.callApi('listPhotos', { eventId })), isIncremental });
+    }
+    const { id: photoId } = await uploadTestPhoto(host, eventId);
+    await expectRefetch({ isIncremental: false });
+    await expectRefetch({ isIncremental: true });
+    await uploadTestPhoto(host, eventId);
+    await expectRefetch({ isIncremental: true });
+
+    await host.callApi('deletePhoto', { eventId, photoId });
+    await uploadTestPhoto(guest, eventId);
+    await expectRefetch({ isIncremental: false });
+    await host.callApi('updateProfile', { body: { displayName: 'Alexandra' } });
+    await expectRefetch({ isIncremental: false });
+  });
+
+  test('stores an event that has ended in the past list, which was never opened', async () => {
+    const { device, eventId } = await createFixture();
+    const listPastEvents = () =>
+      device.syncClient.cache.getResponse('listEvents', { query: { period: 'past' } })?.events;
+    await waitUntilPassing(() => expect(listPastEvents()).toEqual([]));
+
+    server.clock.advanceTime({ days: 8 });
+    device.connectivity.emitForeground();
+    await waitUntilPassing(() => expect(listPastEvents()).toMatchObject([{ id: eventId }]));
   });
 
   test('stores every upcoming event, and a bounded number of other reads', async () => {

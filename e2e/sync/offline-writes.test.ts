@@ -183,3 +183,49 @@ test('a hanging connection counts as offline, and a silent socket is replaced', 
   network.clearFaults();
   await waitUntilPassing(() => expect(isOnline.getValue() && network.hasOpenSocket()).toBe(true));
 });
+
+test('while offline, an action that needs the server is sent only after a successful probe', async () => {
+  const { device, guest, eventId } = await createFixture({
+    timing: { minRetryDelayMs: 60_000, maxRetryDelayMs: 60_000 },
+  });
+  const muteChat = () =>
+    device.syncClient.sendMutation('updateChatState', {
+      params: { eventId },
+      body: { isChatMuted: true },
+    });
+  device.network.disconnect();
+  await device.restart();
+  await device.runtime.connectionMonitor.probeServer();
+
+  await expect(muteChat()).rejects.toThrow('/api/health');
+  device.network.clearFaults();
+  await muteChat();
+  expect((await guest.callApi('getEvent', { eventId })).viewer.isChatMuted).toBe(true);
+});
+
+test('a chat that was read offline stays read after a restart, and then on the server', async () => {
+  const { device, host, guest, eventId } = await createFixture();
+  const listUnreadCounts = () =>
+    [device.getView().detail.viewer, ...device.syncClient.cache.listUpcomingEvents()].map(
+      ({ unreadMessageCount }) => unreadMessageCount,
+    );
+  await host.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: 'By the oak' } });
+  await waitUntilPassing(() => {
+    expect(listUnreadCounts()).toEqual([1, 1]);
+    expect(device.syncClient.cache.queryClient.isFetching()).toBe(0);
+    device.network.disconnect();
+  });
+
+  await device.syncClient.markChatRead(eventId, 1);
+  await waitUntilPassing(() =>
+    expect(device.getStoredText()).not.toContain('"unreadMessageCount":1'),
+  );
+  await device.restart();
+  expect(listUnreadCounts()).toEqual([0, 0]);
+  expect(device.syncClient.outboxes.pendingEntryCount.getValue()).toBe(0);
+
+  device.network.clearFaults();
+  await waitUntilPassing(async () =>
+    expect((await guest.callApi('getEvent', { eventId })).viewer.unreadMessageCount).toBe(0),
+  );
+});

@@ -87,6 +87,8 @@ test('acceptance check 11: an event moves to Memories with its photos while the 
 
   await advanceTime({ hours: 7, minutes: 1 });
   await expect(page.getByText('No events yet')).toBeVisible();
+  await expect(page.getByText('Your last gathering is now in Memories.')).toBeVisible();
+  await page.route('**/full.jpg', (route) => route.abort(), { times: 1 });
   await page.getByRole('tab', { name: 'Memories' }).click();
   const card = page.getByRole('button', { name: /Lakeside Cookout/ });
   await expect(card).toContainText('1 photo');
@@ -109,6 +111,17 @@ test('a batch waits for a connection, survives a force-quit and names each refus
   const context = firstPage.context();
   await expect(firstPage.getByText('No photos yet')).toBeVisible();
   await context.setOffline(true);
+  // The force-quit comes while the last file is being copied to the app's storage.
+  const lastCopyStart = firstPage.evaluate(
+    () =>
+      new Promise((resolve) => {
+        File.prototype.arrayBuffer = function () {
+          if (this.name !== 'uncopied.jpg') return Blob.prototype.arrayBuffer.call(this);
+          resolve();
+          return new Promise(() => {});
+        };
+      }),
+  );
   const image = await createNoiseImage(400, 300).jpeg().toBuffer();
   await chooseFiles(firstPage, {
     'notes.jpg': Buffer.from('eggs, flour, sugar'),
@@ -117,10 +130,12 @@ test('a batch waits for a connection, survives a force-quit and names each refus
     'oversized.jpg': Buffer.concat([image], MAX_IMAGE_BYTES + 1),
     'cake copy.jpg': image,
     'IMG_0002.HEIC': await readHeicImage(),
+    'uncopied.jpg': image,
   });
-  await expect(firstPage.getByText("6 photos will upload when you're back online.")).toBeVisible();
+  await expect(firstPage.getByText("7 photos will upload when you're back online.")).toBeVisible();
   await expect(firstPage.getByRole('progressbar', { name: 'Uploading cake.jpg' })).toBeVisible();
   await expectNoAxeViolations(firstPage);
+  await lastCopyStart;
   await firstPage.close();
 
   await context.setOffline(false);
@@ -129,15 +144,17 @@ test('a batch waits for a connection, survives a force-quit and names each refus
   await expect
     .poll(async () => (await host.callApi('listPhotos', { eventId })).photos)
     .toHaveLength(2);
+  await expect(page.getByText("Couldn't add uncopied.jpg")).toBeAttached();
   await page.goto(`/events/${eventId}/photos`);
   await expect(page.getByRole('alert')).toHaveText([
     /notes\.jpg.*isn't a JPEG/,
     /truncated\.jpg.*damaged or incomplete/,
     /oversized\.jpg.*larger than 20 MB/,
+    /uncopied\.jpg.*choose again/,
   ]);
   await expect(getTiles(page)).toHaveCount(2);
   await page.getByRole('button', { name: 'Dismiss' }).first().click();
-  await expect(page.getByRole('alert')).toHaveCount(2);
+  await expect(page.getByRole('alert')).toHaveCount(3);
 });
 
 test('a hanging upload does not block chat and can be stopped', async ({ server, openPage }) => {

@@ -29,6 +29,12 @@ export interface EventSchedule {
   locationText: string;
 }
 
+export interface PhotoPreview {
+  url: string;
+  thumbnailUrl: string;
+  thumbhash: string;
+}
+
 /** One row of the Events or Memories list. */
 export interface EventSummary extends EventSchedule, Versioned {
   id: string;
@@ -44,7 +50,9 @@ export interface EventSummary extends EventSchedule, Versioned {
   goingPersonCount: number;
   unreadMessageCount: number;
   photoCount: number;
-  coverPhoto: { url: string; thumbnailUrl: string; thumbhash: string } | null;
+  coverPhoto: PhotoPreview | null;
+  /** The two newest photos other than `coverPhoto`. */
+  recentPhotos: PhotoPreview[];
 }
 
 const timeZoneSchema = createNameSchema(64).test({

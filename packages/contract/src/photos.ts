@@ -6,7 +6,7 @@ import {
   type EndpointTable,
   type Versioned,
 } from './endpoint';
-import { createQueryIntegerSchema } from './fields';
+import { createQueryIntegerSchema, createTextSchema } from './fields';
 import type { Profile } from './profile';
 import { MAX_PHOTOS_PER_EVENT } from '@potluck/domain/limits';
 
@@ -40,9 +40,17 @@ export interface PhotoList extends Versioned {
   photos: Photo[];
 }
 
+export interface PhotoListUpdate extends PhotoList {
+  /** Identifies the whole list. A later request that sends it may get only the newer photos. */
+  syncToken: string;
+  /** The list continues with the unchanged list that the request's `syncToken` identifies. */
+  isIncremental: boolean;
+}
+
 const listPhotosSchema = object({
   beforeSequenceNumber: createQueryIntegerSchema(0),
   pageSize: createQueryIntegerSchema(1, MAX_PHOTOS_PER_EVENT),
+  syncToken: createTextSchema(64),
 });
 export type ListPhotosInput = InferType<typeof listPhotosSchema>;
 
@@ -52,7 +60,7 @@ export const photoEndpoints = {
     path: '/events/:eventId/photos',
     access: 'participant',
     querySchema: listPhotosSchema,
-    response: declareJsonResponse<PhotoList>(),
+    response: declareJsonResponse<PhotoListUpdate>(),
   },
   uploadPhoto: {
     method: 'POST',

@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { ConnectionError, isRejection } from './api-errors';
-import { parseApiResponse } from './send-request';
+import { parseApiResponse, sendRequest } from './send-request';
 
 function classifyResponse(status, body) {
   try {
@@ -27,3 +27,33 @@ test.each([
 ])('classifies %s', (_description, status, body, expectedClass) => {
   expect(classifyResponse(status, body)).toBe(expectedClass);
 });
+
+test.each([
+  [9_999, 59_999, 'success'],
+  [10_001, 0, 'timeout'],
+  [0, 60_001, 'timeout'],
+])(
+  'headers after %i ms and a body %i ms later give a %s',
+  async (headerDelayMs, bodyDelayMs, expectedOutcome) => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const waitUnlessAborted = (delayMs, signal) =>
+      new Promise((resolve, reject) => {
+        setTimeout(resolve, delayMs);
+        signal.addEventListener('abort', reject);
+      });
+    const network = {
+      async fetch(_url, { signal }) {
+        await waitUnlessAborted(headerDelayMs, signal);
+        return { status: 200, text: () => waitUnlessAborted(bodyDelayMs, signal) };
+      },
+    };
+
+    const outcome = sendRequest(network, { url: '/', method: 'GET', headers: {} }, 10_000).then(
+      () => 'success',
+      (error) => error instanceof ConnectionError && 'timeout',
+    );
+    await vi.runAllTimersAsync();
+    expect(await outcome).toBe(expectedOutcome);
+  },
+);

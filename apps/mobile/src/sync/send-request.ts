@@ -7,6 +7,9 @@ import {
 import type { HttpRequest, NetworkAdapter } from '../device/network/network-adapter';
 import { ConnectionError } from './api-errors';
 
+/** On a weak signal, a large album or guest list takes much longer to arrive than its headers. */
+const BODY_TIMEOUT_MS = 60_000;
+
 export interface RawRequest extends Omit<HttpRequest, 'signal'> {
   url: string;
 }
@@ -40,16 +43,19 @@ export function parseApiResponse<Body>({ status, body: text }: RawResponse): Bod
   throw new ConnectionError(`response with status ${status} did not come from the API`);
 }
 
-/** Throws `ConnectionError` unless the whole response arrives within `timeoutMs`. */
+/** Throws `ConnectionError` unless the response starts within `timeoutMs` and then completes. */
 export async function sendRequest(
   network: NetworkAdapter,
   { url, ...request }: RawRequest,
   timeoutMs: number,
 ): Promise<RawResponse> {
   const abortController = new AbortController();
-  const timeoutTimer = setTimeout(() => abortController.abort(), timeoutMs);
+  const abortRequest = () => abortController.abort();
+  let timeoutTimer = setTimeout(abortRequest, timeoutMs);
   try {
     const response = await network.fetch(url, { ...request, signal: abortController.signal });
+    clearTimeout(timeoutTimer);
+    timeoutTimer = setTimeout(abortRequest, BODY_TIMEOUT_MS);
     return { status: response.status, body: await response.text() };
   } catch (cause) {
     throw new ConnectionError(`${request.method} ${url} received no response`, { cause });

@@ -13,6 +13,7 @@ import { RealtimeConnection } from './connection/realtime-connection';
 import { applyOutboxEntries } from './outbox/apply-outbox-entries';
 import { eventWriteOutbox, type EventWrite } from './outbox/event-writes';
 import { OutboxRegistry } from './outbox/outbox-registry';
+import { readMarkerOutbox } from './outbox/read-markers';
 import { PrincipalStorage } from './principal-storage';
 import type { SyncEnvironment } from './sync-environment';
 
@@ -90,6 +91,7 @@ export class SyncClient {
     endpointName: Name,
     request?: UntypedApiRequest,
   ): Promise<ApiResponse<Name>> {
+    await this.environment.connectionMonitor.requireConnection();
     const response = await this.apiClient.callEndpoint(endpointName, request);
     if (!this.principal) return response;
     if (isProfileResponse(response)) this.cache.setProfile(response);
@@ -105,7 +107,19 @@ export class SyncClient {
     const view = detail && applyOutboxEntries(detail, outbox.entries.getValue());
     const event = view?.event ?? this.cache.listUpcomingEvents().find(({ id }) => id === eventId);
     const item = view?.items.find(({ id }) => 'itemId' in params && id === params.itemId);
-    return outbox.enqueueWrite(eventId, { ...write, eventName: event?.name, itemName: item?.name });
+    return outbox.enqueueWrites(eventId, [
+      { ...write, eventName: event?.name, itemName: item?.name },
+    ]);
+  }
+
+  /** Only the newest marker of an event is kept, so a burst of messages causes few requests. */
+  async markChatRead(eventId: string, lastReadSequenceNumber: number): Promise<void> {
+    const outbox = this.outboxes.getOutbox(readMarkerOutbox);
+    this.cache.clearUnreadCount(eventId);
+    await Promise.allSettled([
+      outbox.removeEntries((entry) => entry.eventId === eventId),
+      outbox.enqueueWrites(eventId, [{ lastReadSequenceNumber }]),
+    ]);
   }
 
   /** The socket is not the record: the cache catches up through ordinary reads after any interruption. */

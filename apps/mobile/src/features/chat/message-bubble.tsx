@@ -61,7 +61,19 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     borderWidth: 1,
   },
-  own: { backgroundColor: colors.accent, borderColor: colors.accent },
-  other: { backgroundColor: colors.surface, borderColor: colors.border },
-  queued: { backgroundColor: colors.border, borderColor: colors.border },
+  own: {
+    backgroundColor: colors.accent,
+    borderColor: colors.accent,
+    borderBottomRightRadius: SPACING.xs,
+  },
+  other: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderBottomLeftRadius: SPACING.xs,
+  },
+  queued: {
+    backgroundColor: colors.border,
+    borderColor: colors.border,
+    borderBottomRightRadius: SPACING.xs,
+  },
 }));

@@ -8,7 +8,9 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen, ScreenScrollView } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { SectionHeading } from '../../ui/section-heading';
+import { RecentMemoryBanner } from '../memories/recent-memory-banner';
 import { ActivityButton } from '../notifications/activity-button';
+import { UploadStatus } from '../photos/upload/upload-status';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';
 import { RejectedWrites } from '../session/rejected-writes';
@@ -48,6 +50,8 @@ export function EventsScreen() {
       <ScreenHeader title="Events" actions={actions} />
       <ConnectionBanner />
       <RejectedWrites />
+      <UploadStatus />
+      <RecentMemoryBanner />
       <DraftCard onResume={openEventForm} />
       <QueryStateView query={query}>
         {(events) =>

@@ -1,6 +1,5 @@
 import type { EventSummary } from '@potluck/contract/events';
 import { SPACING } from '@potluck/theme/tokens';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card';
 import { EventCover } from '../../ui/event-cover';
@@ -8,54 +7,49 @@ import { Text } from '../../ui/text';
 import { PhotoImage } from '../photos/photo-image';
 import { formatMemoryDate, MemoryLink } from './memory-link';
 import { PhotoCountBadge } from './photo-count-badge';
-import { PhotoPrint } from './photo-print';
-
-const LOWER_PRINT_ROTATIONS = [5, -8];
+import { PhotoPrint, PRINT_SHADOW } from './photo-print';
 
 function formatAttendance({ viewerRole, hostName, goingPersonCount }: EventSummary): string {
   const hostText = `${viewerRole === 'host' ? 'You' : hostName} hosted`;
   return goingPersonCount > 1 ? `${hostText} · ${goingPersonCount} people` : hostText;
 }
 
-/** The album as a stack of prints on the event's cover artwork. */
+/** The album as prints laid out on the event's cover artwork. */
 export function FeaturedMemoryCard({ event }: { event: EventSummary }) {
-  const { coverPhoto, photoCount } = event;
+  const { coverPhoto, recentPhotos, photoCount } = event;
+  const isCollage = recentPhotos.length > 0;
   return (
     <MemoryLink event={event}>
       <Card isPadded={false}>
-        <View style={[styles.artwork, { aspectRatio: coverPhoto ? 1.2 : 2.2 }]}>
+        <View style={[styles.artwork, { aspectRatio: coverPhoto ? 1.12 : 2.2 }]}>
           <EventCover theme={event.coverTheme} style={StyleSheet.absoluteFill} />
           {coverPhoto && (
-            <>
-              {LOWER_PRINT_ROTATIONS.slice(0, photoCount - 1).map((rotationDegrees) => (
-                <PhotoPrint
-                  key={rotationDegrees}
-                  rotationDegrees={rotationDegrees}
-                  style={styles.print}
-                >
-                  <Image
-                    source={{ thumbhash: coverPhoto.thumbhash }}
-                    accessibilityLabel=""
-                    style={StyleSheet.absoluteFill}
-                  />
-                </PhotoPrint>
-              ))}
-              <PhotoPrint rotationDegrees={-2} style={styles.print}>
-                <PhotoImage path={coverPhoto.url} thumbhash={coverPhoto.thumbhash} />
-              </PhotoPrint>
-            </>
+            <PhotoPrint
+              rotationDegrees={-3}
+              style={isCollage ? styles.collagePrint : styles.singlePrint}
+            >
+              <PhotoImage path={coverPhoto.thumbnailUrl} thumbhash={coverPhoto.thumbhash} />
+              <PhotoImage path={coverPhoto.url} />
+            </PhotoPrint>
           )}
+          {recentPhotos.map(({ thumbnailUrl, thumbhash }, index) => (
+            <PhotoPrint
+              key={index}
+              rotationDegrees={index === 0 ? 7 : -6}
+              style={[styles.smallPrint, index === 0 ? styles.rightPrint : styles.leftPrint]}
+            >
+              <PhotoImage path={thumbnailUrl} thumbhash={thumbhash} />
+            </PhotoPrint>
+          ))}
         </View>
         <View style={styles.caption}>
-          <View style={styles.titleRow}>
-            <Text variant="title" numberOfLines={2} style={styles.title}>
-              {event.name}
-            </Text>
-            <PhotoCountBadge photoCount={photoCount} style={styles.badge} />
-          </View>
+          <Text variant="title" numberOfLines={2}>
+            {event.name}
+          </Text>
           <Text variant="caption" color="textMuted">
             {formatMemoryDate(event)} · {formatAttendance(event)}
           </Text>
+          <PhotoCountBadge photoCount={photoCount} style={styles.badge} />
         </View>
       </Card>
     </MemoryLink>
@@ -64,14 +58,17 @@ export function FeaturedMemoryCard({ event }: { event: EventSummary }) {
 
 const styles = StyleSheet.create({
   artwork: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  print: { width: '80%', height: '76%' },
-  caption: { gap: SPACING.xs, padding: SPACING.lg },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
+  singlePrint: { width: '80%', height: '70%' },
+  collagePrint: { top: '6%', left: '6%', width: '76%', height: '64%' },
+  smallPrint: { aspectRatio: 1, padding: 6 },
+  rightPrint: { right: '4%', bottom: '8%', width: '34%' },
+  leftPrint: { right: '36%', bottom: '4%', width: '29%' },
+  caption: { gap: SPACING.xs, padding: SPACING.lg, paddingTop: 20 },
+  badge: {
+    position: 'absolute',
+    left: SPACING.lg,
+    top: 0,
+    transform: [{ translateY: '-50%' }],
+    boxShadow: PRINT_SHADOW,
   },
-  title: { flexShrink: 1 },
-  badge: { alignSelf: 'center' },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen, ScreenScrollView } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Skeleton } from '../../ui/skeleton';
+import { UploadStatus } from '../photos/upload/upload-status';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';
 import { useEventList } from '../session/use-event-list';
@@ -40,6 +41,7 @@ export function MemoriesScreen() {
     <Screen>
       <ScreenHeader title="Memories" />
       <ConnectionBanner />
+      <UploadStatus />
       <QueryStateView query={query} loadingView={<MemoriesSkeleton />}>
         {() =>
           rows.length === 0 ? (

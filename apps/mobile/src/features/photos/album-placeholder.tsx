@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import type { QueryState } from '../session/query-state';
 import { QueryStateView } from '../session/query-state-view';
+import { useIsOnline } from '../session/use-is-online';
 import { GRID_COLUMN_COUNT, useTileStyles } from './tile-styles';
 
 const SKELETON_ROW_COUNT = 3;
@@ -27,6 +28,16 @@ function GridSkeleton() {
 
 /** The loading, failed, offline and empty states of the grid. */
 export function AlbumPlaceholder({ query }: { query: QueryState<PhotoList> }) {
+  const isOnline = useIsOnline();
+  if (!isOnline && !query.data) {
+    return (
+      <EmptyState
+        icon={Images}
+        title="You can still add photos"
+        message="They'll upload, and the album will load, when you're back online."
+      />
+    );
+  }
   return (
     <QueryStateView query={query} loadingView={<GridSkeleton />}>
       {() => (

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { useImageSource } from '../session/use-image-source';
+import { useImageRetry } from './use-image-retry';
 
 interface PhotoImageProps {
   /** An API path, which is requested with the viewer's credentials. */
@@ -11,8 +12,11 @@ interface PhotoImageProps {
 
 /** Fills its parent, which carries the accessible name. */
 export function PhotoImage({ path, thumbhash }: PhotoImageProps) {
+  const { retryCount, reportFailure } = useImageRetry(path);
   return (
     <Image
+      key={retryCount}
+      onError={reportFailure}
       source={useImageSource(path)}
       placeholder={thumbhash && { thumbhash }}
       placeholderContentFit="cover"

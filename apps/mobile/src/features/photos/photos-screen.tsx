@@ -1,12 +1,14 @@
 import type { Photo } from '@potluck/contract/photos';
 import { SPACING } from '@potluck/theme/tokens';
+import { useQuery } from '@tanstack/react-query';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { buildAlbumQuery } from '../../sync/cache/album-query';
 import { isEntryApplicable } from '../../sync/outbox/outbox-entry';
 import { FloatingActionButton } from '../../ui/floating-action-button';
 import { EventTabList } from '../event-detail/event-tab-list';
-import { useApiQuery } from '../session/use-api-query';
+import { useApiClient } from '../session/use-api-client';
 import { useEventId } from '../session/use-event-id';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { AlbumPlaceholder } from './album-placeholder';
@@ -27,7 +29,7 @@ const NO_PHOTOS: Photo[] = [];
 export function PhotosScreen() {
   const eventId = useEventId();
   const { isPermitted } = useEventPermissions(eventId);
-  const query = useApiQuery('listPhotos', { params: { eventId } });
+  const query = useQuery(buildAlbumQuery(useApiClient(), eventId));
   const { photos = NO_PHOTOS, eventVersion = 0 } = query.data ?? {};
   const { uploads } = usePhotoOutbox();
   const addPhotos = useAddPhotos(eventId);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { Text } from '../../ui/text';
 import { useEventPermissions } from '../session/use-event-permissions';
+import { useIsOnline } from '../session/use-is-online';
 import { RsvpButtons } from './rsvp-buttons';
 import { listClaimedItemNames } from './use-set-rsvp';
 
@@ -10,7 +11,11 @@ import { listClaimedItemNames } from './use-set-rsvp';
 export function ViewerRsvp({ detail }: { detail: EventDetailView }) {
   const { event, items, viewer, viewerParticipantId } = detail;
   const denial = useEventPermissions(event.id).checkPermission('setOwnRsvp');
+  const isOnline = useIsOnline();
   if (viewer.role === 'host' || denial === 'EVENT_ENDED') return null;
+  const isUnconfirmed = detail.participants.find(
+    ({ id }) => id === viewerParticipantId,
+  )?.isUnconfirmed;
 
   return (
     <View style={styles.container}>
@@ -21,6 +26,11 @@ export function ViewerRsvp({ detail }: { detail: EventDetailView }) {
         claimedItemNames={listClaimedItemNames(items, viewerParticipantId)}
         isDisabled={denial !== null}
       />
+      {isUnconfirmed && !isOnline && (
+        <Text variant="caption" color="textMuted">
+          Your answer will be sent when you&apos;re back online.
+        </Text>
+      )}
       {denial === 'EVENT_STARTED' && (
         <Text variant="caption" color="textMuted">
           The event has started. A host can change your answer.

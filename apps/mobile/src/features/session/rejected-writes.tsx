@@ -31,7 +31,7 @@ function FailedWriteBanner({
   const { outbox } = useOutbox(eventWriteOutbox);
   const showToast = useToast();
   const { subject, typedText } = describeWrite(entry.write);
-  const titlePrefix = showsEventName && entry.write.eventName ? `${entry.write.eventName}: ` : '';
+  const eventLine = showsEventName && entry.write.eventName ? `${entry.write.eventName}\n` : '';
   const discardEntry = () => void outbox.discardEntry(entry.id);
   const quotation = typedText ? (
     <Text variant="caption" selectable numberOfLines={4} style={styles.quotation}>
@@ -47,8 +47,8 @@ function FailedWriteBanner({
     return (
       <Banner
         icon={CircleAlert}
-        title={`${titlePrefix}${subject} hasn't gone through yet`}
-        message="We'll keep trying."
+        title={`${subject} hasn't gone through yet`}
+        message={`${eventLine}We'll keep trying.`}
         action={{ label: 'Discard', onPress: discardEntry }}
       >
         {quotation}
@@ -59,8 +59,8 @@ function FailedWriteBanner({
     <Banner
       tone="danger"
       icon={CircleAlert}
-      title={`${titlePrefix}${subject} didn't go through`}
-      message={getErrorResponseMessage(entry.error)}
+      title={`${subject} didn't go through`}
+      message={eventLine + getErrorResponseMessage(entry.error)}
       action={typedText ? { label: 'Copy', onPress: () => void copyText(typedText) } : undefined}
       onDismiss={discardEntry}
     >

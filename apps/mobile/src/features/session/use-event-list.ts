@@ -8,8 +8,15 @@ import { useApiQuery } from './use-api-query';
 import { useNow } from './use-now';
 import { useOutboxEntries } from './use-outbox-entries';
 
-export function useEventList(period: 'upcoming' | 'past'): QueryState<EventSummaryView[]> {
-  const { data: response, error, refetch } = useApiQuery('listEvents', { query: { period } });
+export function useEventList(
+  period: 'upcoming' | 'past',
+  options?: { enabled: boolean },
+): QueryState<EventSummaryView[]> {
+  const {
+    data: response,
+    error,
+    refetch,
+  } = useApiQuery('listEvents', { query: { period } }, options);
   const upcomingEvents = useApiQuery('listEvents', { query: { period: 'upcoming' } }).data?.events;
   const now = useNow();
   const events = useMemo(() => {

@@ -20,6 +20,7 @@ export function prefetchUpcomingEvents(
   const { queryClient } = cache;
   let pendingSummaries: EventSummary[] = [];
   let isPrefetching = false;
+  let previousSummaries = cache.listUpcomingEvents();
 
   async function prefetchIfOutdated<Data extends Versioned, Key extends QueryKey>(
     options: FetchQueryOptions<Data, Error, Data, Key>,
@@ -55,6 +56,18 @@ export function prefetchUpcomingEvents(
     isPrefetching = false;
   }
 
+  /** An event that leaves the upcoming list must be in the past list before the connection is lost. */
+  function prefetchPastList(): void {
+    const summaries = cache.listUpcomingEvents();
+    const eventIds = new Set(summaries.map(({ id }) => id));
+    const hasRemovedEvent = previousSummaries.some(({ id }) => !eventIds.has(id));
+    previousSummaries = summaries;
+    const pastListQuery = buildApiQuery(apiClient, 'listEvents', { query: { period: 'past' } });
+    if (hasRemovedEvent || !queryClient.getQueryData(pastListQuery.queryKey)) {
+      void queryClient.prefetchQuery({ ...pastListQuery, staleTime: 0 });
+    }
+  }
+
   const listObserver = new QueryObserver(
     queryClient,
     buildApiQuery(apiClient, 'listEvents', UPCOMING_EVENTS_REQUEST),
@@ -66,6 +79,7 @@ export function prefetchUpcomingEvents(
     const { action, query } = cacheEvent;
     const isListFetched = action.type === 'success' && query === listObserver.getCurrentQuery();
     if (!isListFetched && action.type !== 'invalidate') return;
+    if (isListFetched) prefetchPastList();
     pendingSummaries = [...cache.listUpcomingEvents()];
     void prefetchPendingEvents();
   });

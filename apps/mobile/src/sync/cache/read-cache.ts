@@ -55,6 +55,27 @@ export class ReadCache {
     this.queryClient.setQueryData(queryKey, { profile });
   }
 
+  /** Unlike `setQueryData`, `setState` leaves an invalidated query invalidated. */
+  clearUnreadCount(eventId: string): void {
+    const queryCache = this.queryClient.getQueryCache();
+    const detailRequest = { params: { eventId } };
+    const detail = this.getResponse('getEvent', detailRequest);
+    if (detail?.viewer.unreadMessageCount) {
+      queryCache
+        .find({ queryKey: buildQueryKey('getEvent', detailRequest) })
+        ?.setState({ data: { ...detail, viewer: { ...detail.viewer, unreadMessageCount: 0 } } });
+    }
+    const summaries = this.listUpcomingEvents();
+    if (summaries.some(({ id, unreadMessageCount }) => id === eventId && unreadMessageCount > 0)) {
+      const events = summaries.map((summary) =>
+        summary.id === eventId ? { ...summary, unreadMessageCount: 0 } : summary,
+      );
+      queryCache
+        .find({ queryKey: buildQueryKey('listEvents', UPCOMING_EVENTS_REQUEST) })
+        ?.setState({ data: { events } });
+    }
+  }
+
   listUpcomingEvents(): EventSummary[] {
     return this.getResponse('listEvents', UPCOMING_EVENTS_REQUEST)?.events ?? [];
   }
@@ -90,9 +111,7 @@ export class ReadCache {
   refreshAfterMutation(endpointName: EndpointName, eventId: string | undefined): Promise<void> {
     if (!eventId) return this.refreshAllQueries();
     if (endpointName === 'blockParticipant') this.messages.dropOlderMessages(eventId);
-    return this.refresher.refreshQueries(
-      endpointName === 'updateChatState' ? matchUnreadCounts(eventId) : matchEventScope(eventId),
-    );
+    return this.refresher.refreshQueries(matchEventScope(eventId));
   }
 
   refreshProfile(): Promise<void> {

@@ -8,6 +8,7 @@ import { parseApiResponse, sendRequest } from '../send-request';
 import { computeRetryDelay, type SyncTiming } from '../sync-timing';
 
 const HEALTH_PATH = buildEndpointPath(serviceEndpoints.getHealth, {});
+const INTERACTIVE_PROBE_TIMEOUT_MS = 2000;
 
 /**
  * Derives "online" from the outcome of requests. The operating system reports a connection that
@@ -57,6 +58,19 @@ export class ConnectionMonitor {
 
   reportFailure(): void {
     if (this.isOnline.getValue()) this.scheduleProbe();
+  }
+
+  /** While offline, throws `ConnectionError` unless a probe succeeds quickly, so a tap never hangs. */
+  async requireConnection(): Promise<void> {
+    if (this.isOnline.getValue()) return;
+    let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
+    const timeout = new Promise((resolve) => {
+      timeoutTimer = setTimeout(resolve, INTERACTIVE_PROBE_TIMEOUT_MS);
+    });
+    await Promise.race([this.probeServer(), timeout]);
+    clearTimeout(timeoutTimer);
+    if (!this.isOnline.getValue())
+      throw new ConnectionError(`GET ${HEALTH_PATH} received no response`);
   }
 
   async probeServer(): Promise<void> {

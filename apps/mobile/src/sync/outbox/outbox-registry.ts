@@ -6,6 +6,7 @@ import type { SyncEnvironment } from '../sync-environment';
 import { eventWriteOutbox } from './event-writes';
 import { Outbox } from './outbox';
 import { isEntryApplicable, listChangedResourceTypes, type OutboxDefinition } from './outbox-entry';
+import { readMarkerOutbox } from './read-markers';
 
 /** The outboxes of one principal, connected to its cache. */
 export class OutboxRegistry {
@@ -20,6 +21,7 @@ export class OutboxRegistry {
     private readonly cache: ReadCache,
   ) {
     this.getOutbox(eventWriteOutbox);
+    this.getOutbox(readMarkerOutbox);
   }
 
   /** Creates the outbox on first use, which also resumes its stored entries. */
@@ -80,7 +82,9 @@ export class OutboxRegistry {
   }
 
   private countPendingEntries(): void {
-    const entries = this.listOutboxes().flatMap((outbox) => outbox.entries.getValue());
+    const entries = this.listOutboxes()
+      .filter(({ definition }) => definition.name !== readMarkerOutbox.name)
+      .flatMap((outbox) => outbox.entries.getValue());
     this.pendingEntryCount.setValue(entries.filter(({ status }) => status === 'pending').length);
   }
 }

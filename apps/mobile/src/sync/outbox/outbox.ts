@@ -47,17 +47,17 @@ export class Outbox<Write> {
     for (const timer of this.retryTimers.values()) clearTimeout(timer);
   }
 
-  /** Resolves once the entry is durable, and rejects when the device cannot store it. */
-  async enqueueWrite(eventId: string, write: Write): Promise<void> {
-    const entry: OutboxEntry<Write> = {
+  /** Resolves once all entries are durable, and rejects when the device cannot store them. */
+  async enqueueWrites(eventId: string, writes: Write[]): Promise<void> {
+    const newEntries = writes.map((write): OutboxEntry<Write> => ({
       id: this.dependencies.environment.generateId(),
       eventId,
       write,
       createdAt: new Date().toISOString(),
       status: 'pending',
       failedAttemptCount: 0,
-    };
-    await this.store.updateEntries((entries) => [...entries, entry]);
+    }));
+    await this.store.updateEntries((entries) => [...entries, ...newEntries]);
     if (!this.retryTimers.has(eventId)) void this.sendEventEntries(eventId);
   }
 

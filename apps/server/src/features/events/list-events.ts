@@ -8,8 +8,14 @@ import { getPermissionSubject } from '../../infrastructure/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildUnreadMessageCountSql } from '../chat/unread-message-count';
 
-interface EventSummaryRow extends Omit<EventSummary, 'coverPhoto'> {
-  coverPhoto: { id: string; thumbhash: string } | null;
+interface PhotoPreviewRow {
+  id: string;
+  thumbhash: string;
+}
+
+interface EventSummaryRow extends Omit<EventSummary, 'coverPhoto' | 'recentPhotos'> {
+  coverPhoto: PhotoPreviewRow | null;
+  recentPhotos: PhotoPreviewRow[];
 }
 
 // In these fragments `participant` is the viewer's row.
@@ -30,13 +36,23 @@ const GOING_PERSON_COUNT_SQL = sql`
 const VISIBLE_PHOTOS_SQL = sql`
   photo where photo.event_id = event.id and uploader_id not in (select participant_id from blocked)`;
 
+const PHOTO_PREVIEWS_SQL = sql`
+  select json_build_object('id', photo.id, 'thumbhash', thumbhash) from ${VISIBLE_PHOTOS_SQL}`;
+
 const IS_BLOCKED_INVITATION_SQL = sql`
   participant.rsvp = 'pending' and exists (
     select from blocked where participant_id = host.id or participant_id in (
       select actor_id from notification
       where notification.participant_id = participant.id and type = 'invitation-received'))`;
 
-function serializeSummary({ coverPhoto, ...row }: EventSummaryRow, now: Date): EventSummary {
+function serializeSummary(
+  { coverPhoto, recentPhotos, ...row }: EventSummaryRow,
+  now: Date,
+): EventSummary {
+  const serializePreview = ({ id, thumbhash }: PhotoPreviewRow) => ({
+    ...buildPhotoUrls(row.id, id),
+    thumbhash,
+  });
   const subject = getPermissionSubject(
     { role: row.viewerRole, rsvp: row.viewerRsvp, hasAccountActed: true },
     { type: 'session' },
@@ -48,10 +64,10 @@ function serializeSummary({ coverPhoto, ...row }: EventSummaryRow, now: Date): E
     goingPersonCount: isPermitted('viewGuestsAndItems', permissionInput) ? row.goingPersonCount : 0,
     unreadMessageCount: isPermitted('viewChat', permissionInput) ? row.unreadMessageCount : 0,
     photoCount: canViewPhotos ? row.photoCount : 0,
-    coverPhoto:
-      canViewPhotos && coverPhoto
-        ? { ...buildPhotoUrls(row.id, coverPhoto.id), thumbhash: coverPhoto.thumbhash }
-        : null,
+    coverPhoto: canViewPhotos && coverPhoto ? serializePreview(coverPhoto) : null,
+    recentPhotos: recentPhotos
+      .filter(({ id }) => canViewPhotos && id !== coverPhoto?.id)
+      .map(serializePreview),
   };
 }
 
@@ -83,8 +99,8 @@ export async function listEvents(
       (${GOING_PERSON_COUNT_SQL}) as going_person_count,
       ${buildUnreadMessageCountSql(sql`participant.user_id`)} as unread_message_count,
       (select count(*)::integer from ${VISIBLE_PHOTOS_SQL}) as photo_count,
-      (select json_build_object('id', photo.id, 'thumbhash', thumbhash) from ${VISIBLE_PHOTOS_SQL}
-        order by sequence_number limit 1) as cover_photo
+      (${PHOTO_PREVIEWS_SQL} order by sequence_number limit 1) as cover_photo,
+      to_json(array(${PHOTO_PREVIEWS_SQL} order by sequence_number desc limit 2)) as recent_photos
     from participant
     join event on event.id = participant.event_id
     join participant as host on host.event_id = event.id and host.role = 'host'

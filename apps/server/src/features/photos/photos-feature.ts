@@ -8,6 +8,7 @@ import { createPhotoArchive } from './create-photo-archive';
 import { deletePhoto } from './delete-photo';
 import { deleteUnreferencedImages } from './delete-unreferenced-images';
 import { createUploadReceiver } from './images/receive-upload';
+import { omitCachedPhotos } from './omit-cached-photos';
 import { listPhotos, readPhotoFile } from './read-photos';
 import { uploadPhoto } from './upload-photo';
 
@@ -22,8 +23,8 @@ function setImageHeaders(reply: FastifyReply): void {
 
 export const photosFeature: Feature = {
   routes: [
-    defineRoute(photoEndpoints.listPhotos, ({ context, caller, query }) =>
-      listPhotos(context, caller, query),
+    defineRoute(photoEndpoints.listPhotos, async ({ context, caller, query }) =>
+      omitCachedPhotos(await listPhotos(context, caller, query), query.syncToken),
     ),
     defineRoute(photoEndpoints.uploadPhoto, ({ context, caller, request }) =>
       uploadPhoto(context, caller, createUploadReceiver(request)),

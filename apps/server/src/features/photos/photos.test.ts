@@ -94,6 +94,19 @@ describe('album', () => {
     expect(await listPhotoIds(host, eventId)).toEqual([]);
   });
 
+  test("an event's summary has its first photo as the cover, and the two newest others", async () => {
+    const { eventId, host } = await createTestEvent(server);
+    const getSummary = async () => (await host.callApi('listEvents')).events[0];
+    const addPhoto = async () => ({ url: (await uploadTestPhoto(host, eventId)).url });
+    expect(await getSummary()).toMatchObject({ coverPhoto: null, recentPhotos: [] });
+    const coverPhoto = await addPhoto();
+    expect(await getSummary()).toMatchObject({ coverPhoto, recentPhotos: [] });
+
+    await addPhoto();
+    const recentPhotos = [await addPhoto(), await addPhoto()].reverse();
+    expect(await getSummary()).toMatchObject({ photoCount: 4, coverPhoto, recentPhotos });
+  });
+
   test('pages 120 photos with one timestamp in a stable order and a constant query count', async () => {
     const { eventId, host } = await createTestEvent(server);
     const photo = await uploadTestPhoto(host, eventId);

@@ -3,6 +3,7 @@ import type { ImageAdapter } from '../../../device/images/image-adapter';
 import { ObservableValue } from '../../../sync/observable-value';
 import type { OutboxDefinition, OutboxEntry } from '../../../sync/outbox/outbox-entry';
 import { createFileSender } from './create-file-sender';
+import { waitForImageCopy } from './image-copy-queue';
 import { requireAllowedSize } from './require-allowed-size';
 
 export interface PhotoWrite {
@@ -34,12 +35,14 @@ export function createPhotoOutboxDefinition(images: ImageAdapter): OutboxDefinit
 
     async sendEntry({ id, eventId, write: { fileId, byteCount } }, apiClient) {
       requireAllowedSize(byteCount);
-      if (!(await images.hasStoredImage(fileId))) {
-        throw new ApiError('IMAGE_CORRUPT', `stored image ${fileId} does not exist`);
-      }
       const cancelController = new AbortController();
       cancelControllers.set(fileId, cancelController);
       try {
+        await waitForImageCopy(fileId);
+        if (!(await images.hasStoredImage(fileId))) {
+          throw new ApiError('NOT_FOUND', `stored image ${fileId} does not exist`);
+        }
+        setSentFraction(fileId, 0);
         return await apiClient.callApi('uploadPhoto', {
           params: { eventId },
           idempotencyKey: id,
@@ -54,9 +57,10 @@ export function createPhotoOutboxDefinition(images: ImageAdapter): OutboxDefinit
       }
     },
 
-    releaseWrite({ fileId }) {
+    async releaseWrite({ fileId }) {
       cancelControllers.get(fileId)?.abort();
-      return images.deleteStoredImage(fileId);
+      await waitForImageCopy(fileId);
+      await images.deleteStoredImage(fileId);
     },
   };
 }

@@ -5,13 +5,18 @@ import type { PhotoUpload } from './photo-outbox';
 import { usePhotoOutbox } from './use-photo-outbox';
 import { formatFileNames } from './format-file-names';
 
-/** One banner per cause, which names its files and stays until it is dismissed. */
-export function RejectedUploads({ eventId }: { eventId: string }) {
+const MISSING_FILE_MESSAGE = 'The app closed or ran out of space too soon. Please choose again.';
+
+/** One banner per cause, for `eventId` or every event. It names its files and stays until dismissed. */
+export function RejectedUploads({ eventId }: { eventId?: string }) {
   const { outbox, uploads } = usePhotoOutbox();
   const uploadsByMessage = new Map<string, PhotoUpload[]>();
   for (const upload of uploads) {
-    if (upload.eventId !== eventId || !upload.error) continue;
-    const message = getErrorResponseMessage(upload.error);
+    if ((eventId && upload.eventId !== eventId) || !upload.error) continue;
+    const message =
+      upload.error.code === 'NOT_FOUND'
+        ? MISSING_FILE_MESSAGE
+        : getErrorResponseMessage(upload.error);
     uploadsByMessage.set(message, [...(uploadsByMessage.get(message) ?? []), upload]);
   }
 

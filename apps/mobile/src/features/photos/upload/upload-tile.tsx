@@ -7,6 +7,7 @@ import { useDeviceAdapters } from '../../../device/device-adapters';
 import { Icon } from '../../../ui/icon';
 import { ProgressBar } from '../../../ui/progress-bar';
 import { useTileStyles } from '../tile-styles';
+import { waitForImageCopy } from './image-copy-queue';
 import type { PhotoUpload } from './photo-outbox';
 import { useSentFraction } from './use-sent-fraction';
 
@@ -15,7 +16,9 @@ function StoredImagePreview({ fileId }: { fileId: string }) {
   const { images } = useDeviceAdapters();
   const [uri, setUri] = useState<string>();
   useEffect(() => {
-    const previewPromise = images.createPreview(fileId).catch(() => undefined);
+    const previewPromise = waitForImageCopy(fileId)
+      .then(() => images.createPreview(fileId))
+      .catch(() => undefined);
     void previewPromise.then((preview) => setUri(preview?.uri));
     return () => void previewPromise.then((preview) => preview?.releaseUri());
   }, [images, fileId]);

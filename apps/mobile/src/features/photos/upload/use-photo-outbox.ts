@@ -7,6 +7,7 @@ import { useToast } from '../../../ui/use-toast';
 import { useDraftStorage } from '../../session/use-draft-storage';
 import { useOutbox } from '../../session/use-outbox';
 import { formatFileNames } from './format-file-names';
+import { scheduleImageCopy } from './image-copy-queue';
 import { createPhotoOutboxDefinition } from './photo-outbox';
 
 /** Remembers the event while the picker is open, because Android may end the app meanwhile. */
@@ -21,26 +22,26 @@ export function usePhotoOutbox() {
     useMemo(() => createPhotoOutboxDefinition(images), [images]),
   );
 
+  // The whole selection is recorded without waiting for its files to be copied, so a file that a
+  // force-quit or a full device loses becomes a visible rejection, as an oversized one does.
   const enqueueImages = useCallback(
     async (eventId: string, pickedImages: PickedImage[]) => {
       const batchId = generateId();
-      const unsavedFileNames: string[] = [];
-      for (const [fileIndex, { name: fileName, byteCount, storeFile }] of pickedImages.entries()) {
+      const writes = pickedImages.map((image, fileIndex) => {
         const fileId = generateId();
+        if (image.byteCount <= MAX_IMAGE_BYTES) scheduleImageCopy(fileId, image);
         const batch = { id: batchId, fileIndex, fileCount: pickedImages.length };
-        try {
-          // An oversized file is queued without its content, and becomes a visible rejection.
-          if (byteCount <= MAX_IMAGE_BYTES) await storeFile(fileId);
-          await outbox.enqueueWrite(eventId, { fileId, fileName, byteCount, batch });
-        } catch {
-          unsavedFileNames.push(fileName);
-        }
-      }
-      if (unsavedFileNames.length === 0) return;
-      showToast(
-        `Couldn't add ${formatFileNames(unsavedFileNames)}. Free up some space and try again.`,
-        { tone: 'danger' },
-      );
+        return { fileId, fileName: image.name, byteCount: image.byteCount, batch };
+      });
+      await outbox.enqueueWrites(eventId, writes).catch(async () => {
+        const fileNames = formatFileNames(writes.map(({ fileName }) => fileName));
+        showToast(`Couldn't add ${fileNames}. Free up some space and try again.`, {
+          tone: 'danger',
+        });
+        await Promise.allSettled(
+          writes.map(async (write) => outbox.definition.releaseWrite?.(write)),
+        );
+      });
     },
     [outbox, showToast],
   );
