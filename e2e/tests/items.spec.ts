@@ -32,7 +32,7 @@ test('acceptance check 7: of two simultaneous claims of 2 on a quantity of 2, on
     claims[0].participantId === host.participantId ? pages : pages.toReversed();
   await expect(rejectedPage.getByText('Someone just took that — 0 left')).toBeVisible();
   await expect(getItemRow(rejectedPage, 'Pies')).toContainText('Covered');
-  await expect(getItemRow(acceptedPage, 'Pies')).toHaveAccessibleName('Pies You: 2');
+  await expect(getItemRow(acceptedPage, 'Pies')).toHaveAccessibleName("Pies You're bringing 2");
   expect((await listItems())[0].claims).toHaveLength(1);
 });
 

@@ -1,10 +1,11 @@
 import pluralize from 'pluralize';
-import { isDiet } from '../dietary-needs';
+import { ALLERGENS, isDiet, type DietaryNeedCounts } from '../dietary-needs';
 import {
   COURSE_PLURAL_LABELS,
   formatAllergens,
   formatConjunction,
   formatNeedCount,
+  formatNeedCounts,
 } from './labels';
 import type { CourseCoverage, MenuCoverage, NeedCoverage } from './menu-coverage';
 import { formatMainForNeed } from './requested-need';
@@ -39,6 +40,23 @@ export function formatNeedCoverage({
   if (!isCovered) return `${people}, no ${formatMainForNeed(need)} yet`;
   const declaration = isDiet(need) ? need : `made without ${formatAllergens([need])}`;
   return `${people}: ${formatConjunction([...new Set(dishNames)])}, marked ${declaration}`;
+}
+
+/** "Not stated for Roast turkey. Ask the cook." A main on the list may close the gap already. */
+export function formatUndeclaredMains({
+  isCovered,
+  undeclaredDishNames,
+}: NeedCoverage): string | null {
+  if (isCovered || undeclaredDishNames.length === 0) return null;
+  return undeclaredDishNames.length === 1
+    ? `Not stated for ${undeclaredDishNames[0]}. Ask the cook.`
+    : `Not stated for ${undeclaredDishNames.length} mains. Ask the cooks.`;
+}
+
+/** "At this party: 1 peanut allergy", or `null` when nobody has an allergy. */
+export function formatPartyAllergies(dietaryNeedTotals: DietaryNeedCounts): string | null {
+  const allergies = formatNeedCounts(dietaryNeedTotals, ALLERGENS);
+  return allergies.length > 0 ? `At this party: ${formatConjunction(allergies)}` : null;
 }
 
 /** "Maybe, not counted: 3 more people and desserts for 8", or `null` when nothing is tentative. */

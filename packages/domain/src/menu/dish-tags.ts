@@ -55,11 +55,16 @@ export function createTagsForNeed(need: DietaryNeed | undefined): DishTags {
   };
 }
 
-/** "Not stated: gluten and soy. Ask the cook.", or `null` when every allergen is declared. */
-export function formatUnknownAllergens(tags: DishTags): string | null {
-  const allergens = ALLERGENS.filter(
+/** The allergens about which `tags` neither state nor imply anything. */
+export function listUnknownAllergens(tags: DishTags): Allergen[] {
+  return ALLERGENS.filter(
     (allergen) => !tags.allergenDeclarations[allergen] && !isDeclaredToSuit(tags, allergen),
   );
+}
+
+/** "Not stated: gluten and soy. Ask the cook.", or `null` when every allergen is declared. */
+export function formatUnknownAllergens(tags: DishTags): string | null {
+  const allergens = listUnknownAllergens(tags);
   if (allergens.length === 0) return null;
   return allergens.length === ALLERGENS.length
     ? 'Allergens not stated. Ask the cook.'

@@ -96,6 +96,7 @@ describe('item text', () => {
   test.each([
     [{}, {}, 'Sam', 'Sam is bringing it'],
     [{}, {}, null, "You're bringing it"],
+    [{ quantityNeeded: 3 }, { quantity: 2 }, 'Noor', 'Noor is bringing 2'],
     [{ quantityNeeded: 3 }, { quantity: 2, dishName: 'pecan pie' }, 'Noor', 'Noor: 2 × pecan pie'],
     [{ quantityNeeded: 4, unit: 'bottles' }, { dishName: 'Rioja' }, null, 'You: 1 bottle of Rioja'],
   ])('item %j with claim %j by %s reads "%s"', (item, claim, claimantName, expectedText) => {

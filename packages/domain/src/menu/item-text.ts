@@ -50,8 +50,9 @@ export function formatClaim(
   { quantity, dishName }: Pick<ClaimFields, 'dishName' | 'quantity'>,
   claimantName: string | null,
 ): string {
-  if (!dishName && item.quantityNeeded === 1) {
-    return claimantName === null ? "You're bringing it" : `${claimantName} is bringing it`;
+  if (!dishName && (item.quantityNeeded === 1 || !item.unit)) {
+    const subject = claimantName === null ? "You're" : `${claimantName} is`;
+    return `${subject} bringing ${item.quantityNeeded === 1 ? 'it' : quantity}`;
   }
   const prefix = `${claimantName ?? 'You'}: `;
   const amount = formatQuantity(quantity, item.unit);

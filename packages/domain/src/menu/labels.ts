@@ -52,15 +52,16 @@ export const ALLERGEN_DECLARATION_LABELS: Record<AllergenDeclaration, string> = 
 };
 
 /** "a", "a and b", "a, b and c". Hermes has no `Intl.ListFormat`. */
-export function formatConjunction(phrases: readonly string[]): string {
+export function formatConjunction(phrases: readonly string[], conjunction = 'and'): string {
   if (phrases.length < 2) return phrases.join('');
-  return `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
+  return `${phrases.slice(0, -1).join(', ')} ${conjunction} ${phrases.at(-1)}`;
 }
 
 /** "peanuts and tree nuts" */
-export function formatAllergens(allergens: readonly Allergen[]): string {
+export function formatAllergens(allergens: readonly Allergen[], conjunction?: string): string {
   return formatConjunction(
     allergens.map((allergen) => DIETARY_NEED_LABELS[allergen].toLowerCase()),
+    conjunction,
   );
 }
 

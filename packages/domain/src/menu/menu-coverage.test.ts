@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createClaim, createItem, menuArbitrary, PROPERTY_OPTIONS } from '../../testing/menu-data';
-import { formatCourseCoverage, formatNeedCoverage } from './coverage-text';
+import { formatCourseCoverage, formatNeedCoverage, formatUndeclaredMains } from './coverage-text';
 import { computeMenuCoverage } from './menu-coverage';
 import { createItemForNeed } from './requested-need';
 
@@ -87,6 +87,24 @@ describe('needs', () => {
   ])('%s with a main claimed as %j has isCovered %s', (need, claim, isCovered) => {
     const main = createItem({ course: 'main', claims: [createClaim(claim)] });
     expect(computeCoverage([main], { [need]: 1 }).needs).toMatchObject([{ need, isCovered }]);
+  });
+
+  test.each([
+    [[undefined], 'Not stated for Turkey. Ask the cook.'],
+    [[undefined, undefined, 'contains'], 'Not stated for 2 mains. Ask the cooks.'],
+    [['contains'], null],
+    [[undefined, 'madeWithout'], null],
+  ])('mains with the peanut declarations %j give the hint %j', (declarations, expectedHint) => {
+    const mains = declarations.map((peanut) =>
+      createItem({
+        name: 'Turkey',
+        course: 'main',
+        claims: [createClaim({ allergenDeclarations: { peanut } })],
+      }),
+    );
+    expect(computeCoverage(mains, { peanut: 1 }).needs.map(formatUndeclaredMains)).toEqual([
+      expectedHint,
+    ]);
   });
 
   test('a suitable side does not close a gap', () => {

@@ -8,7 +8,7 @@ import {
   type ItemWithClaims,
 } from '../item';
 import type { Rsvp } from '../participant';
-import { isDeclaredToSuit } from './dish-tags';
+import { isDeclaredToSuit, listUnknownAllergens } from './dish-tags';
 import { findRequestedNeed } from './requested-need';
 
 /** The response of `getEvent` has this shape, for hosts and guests alike. */
@@ -37,6 +37,8 @@ export interface NeedCoverage {
   dishNames: string[];
   /** The suitable mains of participants whose RSVP is `maybe` or `pending`. */
   tentativeDishNames: string[];
+  /** For an allergy, the mains of those going whose cooks have stated nothing about it. */
+  undeclaredDishNames: string[];
   /** An item that can still be claimed asks for such a main. */
   isRequested: boolean;
 }
@@ -62,9 +64,9 @@ function sumServings(dishes: ClaimedDish[], course: Course): number {
     .reduce((sum, { item, claim }) => sum + getClaimServingCount(item, claim), 0);
 }
 
-function listSuitableMains(dishes: ClaimedDish[], need: DietaryNeed): string[] {
+function listMains(dishes: ClaimedDish[], predicate: (claim: ClaimFields) => boolean): string[] {
   return dishes
-    .filter(({ item, claim }) => item.course === 'main' && isDeclaredToSuit(claim, need))
+    .filter(({ item, claim }) => item.course === 'main' && predicate(claim))
     .map(({ item, claim }) => claim.dishName || item.name);
 }
 
@@ -105,13 +107,17 @@ export function computeMenuCoverage({
   const needs = DIETARY_NEEDS.flatMap((need) => {
     const personCount = dietaryNeedTotals[need];
     if (!personCount) return [];
-    const dishNames = listSuitableMains(confirmedDishes, need);
+    const isSuitable = (claim: ClaimFields) => isDeclaredToSuit(claim, need);
+    const dishNames = listMains(confirmedDishes, isSuitable);
     return {
       need,
       personCount,
       isCovered: dishNames.length > 0,
       dishNames,
-      tentativeDishNames: listSuitableMains(tentativeDishes, need),
+      tentativeDishNames: listMains(tentativeDishes, isSuitable),
+      undeclaredDishNames: listMains(confirmedDishes, (claim) =>
+        listUnknownAllergens(claim).some((allergen) => allergen === need),
+      ),
       isRequested: requestedNeeds.has(need),
     };
   });

@@ -37,6 +37,11 @@ export function GuestSheets({ detail, participant, isMenuOpen, onMenuClose }: Gu
   const subtitle = [contactName, phone && formatPhoneNumber(phone)]
     .filter((text) => text && text !== guestName)
     .join(' · ');
+  // Somebody whom only a host has entered has done nothing to be blocked for.
+  const isBlockOffered =
+    !isPermitted('manageGuests') ||
+    participant.hasAccountActed ||
+    (rsvp !== 'pending' && !participant.isRsvpEnteredByHost);
   const formProps = { participant, onClose: () => setFormType(null) };
 
   return (
@@ -46,7 +51,7 @@ export function GuestSheets({ detail, participant, isMenuOpen, onMenuClose }: Gu
         onClose={onMenuClose}
         title={guestName}
         subtitle={subtitle}
-        actions={[...actions, getBlockAction(participant)]}
+        actions={[...actions, isBlockOffered && getBlockAction(participant)]}
       >
         {claimedItemNames.length > 0 && <Text>Bringing {formatConjunction(claimedItemNames)}</Text>}
         {participant.role !== 'host' &&

@@ -1,6 +1,6 @@
 import type { EventDetail } from '@potluck/contract/event-detail';
-import { ALLERGENS } from '@potluck/domain/dietary-needs';
-import { formatConjunction, formatNeedCounts } from '@potluck/domain/menu/labels';
+import { formatPartyAllergies } from '@potluck/domain/menu/coverage-text';
+import { formatConjunction } from '@potluck/domain/menu/labels';
 import { findSimilarDishes } from '@potluck/domain/menu/similar-dishes';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,9 +10,8 @@ import { Banner } from '../../ui/banner';
 const MAX_LISTED_DISH_COUNT = 3;
 
 export function PartyAllergiesBanner({ detail }: { detail: EventDetail }) {
-  const allergies = formatNeedCounts(detail.dietaryNeedTotals, ALLERGENS);
-  if (allergies.length === 0) return null;
-  return <Banner icon={TriangleAlert} message={`At this party: ${formatConjunction(allergies)}`} />;
+  const message = formatPartyAllergies(detail.dietaryNeedTotals);
+  return message ? <Banner icon={TriangleAlert} message={message} /> : null;
 }
 
 interface SimilarDishHintProps {

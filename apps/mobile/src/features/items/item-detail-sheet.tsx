@@ -125,7 +125,7 @@ export function ItemDetailSheet({ detail, item, onOpenSheet, onClose }: ItemDeta
       )}
       {canEdit && isClaimed && (
         <Text variant="caption" color="textMuted">
-          {"It can't be renamed or deleted while someone is bringing it."}
+          {"Once claimed, it can't be renamed or deleted."}
         </Text>
       )}
     </ActionSheet>

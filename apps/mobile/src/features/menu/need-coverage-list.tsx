@@ -1,5 +1,5 @@
 import { isDiet, type DietaryNeed } from '@potluck/domain/dietary-needs';
-import { formatNeedCoverage } from '@potluck/domain/menu/coverage-text';
+import { formatNeedCoverage, formatUndeclaredMains } from '@potluck/domain/menu/coverage-text';
 import { formatConjunction } from '@potluck/domain/menu/labels';
 import type { NeedCoverage } from '@potluck/domain/menu/menu-coverage';
 import { createItemForNeed, formatMainForNeed } from '@potluck/domain/menu/requested-need';
@@ -21,6 +21,11 @@ const MAX_UNCOLLAPSED_NEED_COUNT = 4;
 
 function NeedGapBanner({ coverage, onAdd }: { coverage: NeedCoverage; onAdd: () => void }) {
   const { need, isRequested, tentativeDishNames } = coverage;
+  const notes = [
+    formatUndeclaredMains(coverage),
+    isRequested && 'On the list, waiting for a cook',
+    tentativeDishNames.length > 0 && `Maybe: ${formatConjunction(tentativeDishNames)}`,
+  ].flatMap((note) => note || []);
   const addAction = {
     label: 'Add',
     accessibilityLabel: `Add a ${formatMainForNeed(need)}`,
@@ -32,16 +37,11 @@ function NeedGapBanner({ coverage, onAdd }: { coverage: NeedCoverage; onAdd: () 
       message={formatNeedCoverage(coverage)}
       action={isRequested ? undefined : addAction}
     >
-      {isRequested && (
-        <Text variant="small" color="warning">
-          On the list, waiting for a cook
+      {notes.map((note) => (
+        <Text key={note} variant="small" color="warning">
+          {note}
         </Text>
-      )}
-      {tentativeDishNames.length > 0 && (
-        <Text variant="small" color="warning">
-          Maybe: {formatConjunction(tentativeDishNames)}
-        </Text>
-      )}
+      ))}
     </Banner>
   );
 }

@@ -15,15 +15,17 @@ import { useEventPermissions } from '../session/use-event-permissions';
 import { useIsOnline } from '../session/use-is-online';
 
 const EXPORT_FAILED_MESSAGE = "Couldn't get that file. Check your connection and try again.";
+const MIN_EXPORTED_PARTICIPANT_COUNT = 10;
 const FILE_HANDLERS = { html: printPage, csv: downloadFile };
 
-/** The entries for printing and exporting an event. A guest has none. */
-export function useExportActions({ event, items }: EventDetail): SheetAction[] {
+/** The entries for printing and exporting an event. A guest has none, nor has a small event without food. */
+export function useExportActions({ event, items, participants }: EventDetail): SheetAction[] {
   const apiClient = useApiClient();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const { isPermitted } = useEventPermissions(event.id);
   if (!isPermitted('viewPrivateGuestData')) return [];
+  if (!hasFood(items) && participants.length < MIN_EXPORTED_PARTICIPANT_COUNT) return [];
 
   function showFailure() {
     showToast(EXPORT_FAILED_MESSAGE, { tone: 'danger' });

@@ -3,6 +3,7 @@ import { RSVP_LABELS } from '@potluck/domain/participant-text';
 import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
+import { useToast } from '../../ui/use-toast';
 import { useSetRsvp, type RsvpTarget } from './use-set-rsvp';
 
 const INVITATION_LABELS: Record<RsvpChoice, string> = {
@@ -20,8 +21,17 @@ interface RsvpButtonsProps extends RsvpTarget {
 
 export function RsvpButtons({ rsvp, variant = 'choice', isDisabled, ...target }: RsvpButtonsProps) {
   const setRsvp = useSetRsvp(target);
+  const showToast = useToast();
   const isInvitation = variant === 'invitation';
   const emphasizedChoice = isInvitation ? 'going' : rsvp;
+
+  async function selectChoice(choice: RsvpChoice) {
+    // The invitation card has no field for the party, which the host needs for the headcount.
+    if ((await setRsvp(choice)) && isInvitation && choice === 'going') {
+      showToast('Bringing anyone? Open the event to add them.', { tone: 'success' });
+    }
+  }
+
   return (
     <View
       role={isInvitation ? 'group' : 'radiogroup'}
@@ -37,7 +47,7 @@ export function RsvpButtons({ rsvp, variant = 'choice', isDisabled, ...target }:
           variant={choice === emphasizedChoice ? 'primary' : 'secondary'}
           isDisabled={isDisabled}
           style={styles.button}
-          onPress={() => void setRsvp(choice)}
+          onPress={() => void selectChoice(choice)}
         />
       ))}
     </View>

@@ -18,7 +18,7 @@ export function listClaimedItemNames(items: readonly Item[], participantId: stri
   return items.filter((item) => findClaim(item, participantId)).map(({ name }) => name);
 }
 
-/** Queues an RSVP. A decline that would release claims needs confirmation. */
+/** Queues an RSVP and resolves with whether it did. A decline that releases claims asks first. */
 export function useSetRsvp({ eventId, claimedItemNames, guest }: RsvpTarget) {
   const enqueueWrite = useEnqueueWrite();
   const requestConfirmation = useConfirm();
@@ -35,12 +35,14 @@ export function useSetRsvp({ eventId, claimedItemNames, guest }: RsvpTarget) {
     });
   }
 
-  return async function setRsvp(rsvp: RsvpChoice): Promise<void> {
-    if (rsvp === 'declined' && claimedItemNames.length > 0 && !(await confirmDecline())) return;
+  return async function setRsvp(rsvp: RsvpChoice): Promise<boolean> {
+    if (rsvp === 'declined' && claimedItemNames.length > 0 && !(await confirmDecline()))
+      return false;
     const isStored = await enqueueWrite('setRsvp', {
       params: { eventId, participantId: guest?.id ?? 'me' },
       body: { rsvp },
     });
     if (isStored && !guest && rsvp !== 'declined') void promptForPushPermission();
+    return isStored;
   };
 }

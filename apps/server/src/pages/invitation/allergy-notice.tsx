@@ -1,9 +1,7 @@
-import { ALLERGENS } from '@potluck/domain/dietary-needs';
-import { formatConjunction, formatNeedCounts } from '@potluck/domain/menu/labels';
+import { formatPartyAllergies } from '@potluck/domain/menu/coverage-text';
 import type { ViewProps } from './invitation-view';
 
 export function AllergyNotice({ view }: ViewProps) {
-  const allergies = formatNeedCounts(view.dietaryNeedTotals, ALLERGENS);
-  if (allergies.length === 0) return null;
-  return <p class="notice warning">Among the guests: {formatConjunction(allergies)}</p>;
+  const message = formatPartyAllergies(view.dietaryNeedTotals);
+  return message ? <p class="notice warning">{message}</p> : null;
 }

@@ -1,4 +1,5 @@
-import { formatConjunction } from '@potluck/domain/menu/labels';
+import { listUnknownAllergens } from '@potluck/domain/menu/dish-tags';
+import { formatAllergens, formatConjunction } from '@potluck/domain/menu/labels';
 import { findSimilarDishes } from '@potluck/domain/menu/similar-dishes';
 import { DishForm } from './dish-form';
 import { findFormFailure, type ClaimedItem, type ViewProps } from './invitation-view';
@@ -25,6 +26,19 @@ function SimilarDishHint({ view, item, claim }: ViewProps & ClaimedItem) {
   );
 }
 
+/** A claim on the page takes one tap, so the cook is asked about the guests' allergies afterwards. */
+function AllergenPrompt({ view, item, claim }: ViewProps & ClaimedItem) {
+  const allergens = listUnknownAllergens(claim).filter(
+    (allergen) => view.dietaryNeedTotals[allergen],
+  );
+  if (item.category !== 'food' || allergens.length === 0) return null;
+  return (
+    <p class="badge warning">
+      Does it have {formatAllergens(allergens, 'or')}? Say so in the details.
+    </p>
+  );
+}
+
 export function ClaimedItemRow({ view, item, claim }: ViewProps & ClaimedItem) {
   const editedItemId = findFormFailure(view, 'dish')?.fields.itemId ?? view.query.edit;
   if (editedItemId === item.id)
@@ -37,6 +51,7 @@ export function ClaimedItemRow({ view, item, claim }: ViewProps & ClaimedItem) {
     <div class="row">
       <ItemSummary view={view} item={item}>
         <SimilarDishHint view={view} item={item} claim={claim} />
+        <AllergenPrompt view={view} item={item} claim={claim} />
         <p class="links">
           <a href={`?edit=${item.id}#dish`} aria-label={`Edit amount and details of ${item.name}`}>
             Edit amount and details

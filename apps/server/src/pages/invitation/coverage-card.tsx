@@ -3,6 +3,7 @@ import {
   formatCourseStatus,
   formatCoverageTitle,
   formatNeedCoverage,
+  formatUndeclaredMains,
 } from '@potluck/domain/menu/coverage-text';
 import { COURSE_PLURAL_LABELS } from '@potluck/domain/menu/labels';
 import {
@@ -38,7 +39,9 @@ function NeedRow({ coverage }: { coverage: NeedCoverage }) {
     return <p class={isCovered ? 'muted' : 'notice warning'}>{formatNeedCoverage(coverage)}</p>;
   return (
     <div class="notice row warning">
-      <span>{formatNeedCoverage(coverage)}</span>
+      <span>
+        {[formatNeedCoverage(coverage), formatUndeclaredMains(coverage)].filter(Boolean).join('. ')}
+      </span>
       <PageForm
         formName="neededItem"
         scrollTargetId="items"

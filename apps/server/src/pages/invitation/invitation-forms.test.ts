@@ -53,6 +53,22 @@ test('a guest gives a party and its needs, and one tap adds the missing main', a
   expect((await listItems()).map(({ name }) => name)).toEqual(['Pies', 'A vegan main']);
 });
 
+test("a cook is asked about the guests' allergies until the dish declares them", async () => {
+  const { itemId, submitFields } = await createInvitation();
+  await submitFields({ form: 'dietaryNeeds', rsvp: 'going', peanut: '1', treeNut: '1' });
+  const claimFields = { itemId, quantity: 1 };
+
+  const claimedPage = await submitFields({ form: 'claim', ...claimFields });
+  expect(claimedPage.body).toContain('Does it have peanuts or tree nuts?');
+  const declaredPage = await submitFields({
+    form: 'dish',
+    ...claimFields,
+    peanut: 'madeWithout',
+    treeNut: 'contains',
+  });
+  expect(declaredPage.body).not.toContain('Does it have');
+});
+
 test('a lost race for an item is explained', async () => {
   const { testEvent, itemId, submitFields } = await createInvitation();
   await testEvent.host.callApi('setItemClaim', { ...testEvent, itemId, body: { quantity: 2 } });
