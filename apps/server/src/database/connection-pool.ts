@@ -1,6 +1,7 @@
 import { Socket } from 'node:net';
 import pg from 'pg';
 import { DatabaseUnavailableError } from './database-errors';
+import { destroyStalledConnections } from './stalled-connections';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 export const MAX_WAITER_COUNT_PER_CONNECTION = 200;
@@ -54,14 +55,13 @@ export class ConnectionPool extends pg.Pool {
       max: poolSize,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       idleTimeoutMillis: 300_000,
-      // On a silent connection, PostgreSQL's own timeout error never arrives.
-      query_timeout: statementTimeoutMs * 1.5,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
       pipeline: true,
       stream: () => this.createSocket(),
     });
     this.maxWaiterCount = poolSize * MAX_WAITER_COUNT_PER_CONNECTION;
+    if (statementTimeoutMs > 0) destroyStalledConnections(this, statementTimeoutMs * 2);
     this.on('error', ignoreConnectionError);
     this.on('connect', (client) => {
       client.on('error', ignoreConnectionError);
