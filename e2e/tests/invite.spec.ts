@@ -124,8 +124,9 @@ test('a host imports a pasted list and a CSV file, and fixes a skipped row', asy
   await expect(preview.getByText('Too short. Include the area code.')).toBeVisible();
 
   await preview.getByRole('button', { name: 'Fix Theo Park' }).click();
-  await page.getByRole('textbox', { name: 'Phone number' }).fill('202-555-0174');
-  await page.getByRole('button', { name: 'Review and send' }).click();
+  await preview.getByRole('textbox', { name: 'Phone number' }).fill('202-555-0174');
+  await page.keyboard.press('Enter');
+  await expect(preview.getByText('4 guests · 1 without a number · 1 skipped')).toBeVisible();
   await preview.getByRole('button', { name: 'Send', exact: true }).click();
 
   await expect(page.getByText('4 Pending')).toBeVisible();

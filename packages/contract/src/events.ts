@@ -85,6 +85,8 @@ export const copyEventSchema = createEventSchema.shape({
   participantIds: createListSchema(idSchema.required(), MAX_PARTICIPANTS_PER_EVENT),
   /** The default is `true`. */
   shouldCopyItems: booleanSchema,
+  /** The default is `true`. */
+  shouldSendSms: booleanSchema,
 });
 export type CopyEventInput = InferType<typeof copyEventSchema>;
 

@@ -1,4 +1,10 @@
-import { addLocalMinutes, MINUTES_PER_DAY, parseAsUtc, type LocalDateTime } from './event-time';
+import {
+  addLocalMinutes,
+  isLocalDateTime,
+  MINUTES_PER_DAY,
+  parseAsUtc,
+  type LocalDateTime,
+} from './event-time';
 
 const WEEKDAY_NAMES = [
   'sunday',
@@ -10,6 +16,7 @@ const WEEKDAY_NAMES = [
   'saturday',
 ];
 const SATURDAY_INDEX = 6;
+const MONTHLY_PATTERN = /\b(monthly|(each|every|once a|of the) month)\b/i;
 export const DEFAULT_START_TIME = '18:00';
 const NAME_PATTERNS: [startTime: string, RegExp][] = [
   ['09:00', /\b(breakfast|morning)\b/],
@@ -39,11 +46,28 @@ export function suggestStart(eventName: string, localNow: LocalDateTime): LocalD
   return findNextWeekday(localNow, weekdayIndex < 0 ? SATURDAY_INDEX : weekdayIndex, time);
 }
 
-/** The same weekday and time as `previousStart`, after both it and today. */
+/** Counts from 0. A fifth weekday counts as the fourth, which every month has. */
+function getWeekOfMonth(localDateTime: LocalDateTime): number {
+  return Math.min(Math.floor((Number(localDateTime.slice(8, 10)) - 1) / 7), 3);
+}
+
+/**
+ * The same weekday and time as `previousStart`, after both it and today. If `eventText` calls the
+ * event monthly, a second Saturday repeats on the second Saturday of a later month.
+ */
 export function suggestRepeatStart(
   previousStart: LocalDateTime,
   localNow: LocalDateTime,
+  eventText = '',
 ): LocalDateTime {
-  const reference = previousStart > localNow ? previousStart : localNow;
-  return findNextWeekday(reference, getWeekdayIndex(previousStart), previousStart.slice(11));
+  const isMonthly = MONTHLY_PATTERN.test(eventText);
+  const isMonthlyRepeat = (candidate: LocalDateTime) =>
+    candidate.slice(0, 7) !== previousStart.slice(0, 7) &&
+    getWeekOfMonth(candidate) === getWeekOfMonth(previousStart);
+
+  let start = previousStart > localNow ? previousStart : localNow;
+  do {
+    start = findNextWeekday(start, getWeekdayIndex(previousStart), previousStart.slice(11));
+  } while (isMonthly && isLocalDateTime(start) && !isMonthlyRepeat(start));
+  return start;
 }

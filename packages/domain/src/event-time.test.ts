@@ -143,3 +143,15 @@ test('a repeated event keeps its weekday and time, after both today and the orig
   expect(suggestRepeatStart('2027-05-06T18:30', '2027-06-01T12:00')).toBe('2027-06-03T18:30');
   expect(suggestRepeatStart('2027-07-01T18:30', '2027-06-01T12:00')).toBe('2027-07-08T18:30');
 });
+
+test.each([
+  ['2027-01-09T18:00', '2027-01-10T12:00', '2027-02-13T18:00'],
+  ['2027-01-09T18:00', '2027-02-20T12:00', '2027-03-13T18:00'],
+  ['2027-01-23T18:00', '2027-01-01T12:00', '2027-02-27T18:00'],
+  ['2027-01-30T18:00', '2027-01-01T12:00', '2027-02-27T18:00'],
+])(
+  'a monthly event of %s, repeated on %s, starts at %s',
+  (previousStart, localNow, expectedStart) => {
+    expect(suggestRepeatStart(previousStart, localNow, 'Monthly hall potluck')).toBe(expectedStart);
+  },
+);

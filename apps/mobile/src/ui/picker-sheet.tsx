@@ -1,6 +1,5 @@
-import { normalizeSearchText } from '@potluck/domain/search-text';
+import { createSearchMatcher, normalizeSearchText } from '@potluck/domain/search-text';
 import { SPACING } from '@potluck/theme/tokens';
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,8 @@ import { ListRow } from './list-row';
 import { SearchField } from './search-field';
 import { Sheet, type SheetProps } from './sheet';
 import { Text } from './text';
+import { useIsWideWindow } from './use-is-wide-window';
+import { VirtualList } from './virtual-list';
 
 export interface PickerOption<Value extends string = string> {
   value: Value;
@@ -61,12 +62,12 @@ function OptionList<Value extends string>({
   onSelect,
 }: OptionListProps<Value>) {
   const [query, setQuery] = useState('');
+  const isWideWindow = useIsWideWindow();
   const matchingOptions = useMemo(() => {
-    const searchTerms = normalizeSearchText(query).split(' ');
-    return options.filter(({ label, description, detail, keywords }) => {
-      const optionText = normalizeSearchText([label, description, detail, keywords].join(' '));
-      return searchTerms.every((term) => optionText.includes(term));
-    });
+    const isMatch = createSearchMatcher(query);
+    return options.filter(({ label, description, detail, keywords }) =>
+      isMatch(normalizeSearchText([label, description, detail, keywords].join(' '))),
+    );
   }, [options, query]);
 
   function selectOnlyMatch() {
@@ -79,12 +80,14 @@ function OptionList<Value extends string>({
     <>
       <SearchField
         label={searchLabel}
+        // A phone's keyboard would cover the options.
+        autoFocus={isWideWindow}
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={selectOnlyMatch}
         containerStyle={styles.search}
       />
-      <FlashList
+      <VirtualList
         data={matchingOptions}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
+import { useScreenTitle } from './use-screen-title';
 
 interface ScreenHeaderProps {
   title: string;
@@ -19,6 +20,7 @@ interface ScreenHeaderProps {
 
 /** Without a back button, it is the large title of a tab. */
 export function ScreenHeader({ title, subtitle, backHref, onBack, actions }: ScreenHeaderProps) {
+  useScreenTitle(title);
   const handleBack = onBack ?? (backHref ? () => navigateBack(backHref) : undefined);
   return (
     <View style={[styles.header, handleBack ? styles.compact : styles.large]}>

@@ -1,6 +1,7 @@
 import { MAX_CONTENT_WIDTH, SPACING } from '@potluck/theme/tokens';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_MARGIN_PROPS } from './screen-margin-props';
 import { createThemedStyles } from './theme';
 
 interface ScreenProps extends ViewProps {
@@ -19,7 +20,7 @@ export function Screen({ edges = ['top'], style, ...viewProps }: ScreenProps) {
     paddingRight: insets.right,
   };
   return (
-    <View role="main" style={[styles.background, safeAreaStyle]}>
+    <View role="main" style={[styles.background, safeAreaStyle]} {...SCREEN_MARGIN_PROPS}>
       <View style={[styles.column, style]} {...viewProps} />
     </View>
   );

@@ -1,7 +1,7 @@
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@potluck/theme/tokens';
+import { RADII, SPACING } from '@potluck/theme/tokens';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { KeyboardAvoidingContainer } from './keyboard';
@@ -11,6 +11,7 @@ import { useDragToDismiss } from './overlay/use-drag-to-dismiss';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { useConfirm } from './use-confirm';
+import { useIsWideWindow } from './use-is-wide-window';
 
 export const DISCARD_CHANGES_CONFIRMATION = {
   title: 'Discard your changes?',
@@ -53,7 +54,7 @@ function SheetPanel({
 }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isWideWindow = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  const isWideWindow = useIsWideWindow();
   const requestConfirmation = useConfirm();
 
   async function requestClose() {

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { moveRadioFocus } from './move-radio-focus';
 import { createThemedStyles } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'onPress'> {
@@ -25,8 +26,9 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps) {
-  // react-native-web activates only buttons with the space bar.
-  function handleKeyDown(event: KeyboardEvent) {
+  function handleKeyDown(event: KeyboardEvent<HTMLElement>) {
+    moveRadioFocus(event);
+    // react-native-web activates only buttons with the space bar.
     if (event.key !== ' ' || isDisabled) return;
     event.preventDefault();
     onPress?.();

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { EventCover } from '../../ui/event-cover';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
+import { useScreenTitle } from '../../ui/use-screen-title';
 
 const MAX_CARD_HEIGHT = 220;
 
@@ -14,6 +15,7 @@ const COVER_CARDS = [
 ] as const;
 
 export function WelcomeHeader() {
+  useScreenTitle('Sign in');
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const cardHeight = Math.min(MAX_CARD_HEIGHT, width * 0.52, height * 0.24);

@@ -1,6 +1,6 @@
 import type { ChatMessage } from '@potluck/contract/chat';
 import { SPACING } from '@potluck/theme/tokens';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import {
@@ -15,6 +15,7 @@ import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/icon-button';
 import { useTheme } from '../../ui/theme';
 import { useDrawDistance } from '../../ui/use-draw-distance';
+import { VirtualList } from '../../ui/virtual-list';
 import type { useChatMessages } from '../session/use-chat-messages';
 import { getMessagePosition } from './message-position';
 import { MessageRow, QueuedMessageRow } from './message-row';
@@ -82,7 +83,7 @@ export function MessageList({
 
   return (
     <View role="log" aria-label="Messages" aria-live="off" style={styles.container}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         drawDistance={drawDistance}
         data={rows}

@@ -97,7 +97,7 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 3 },
+  cover: { width: '100%', aspectRatio: 3, maxHeight: 160 },
   fadedCover: { opacity: 0.4 },
   buttons: {
     position: 'absolute',

@@ -9,6 +9,9 @@ export interface EventTabContextValue {
   header: ReactNode;
   /** Lets a short list scroll far enough to collapse the header. */
   minContentHeight: number;
+  /** The height of the title bar and tab strip that cover the top of a scrolled list. */
+  pinnedHeight: number;
+  collapseHeader(): void;
   /** Keeps the tab strip where the previous tab left it. */
   getInitialScrollOffset(): number;
   /** Returns the function that detaches `list`. */

@@ -1,9 +1,10 @@
 import { SPACING } from '@potluck/theme/tokens';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { use, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDrawDistance } from '../../ui/use-draw-distance';
+import { VirtualList } from '../../ui/virtual-list';
 import { EventTabContext } from './event-tab-context';
 
 /** Keeps the last row clear of a floating action button. */
@@ -33,6 +34,10 @@ export function EventTabList<Row>({
   const listRef = useRef<FlashListRef<Row>>(null);
   const [contentOffset] = useState(() => ({ x: 0, y: getInitialScrollOffset() }));
 
+  // A browser then scrolls a row that receives the keyboard focus clear of the pinned header.
+  const scrollStyle: object =
+    Platform.OS === 'web' ? { scrollPaddingTop: context.pinnedHeight } : {};
+
   useLayoutEffect(() => {
     if (!listRef.current) return undefined;
     // Browsers ignore `contentOffset`.
@@ -41,8 +46,9 @@ export function EventTabList<Row>({
   }, [attachList, contentOffset]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
+      overrideProps={{ style: scrollStyle }}
       drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

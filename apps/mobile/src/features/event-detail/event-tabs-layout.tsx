@@ -7,6 +7,7 @@ import { Screen, ScreenScrollView } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { createThemedStyles } from '../../ui/theme';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
+import { useScreenTitle } from '../../ui/use-screen-title';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';
 import { RejectedWrites } from '../session/rejected-writes';
@@ -47,6 +48,8 @@ function EventShell({ detail }: { detail: EventDetailView }) {
   const [hasSwitchedTab, setHasSwitchedTab] = useState(false);
   // A list attaches during the first commit, and would discard a header that had mounted outside it.
   const isMounted = useDeferredValue(true, false);
+
+  useScreenTitle(event.name);
 
   const activeTab = state.routes[state.index]?.name;
   const isChat = activeTab === 'chat';

@@ -3,7 +3,6 @@ import { formatGuestCount, RSVP_LABELS } from '@potluck/domain/participant-text'
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
 import { isConfirmationDue } from '@potluck/domain/schedule-change';
 import { SPACING } from '@potluck/theme/tokens';
-import { FlashList } from '@shopify/flash-list';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import { CardSegment, getSegmentPosition } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { VirtualList } from '../../ui/virtual-list';
 import { getDeliveryFailureLabel, getGuestName } from '../guests/guest-status';
 import { useEnqueueWrite } from '../session/use-enqueue-write';
 
@@ -78,7 +78,7 @@ export function UnconfirmedGuestsBanner({ detail }: { detail: EventDetail }) {
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       >
-        <FlashList
+        <VirtualList
           data={guests}
           keyExtractor={({ id }) => id}
           tabIndex={0}

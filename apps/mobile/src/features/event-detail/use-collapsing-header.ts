@@ -55,6 +55,8 @@ export function useCollapsingHeader() {
     createLayoutHandler,
     listBindings: {
       minContentHeight: heights.viewport + collapseOffset,
+      pinnedHeight: heights.titleBar + heights.tabStrip,
+      collapseHeader: () => list?.scrollToOffset({ offset: collapseOffset, animated: false }),
       getInitialScrollOffset: () => Math.max(0, Math.min(scrollOffsetRef.current, collapseOffset)),
       attachList,
       setScrollOffset,

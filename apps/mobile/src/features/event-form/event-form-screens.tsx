@@ -29,12 +29,12 @@ function useNewEventSaver(sourceEventId?: string) {
   const update = useApiMutation('updateEvent');
 
   return async function saveEvent(values: EventFormValues, { localId, wasSubmitted }: SaveAttempt) {
-    const { participantIds, shouldCopyItems } = values;
+    const { participantIds, shouldCopyItems, shouldSendSms } = values;
     const body = { id: localId, ...buildEventFields(values) };
     await (sourceEventId
       ? copy.mutateAsync({
           params: { eventId: sourceEventId },
-          body: { ...body, participantIds, shouldCopyItems },
+          body: { ...body, participantIds, shouldCopyItems, shouldSendSms },
         })
       : creation.mutateAsync({ body }));
     // A request whose response was lost may have created the event with earlier values.
@@ -112,7 +112,11 @@ function CopyEventWizard({ source }: { source: EventDetail }) {
   const [initialValues] = useState((): EventFormValues => {
     const values = convertToFormValues(event);
     const localNow = convertToLocalDateTime(new Date(), event.timeZone);
-    const localStart = suggestRepeatStart(values.localStart, localNow);
+    const localStart = suggestRepeatStart(
+      values.localStart,
+      localNow,
+      `${event.name} ${event.description}`,
+    );
     return { ...values, localStart, localEnd: shiftEnd(values, localStart) };
   });
 

@@ -125,8 +125,8 @@ function WizardForm(
         {stepIndex === STEP_INDEXES.details && <DetailsStep onSubmit={openNextStep} />}
         {stepIndex === STEP_INDEXES.location && <LocationStep onSubmit={openNextStep} />}
         {stepIndex === STEP_INDEXES.time && <TimeStep onSubmit={openNextStep} />}
-        {isReview && <ReviewStep onEditStep={openStep} />}
         {isReview && reviewOptions}
+        {isReview && <ReviewStep onEditStep={openStep} />}
       </FormScreen>
     </FormProvider>
   );

@@ -61,6 +61,6 @@ export function ReviewStep({ onEditStep }: { onEditStep: (stepIndex: number) => 
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 2 },
+  cover: { width: '100%', aspectRatio: 2, maxHeight: 180 },
   texts: { gap: SPACING.xs, padding: SPACING.lg },
 });

@@ -1,8 +1,8 @@
 import type { Rsvp } from '@potluck/domain/participant';
-import { normalizeSearchText } from '@potluck/domain/search-text';
+import { createSearchMatcher, normalizeSearchText } from '@potluck/domain/search-text';
 import type { ParticipantView } from '../../sync/outbox/views';
 import { getSegmentPosition, type SegmentPosition } from '../../ui/card';
-import { getGuestName } from './guest-status';
+import { getGuestName, hasJoinedByName } from './guest-status';
 
 /** Hosts act on pending guests; other viewers look for who is going. */
 export const HOST_SECTION_ORDER: Rsvp[] = ['pending', 'going', 'maybe', 'declined'];
@@ -29,11 +29,29 @@ export function filterGuests(
   participants: ParticipantView[],
   searchText: string,
 ): ParticipantView[] {
-  const query = normalizeSearchText(searchText);
-  if (!query) return participants;
+  if (!searchText) return participants;
+  const isMatch = createSearchMatcher(searchText);
   return participants.filter(({ displayName, contactName, phone }) =>
-    normalizeSearchText([displayName, contactName, phone].join(' ')).includes(query),
+    isMatch(normalizeSearchText([displayName, contactName, phone].join(' '))),
   );
+}
+
+function getNameKey(participant: ParticipantView): string {
+  return normalizeSearchText(getGuestName(participant)).split(/[ ,]+/).sort().join(' ');
+}
+
+/** Returns the ids of those who share a name with a guest who joined by the group link. */
+export function findPossibleDuplicateIds(participants: ParticipantView[]): Set<string> {
+  if (!participants.some(hasJoinedByName)) return new Set();
+  const guestsByName = new Map<string, ParticipantView[]>();
+  for (const participant of participants) {
+    const nameKey = getNameKey(participant);
+    guestsByName.set(nameKey, [...(guestsByName.get(nameKey) ?? []), participant]);
+  }
+  const duplicates = [...guestsByName.values()].filter(
+    (guests) => guests.length > 1 && guests.some(hasJoinedByName),
+  );
+  return new Set(duplicates.flat().map(({ id }) => id));
 }
 
 export function buildGuestListEntries(

@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { EventDetailView, ParticipantView } from '../../sync/outbox/views';
 import { Button } from '../../ui/button';
 import { CardSegment } from '../../ui/card';
-import { EmptyState } from '../../ui/empty-state';
-import { SearchField } from '../../ui/search-field';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
+import { useIsWideWindow } from '../../ui/use-is-wide-window';
 import { EventTabList } from '../event-detail/event-tab-list';
 import { ViewerParty } from '../rsvp/viewer-party';
 import { useEventPermissions } from '../session/use-event-permissions';
@@ -16,19 +15,23 @@ import { useNow } from '../session/use-now';
 import {
   buildGuestListEntries,
   filterGuests,
+  findPossibleDuplicateIds,
   GUEST_SECTION_ORDER,
   HOST_SECTION_ORDER,
   sortGuests,
   type GuestListEntry,
 } from './guest-list-entries';
 import { GuestRow } from './guest-row';
+import { GuestSearchField } from './guest-search-field';
 import { GuestSheets } from './guest-sheets';
 import { formatGuestStatus, getGuestName, requiresSharedLink } from './guest-status';
 import { HeadcountCard } from './headcount-card';
 import { HostToolbar } from './host-toolbar';
+import { NoGuestMatches } from './no-guest-matches';
 import { RemindButton } from './remind-button';
 import { RemoveGuestsSheet } from './remove-guests-sheet';
 import { SendLinkButton } from './send-link-button';
+import { useAddGuestByName } from './use-add-guest-by-name';
 
 const MIN_SEARCHABLE_PARTICIPANT_COUNT = 20;
 
@@ -36,20 +39,28 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
   const { event, participants, viewer, viewerParticipantId } = detail;
   const { isPermitted } = useEventPermissions(event.id);
   const now = useNow();
+  const isWideWindow = useIsWideWindow();
   const [searchText, setSearchText] = useState('');
   const [menuState, setMenuState] = useState({ participantId: '', isOpen: false });
   const [isRemovalSheetOpen, setIsRemovalSheetOpen] = useState(false);
 
   const canManageGuests = isPermitted('manageGuests');
   const sortedGuests = useMemo(() => sortGuests(participants), [participants]);
+  const duplicateIds = useMemo(() => findPossibleDuplicateIds(participants), [participants]);
+  const matchingGuests = useMemo(
+    () => filterGuests(sortedGuests, searchText),
+    [sortedGuests, searchText],
+  );
   const entries = useMemo(
     () =>
       buildGuestListEntries(
-        filterGuests(sortedGuests, searchText),
+        matchingGuests,
         canManageGuests ? HOST_SECTION_ORDER : GUEST_SECTION_ORDER,
       ),
-    [sortedGuests, searchText, canManageGuests],
+    [matchingGuests, canManageGuests],
   );
+  const openMenu = (participantId: string) => setMenuState({ participantId, isOpen: true });
+  const newGuest = useAddGuestByName(event.id, searchText, openMenu);
   const menuParticipant = participants.find(({ id }) => id === menuState.participantId);
 
   function hasMenu({ id }: ParticipantView): boolean {
@@ -60,6 +71,12 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
       viewer.rsvp !== 'pending' &&
       isPermitted(viewer.role === 'host' ? 'setRsvpForOthers' : 'setOwnRsvp')
     );
+  }
+
+  function submitSearch() {
+    const [firstMatch, secondMatch] = matchingGuests;
+    if (firstMatch && !secondMatch && hasMenu(firstMatch)) openMenu(firstMatch.id);
+    if (!firstMatch && newGuest && !newGuest.isPending) void newGuest.offerToAddGuest();
   }
 
   // The keys keep a button's pending state from moving to another guest when its row is recycled.
@@ -83,14 +100,14 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
   function renderEntry({ item: entry }: { item: GuestListEntry }) {
     if (entry.type === 'heading') return <SectionHeading title={RSVP_LABELS[entry.key]} />;
     const { participant } = entry;
-    const openMenu = () => setMenuState({ participantId: participant.id, isOpen: true });
+    const duplicateText = duplicateIds.has(participant.id) ? '\nSame name as another guest' : '';
     return (
       <CardSegment position={entry.position}>
         <GuestRow
           participant={participant}
-          subtitle={formatGuestStatus(participant, detail, now)}
+          subtitle={formatGuestStatus(participant, detail, now) + duplicateText}
           action={renderRowAction(participant)}
-          onPress={hasMenu(participant) ? openMenu : undefined}
+          onPress={hasMenu(participant) ? () => openMenu(participant.id) : undefined}
         />
       </CardSegment>
     );
@@ -105,17 +122,24 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
         renderItem={renderEntry}
         ListHeaderComponent={
           <View style={styles.header}>
-            <ViewerParty detail={detail} />
-            <HeadcountCard detail={detail} now={now} />
-            <HostToolbar detail={detail} />
+            {/* With the keyboard open, a phone has room for the summary or for search results. */}
+            {(isWideWindow || searchText === '') && (
+              <>
+                <ViewerParty detail={detail} />
+                <HeadcountCard detail={detail} now={now} />
+                <HostToolbar detail={detail} />
+              </>
+            )}
             {(participants.length >= MIN_SEARCHABLE_PARTICIPANT_COUNT || searchText !== '') && (
-              <SearchField label="Search guests" value={searchText} onChangeText={setSearchText} />
+              <GuestSearchField
+                value={searchText}
+                onChange={setSearchText}
+                onSubmit={submitSearch}
+              />
             )}
           </View>
         }
-        ListEmptyComponent={
-          <EmptyState title="No guest matches" message="Try another name or number." />
-        }
+        ListEmptyComponent={<NoGuestMatches newGuest={newGuest} />}
         ListFooterComponent={
           <View style={styles.footer}>
             {participants.length === 1 && isPermitted('inviteGuests') && (

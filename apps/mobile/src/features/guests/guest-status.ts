@@ -38,6 +38,16 @@ export function requiresSharedLink(participant: Participant): boolean {
   );
 }
 
+/** True, for a host, when the guest gave the group link only a name, so no notice can reach them. */
+export function hasJoinedByName({
+  phone,
+  contactName,
+  hasAccountActed,
+  deliveryStatus,
+}: Participant): boolean {
+  return deliveryStatus === 'none' && !phone && contactName === null && !hasAccountActed;
+}
+
 function formatPendingStatus(participant: Participant, now: Date): string | null {
   const { deliveryStatus, lastRemindedAt, phone } = participant;
   if (getDeliveryFailureLabel(participant)) return null;
@@ -76,6 +86,7 @@ export function formatGuestStatus(
     ROLE_LABELS[participant.role],
     participant.rsvp !== 'declined' && !isSingleAdult(party) && formatPartySize(party),
     formatResponseStatus(participant, detail, now),
+    participant.rsvp !== 'pending' && hasJoinedByName(participant) && 'Group link',
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,18 +1,10 @@
 import type { EventDetail } from '@potluck/contract/event-detail';
 import { formatGuestCount, RSVP_LABELS } from '@potluck/domain/participant-text';
-import { SPACING } from '@potluck/theme/tokens';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 import { Button } from '../../ui/button';
-import { CardSegment, getSegmentPosition } from '../../ui/card';
-import { CheckboxIndicator } from '../../ui/checkbox';
-import { ListRow } from '../../ui/list-row';
-import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
 import { useErrorToast } from '../session/use-error-toast';
-import { filterGuests, sortGuests } from './guest-list-entries';
-import { getGuestName } from './guest-status';
+import { GuestChecklist } from './guest-checklist';
 import { useRemoveGuests } from './use-remove-guests';
 
 export function RemoveGuestsSheet({
@@ -24,20 +16,9 @@ export function RemoveGuestsSheet({
 }) {
   const { removeGuests, isRemoving } = useRemoveGuests(detail);
   const showError = useErrorToast();
-  const [searchText, setSearchText] = useState('');
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
-  const guests = useMemo(
-    () => sortGuests(detail.participants.filter(({ role }) => role === 'guest')),
-    [detail.participants],
-  );
-  const selectedGuests = guests.filter(({ id }) => selectedIds.has(id));
-  const matchingGuests = filterGuests(guests, searchText);
-
-  function toggleGuest(participantId: string) {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(participantId)) nextIds.add(participantId);
-    setSelectedIds(nextIds);
-  }
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const guests = detail.participants.filter(({ role }) => role === 'guest');
+  const selectedGuests = guests.filter(({ id }) => selectedIds.includes(id));
 
   async function removeSelectedGuests() {
     if (await removeGuests(selectedGuests)) onClose();
@@ -62,37 +43,12 @@ export function RemoveGuestsSheet({
         />
       }
     >
-      <SearchField
-        label="Search guests"
-        value={searchText}
-        onChangeText={setSearchText}
-        containerStyle={styles.search}
-      />
-      <FlashList
-        data={matchingGuests}
-        extraData={selectedIds}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        renderItem={({ item: guest, index }) => (
-          <CardSegment position={getSegmentPosition(index, matchingGuests.length)}>
-            <ListRow
-              role="checkbox"
-              aria-checked={selectedIds.has(guest.id)}
-              title={getGuestName(guest)}
-              subtitle={RSVP_LABELS[guest.rsvp]}
-              trailing={<CheckboxIndicator isChecked={selectedIds.has(guest.id)} />}
-              onPress={() => toggleGuest(guest.id)}
-            />
-          </CardSegment>
-        )}
+      <GuestChecklist
+        guests={guests}
+        selectedIds={selectedIds}
+        describeGuest={({ rsvp }) => RSVP_LABELS[rsvp]}
+        onChange={setSelectedIds}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  list: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-});

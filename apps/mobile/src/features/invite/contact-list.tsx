@@ -1,6 +1,6 @@
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
 import { SPACING } from '@potluck/theme/tokens';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Phone from 'lucide-react-native/icons/phone';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,6 +9,7 @@ import { ActionSheet } from '../../ui/action-sheet';
 import { CardSegment, getSegmentPosition } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchField } from '../../ui/search-field';
+import { VirtualList } from '../../ui/virtual-list';
 import { searchContacts, type IndexedContact } from './contact-index';
 import { resolveContactPhones, selectContactPhone } from './contact-phones';
 import { ContactRow } from './contact-row';
@@ -56,7 +57,7 @@ export function ContactList({
           containerStyle={styles.search}
         />
       )}
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={matchingContacts}
         keyExtractor={({ id }) => id}

@@ -11,6 +11,7 @@ import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
+import { useIsWideWindow } from '../../ui/use-is-wide-window';
 
 /** Leaves room for duplicate and invalid rows in a list that fills an event. */
 const MAX_IMPORT_ROW_COUNT = 2 * MAX_PARTICIPANTS_PER_EVENT;
@@ -24,6 +25,7 @@ interface ImportSheetProps {
 }
 
 export function ImportSheet({ defaultRegion, onImport, onClose }: ImportSheetProps) {
+  const isWideWindow = useIsWideWindow();
   const [pastedText, setPastedText] = useState('');
   const [errorMessage, setErrorMessage] = useState('');
 
@@ -74,6 +76,7 @@ export function ImportSheet({ defaultRegion, onImport, onClose }: ImportSheetPro
           'For example:\nNoor Haddad 202-555-0143\nSam Ortiz, (202) 555-0144\nGrandma June'
         }
         multiline
+        autoFocus={isWideWindow}
         autoCorrect={false}
         style={{ height: 160 }}
         value={pastedText}

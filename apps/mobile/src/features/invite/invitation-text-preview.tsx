@@ -1,10 +1,9 @@
-import type { EventHeader } from '@potluck/contract/event-detail';
+import type { ComponentProps } from 'react';
 import { Card } from '../../ui/card';
 import { SwitchRow } from '../../ui/switch-row';
 import { InvitationText } from './invitation-text';
 
-interface InvitationTextPreviewProps {
-  event: EventHeader;
+interface InvitationTextPreviewProps extends ComponentProps<typeof InvitationText> {
   shouldSendSms: boolean;
   onShouldSendSmsChange: (shouldSendSms: boolean) => void;
 }
@@ -21,7 +20,7 @@ export function InvitationTextPreview({
         description={
           shouldSendSms
             ? 'They can answer without the app'
-            : "You'll send each link from the Guests tab"
+            : "You'll send their links yourself, from the Guests tab"
         }
         value={shouldSendSms}
         onChange={onShouldSendSmsChange}

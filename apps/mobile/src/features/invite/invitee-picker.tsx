@@ -8,32 +8,38 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/card';
 import { KeyboardAvoidingContainer } from '../../ui/keyboard';
 import { runAfterModalDismissal } from '../../ui/overlay/modal-transition';
 import { SectionHeading } from '../../ui/section-heading';
 import { SkeletonList } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
+import { useToast } from '../../ui/use-toast';
 import { usePushPermissionPrompt } from '../notifications/use-push-permission-prompt';
 import { ContactList } from './contact-list';
 import { ContactsAccessBanner } from './contacts-access-banner';
 import { ImportSheet } from './import-sheet';
 import { InviteMethodTile } from './invite-method-tile';
-import { ManualEntryForm } from './manual-entry-form';
+import { ManualEntryFields } from './manual-entry-fields';
 import { PreviewSheet } from './preview-sheet';
 import { SelectionFooter } from './selection-footer';
 import { useContacts } from './use-contacts';
 import { useInviteeSelection } from './use-invitee-selection';
 import { useManualEntry } from './use-manual-entry';
+import { useManualEntryDraft } from './use-manual-entry-draft';
 
 /** Contacts, manual entry and import all add to one selection, which the preview sends. */
 export function InviteePicker({ detail }: { detail: EventDetail }) {
   const eventId = detail.event.id;
   const { status, contacts, reloadContacts } = useContacts();
   const selection = useInviteeSelection(detail);
-  const manualEntry = useManualEntry(eventId, selection);
+  const manualEntry = useManualEntry(selection);
+  useManualEntryDraft(eventId, manualEntry);
+  const showToast = useToast();
   const promptForPushPermission = usePushPermissionPrompt();
   const [openSheet, setOpenSheet] = useState<'import' | 'preview' | null>(null);
   const [skippedRows, setSkippedRows] = useState<SkippedRow[]>([]);
+  const [shouldSendSms, setShouldSendSms] = useState(true);
   const [isFormExpanded, setIsFormExpanded] = useState(false);
   if (manualEntry.hasText && !isFormExpanded) setIsFormExpanded(true);
   const hasNoContacts = status !== 'loading' && contacts.length === 0;
@@ -44,10 +50,9 @@ export function InviteePicker({ detail }: { detail: EventDetail }) {
     runAfterModalDismissal(() => setOpenSheet('preview'));
   }
 
-  function fixRow(row: SkippedRow) {
+  function removeSkippedRow(row: SkippedRow) {
     setSkippedRows(skippedRows.filter((skippedRow) => skippedRow !== row));
-    setOpenSheet(null);
-    manualEntry.prefillEntry(row.contactName, row.phoneInput);
+    showToast('Added to the list', { tone: 'success' });
   }
 
   function openPreview() {
@@ -93,7 +98,14 @@ export function InviteePicker({ detail }: { detail: EventDetail }) {
             onPress={() => router.push(`/events/${eventId}/share`)}
           />
         </View>
-        {(hasNoContacts || isFormExpanded) && <ManualEntryForm manualEntry={manualEntry} />}
+        {(hasNoContacts || isFormExpanded) && (
+          <Card>
+            <ManualEntryFields
+              manualEntry={manualEntry}
+              onAdded={() => manualEntry.setFocus('contactName')}
+            />
+          </Card>
+        )}
         {status === 'loading' && <SkeletonList rowCount={6} />}
       </View>
       {contacts.length > 0 && (
@@ -136,7 +148,9 @@ export function InviteePicker({ detail }: { detail: EventDetail }) {
           detail={detail}
           selection={selection}
           skippedRows={skippedRows}
-          onFixRow={fixRow}
+          shouldSendSms={shouldSendSms}
+          onShouldSendSmsChange={setShouldSendSms}
+          onRowFixed={removeSkippedRow}
           onDiscard={resetSelection}
           onSent={showGuestsTab}
           onClose={() => setOpenSheet(null)}

@@ -18,7 +18,7 @@ import { SKIP_REASON_MESSAGES } from './skip-reason-messages';
 import type { InviteeSelection } from './use-invitee-selection';
 
 /** The guest is on the list already, so the row needs no correction. */
-const REDUNDANT_ROW_REASONS: SkipReason[] = ['ownNumber', 'alreadyInvited', 'duplicateNumber'];
+const REDUNDANT_ROW_REASONS: SkipReason[] = ['ownNumber', 'alreadyInvited'];
 
 export function InviteePreviewRow({
   invitee,
@@ -91,7 +91,7 @@ export function SkippedPreviewRow({
         )
       }
     >
-      <Text variant="caption" color={isRedundant ? 'warning' : 'danger'}>
+      <Text variant="caption" color={isRedundant ? 'textMuted' : 'danger'}>
         {SKIP_REASON_MESSAGES[row.skipReason]}
       </Text>
     </ListRow>

@@ -1,65 +1,31 @@
 import type { EventDetail } from '@potluck/contract/event-detail';
-import type { InviteeDraft, SkippedRow } from '@potluck/domain/guest-list/classify-guest-rows';
-import { formatGuestCount } from '@potluck/domain/participant-text';
+import type { SkippedRow } from '@potluck/domain/guest-list/classify-guest-rows';
 import { SPACING } from '@potluck/theme/tokens';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { CardSegment, getSegmentPosition, type SegmentPosition } from '../../ui/card';
+import { CardSegment } from '../../ui/card';
 import { SectionHeading } from '../../ui/section-heading';
 import { DISCARD_CHANGES_CONFIRMATION, Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useConfirm } from '../../ui/use-confirm';
+import { VirtualList } from '../../ui/virtual-list';
 import { getErrorMessage } from '../session/error-messages';
 import { InvitationTextPreview } from './invitation-text-preview';
+import { buildPreviewEntries, describeSelection, type PreviewEntry } from './preview-entries';
 import { InviteePreviewRow, SkippedPreviewRow } from './preview-rows';
+import { SkippedRowForm } from './skipped-row-form';
 import type { InviteeSelection } from './use-invitee-selection';
 import { useSendInvitations } from './use-send-invitations';
-
-type PreviewEntry = { key: string } & (
-  | { type: 'heading'; title: string; hint?: string }
-  | { type: 'skipped'; row: SkippedRow; position: SegmentPosition }
-  | { type: 'invitee'; invitee: InviteeDraft; position: SegmentPosition }
-);
-
-/** Skipped rows come first, so that a long list cannot hide them. */
-function buildPreviewEntries(invitees: InviteeDraft[], skippedRows: SkippedRow[]): PreviewEntry[] {
-  const entries: PreviewEntry[] = [];
-  for (const [index, row] of skippedRows.entries()) {
-    if (index === 0)
-      entries.push({ type: 'heading', key: 'skipped', title: `${skippedRows.length} skipped` });
-    entries.push({
-      type: 'skipped',
-      key: `skipped:${index}`,
-      row,
-      position: getSegmentPosition(index, skippedRows.length),
-    });
-  }
-  for (const [index, invitee] of invitees.entries()) {
-    if (index === 0)
-      entries.push({
-        type: 'heading',
-        key: 'invitees',
-        title: formatGuestCount(invitees.length),
-        hint: 'Name that other guests see',
-      });
-    entries.push({
-      type: 'invitee',
-      key: `invitee:${invitee.key}`,
-      invitee,
-      position: getSegmentPosition(index, invitees.length),
-    });
-  }
-  return entries;
-}
 
 interface PreviewSheetProps {
   detail: EventDetail;
   selection: InviteeSelection;
   skippedRows: SkippedRow[];
-  onFixRow: (row: SkippedRow) => void;
+  shouldSendSms: boolean;
+  onShouldSendSmsChange: (shouldSendSms: boolean) => void;
+  onRowFixed: (row: SkippedRow) => void;
   onDiscard: () => void;
   onSent: () => void;
   onClose: () => void;
@@ -69,14 +35,16 @@ export function PreviewSheet({
   detail: { event },
   selection,
   skippedRows,
-  onFixRow,
+  shouldSendSms,
+  onShouldSendSmsChange,
+  onRowFixed,
   onDiscard,
   onSent,
   onClose,
 }: PreviewSheetProps) {
   const { invitees } = selection;
   const requestConfirmation = useConfirm();
-  const [shouldSendSms, setShouldSendSms] = useState(true);
+  const [editedRow, setEditedRow] = useState<SkippedRow>();
   const { sendInvitations, isPending, error } = useSendInvitations(
     event.id,
     invitees,
@@ -87,6 +55,14 @@ export function PreviewSheet({
   async function discardSelection() {
     if (await requestConfirmation({ ...DISCARD_CHANGES_CONFIRMATION, title: 'Discard this list?' }))
       onDiscard();
+  }
+
+  function renderSkippedRow(row: SkippedRow) {
+    return row === editedRow ? (
+      <SkippedRowForm row={row} selection={selection} onAdded={() => onRowFixed(row)} />
+    ) : (
+      <SkippedPreviewRow row={row} onFix={setEditedRow} />
+    );
   }
 
   function renderEntry({ item: entry }: { item: PreviewEntry }) {
@@ -104,10 +80,10 @@ export function PreviewSheet({
     }
     return (
       <CardSegment position={entry.position}>
-        {entry.type === 'skipped' ? (
-          <SkippedPreviewRow row={entry.row} onFix={onFixRow} />
-        ) : (
+        {entry.type === 'invitee' ? (
           <InviteePreviewRow invitee={entry.invitee} selection={selection} />
+        ) : (
+          renderSkippedRow(entry.row)
         )}
       </CardSegment>
     );
@@ -117,6 +93,7 @@ export function PreviewSheet({
     <Sheet
       hasList
       title="Ready to send?"
+      subtitle={describeSelection(invitees, skippedRows)}
       onClose={onClose}
       footer={
         <>
@@ -130,7 +107,7 @@ export function PreviewSheet({
         </>
       }
     >
-      <FlashList
+      <VirtualList
         data={buildPreviewEntries(invitees, skippedRows)}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
@@ -143,7 +120,7 @@ export function PreviewSheet({
             <InvitationTextPreview
               event={event}
               shouldSendSms={shouldSendSms}
-              onShouldSendSmsChange={setShouldSendSms}
+              onShouldSendSmsChange={onShouldSendSmsChange}
             />
           ) : null
         }

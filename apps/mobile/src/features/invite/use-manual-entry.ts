@@ -1,36 +1,21 @@
-import { findPhoneLikeTexts } from '@potluck/domain/guest-list/guest-list-row';
+import { findPhoneLikeTexts, type GuestListRow } from '@potluck/domain/guest-list/guest-list-row';
 import { parseGuestList } from '@potluck/domain/guest-list/parse-guest-list';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
-import { useDraftStorage } from '../session/use-draft-storage';
 import { SKIP_REASON_MESSAGES } from './skip-reason-messages';
 import type { InviteeSelection } from './use-invitee-selection';
 
 export type ManualEntry = ReturnType<typeof useManualEntry>;
 
-const EMPTY_ENTRY = { contactName: '', phoneInput: '' };
+export type EntryValues = Pick<GuestListRow, 'contactName' | 'phoneInput'>;
 
-/** The form for one guest, stored as a draft. It is validated by the rules that imported rows pass through. */
-export function useManualEntry(eventId: string, selection: InviteeSelection) {
-  const draftStorage = useDraftStorage<typeof EMPTY_ENTRY>(`invitee-entry:${eventId}`);
+/** The form for one guest. It is validated by the rules that imported rows pass through. */
+export function useManualEntry(
+  selection: InviteeSelection,
+  defaultValues: EntryValues = { contactName: '', phoneInput: '' },
+) {
   const { control, getValues, reset, subscribe, setError, clearErrors, setFocus, formState } =
-    useForm({
-      defaultValues: EMPTY_ENTRY,
-    });
-
-  useEffect(() => {
-    void draftStorage
-      .loadDraft()
-      .then((draft) => draft && reset(draft, { keepDefaultValues: true }));
-    return subscribe({
-      formState: { values: true },
-      callback: ({ values }) =>
-        void (values.contactName || values.phoneInput
-          ? draftStorage.saveDraft(values)
-          : draftStorage.clearDraft()),
-    });
-  }, [draftStorage, reset, subscribe]);
+    useForm({ defaultValues });
 
   /** Returns `false`, and shows the reason beside the field, when the guest cannot be added. */
   function submitEntry(): boolean {
@@ -60,6 +45,8 @@ export function useManualEntry(eventId: string, selection: InviteeSelection) {
 
   return {
     control,
+    reset,
+    subscribe,
     clearErrors,
     setFocus,
     submitEntry,

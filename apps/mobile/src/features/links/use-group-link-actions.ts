@@ -34,7 +34,11 @@ export function useGroupLinkActions({ event, items }: EventDetail, currentUrl: s
 
   return {
     isEnabling: enableMutation.isPending,
-    enableLink: () => enableMutation.mutate(request, { onError: showError }),
+    enableLink: () =>
+      enableMutation.mutate(request, {
+        onSuccess: () => showToast('The group link is on', { tone: 'success' }),
+        onError: showError,
+      }),
     disableLink: () => void disableLink().catch(showError),
     shareLink: () =>
       void shareMessage(

@@ -1,7 +1,6 @@
 import type { Block } from '@potluck/contract/moderation';
 import { formatRelativeTime } from '@potluck/domain/event-time-format';
 import { SPACING } from '@potluck/theme/tokens';
-import { FlashList } from '@shopify/flash-list';
 import Ban from 'lucide-react-native/icons/ban';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../ui/avatar';
@@ -13,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/use-toast';
+import { VirtualList } from '../../ui/virtual-list';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';
 import { useApiMutation } from '../session/use-api-mutation';
@@ -44,7 +44,7 @@ function BlockList({ blocks }: { blocks: Block[] }) {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={blocks}
       keyExtractor={(block) => block.id}
       contentContainerStyle={styles.list}

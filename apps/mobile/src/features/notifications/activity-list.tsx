@@ -1,7 +1,6 @@
 import type { Notification } from '@potluck/contract/notifications';
 import { formatDayLabel } from '@potluck/domain/event-time-format';
 import { SPACING } from '@potluck/theme/tokens';
-import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import { useMemo } from 'react';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { CardSegment, getSegmentPosition } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { SectionHeading } from '../../ui/section-heading';
 import { SkeletonList } from '../../ui/skeleton';
+import { VirtualList } from '../../ui/virtual-list';
 import { getErrorMessage } from '../session/error-messages';
 import { useNow } from '../session/use-now';
 import { ActivityRow } from './activity-row';
@@ -48,7 +48,7 @@ export function ActivityList({ latestPage, onMarkedRead }: ActivityListProps) {
   const rows = useMemo(() => buildRows(notifications, now), [notifications, now]);
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={({ notification }) => notification.id}
       renderItem={({ item: { notification, heading, position } }) => (

@@ -3,6 +3,7 @@ import { Animated, Modal, Platform, StyleSheet } from 'react-native';
 import { useTheme } from '../theme';
 import { useCanPresentModal } from './modal-transition';
 import { useEntranceProgress } from './use-entrance-progress';
+import { useModalFocus } from './use-modal-focus';
 
 export interface ModalWindowProps extends PropsWithChildren {
   /** The dialog's accessible name. */
@@ -21,8 +22,10 @@ export function ModalWindow({
   const { colors } = useTheme();
   const backdropOpacity = useEntranceProgress();
   const canPresent = useCanPresentModal();
+  const focusProps = useModalFocus();
   return (
     <Modal
+      {...focusProps}
       visible={canPresent}
       transparent
       statusBarTranslucent

@@ -13,14 +13,19 @@ export async function copyEvent(
   context: ServerContext,
   session: AuthenticatedSession,
   sourceEventId: string,
-  { participantIds = [], shouldCopyItems = true, ...eventInput }: CopyEventInput,
+  {
+    participantIds = [],
+    shouldCopyItems = true,
+    shouldSendSms = true,
+    ...eventInput
+  }: CopyEventInput,
 ) {
   const caller = { principal: session, eventId: sourceEventId };
   const { actor } = await requireEventAccess(context, caller, 'viewPrivateGuestData');
   const guestIds = participantIds.filter((participantId) => participantId !== actor.id);
   return createEvent(context, session, eventInput, async (command) => {
     if (shouldCopyItems) await copyItems(command, sourceEventId);
-    await copyGuests(command, sourceEventId, guestIds);
+    await copyGuests(command, sourceEventId, guestIds, { shouldSendSms });
   });
 }
 
@@ -36,7 +41,12 @@ async function copyItems({ transaction, event, actor, now }: EventCommand, sourc
   `.execute(transaction);
 }
 
-async function copyGuests(command: EventCommand, sourceEventId: string, participantIds: string[]) {
+async function copyGuests(
+  command: EventCommand,
+  sourceEventId: string,
+  participantIds: string[],
+  deliveryOptions: { shouldSendSms: boolean },
+) {
   const guests = await command.transaction
     .selectFrom('participant')
     .select(['phone', 'userId', 'contactName', 'displayName'])
@@ -44,7 +54,7 @@ async function copyGuests(command: EventCommand, sourceEventId: string, particip
     .where('id', '=', sql<string>`any(${participantIds}::uuid[])`)
     .where('removedAt', 'is', null)
     .execute();
-  const outcomes = await insertInvitations(command, guests);
+  const outcomes = await insertInvitations(command, guests, deliveryOptions);
 
   // An account that joined by a link is invited by its id, so the host never learns its number.
   const accountLinks = guests.flatMap(({ phone, userId }, index) => {
@@ -61,5 +71,6 @@ async function copyGuests(command: EventCommand, sourceEventId: string, particip
   await notifyInvited(
     command,
     accountLinks.map(({ participantId }) => participantId),
+    deliveryOptions,
   );
 }

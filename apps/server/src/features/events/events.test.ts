@@ -249,3 +249,20 @@ test('a copy has the items and the chosen guests, without RSVPs, claims or new n
   ]);
   expect(await listNotificationTypes(joinedGuest)).toEqual(Array(2).fill('invitation-received'));
 });
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('a copy with shouldSendSms %s sends %i SMS', async (shouldSendSms, expectedCount) => {
+  const testEvent = await createTestEvent(server);
+  const { participantId, phone } = await addLinkGuest(server, testEvent);
+  const body = buildEventBody({
+    name: 'Next supper',
+    participantIds: [participantId],
+    shouldSendSms,
+  });
+  await testEvent.host.callApi('copyEvent', { eventId: testEvent.eventId, body });
+  await server.runPendingJobs();
+  const smsBodies = server.smsSender.listEventSmsBodies(phone);
+  expect(smsBodies.filter((text) => text.includes('Next supper'))).toHaveLength(expectedCount);
+});

@@ -47,6 +47,9 @@ function JoinCard({ view, accountName }: JoinPageProps) {
       <FormError failure={view.failure} />
       <RsvpButtons rsvp="pending" />
       <p class="muted">Answer to see the place, who's coming and what to bring.</p>
+      {!accountName && (
+        <p class="muted">Were you sent your own link? Answer there, so that you're counted once.</p>
+      )}
     </form>
   );
 }

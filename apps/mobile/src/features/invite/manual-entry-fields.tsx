@@ -1,10 +1,19 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { FormTextField } from '../../ui/form-text-field';
-import type { ManualEntry } from './use-manual-entry';
+import type { EntryValues, ManualEntry } from './use-manual-entry';
 
-export function ManualEntryForm({ manualEntry }: { manualEntry: ManualEntry }) {
+interface ManualEntryFieldsProps {
+  manualEntry: ManualEntry;
+  autoFocusedField?: keyof EntryValues;
+  onAdded: () => void;
+}
+
+export function ManualEntryFields({
+  manualEntry,
+  autoFocusedField,
+  onAdded,
+}: ManualEntryFieldsProps) {
   const { control, clearErrors, setFocus, submitEntry } = manualEntry;
   // The fields describe a friend, so autofill with the user's own details stays off.
   const fieldProps = {
@@ -15,15 +24,16 @@ export function ManualEntryForm({ manualEntry }: { manualEntry: ManualEntry }) {
   } as const;
 
   function addGuest() {
-    if (submitEntry()) setFocus('contactName');
+    if (submitEntry()) onAdded();
   }
 
   return (
-    <Card>
+    <>
       <FormTextField
         {...fieldProps}
         name="contactName"
         label="Name"
+        autoFocus={autoFocusedField === 'contactName'}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
@@ -33,12 +43,13 @@ export function ManualEntryForm({ manualEntry }: { manualEntry: ManualEntry }) {
         {...fieldProps}
         name="phoneInput"
         label="Phone number"
+        autoFocus={autoFocusedField === 'phoneInput'}
         hint="No number? Add them by name and answer for them."
         inputMode="tel"
         enterKeyHint="done"
         onSubmitEditing={addGuest}
       />
       <Button label="Add guest" variant="tonal" icon={Plus} onPress={addGuest} />
-    </Card>
+    </>
   );
 }
