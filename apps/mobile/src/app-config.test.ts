@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { DARK_COLORS, LIGHT_COLORS } from '@potluck/theme/tokens';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 const projectUrl = new URL('..', import.meta.url);
 const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -74,3 +74,12 @@ test('the images exist and the colours equal the design tokens', () => {
     dark: { backgroundColor: DARK_COLORS.background },
   });
 });
+
+test.each(['', 'http://potluck.example'])(
+  'an EAS build refuses the server URL "%s"',
+  async (url) => {
+    onTestFinished(() => void vi.unstubAllEnvs());
+    vi.resetModules().stubEnv('EAS_BUILD', 'true').stubEnv('EXPO_PUBLIC_SERVER_URL', url);
+    await expect(import('../app.config')).rejects.toThrow('EXPO_PUBLIC_SERVER_URL');
+  },
+);

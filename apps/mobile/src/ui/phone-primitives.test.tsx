@@ -1,10 +1,11 @@
 import { COVER_THEMES } from '@potluck/domain/cover-theme';
 import { renderCoverSvg } from '@potluck/theme/covers/render-cover-svg';
-import { render, renderHook, screen } from '@testing-library/react-native';
-import { Platform, StyleSheet } from 'react-native';
+import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Avatar } from './avatar';
 import { EventCover } from './event-cover';
 import { runAfterModalDismissal, useCanPresentModal } from './overlay/modal-transition';
+import { Stepper } from './stepper';
 
 afterEach(() => void jest.useRealTimers());
 
@@ -22,6 +23,12 @@ test("a large avatar's initial fits its line, to which phones clip text", () => 
   const { props } = screen.getByText('N', { includeHiddenElements: true });
   const { fontSize, lineHeight } = StyleSheet.flatten(props.style);
   expect(lineHeight).toBeGreaterThan(fontSize);
+});
+
+test('a screen reader speaks the new value of a stepper', () => {
+  render(<Stepper label="Adults" value={2} maximum={20} onChange={() => {}} />);
+  fireEvent.press(screen.getByLabelText('Increase Adults'));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('3');
 });
 
 test('on iOS, an action waits for the dismissal of a modal that unmounts late', () => {

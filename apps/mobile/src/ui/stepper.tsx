@@ -2,7 +2,7 @@ import { SPACING } from '@potluck/theme/tokens';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -26,6 +26,12 @@ export function Stepper({
   onChange,
   children,
 }: StepperProps) {
+  // On phones, `Text` ignores `aria-live`.
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View role="group" aria-label={label} style={styles.row}>
       <View style={styles.texts}>
@@ -41,7 +47,7 @@ export function Stepper({
         label={`Decrease ${label}`}
         variant="secondary"
         isDisabled={value <= minimum}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       {children ?? (
         <Text variant="heading" align="center" aria-live="polite" style={styles.value}>
@@ -53,7 +59,7 @@ export function Stepper({
         label={`Increase ${label}`}
         variant="secondary"
         isDisabled={value >= maximum}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -3,11 +3,13 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useTheme } from '../../ui/theme';
 import { UiProvider } from '../../ui/ui-provider';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { AccountLinkPrompt } from '../links/account-link-prompt';
 import { PushObserver } from '../notifications/push-observer';
 import { PhotoUploadResumer } from '../photos/upload/photo-upload-resumer';
 import { SyncClientProvider } from '../session/sync-client-context';
 import { SyncRuntimeProvider } from '../session/sync-runtime-context';
+import { useIsOnline } from '../session/use-is-online';
 import { useSession } from '../session/use-session';
 import { GuardedStack } from './guarded-stack';
 import { useImageCacheErasure } from './use-image-cache-erasure';
@@ -31,6 +33,8 @@ function AccountServices() {
 
 function RootNavigator() {
   const { colors, colorScheme } = useTheme();
+  // VoiceOver has no live regions, so it does not speak `ConnectionBanner` as that appears.
+  useAnnouncement(useIsOnline() ? null : "You're offline");
   const navigationTheme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };

@@ -27,6 +27,7 @@ test('a host creates an event with the platform picker, across a restart', async
   await act(async () => fireEvent.changeText(nameInput, 'Birthday picnic'));
   expect(screen.getByLabelText('Birthday')).toBeChecked();
   await pressButton('Next');
+  await screen.findByText('Step 2 of 4');
   await pressButton('Next');
   await pickStart('2020-01-01T18:00');
   await screen.findByText('Start must be in the future');

@@ -25,11 +25,7 @@ export function PushObserver() {
 
   const openPush = useEffectEvent((data: unknown) => {
     const path = isPushData(data) ? getNotificationPath(data) : ACTIVITY_PATH;
-    if (path === pathname) return;
-    // From one event straight to another, the router ignores the new `eventId`. A screen between
-    // them prevents that, and keeps an open form of the first event on the stack.
-    if (path !== ACTIVITY_PATH && pathname.startsWith('/events/')) router.push(ACTIVITY_PATH);
-    router.push(path);
+    if (path !== pathname) router.push(path);
   });
 
   useEffect(() => {

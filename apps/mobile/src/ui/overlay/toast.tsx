@@ -1,7 +1,7 @@
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@potluck/theme/tokens';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../icon';
 import { Text } from '../text';
@@ -9,6 +9,9 @@ import { createThemedStyles } from '../theme';
 import { useAnnouncement } from '../use-announcement';
 import { EntranceView } from './entrance-view';
 import type { ToastMessage } from './overlay-context';
+
+// On Android, a live region would repeat what `useAnnouncement` speaks.
+const LIVE_REGION_MODE = Platform.OS === 'web' ? 'polite' : 'off';
 
 /** Appears at the top, where no keyboard, tab bar or sheet covers it. Touches pass through it. */
 export function Toast({ toast }: { toast: ToastMessage | undefined }) {
@@ -18,7 +21,7 @@ export function Toast({ toast }: { toast: ToastMessage | undefined }) {
 
   // A live region announces only changes, so it stays mounted while empty.
   return (
-    <View aria-live="polite" style={[styles.region, { top: insets.top + SPACING.sm }]}>
+    <View aria-live={LIVE_REGION_MODE} style={[styles.region, { top: insets.top + SPACING.sm }]}>
       {toast && (
         <EntranceView
           key={toast.message}
