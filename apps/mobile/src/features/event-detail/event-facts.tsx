@@ -21,8 +21,10 @@ function FactRow({ icon, text }: { icon: IconComponent; text: string }) {
   if (!text) return null;
   return (
     <View style={styles.row}>
-      <Icon icon={icon} size={16} color="textMuted" />
-      <Text selectable variant="caption" style={styles.text}>
+      <View style={styles.icon}>
+        <Icon icon={icon} size={16} color="textMuted" />
+      </View>
+      <Text selectable variant="caption" style={styles.flexible}>
         {text}
       </Text>
     </View>
@@ -45,31 +47,40 @@ export function EventFacts({ detail, hasActions }: { detail: EventDetail; hasAct
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.facts}>
-        <FactRow
-          icon={Calendar}
-          text={[formatEventTimeRange(event, { now }), formatViewerTime(event)]
-            .filter(Boolean)
-            .join('\n')}
-        />
-        <FactRow icon={MapPin} text={event.locationText} />
-        <FactRow
-          icon={User}
-          text={`Hosted by ${formatConjunction([event.hostName, ...cohostNames])}`}
-        />
+    <View style={styles.facts}>
+      <View style={styles.row}>
+        <View style={[styles.facts, styles.flexible]}>
+          <FactRow
+            icon={Calendar}
+            text={[formatEventTimeRange(event, { now }), formatViewerTime(event)]
+              .filter(Boolean)
+              .join('\n')}
+          />
+          <FactRow icon={MapPin} text={event.locationText} />
+        </View>
+        {hasActions && (
+          <IconButton
+            icon={CalendarPlus}
+            label="Add to calendar"
+            variant="tonal"
+            style={styles.action}
+            onPress={() => setIsCalendarOpen(true)}
+          />
+        )}
+        {hasActions && event.locationText !== '' && (
+          <IconButton
+            icon={Navigation}
+            label="Directions"
+            variant="tonal"
+            style={styles.action}
+            onPress={openDirections}
+          />
+        )}
       </View>
-      {hasActions && (
-        <IconButton
-          icon={CalendarPlus}
-          label="Add to calendar"
-          variant="tonal"
-          onPress={() => setIsCalendarOpen(true)}
-        />
-      )}
-      {hasActions && event.locationText !== '' && (
-        <IconButton icon={Navigation} label="Directions" variant="tonal" onPress={openDirections} />
-      )}
+      <FactRow
+        icon={User}
+        text={`Hosted by ${formatConjunction([event.hostName, ...cohostNames])}`}
+      />
       <CalendarSheet
         event={event}
         isOpen={isCalendarOpen}
@@ -80,7 +91,10 @@ export function EventFacts({ detail, hasActions }: { detail: EventDetail; hasAct
 }
 
 const styles = StyleSheet.create({
-  facts: { flex: 1, gap: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1 },
+  facts: { gap: 2 },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  icon: { paddingTop: 2 },
+  flexible: { flex: 1 },
+  // The buttons overhang their row, so that the facts stay evenly spaced.
+  action: { marginVertical: -SPACING.xs },
 });

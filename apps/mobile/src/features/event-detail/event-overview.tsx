@@ -108,6 +108,11 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   backButton: { marginRight: 'auto' },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
   summary: { gap: SPACING.xs },
 });

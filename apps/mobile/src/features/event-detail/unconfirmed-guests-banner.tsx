@@ -13,7 +13,7 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { VirtualList } from '../../ui/virtual-list';
-import { getDeliveryFailureLabel, getGuestName } from '../guests/guest-status';
+import { getDeliveryFailureLabel, getGuestName, requiresSharedLink } from '../guests/guest-status';
 import { useEnqueueWrite } from '../session/use-enqueue-write';
 
 function UnconfirmedGuestRow({ event, guest }: { event: EventHeader; guest: Participant }) {
@@ -54,10 +54,14 @@ function UnconfirmedGuestRow({ event, guest }: { event: EventHeader; guest: Part
 /** Tells hosts, who alone receive the confirmations, who has not seen the latest change. */
 export function UnconfirmedGuestsBanner({ detail }: { detail: EventDetail }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const guests = detail.participants.filter(
-    (participant) =>
-      participant.id !== detail.viewerParticipantId && isConfirmationDue(participant, detail.event),
-  );
+  const guests = detail.participants
+    .filter(
+      (participant) =>
+        participant.id !== detail.viewerParticipantId &&
+        isConfirmationDue(participant, detail.event),
+    )
+    // Guests whom no text has reached need the host most.
+    .sort((left, right) => Number(requiresSharedLink(right)) - Number(requiresSharedLink(left)));
   if (guests.length === 0) {
     // Otherwise the sheet would reopen by itself after the next change.
     if (isSheetOpen) setIsSheetOpen(false);

@@ -125,9 +125,9 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
             {/* With the keyboard open, a phone has room for the summary or for search results. */}
             {(isWideWindow || searchText === '') && (
               <>
-                <ViewerParty detail={detail} />
                 <HeadcountCard detail={detail} now={now} />
                 <HostToolbar detail={detail} />
+                <ViewerParty detail={detail} />
               </>
             )}
             {(participants.length >= MIN_SEARCHABLE_PARTICIPANT_COUNT || searchText !== '') && (

@@ -25,12 +25,13 @@ export function ViewerParty({ detail }: { detail: EventDetailView }) {
   const isNeededByMenu = isUnanswered && hasFood(detail.items);
   if (rsvp === 'pending' || rsvp === 'declined' || (role === 'host' && !isNeededByMenu))
     return null;
+  const isEmphasized = isUnanswered && role === 'guest';
   const prompt = isNeededByMenu ? 'Add your family, diets or allergies' : 'Bringing anyone?';
   const summary = `${formatPartySize(party)}${hasDietaryDetails(party) ? ' · Dietary needs' : ''}`;
 
   return (
     <>
-      {isNeededByMenu && (
+      {isNeededByMenu && isEmphasized && (
         <SavedPartyOffer
           onAccept={(savedParty) =>
             void enqueueWrite('setRsvp', {
@@ -42,7 +43,7 @@ export function ViewerParty({ detail }: { detail: EventDetailView }) {
       )}
       <Button
         label={isUnanswered ? prompt : `You: ${summary}`}
-        variant={isUnanswered ? 'tonal' : 'secondary'}
+        variant={isEmphasized ? 'tonal' : 'plain'}
         size="small"
         icon={Users}
         onPress={() => setIsSheetOpen(true)}
