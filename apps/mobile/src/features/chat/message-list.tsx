@@ -64,6 +64,9 @@ export function MessageList({
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
     setIsFarFromEnd(contentSize.height - contentOffset.y > layoutMeasurement.height * 2);
+    // `onStartReached` fires again only after FlashList has seen the list leave the start, which
+    // it misses when a fast scroll crosses a new page while it ignores scroll events.
+    if (contentOffset.y <= 0 && !chat.olderMessagesError) chat.loadOlderMessages();
   }
 
   function renderRow({ item: message, index }: ListRenderItemInfo<ListedMessage>) {

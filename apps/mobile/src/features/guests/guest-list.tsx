@@ -1,10 +1,9 @@
 import { RSVP_LABELS } from '@potluck/domain/participant-text';
 import { SPACING } from '@potluck/theme/tokens';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetailView, ParticipantView } from '../../sync/outbox/views';
 import { Button } from '../../ui/button';
-import { CardSegment } from '../../ui/card';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 import { useIsWideWindow } from '../../ui/use-is-wide-window';
@@ -24,13 +23,11 @@ import {
 import { GuestRow } from './guest-row';
 import { GuestSearchField } from './guest-search-field';
 import { GuestSheets } from './guest-sheets';
-import { formatGuestStatus, getGuestName, requiresSharedLink } from './guest-status';
+import { formatGuestStatus } from './guest-status';
 import { HeadcountCard } from './headcount-card';
 import { HostToolbar } from './host-toolbar';
 import { NoGuestMatches } from './no-guest-matches';
-import { RemindButton } from './remind-button';
 import { RemoveGuestsSheet } from './remove-guests-sheet';
-import { SendLinkButton } from './send-link-button';
 import { useAddGuestByName } from './use-add-guest-by-name';
 
 const MIN_SEARCHABLE_PARTICIPANT_COUNT = 20;
@@ -59,7 +56,10 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
       ),
     [matchingGuests, canManageGuests],
   );
-  const openMenu = (participantId: string) => setMenuState({ participantId, isOpen: true });
+  const openMenu = useCallback(
+    (participantId: string) => setMenuState({ participantId, isOpen: true }),
+    [],
+  );
   const newGuest = useAddGuestByName(event.id, searchText, openMenu);
   const menuParticipant = participants.find(({ id }) => id === menuState.participantId);
 
@@ -79,37 +79,19 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
     if (!firstMatch && newGuest && !newGuest.isPending) void newGuest.offerToAddGuest();
   }
 
-  // The keys keep a button's pending state from moving to another guest when its row is recycled.
-  function renderRowAction(participant: ParticipantView) {
-    if (participant.rsvp !== 'pending' || !isPermitted('remindGuests')) return null;
-    if (requiresSharedLink(participant))
-      return <SendLinkButton key={participant.id} event={event} participant={participant} />;
-    return (
-      <RemindButton
-        key={participant.id}
-        eventId={event.id}
-        participantId={participant.id}
-        label="Remind"
-        aria-label={`Remind ${getGuestName(participant)}`}
-        variant="tonal"
-        size="small"
-      />
-    );
-  }
-
   function renderEntry({ item: entry }: { item: GuestListEntry }) {
     if (entry.type === 'heading') return <SectionHeading title={RSVP_LABELS[entry.key]} />;
     const { participant } = entry;
     const duplicateText = duplicateIds.has(participant.id) ? '\nSame name as another guest' : '';
     return (
-      <CardSegment position={entry.position}>
-        <GuestRow
-          participant={participant}
-          subtitle={formatGuestStatus(participant, detail, now) + duplicateText}
-          action={renderRowAction(participant)}
-          onPress={hasMenu(participant) ? () => openMenu(participant.id) : undefined}
-        />
-      </CardSegment>
+      <GuestRow
+        event={event}
+        participant={participant}
+        position={entry.position}
+        subtitle={formatGuestStatus(participant, detail, now) + duplicateText}
+        canRemind={participant.rsvp === 'pending' && isPermitted('remindGuests')}
+        onOpenMenu={hasMenu(participant) ? openMenu : undefined}
+      />
     );
   }
 

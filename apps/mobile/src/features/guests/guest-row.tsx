@@ -1,21 +1,53 @@
+import type { EventHeader } from '@potluck/contract/event-detail';
 import { DIETARY_NEEDS, isDiet } from '@potluck/domain/dietary-needs';
 import { DIETARY_NEED_LABELS } from '@potluck/domain/menu/labels';
 import { SPACING } from '@potluck/theme/tokens';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ParticipantView } from '../../sync/outbox/views';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
-import { ListRow, type ListRowProps } from '../../ui/list-row';
+import { CardSegment, type SegmentPosition } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { getParty, hasDietaryDetails } from '../rsvp/party-summary';
 import { useImageSource } from '../session/use-image-source';
-import { getDeliveryFailureLabel, getGuestName } from './guest-status';
+import { getDeliveryFailureLabel, getGuestName, requiresSharedLink } from './guest-status';
+import { RemindButton } from './remind-button';
+import { SendLinkButton } from './send-link-button';
 
-interface GuestRowProps extends Pick<ListRowProps, 'subtitle' | 'action' | 'onPress'> {
+interface GuestRowProps {
+  event: EventHeader;
   participant: ParticipantView;
+  position: SegmentPosition;
+  subtitle: string;
+  canRemind: boolean;
+  onOpenMenu?: (participantId: string) => void;
 }
 
-export function GuestRow({ participant, ...listRowProps }: GuestRowProps) {
+function ReminderAction({ event, participant }: Pick<GuestRowProps, 'event' | 'participant'>) {
+  if (requiresSharedLink(participant))
+    return <SendLinkButton event={event} participant={participant} />;
+  return (
+    <RemindButton
+      eventId={event.id}
+      participantId={participant.id}
+      label="Remind"
+      aria-label={`Remind ${getGuestName(participant)}`}
+      variant="tonal"
+      size="small"
+    />
+  );
+}
+
+export const GuestRow = memo(function GuestRow({
+  event,
+  participant,
+  position,
+  subtitle,
+  canRemind,
+  onOpenMenu,
+}: GuestRowProps) {
   const avatarSource = useImageSource(participant.avatarUrl);
   const failureLabel = getDeliveryFailureLabel(participant);
   const party = getParty(participant);
@@ -27,33 +59,42 @@ export function GuestRow({ participant, ...listRowProps }: GuestRowProps) {
   });
 
   return (
-    <ListRow
-      title={getGuestName(participant)}
-      leading={<Avatar name={participant.displayName} source={avatarSource} />}
-      hasChevron={Boolean(listRowProps.onPress) && !listRowProps.action}
-      {...listRowProps}
-    >
-      {failureLabel ? (
-        <Text
-          variant="caption"
-          color={participant.deliveryStatus === 'failed' ? 'danger' : 'warning'}
-        >
-          {failureLabel}
-        </Text>
-      ) : null}
-      {participant.rsvp !== 'declined' && hasDietaryDetails(party) && (
-        <View style={styles.needs}>
-          {needBadges}
-          {party.dietaryNote ? (
-            <Text variant="caption" color="textMuted" style={styles.note}>
-              “{party.dietaryNote}”
-            </Text>
-          ) : null}
-        </View>
-      )}
-    </ListRow>
+    <CardSegment position={position}>
+      <ListRow
+        title={getGuestName(participant)}
+        leading={<Avatar name={participant.displayName} source={avatarSource} />}
+        subtitle={subtitle}
+        hasChevron={Boolean(onOpenMenu) && !canRemind}
+        // The key keeps a button's pending state from moving to another guest in a recycled row.
+        action={
+          canRemind && (
+            <ReminderAction key={participant.id} event={event} participant={participant} />
+          )
+        }
+        onPress={onOpenMenu && (() => onOpenMenu(participant.id))}
+      >
+        {failureLabel ? (
+          <Text
+            variant="caption"
+            color={participant.deliveryStatus === 'failed' ? 'danger' : 'warning'}
+          >
+            {failureLabel}
+          </Text>
+        ) : null}
+        {participant.rsvp !== 'declined' && hasDietaryDetails(party) && (
+          <View style={styles.needs}>
+            {needBadges}
+            {party.dietaryNote ? (
+              <Text variant="caption" color="textMuted" style={styles.note}>
+                “{party.dietaryNote}”
+              </Text>
+            ) : null}
+          </View>
+        )}
+      </ListRow>
+    </CardSegment>
   );
-}
+});
 
 const styles = StyleSheet.create({
   needs: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
