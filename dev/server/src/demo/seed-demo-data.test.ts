@@ -4,13 +4,18 @@ import { suggestQuantities } from '@potluck/domain/menu/quantity-suggestions';
 import { isConfirmationDue } from '@potluck/domain/schedule-change';
 import { signInUser } from '@potluck/server/testing/test-data';
 import { createTestServer } from '@potluck/server/testing/test-server';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { DEMO_PEOPLE } from './demo-people';
 import { seedDemoData } from './seed-demo-data';
 
-const server = await createTestServer();
+const server = await createTestServer({ environment: { LOG_LEVEL: 'silent' } });
 
-test('seeds invitations, a menu with gaps and past albums, once', async () => {
+test('seeds invitations, a menu with gaps and past albums once, also after an interruption', async () => {
+  const writeFile = vi.spyOn(server.photoStorage, 'writeFile').mockImplementation(async (key) => {
+    if (key.startsWith('events/')) throw new Error('disk full');
+  });
+  await expect(seedDemoData(server)).rejects.toThrow('uploadPhoto');
+  writeFile.mockRestore();
   await seedDemoData(server);
   await seedDemoData(server);
   const alex = await signInUser(server, DEMO_PEOPLE.alex.name, DEMO_PEOPLE.alex.phone);

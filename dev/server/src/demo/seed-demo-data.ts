@@ -1,4 +1,5 @@
 import { buildServer } from '@potluck/server/build-server';
+import type { Database } from '@potluck/server/database/database';
 import type { ServerDependencies } from '@potluck/server/infrastructure/server-context';
 import { FakeClock } from '../fake-clock';
 import type { FakeSmsSender } from '../fake-sms-sender';
@@ -10,6 +11,16 @@ import { seedFamilyBrunch } from './seed-family-brunch';
 import { seedFriendsgiving } from './seed-friendsgiving';
 import { seedInvitations } from './seed-invitations';
 import { seedMemories } from './seed-memories';
+
+/** It exists only during seeding, when the database holds nothing that a user has entered. */
+const MARKER_TABLE_NAME = 'unfinished_demo_seed';
+
+async function deleteUnfinishedSeed(database: Database): Promise<void> {
+  const tables = await database.introspection.getTables();
+  if (!tables.some(({ name }) => name === MARKER_TABLE_NAME)) return;
+  await database.deleteFrom('event').execute();
+  await database.deleteFrom('profile').execute();
+}
 
 async function seedAvatars(demo: DemoContext): Promise<void> {
   const { alex, noor, sam, mei } = DEMO_PEOPLE;
@@ -27,8 +38,14 @@ export async function seedDemoData(
   dependencies: ServerDependencies & { smsSender: FakeSmsSender },
 ): Promise<void> {
   const { database, smsSender } = dependencies;
+  await deleteUnfinishedSeed(database);
   if (await database.selectFrom('profile').select('id').limit(1).executeTakeFirst()) return;
 
+  await database.schema
+    .createTable(MARKER_TABLE_NAME)
+    .ifNotExists()
+    .addColumn('id', 'integer')
+    .execute();
   const seedTime = dependencies.clock.getNow();
   const clock = new FakeClock(seedTime);
   const demo = { ...(await buildServer({ ...dependencies, clock })), clock, smsSender, seedTime };
@@ -39,6 +56,7 @@ export async function seedDemoData(
     await seedInvitations(demo);
     await seedFriendsgiving(demo);
     await demo.jobRunner.runPendingJobs();
+    await database.schema.dropTable(MARKER_TABLE_NAME).execute();
   } finally {
     await demo.app.close();
   }
