@@ -1,5 +1,5 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
-import { MAX_WAITER_COUNT_PER_CONNECTION } from '@potluck/server/database/connection-pool';
+import { MAX_WAITER_COUNT_PER_CONNECTION } from '@potluck/server/database/driver/connection-pool';
 import { createTestEvent } from '@potluck/server/testing/test-data';
 import { createItemScenario } from '@potluck/server/testing/test-items';
 import { expect, test } from 'vitest';

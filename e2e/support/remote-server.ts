@@ -1,7 +1,7 @@
 import { OffsetClock } from '@potluck/dev-server/offset-clock';
 import { createDatabase } from '@potluck/server/database/database';
-import { ChangePublisher } from '@potluck/server/infrastructure/change-publisher';
-import { createSessionTokenCodec } from '@potluck/server/infrastructure/session-token';
+import { createSessionTokenCodec } from '@potluck/server/infrastructure/access/session-token';
+import { ChangePublisher } from '@potluck/server/infrastructure/changes/change-publisher';
 
 const DATABASE_POOL_SIZE = 2;
 

@@ -4,9 +4,9 @@ import { createPushSender } from './adapters/create-push-sender';
 import { createSmsSender } from './adapters/create-sms-sender';
 import { createDatabase } from './database/database';
 import { systemClock } from './infrastructure/clock';
-import { readConfig } from './infrastructure/config';
+import { readConfig } from './infrastructure/config/config';
+import type { Environment } from './infrastructure/config/settings';
 import type { ServerDependencies } from './infrastructure/server-context';
-import type { Environment } from './infrastructure/settings';
 
 const WEB_DIRECTORY = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 

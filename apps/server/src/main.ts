@@ -4,7 +4,7 @@ import { createDependencies } from './create-dependencies';
 import { createDatabase } from './database/database';
 import { DatabaseUnavailableError } from './database/database-errors';
 import { migrateDatabase } from './database/migrate';
-import { exitWithError, StartupError } from './infrastructure/settings';
+import { exitWithError, StartupError } from './infrastructure/config/startup-error';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 

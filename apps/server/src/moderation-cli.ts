@@ -1,7 +1,7 @@
 import { buildServer } from './build-server';
 import { createDependencies } from './create-dependencies';
-import { parseOperatorCommand } from './features/moderation/operator-commands';
-import { exitWithError } from './infrastructure/settings';
+import { parseOperatorCommand } from './features/moderation/reports/operator-commands';
+import { exitWithError } from './infrastructure/config/startup-error';
 
 async function main(): Promise<void> {
   const runCommand = parseOperatorCommand(process.argv.slice(2));

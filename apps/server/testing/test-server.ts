@@ -10,7 +10,7 @@ import { DiskPhotoStorage } from '../src/adapters/disk-photo-storage';
 import { buildServer } from '../src/build-server';
 import { createDatabase } from '../src/database/database';
 import { migrateDatabase } from '../src/database/migrate';
-import { readConfig } from '../src/infrastructure/config';
+import { readConfig } from '../src/infrastructure/config/config';
 import { createTestClient } from './test-client';
 
 export const TEST_START_TIME = '2027-06-01T12:00:00.000Z';

@@ -1,5 +1,5 @@
 import type { Server } from '@potluck/server/build-server';
-import type { SmsFailureKind } from '@potluck/server/infrastructure/sms-sender';
+import type { SmsFailureKind } from '@potluck/server/infrastructure/adapter-interfaces/sms-sender';
 import type { FakePushSender } from './fake-push-sender';
 import type { FakeSmsSender } from './fake-sms-sender';
 import type { OffsetClock } from './offset-clock';

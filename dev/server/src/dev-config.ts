@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { readConfig, type Config } from '@potluck/server/infrastructure/config';
+import { readConfig, type Config } from '@potluck/server/infrastructure/config/config';
 import { findFreePort } from './find-free-port';
 import { listLanAddresses } from './lan-addresses';
 import { ensureDatabase } from './local-postgres';

@@ -3,7 +3,7 @@ import { DiskPhotoStorage } from '@potluck/server/adapters/disk-photo-storage';
 import { buildServer } from '@potluck/server/build-server';
 import { createDatabase } from '@potluck/server/database/database';
 import { migrateDatabase } from '@potluck/server/database/migrate';
-import { readConfig } from '@potluck/server/infrastructure/config';
+import { readConfig } from '@potluck/server/infrastructure/config/config';
 import { registerControlRoutes } from './control-routes';
 import { FakePushSender } from './fake-push-sender';
 import { FakeSmsSender } from './fake-sms-sender';

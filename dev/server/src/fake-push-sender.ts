@@ -7,7 +7,7 @@ import type {
   PushReceipt,
   PushSender,
   PushTicket,
-} from '@potluck/server/infrastructure/push-sender';
+} from '@potluck/server/infrastructure/adapter-interfaces/push-sender';
 
 function createFailure(failureKind: PushFailureKind): PushFailure {
   return { status: 'failed', failureKind, reason: `scripted ${failureKind} failure` };

@@ -5,7 +5,7 @@ import {
   type SmsFailureKind,
   type SmsMessage,
   type SmsSender,
-} from '@potluck/server/infrastructure/sms-sender';
+} from '@potluck/server/infrastructure/adapter-interfaces/sms-sender';
 
 /** Emits `sent` for each accepted message, and appends it to `logFilePath` as a line of JSON. */
 export class FakeSmsSender extends EventEmitter<{ sent: [SmsMessage] }> implements SmsSender {

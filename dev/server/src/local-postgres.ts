@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { StartupError } from '@potluck/server/infrastructure/settings';
+import { StartupError } from '@potluck/server/infrastructure/config/startup-error';
 import pg from 'pg';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];

@@ -6,7 +6,7 @@ import { buildServer } from '@potluck/server/build-server';
 import { createDatabase } from '@potluck/server/database/database';
 import { migrateDatabase } from '@potluck/server/database/migrate';
 import { systemClock } from '@potluck/server/infrastructure/clock';
-import { exitWithError } from '@potluck/server/infrastructure/settings';
+import { exitWithError } from '@potluck/server/infrastructure/config/startup-error';
 import { seedDemoData } from './demo/seed-demo-data';
 import { readDevConfig } from './dev-config';
 import { FakePushSender } from './fake-push-sender';

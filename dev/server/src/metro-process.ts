@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { createInterface } from 'node:readline';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { StartupError } from '@potluck/server/infrastructure/settings';
+import { StartupError } from '@potluck/server/infrastructure/config/startup-error';
 
 const DEV_APP_URL = new URL('../../app/', import.meta.url);
 const POLL_INTERVAL_MS = 200;

@@ -1,5 +1,5 @@
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
-import type { Config } from '@potluck/server/infrastructure/config';
+import type { Config } from '@potluck/server/infrastructure/config/config';
 import { renderUnicodeCompact } from 'uqr';
 import { DEMO_PEOPLE } from './demo/demo-people';
 import { listLanAddresses } from './lan-addresses';

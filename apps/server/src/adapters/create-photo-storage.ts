@@ -1,8 +1,9 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { string } from 'yup';
-import type { PhotoStorage } from '../infrastructure/photo-storage';
-import { readSettings, StartupError, type Environment } from '../infrastructure/settings';
+import type { PhotoStorage } from '../infrastructure/adapter-interfaces/photo-storage';
+import { readSettings, type Environment } from '../infrastructure/config/settings';
+import { StartupError } from '../infrastructure/config/startup-error';
 import { DiskPhotoStorage } from './disk-photo-storage';
 import { readProviderTimeoutMs } from './provider-timeout';
 import { S3PhotoStorage } from './s3-photo-storage';

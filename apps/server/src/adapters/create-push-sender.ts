@@ -1,7 +1,7 @@
 import { Agent } from 'undici';
 import { string } from 'yup';
-import type { PushSender } from '../infrastructure/push-sender';
-import { readSettings, type Environment } from '../infrastructure/settings';
+import type { PushSender } from '../infrastructure/adapter-interfaces/push-sender';
+import { readSettings, type Environment } from '../infrastructure/config/settings';
 import { ExpoPushSender } from './expo-push-sender';
 import { readProviderTimeoutMs } from './provider-timeout';
 

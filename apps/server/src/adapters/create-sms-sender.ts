@@ -1,6 +1,6 @@
 import { string } from 'yup';
-import { readSettings, type Environment } from '../infrastructure/settings';
-import type { SmsSender } from '../infrastructure/sms-sender';
+import type { SmsSender } from '../infrastructure/adapter-interfaces/sms-sender';
+import { readSettings, type Environment } from '../infrastructure/config/settings';
 import { readProviderTimeoutMs } from './provider-timeout';
 import { GATEWAY_PLACEHOLDER_PATTERN, SmtpSmsSender } from './smtp-sms-sender';
 import { TwilioSmsSender } from './twilio-sms-sender';

@@ -1,6 +1,6 @@
 import { mkdir, readFile, rm, rmdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { PhotoStorage } from '../infrastructure/photo-storage';
+import type { PhotoStorage } from '../infrastructure/adapter-interfaces/photo-storage';
 
 export class DiskPhotoStorage implements PhotoStorage {
   constructor(private readonly directory: string) {}

@@ -1,5 +1,5 @@
 import type { ExpoPushMessage } from 'expo-server-sdk';
-import type { PushMessage } from '../infrastructure/push-sender';
+import type { PushMessage } from '../infrastructure/adapter-interfaces/push-sender';
 
 // Apple and Google accept 4,096 bytes. Expo adds fields of its own and may repeat the text.
 const MAX_BODY_BYTES = 1024;

@@ -7,7 +7,7 @@ import type {
   PushReceipt,
   PushSender,
   PushTicket,
-} from '../infrastructure/push-sender';
+} from '../infrastructure/adapter-interfaces/push-sender';
 import { buildExpoPushMessage } from './expo-push-message';
 
 const MAX_MESSAGES_PER_SECOND = 600;

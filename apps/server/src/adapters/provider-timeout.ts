@@ -1,5 +1,5 @@
 import { number } from 'yup';
-import { readSettings, type Environment } from '../infrastructure/settings';
+import { readSettings, type Environment } from '../infrastructure/config/settings';
 
 /** The timeout of each call to an SMS, push or S3 provider. */
 export function readProviderTimeoutMs(environment: Environment): number {

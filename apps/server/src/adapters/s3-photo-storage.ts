@@ -1,6 +1,6 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
-import type { PhotoStorage } from '../infrastructure/photo-storage';
+import type { PhotoStorage } from '../infrastructure/adapter-interfaces/photo-storage';
 
 const MAX_ATTEMPT_COUNT = 4;
 const RETRY_DELAY_MS = 100;

@@ -1,6 +1,10 @@
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import { createTransport } from 'nodemailer';
-import { SmsSendError, type SmsMessage, type SmsSender } from '../infrastructure/sms-sender';
+import {
+  SmsSendError,
+  type SmsMessage,
+  type SmsSender,
+} from '../infrastructure/adapter-interfaces/sms-sender';
 
 export const GATEWAY_PLACEHOLDER_PATTERN = /\{(e164|e164Digits|nationalNumber)\}/g;
 

@@ -1,5 +1,8 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import type { SmsCallback, SmsCallbackRequest } from '../infrastructure/sms-sender';
+import type {
+  SmsCallback,
+  SmsCallbackRequest,
+} from '../infrastructure/adapter-interfaces/sms-sender';
 
 export const OPTED_OUT_ERROR_CODE = 21610;
 

@@ -6,7 +6,7 @@ import {
   type SmsFailureKind,
   type SmsMessage,
   type SmsSender,
-} from '../infrastructure/sms-sender';
+} from '../infrastructure/adapter-interfaces/sms-sender';
 import { OPTED_OUT_ERROR_CODE, parseTwilioCallback } from './twilio-callback';
 
 export interface TwilioOptions {

@@ -1,7 +1,7 @@
 import { Kysely } from 'kysely';
-import { sendStatement } from './connection';
-import { ConnectionPool } from './connection-pool';
-import { createKyselyConfig } from './kysely-config';
+import { ConnectionPool } from './driver/connection-pool';
+import { createKyselyConfig } from './driver/kysely-config';
+import { sendStatement } from './driver/send-statement';
 import type { Tables } from './tables/tables';
 import { Transaction } from './transaction';
 

@@ -1,9 +1,9 @@
 import { Kysely } from 'kysely';
 import type pg from 'pg';
-import { MAX_BATCH_SIZE } from './batch-calls';
-import type { BatchedStatement } from './batched-statement';
-import { sendStatement, type Statement } from './connection';
-import { createKyselyConfig } from './kysely-config';
+import { MAX_BATCH_SIZE } from './batching/batch-calls';
+import type { BatchedStatement } from './batching/batched-statement';
+import { createKyselyConfig } from './driver/kysely-config';
+import { sendStatement, type Statement } from './driver/send-statement';
 import type { Tables } from './tables/tables';
 
 /** Unlike Kysely's own transaction, it lets several statements share one round trip. */

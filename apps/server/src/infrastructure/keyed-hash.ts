@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import type { Config } from './config';
+import type { Config } from './config/config';
 
 /** Codes and phone numbers are few enough to enumerate, so their hashes need a key. */
 export function computeKeyedHash({ sessionSecret }: Config, ...parts: string[]): string {

@@ -1,12 +1,12 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { PooledDatabase } from '../database/database';
-import type { ChangePublisher } from './change-publisher';
+import type { SessionTokenCodec } from './access/session-token';
+import type { PhotoStorage } from './adapter-interfaces/photo-storage';
+import type { PushSender } from './adapter-interfaces/push-sender';
+import type { SmsSender } from './adapter-interfaces/sms-sender';
+import type { ChangePublisher } from './changes/change-publisher';
 import type { Clock } from './clock';
-import type { Config } from './config';
-import type { PhotoStorage } from './photo-storage';
-import type { PushSender } from './push-sender';
-import type { SessionTokenCodec } from './session-token';
-import type { SmsSender } from './sms-sender';
+import type { Config } from './config/config';
 
 /** What an entry point passes to `buildServer`. */
 export interface ServerDependencies {

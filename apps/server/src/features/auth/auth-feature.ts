@@ -1,6 +1,6 @@
 import { authEndpoints } from '@potluck/contract/auth';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { authenticateSession } from '../../infrastructure/authentication';
+import { authenticateSession } from '../../infrastructure/access/authentication';
 import type { Feature } from '../../infrastructure/feature';
 import {
   clearSessionCookie,

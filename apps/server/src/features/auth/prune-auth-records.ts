@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { getSessionExpiryCutoff } from '../../infrastructure/authentication';
+import { getSessionExpiryCutoff } from '../../infrastructure/access/authentication';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 export async function pruneAuthRecords({ database, clock }: ServerContext): Promise<void> {

@@ -8,7 +8,8 @@ import {
   SIGN_IN_RESEND_INTERVAL_SECONDS,
 } from '@potluck/domain/limits';
 import dayjs from 'dayjs';
-import { isSmsRegionAllowed } from '../../infrastructure/config';
+import { SmsSendError } from '../../infrastructure/adapter-interfaces/sms-sender';
+import { isSmsRegionAllowed } from '../../infrastructure/config/config';
 import { computeKeyedHash } from '../../infrastructure/keyed-hash';
 import {
   consumeIpAddressLimits,
@@ -20,7 +21,6 @@ import {
 } from '../../infrastructure/rate-limit';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { SmsSendError } from '../../infrastructure/sms-sender';
 import { requireValidPhone } from './require-valid-phone';
 
 /** The code is sent during the request, so that a refusal reaches the user and no job holds it. */

@@ -1,5 +1,5 @@
 import type { Profile } from '@potluck/contract/profile';
-import type { AuthenticatedSession } from '../../infrastructure/authentication';
+import type { AuthenticatedSession } from '../../infrastructure/access/authentication';
 import { runTransaction } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { lockProfile } from '../profile/get-profile';

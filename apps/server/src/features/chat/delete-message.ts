@@ -2,8 +2,8 @@ import type { Versioned } from '@potluck/contract/endpoint';
 import { ApiError } from '@potluck/contract/errors';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database';
-import { requirePermission, type EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand } from '../../infrastructure/run-event-command';
+import { requirePermission, type EventCaller } from '../../infrastructure/access/event-access';
+import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 /**

@@ -4,13 +4,13 @@ import {
   type MessagePage,
 } from '@potluck/contract/chat';
 import { sql } from 'kysely';
-import { defineBatchedLookup } from '../../database/batched-lookup';
-import { getBlockerUserId } from '../../infrastructure/authentication';
+import { defineBatchedLookup } from '../../database/batching/batched-lookup';
+import { getBlockerUserId } from '../../infrastructure/access/authentication';
 import {
   createEventNotFoundError,
   requireEventAccess,
   type EventCaller,
-} from '../../infrastructure/event-access';
+} from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { selectMessages, serializeMessage } from './message-query';
 

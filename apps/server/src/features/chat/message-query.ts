@@ -3,7 +3,7 @@ import { buildParticipantAvatarUrl } from '@potluck/contract/photos';
 import { FORMER_MEMBER_NAME } from '@potluck/domain/participant';
 import type { InferResult } from 'kysely';
 import type { Database } from '../../database/database';
-import { formatInstantSql } from '../../database/format-instant';
+import { formatInstantSql } from '../../database/expressions/format-instant';
 
 export function selectMessages(database: Database) {
   return database

@@ -2,13 +2,16 @@ import type { SendMessageInput, SendMessageResponse } from '@potluck/contract/ch
 import { ApiError } from '@potluck/contract/errors';
 import { sql } from 'kysely';
 import pg from 'pg';
-import { defineBatchedLookup } from '../../database/batched-lookup';
-import { defineBatchedStatement } from '../../database/batched-statement';
+import { defineBatchedLookup } from '../../database/batching/batched-lookup';
+import { defineBatchedStatement } from '../../database/batching/batched-statement';
 import type { Tables } from '../../database/database';
-import type { EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
+import type { EventCaller } from '../../infrastructure/access/event-access';
+import {
+  runEventCommand,
+  type EventCommand,
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { notifyChatMessage } from '../notifications/notify-chat-message';
+import { notifyChatMessage } from '../notifications/queueing/notify-chat-message';
 
 const findMessage = defineBatchedLookup<
   { id: string },

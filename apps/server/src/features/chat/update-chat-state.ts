@@ -1,6 +1,6 @@
 import type { UpdateChatStateInput } from '@potluck/contract/chat';
 import { sql } from 'kysely';
-import { requireEventAccess, type EventCaller } from '../../infrastructure/event-access';
+import { requireEventAccess, type EventCaller } from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 /**

@@ -1,6 +1,6 @@
 import { eventDetailEndpoints } from '@potluck/contract/event-detail';
-import { omitCredential } from '../../infrastructure/authentication';
-import { requireEventAccess } from '../../infrastructure/event-access';
+import { omitCredential } from '../../infrastructure/access/authentication';
+import { requireEventAccess } from '../../infrastructure/access/event-access';
 import type { Feature } from '../../infrastructure/feature';
 import { defineRoute } from '../../infrastructure/http/define-route';
 import { getEventDetail } from './get-event-detail';

@@ -7,9 +7,9 @@ import type {
 import type { Item, ItemClaim } from '@potluck/contract/items';
 import { buildParticipantAvatarUrl } from '@potluck/contract/photos';
 import { sql } from 'kysely';
-import { defineBatchedLookup } from '../../database/batched-lookup';
-import { formatInstantSql } from '../../database/format-instant';
-import { defineJsonTuple, type JsonTuple } from '../../database/json-tuple';
+import { defineBatchedLookup } from '../../database/batching/batched-lookup';
+import { formatInstantSql } from '../../database/expressions/format-instant';
+import { defineJsonTuple, type JsonTuple } from '../../database/expressions/json-tuple';
 
 export interface SnapshotParticipant {
   publicFields: PublicParticipantFields;

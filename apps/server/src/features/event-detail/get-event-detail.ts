@@ -2,12 +2,12 @@ import type { EventDetail, Participant } from '@potluck/contract/event-detail';
 import { DIETARY_NEEDS, type DietaryNeedCounts } from '@potluck/domain/dietary-needs';
 import { isPermitted } from '@potluck/domain/permissions';
 import { sql } from 'kysely';
-import { defineActorLookup } from '../../infrastructure/actor-lookup';
+import { defineActorLookup } from '../../infrastructure/access/actor-lookup';
 import {
   createEventNotFoundError,
   getPermissionSubject,
   type EventCaller,
-} from '../../infrastructure/event-access';
+} from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildUnreadMessageCountSql } from '../chat/unread-message-count';
 import { EVENT_REVISION_SQL, type SnapshotParticipant } from './event-snapshot';

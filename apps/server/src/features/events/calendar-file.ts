@@ -1,7 +1,7 @@
 import { getCalendarEnd } from '@potluck/domain/event-links';
 import type { FastifyReply } from 'fastify';
 import { ICalCalendar, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
-import type { EventCaller } from '../../infrastructure/event-access';
+import type { EventCaller } from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getEventDetail } from '../event-detail/get-event-detail';
 

@@ -1,7 +1,7 @@
-import type { EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand } from '../../infrastructure/run-event-command';
+import type { EventCaller } from '../../infrastructure/access/event-access';
+import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { notifyEventCancelled } from '../notifications/notify';
+import { notifyEventCancelled } from '../notifications/queueing/notify-guests';
 
 export function cancelEvent(context: ServerContext, caller: EventCaller) {
   return runEventCommand(

@@ -1,6 +1,9 @@
 import type { ParticipantRow } from '../../database/tables/events';
-import { requireParticipant, type EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
+import { requireParticipant, type EventCaller } from '../../infrastructure/access/event-access';
+import {
+  runEventCommand,
+  type EventCommand,
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 export async function setConfirmedRevision(

@@ -1,11 +1,11 @@
 import type { CopyEventInput } from '@potluck/contract/events';
 import { sql } from 'kysely';
-import type { AuthenticatedSession } from '../../infrastructure/authentication';
-import { requireEventAccess } from '../../infrastructure/event-access';
-import type { EventCommand } from '../../infrastructure/run-event-command';
+import type { AuthenticatedSession } from '../../infrastructure/access/authentication';
+import { requireEventAccess } from '../../infrastructure/access/event-access';
+import type { EventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { insertInvitations } from '../invitations/insert-invitations';
-import { notifyInvited } from '../notifications/notify';
+import { notifyInvited } from '../notifications/queueing/notify-guests';
 import { createEvent } from './create-event';
 
 /** Creates an event with the items and chosen guests of another, without RSVPs or claims. */

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { EventRow } from '../../database/tables/events';
-import type { EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand } from '../../infrastructure/run-event-command';
+import type { EventCaller } from '../../infrastructure/access/event-access';
+import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { notifyEventsDeleted } from '../notifications/notify';
+import { notifyEventsDeleted } from '../notifications/queueing/notify-guests';
 
 /** Deletes `events`, which the transaction has locked, with all their rows and photo files. */
 export async function deleteLockedEvents(

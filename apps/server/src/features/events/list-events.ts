@@ -3,8 +3,8 @@ import { buildPhotoUrls } from '@potluck/contract/photos';
 import { DEFAULT_EVENT_DURATION_HOURS } from '@potluck/domain/event-phase';
 import { isPermitted } from '@potluck/domain/permissions';
 import { sql } from 'kysely';
-import { formatInstantSql } from '../../database/format-instant';
-import { getPermissionSubject } from '../../infrastructure/event-access';
+import { formatInstantSql } from '../../database/expressions/format-instant';
+import { getPermissionSubject } from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildUnreadMessageCountSql } from '../chat/unread-message-count';
 

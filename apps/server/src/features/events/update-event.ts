@@ -1,10 +1,10 @@
 import type { EventSchedule, UpdateEventInput } from '@potluck/contract/events';
 import { listScheduleDifferences } from '@potluck/domain/schedule-change';
 import type { EventRow } from '../../database/tables/events';
-import type { EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand } from '../../infrastructure/run-event-command';
+import type { EventCaller } from '../../infrastructure/access/event-access';
+import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { notifyEventChanged } from '../notifications/notify';
+import { notifyEventChanged } from '../notifications/queueing/notify-guests';
 import { setConfirmedRevision } from './confirm-schedule-change';
 import { requireValidSchedule } from './require-valid-schedule';
 

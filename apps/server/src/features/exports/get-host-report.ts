@@ -1,7 +1,7 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
 import type { Item, ItemClaim } from '@potluck/contract/items';
 import { groupItems } from '@potluck/domain/menu/item-groups';
-import { requirePermission, type EventCaller } from '../../infrastructure/event-access';
+import { requirePermission, type EventCaller } from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getEventDetail } from '../event-detail/get-event-detail';
 

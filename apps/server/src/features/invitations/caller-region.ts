@@ -1,6 +1,6 @@
 import { getPhoneRegion } from '@potluck/domain/phone-number';
 import type { Database } from '../../database/database';
-import type { EventCaller } from '../../infrastructure/event-access';
+import type { EventCaller } from '../../infrastructure/access/event-access';
 
 /** The region of the caller's own number, in which numbers without a country code are read. */
 export async function findCallerRegion(

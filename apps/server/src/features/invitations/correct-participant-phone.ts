@@ -1,12 +1,15 @@
 import { ApiError } from '@potluck/contract/errors';
 import type { CorrectPhoneInput } from '@potluck/contract/invitations';
 import type { ParticipantRow } from '../../database/tables/events';
-import { requireParticipant, type EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
+import { requireParticipant, type EventCaller } from '../../infrastructure/access/event-access';
+import {
+  runEventCommand,
+  type EventCommand,
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { findUserIdsByPhone } from '../auth/account-linking';
 import { requireValidPhone } from '../auth/require-valid-phone';
-import { notifyInvited } from '../notifications/notify';
+import { notifyInvited } from '../notifications/queueing/notify-guests';
 import { findCallerRegion } from './caller-region';
 import { insertInvitations } from './insert-invitations';
 import { markParticipantsRemoved } from './remove-participants';

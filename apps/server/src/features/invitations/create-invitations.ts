@@ -1,7 +1,7 @@
 import type { CreateInvitationsInput, InvitationResult } from '@potluck/contract/invitations';
 import { normalizePhoneNumber, type PhoneNumberResult } from '@potluck/domain/phone-number';
-import type { EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand } from '../../infrastructure/run-event-command';
+import type { EventCaller } from '../../infrastructure/access/event-access';
+import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { findCallerRegion } from './caller-region';
 import { insertInvitations } from './insert-invitations';

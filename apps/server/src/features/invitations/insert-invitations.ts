@@ -5,10 +5,10 @@ import { truncateName } from '@potluck/domain/guest-list/guest-name';
 import { MAX_PARTICIPANTS_PER_EVENT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { DEFAULT_GUEST_NAME } from '@potluck/domain/participant';
 import { sql } from 'kysely';
-import { generatePersonalLinkTokens } from '../../infrastructure/link-token';
-import type { EventCommand } from '../../infrastructure/run-event-command';
+import { generatePersonalLinkTokens } from '../../infrastructure/access/link-token';
+import type { EventCommand } from '../../infrastructure/event-command/run-event-command';
 import { findUserIdsByPhone } from '../auth/account-linking';
-import { notifyInvited } from '../notifications/notify';
+import { notifyInvited } from '../notifications/queueing/notify-guests';
 
 export interface NormalizedInvitee {
   /** E.164, or `null` for a guest added by name alone. */

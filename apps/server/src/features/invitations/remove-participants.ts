@@ -5,12 +5,12 @@ import {
   requireParticipant,
   requirePermission,
   type EventCaller,
-} from '../../infrastructure/event-access';
+} from '../../infrastructure/access/event-access';
 import {
   runEventCommand,
   type EventCommand,
   type EventCommandOptions,
-} from '../../infrastructure/run-event-command';
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 const REMOVAL_OPTIONS: EventCommandOptions = {

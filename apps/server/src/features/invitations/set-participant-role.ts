@@ -1,7 +1,10 @@
 import { ApiError } from '@potluck/contract/errors';
 import type { ParticipantRole } from '@potluck/domain/participant';
-import { requireParticipant, type EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
+import { requireParticipant, type EventCaller } from '../../infrastructure/access/event-access';
+import {
+  runEventCommand,
+  type EventCommand,
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 async function updateRole(

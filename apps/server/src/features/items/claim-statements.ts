@@ -1,7 +1,7 @@
 import type { ItemClaim } from '@potluck/contract/items';
 import { sql, type Selectable } from 'kysely';
-import { defineBatchedLookup } from '../../database/batched-lookup';
-import { defineBatchedStatement } from '../../database/batched-statement';
+import { defineBatchedLookup } from '../../database/batching/batched-lookup';
+import { defineBatchedStatement } from '../../database/batching/batched-statement';
 import type { Tables } from '../../database/database';
 import { CLAIMED_QUANTITY_SQL } from './claimed-quantity';
 

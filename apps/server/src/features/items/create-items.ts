@@ -2,8 +2,11 @@ import { ApiError } from '@potluck/contract/errors';
 import type { CreateItemInput } from '@potluck/contract/items';
 import { MAX_ITEMS_PER_EVENT } from '@potluck/domain/limits';
 import { sql } from 'kysely';
-import type { EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
+import type { EventCaller } from '../../infrastructure/access/event-access';
+import {
+  runEventCommand,
+  type EventCommand,
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { createClaimExceedsRemainingError } from './item-errors';
 

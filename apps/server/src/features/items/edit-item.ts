@@ -1,12 +1,12 @@
 import { ApiError } from '@potluck/contract/errors';
 import type { UpdateItemInput } from '@potluck/contract/items';
 import { isPermitted } from '@potluck/domain/permissions';
-import { requirePermission, type EventCaller } from '../../infrastructure/event-access';
+import { requirePermission, type EventCaller } from '../../infrastructure/access/event-access';
 import {
   runEventCommand,
   type EventCommand,
   type EventCommandOptions,
-} from '../../infrastructure/run-event-command';
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { CLAIMED_QUANTITY_SQL } from './claimed-quantity';
 import { createItemNotFoundError, requireQuantityCoversClaims } from './item-errors';

@@ -1,7 +1,7 @@
 import type { ResizeItemsInput } from '@potluck/contract/items';
 import { sql } from 'kysely';
-import type { EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand } from '../../infrastructure/run-event-command';
+import type { EventCaller } from '../../infrastructure/access/event-access';
+import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { CLAIMED_QUANTITY_SQL } from './claimed-quantity';
 import { createItemNotFoundError, requireQuantityCoversClaims } from './item-errors';

@@ -1,9 +1,12 @@
 import { LINK_TOKEN_PATTERN } from '@potluck/contract/fields';
 import { buildGroupLinkUrl, type EventPreview } from '@potluck/contract/links';
 import { FORMER_MEMBER_NAME } from '@potluck/domain/participant';
-import { requireEventAccess, type EventCaller } from '../../infrastructure/event-access';
-import { generateLinkToken } from '../../infrastructure/link-token';
-import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
+import { requireEventAccess, type EventCaller } from '../../infrastructure/access/event-access';
+import { generateLinkToken } from '../../infrastructure/access/link-token';
+import {
+  runEventCommand,
+  type EventCommand,
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { createLinkNotFoundError } from './link-errors';
 

@@ -3,11 +3,11 @@ import type { JoinWithAccountInput, JoinWithNameInput } from '@potluck/contract/
 import { GROUP_LINK_VISITOR } from '@potluck/domain/group-link';
 import { DEFAULT_GUEST_NAME, type RsvpChoice } from '@potluck/domain/participant';
 import type { EventRow } from '../../database/tables/events';
-import type { AuthenticatedSession } from '../../infrastructure/authentication';
-import { requirePermission } from '../../infrastructure/event-access';
-import { generatePersonalLinkTokens } from '../../infrastructure/link-token';
-import { consumeIpAddressLimits } from '../../infrastructure/rate-limit';
+import type { AuthenticatedSession } from '../../infrastructure/access/authentication';
+import { requirePermission } from '../../infrastructure/access/event-access';
+import { generatePersonalLinkTokens } from '../../infrastructure/access/link-token';
 import { copyProfileToParticipant } from '../../infrastructure/event-command/copy-profile';
+import { consumeIpAddressLimits } from '../../infrastructure/rate-limit';
 import {
   lockEvents,
   runTransaction,
@@ -15,7 +15,7 @@ import {
 } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { requireParticipantCapacity } from '../invitations/insert-invitations';
-import { notifyRsvpReceived } from '../notifications/notify-rsvp-received';
+import { notifyRsvpReceived } from '../notifications/queueing/notify-rsvp-received';
 import { lockProfile } from '../profile/get-profile';
 import { setRsvp } from '../rsvp/set-rsvp';
 import { findAccountParticipant, isAccountParticipant } from './account-participant';

@@ -3,9 +3,12 @@ import type { LinkableParticipant } from '@potluck/contract/links';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { ParticipantRow } from '../../database/tables/events';
-import type { AuthenticatedSession } from '../../infrastructure/authentication';
+import type { AuthenticatedSession } from '../../infrastructure/access/authentication';
 import { copyProfileToParticipant } from '../../infrastructure/event-command/copy-profile';
-import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
+import {
+  runEventCommand,
+  type EventCommand,
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { markParticipantsRemoved } from '../invitations/remove-participants';
 import { lockProfile } from '../profile/get-profile';

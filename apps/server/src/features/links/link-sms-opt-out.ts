@@ -1,9 +1,9 @@
 import { ApiError } from '@potluck/contract/errors';
 import { sql } from 'kysely';
-import { defineBatchedLookup } from '../../database/batched-lookup';
-import type { AuthenticatedLink } from '../../infrastructure/authentication';
+import { defineBatchedLookup } from '../../database/batching/batched-lookup';
+import type { AuthenticatedLink } from '../../infrastructure/access/authentication';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { setSmsOptOut } from '../notifications/sms-opt-out';
+import { setSmsOptOut } from '../notifications/sms/sms-opt-out';
 
 const findRecipientByToken = defineBatchedLookup<
   { token: string },

@@ -1,5 +1,5 @@
 import { linkEndpoints } from '@potluck/contract/links';
-import { omitCredential } from '../../infrastructure/authentication';
+import { omitCredential } from '../../infrastructure/access/authentication';
 import type { Feature } from '../../infrastructure/feature';
 import { setLinkCookie } from '../../infrastructure/http/credential-cookies';
 import { defineRoute } from '../../infrastructure/http/define-route';

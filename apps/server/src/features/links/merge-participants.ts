@@ -3,7 +3,7 @@ import { mergeParty } from '@potluck/domain/party';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database';
 import type { ParticipantRow } from '../../database/tables/events';
-import type { EventCommand } from '../../infrastructure/run-event-command';
+import type { EventCommand } from '../../infrastructure/event-command/run-event-command';
 
 /** The later RSVP wins. A party size or dietary need that only the earlier row states is kept. */
 function mergeParticipantFields(source: ParticipantRow, target: ParticipantRow) {

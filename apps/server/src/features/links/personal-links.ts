@@ -1,15 +1,18 @@
 import { buildPersonalLinkUrl } from '@potluck/contract/links';
-import { authenticateLink, type AuthenticatedLink } from '../../infrastructure/authentication';
+import type { Database } from '../../database/database';
+import {
+  authenticateLink,
+  type AuthenticatedLink,
+} from '../../infrastructure/access/authentication';
 import {
   requireEventAccess,
   requireParticipant,
   requirePermission,
   type EventAccess,
   type EventCaller,
-} from '../../infrastructure/event-access';
-import type { Database } from '../../database/database';
-import { generatePersonalLinkTokens } from '../../infrastructure/link-token';
-import { runEventCommand } from '../../infrastructure/run-event-command';
+} from '../../infrastructure/access/event-access';
+import { generatePersonalLinkTokens } from '../../infrastructure/access/link-token';
+import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { createLinkNotFoundError } from './link-errors';
 

@@ -1,6 +1,6 @@
 import { LINK_TOKEN_PATTERN } from '@potluck/contract/fields';
 import type { FastifyRequest } from 'fastify';
-import type { AuthenticatedSession } from '../../infrastructure/authentication';
+import type { AuthenticatedSession } from '../../infrastructure/access/authentication';
 import { readAllLinkCookies } from '../../infrastructure/http/credential-cookies';
 import { findRequestPrincipal } from '../../infrastructure/http/request-principal';
 import type { ServerContext } from '../../infrastructure/server-context';

@@ -1,8 +1,8 @@
 import { ApiError } from '@potluck/contract/errors';
 import type { Block } from '@potluck/contract/moderation';
 import { FORMER_MEMBER_NAME } from '@potluck/domain/participant';
-import { formatInstantSql } from '../../database/format-instant';
-import type { AuthenticatedSession } from '../../infrastructure/authentication';
+import { formatInstantSql } from '../../database/expressions/format-instant';
+import type { AuthenticatedSession } from '../../infrastructure/access/authentication';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { runModerationCommand } from './run-moderation-command';

@@ -2,7 +2,7 @@ import { moderationEndpoints } from '@potluck/contract/moderation';
 import type { Feature } from '../../infrastructure/feature';
 import { defineRoute } from '../../infrastructure/http/define-route';
 import { blockParticipant, deleteBlock, listBlocks } from './blocks';
-import { createReport } from './create-report';
+import { createReport } from './reports/create-report';
 
 export const moderationFeature: Feature = {
   routes: [

@@ -9,7 +9,7 @@ import {
 import { uploadTestPhoto } from '../../../testing/test-images';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
-import { parseOperatorCommand } from './operator-commands';
+import { parseOperatorCommand } from './reports/operator-commands';
 
 const server = await createTestServer();
 

@@ -1,6 +1,6 @@
 import type { EventAction } from '@potluck/domain/permissions';
 import type { ParticipantRow } from '../../database/tables/events';
-import { requireEventAccess, type EventCaller } from '../../infrastructure/event-access';
+import { requireEventAccess, type EventCaller } from '../../infrastructure/access/event-access';
 import {
   lockEvents,
   runTransaction,

@@ -1,7 +1,7 @@
 import { NOTIFICATION_PAGE_SIZE, type Notification } from '@potluck/contract/notifications';
 import type { NotificationContent } from '@potluck/domain/notification';
 import { sql } from 'kysely';
-import { formatInstantSql } from '../../database/format-instant';
+import { formatInstantSql } from '../../database/expressions/format-instant';
 import type { ServerContext } from '../../infrastructure/server-context';
 import {
   IS_BLOCKED_SQL,

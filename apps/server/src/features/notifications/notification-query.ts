@@ -1,6 +1,6 @@
 import type { NotificationContent } from '@potluck/domain/notification';
 import { sql } from 'kysely';
-import { formatInstantSql } from '../../database/format-instant';
+import { formatInstantSql } from '../../database/expressions/format-instant';
 
 /**
  * Joins to `notification` its `recipient`, its `actor` and its `event`. For a deleted event the

@@ -2,14 +2,14 @@ import { notificationEndpoints } from '@potluck/contract/notifications';
 import type { Feature } from '../../infrastructure/feature';
 import { defineRoute } from '../../infrastructure/http/define-route';
 import { SECONDS_PER_HOUR } from '../../infrastructure/rate-limit';
-import { chatBurstWorker } from './chat-burst-worker';
-import { checkPushReceipts } from './delivery/push-receipts';
-import { pushWorker } from './delivery/push-worker';
-import { registerSmsCallbackRoute } from './delivery/sms-callback-route';
-import { smsWorker } from './delivery/sms-worker';
 import { listNotifications, markNotificationsRead } from './list-notifications';
-import { pruneNotifications } from './prune-records';
-import { registerPushDevice, unregisterPushDevice } from './push-devices';
+import { pruneNotifications } from './prune-notifications';
+import { registerPushDevice, unregisterPushDevice } from './push/push-devices';
+import { checkPushReceipts } from './push/push-receipts';
+import { pushWorker } from './push/push-worker';
+import { chatBurstWorker } from './queueing/chat-burst-worker';
+import { registerSmsCallbackRoute } from './sms/sms-callback-route';
+import { smsWorker } from './sms/sms-worker';
 
 export const notificationsFeature: Feature = {
   routes: [

@@ -3,13 +3,13 @@ import {
   requireEventAccess,
   requirePermission,
   type EventCaller,
-} from '../../infrastructure/event-access';
+} from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { runAccountTransaction } from '../profile/run-account-transaction';
 import { applyVisibleChanges } from '../profile/update-profile';
 import type { UploadReceiver } from './images/receive-upload';
 import { renderAvatar } from './images/render-images';
-import { requireImage, retainImage, writeImage } from './stored-images';
+import { requireImage, retainImage, writeImage } from './images/stored-images';
 
 /** A database trigger passes the previous avatar to `deleteUnreferencedImages`. */
 export async function uploadAvatar(

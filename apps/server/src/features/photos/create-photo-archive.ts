@@ -1,11 +1,11 @@
 import type { Readable } from 'node:stream';
 import { buildFileName } from '@potluck/domain/file-name';
 import { FORMER_MEMBER_NAME } from '@potluck/domain/participant';
-import { requireEventAccess, type EventCaller } from '../../infrastructure/event-access';
+import { requireEventAccess, type EventCaller } from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { createZipStream } from './create-zip-stream';
+import { readImage } from './images/stored-images';
 import { selectVisiblePhotos } from './photo-query';
-import { readImage } from './stored-images';
 
 /** Entries are named by position and uploader, such as `007 Noor.jpg`, so no two collide. */
 export async function createPhotoArchive(

@@ -1,11 +1,15 @@
 import type { Versioned } from '@potluck/contract/endpoint';
 import { ApiError } from '@potluck/contract/errors';
-import { requirePermission, type EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand } from '../../infrastructure/run-event-command';
+import { requirePermission, type EventCaller } from '../../infrastructure/access/event-access';
+import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 /** A database trigger passes the files to `deleteUnreferencedImages`. */
-export function deletePhoto(context: ServerContext, caller: EventCaller, photoId: string): Promise<Versioned> {
+export function deletePhoto(
+  context: ServerContext,
+  caller: EventCaller,
+  photoId: string,
+): Promise<Versioned> {
   return runEventCommand(
     context,
     caller,

@@ -2,9 +2,9 @@ import { buildPhotoUrls, type Photo } from '@potluck/contract/photos';
 import { FORMER_MEMBER_NAME } from '@potluck/domain/participant';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { formatInstantSql } from '../../database/format-instant';
-import { getBlockerUserId } from '../../infrastructure/authentication';
-import type { EventCaller } from '../../infrastructure/event-access';
+import { formatInstantSql } from '../../database/expressions/format-instant';
+import { getBlockerUserId } from '../../infrastructure/access/authentication';
+import type { EventCaller } from '../../infrastructure/access/event-access';
 
 export const PHOTO_COLUMNS = [
   'photo.id',

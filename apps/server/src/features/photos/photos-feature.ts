@@ -6,7 +6,7 @@ import { updateProfile } from '../profile/update-profile';
 import { readOwnAvatar, readParticipantAvatar, uploadAvatar } from './avatars';
 import { createPhotoArchive } from './create-photo-archive';
 import { deletePhoto } from './delete-photo';
-import { deleteUnreferencedImages } from './delete-unreferenced-images';
+import { deleteUnreferencedImages } from './images/delete-unreferenced-images';
 import { createUploadReceiver } from './images/receive-upload';
 import { omitCachedPhotos } from './omit-cached-photos';
 import { listPhotos, readPhotoFile } from './read-photos';

@@ -1,11 +1,11 @@
 import type { ListPhotosInput, PhotoList } from '@potluck/contract/photos';
 import { MAX_PHOTOS_PER_EVENT } from '@potluck/domain/limits';
 import { sql } from 'kysely';
-import { defineBatchedLookup } from '../../database/batched-lookup';
-import { requireEventAccess, type EventCaller } from '../../infrastructure/event-access';
+import { defineBatchedLookup } from '../../database/batching/batched-lookup';
+import { requireEventAccess, type EventCaller } from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { requireImage, type ImageLocation, type ImageVariant } from './images/stored-images';
 import { selectVisiblePhotos, serializePhoto } from './photo-query';
-import { requireImage, type ImageLocation, type ImageVariant } from './stored-images';
 
 /** Returns photos newest first; without `pageSize`, the whole album. */
 export async function listPhotos(

@@ -4,14 +4,14 @@ import type { Photo } from '@potluck/contract/photos';
 import { MAX_PHOTOS_PER_EVENT } from '@potluck/domain/limits';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { requireEventAccess, type EventCaller } from '../../infrastructure/event-access';
+import { requireEventAccess, type EventCaller } from '../../infrastructure/access/event-access';
 import { findFirstResponse } from '../../infrastructure/event-command/find-first-response';
-import { runEventCommand } from '../../infrastructure/run-event-command';
+import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { UploadedFile, UploadReceiver } from './images/receive-upload';
 import { renderPhoto } from './images/render-images';
+import { retainImage, writeImage } from './images/stored-images';
 import { PHOTO_COLUMNS, serializePhoto } from './photo-query';
-import { retainImage, writeImage } from './stored-images';
 
 /** Returns the album's photo with `contentHash`. Without one, a full album is an error. */
 async function findDuplicateOrRequireCapacity(

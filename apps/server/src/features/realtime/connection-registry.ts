@@ -1,6 +1,6 @@
 import type { Socket } from 'node:net';
 import type { WebSocket } from '@fastify/websocket';
-import type { AuthenticatedPrincipal } from '../../infrastructure/authentication';
+import type { AuthenticatedPrincipal } from '../../infrastructure/access/authentication';
 
 export interface Connection {
   socket: WebSocket;

@@ -1,4 +1,4 @@
-import type { Change } from '../../infrastructure/change-publisher';
+import type { Change } from '../../infrastructure/changes/change-publisher';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { ConnectionRegistry } from './connection-registry';
 import { deliverEventChanges, sendEventChangedFrame } from './deliver-event-changes';

@@ -2,10 +2,13 @@ import { getLocalDate } from '@potluck/domain/event-time';
 import { isEventReminderDue } from '@potluck/domain/reminders';
 import dayjs from 'dayjs';
 import { sql } from 'kysely';
+import { setBackgroundLockTimeout } from '../../database/lock-timeout';
 import { runTransaction } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { setBackgroundLockTimeout } from '../notifications/lock-timeout';
-import { INITIAL_CHANNEL_SQL, IS_REACHABLE_SQL } from '../notifications/queue-guest-notifications';
+import {
+  INITIAL_CHANNEL_SQL,
+  IS_REACHABLE_SQL,
+} from '../notifications/queueing/queue-guest-notifications';
 
 const LOOKAHEAD_HOURS = 48;
 /** A guest who has only just accepted gets time to claim, so that the reminder names the claims. */

@@ -7,7 +7,7 @@ import {
   registerTestDevice,
 } from '../../../testing/test-notifications';
 import { createTestServer, TEST_START_TIME } from '../../../testing/test-server';
-import { setSmsOptOut } from '../notifications/sms-opt-out';
+import { setSmsOptOut } from '../notifications/sms/sms-opt-out';
 
 const server = await createTestServer();
 

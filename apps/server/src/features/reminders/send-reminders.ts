@@ -2,13 +2,16 @@ import { ApiError } from '@potluck/contract/errors';
 import { MAX_REMINDERS_PER_PARTICIPANT, REMINDER_INTERVAL_HOURS } from '@potluck/domain/limits';
 import { getReminderDenial, type ReminderDenial } from '@potluck/domain/reminders';
 import { sql } from 'kysely';
-import { requireParticipant, type EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
+import { requireParticipant, type EventCaller } from '../../infrastructure/access/event-access';
+import {
+  runEventCommand,
+  type EventCommand,
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import {
   IS_REACHABLE_SQL,
   queueGuestNotifications,
-} from '../notifications/queue-guest-notifications';
+} from '../notifications/queueing/queue-guest-notifications';
 
 async function listPendingGuests(command: EventCommand, participantId?: string) {
   const query = command.transaction

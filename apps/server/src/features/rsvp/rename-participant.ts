@@ -1,6 +1,6 @@
 import { ApiError } from '@potluck/contract/errors';
-import { requireParticipant, type EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand } from '../../infrastructure/run-event-command';
+import { requireParticipant, type EventCaller } from '../../infrastructure/access/event-access';
+import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 export function renameParticipant(

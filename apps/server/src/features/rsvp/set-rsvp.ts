@@ -6,12 +6,15 @@ import type { RsvpChoice } from '@potluck/domain/participant';
 import { mergeParty, type Party } from '@potluck/domain/party';
 import type { EventAction } from '@potluck/domain/permissions';
 import { sql } from 'kysely';
-import { defineBatchedStatement } from '../../database/batched-statement';
+import { defineBatchedStatement } from '../../database/batching/batched-statement';
 import type { ParticipantRow } from '../../database/tables/events';
-import { requireParticipant, type EventCaller } from '../../infrastructure/event-access';
-import { runEventCommand, type EventCommand } from '../../infrastructure/run-event-command';
+import { requireParticipant, type EventCaller } from '../../infrastructure/access/event-access';
+import {
+  runEventCommand,
+  type EventCommand,
+} from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { notifyRsvpReceived } from '../notifications/notify-rsvp-received';
+import { notifyRsvpReceived } from '../notifications/queueing/notify-rsvp-received';
 
 function selectRsvpAction(
   { principal }: EventCaller,

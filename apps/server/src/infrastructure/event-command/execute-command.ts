@@ -2,7 +2,7 @@ import type { ResourceType } from '@potluck/contract/socket';
 import type { EventAction } from '@potluck/domain/permissions';
 import { getPrincipalKey } from '@potluck/domain/principal';
 import { sql } from 'kysely';
-import { defineBatchedStatement } from '../../database/batched-statement';
+import { defineBatchedStatement } from '../../database/batching/batched-statement';
 import type { Tables } from '../../database/database';
 import type { EventRow, ParticipantRow } from '../../database/tables/events';
 import {
@@ -11,7 +11,7 @@ import {
   requirePermission,
   type EventAccess,
   type EventCaller,
-} from '../event-access';
+} from '../access/event-access';
 import type { TransactionScope } from '../run-transaction';
 import { copyProfileToParticipant } from './copy-profile';
 import type { LockedState } from './lock-command-events';

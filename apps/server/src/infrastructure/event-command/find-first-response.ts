@@ -1,7 +1,7 @@
 import { getPrincipalKey } from '@potluck/domain/principal';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import type { EventCaller } from '../event-access';
+import type { EventCaller } from '../access/event-access';
 
 /** Returns the response of a used idempotency key, for an operation that works before its command. */
 export async function findFirstResponse<Response>(

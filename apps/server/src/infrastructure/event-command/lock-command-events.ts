@@ -1,10 +1,10 @@
 import { getPrincipalKey } from '@potluck/domain/principal';
 import { sql } from 'kysely';
-import { defineBatchedStatement } from '../../database/batched-statement';
+import { defineBatchedStatement } from '../../database/batching/batched-statement';
 import type { Transaction } from '../../database/database';
 import type { EventRow, ParticipantRow } from '../../database/tables/events';
-import { ACTOR_KEY_TYPES, ACTOR_SQL, getActorKey, type ActorKey } from '../actor-lookup';
-import type { EventCaller } from '../event-access';
+import { ACTOR_KEY_TYPES, ACTOR_SQL, getActorKey, type ActorKey } from '../access/actor-lookup';
+import type { EventCaller } from '../access/event-access';
 
 export interface LockedState {
   event: EventRow;

@@ -2,7 +2,7 @@ import { ApiError, type ErrorResponse } from '@potluck/contract/errors';
 import { getPrincipalKey } from '@potluck/domain/principal';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import type { EventCaller } from '../event-access';
+import type { EventCaller } from '../access/event-access';
 
 /** Returns the stored result of a command, or throws its stored refusal. */
 export function replayFirstResponse(firstResponse: { refusal?: ErrorResponse }): object {

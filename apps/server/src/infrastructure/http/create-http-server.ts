@@ -14,7 +14,7 @@ import Fastify, {
 } from 'fastify';
 import helmet from 'helmet';
 import pino from 'pino';
-import type { Config } from '../config';
+import type { Config } from '../config/config';
 import { closeUnupgradedConnection } from './close-unupgraded-connection';
 import { drainConnectionsOnClose } from './drain-connections';
 import { sendErrorResponse } from './error-handler';

@@ -1,7 +1,7 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { AuthenticatedLink } from '../authentication';
-import type { Config } from '../config';
+import type { AuthenticatedLink } from '../access/authentication';
+import type { Config } from '../config/config';
 import { SECONDS_PER_DAY } from '../rate-limit';
 
 export const SESSION_COOKIE_NAME = 'potluck_session';

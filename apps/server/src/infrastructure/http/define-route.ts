@@ -1,7 +1,7 @@
 import type { BodyOf, Endpoint, ParamsOf, QueryOf, ResponseOf } from '@potluck/contract/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { AuthenticatedSession } from '../authentication';
-import type { EventCaller } from '../event-access';
+import type { AuthenticatedSession } from '../access/authentication';
+import type { EventCaller } from '../access/event-access';
 import type { ServerContext } from '../server-context';
 
 export interface CallerFields {

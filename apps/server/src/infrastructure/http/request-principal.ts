@@ -4,9 +4,9 @@ import {
   authenticateLink,
   authenticateSession,
   type AuthenticatedPrincipal,
-} from '../authentication';
-import type { Config } from '../config';
-import { findActor } from '../event-access';
+} from '../access/authentication';
+import { findActor } from '../access/event-access';
+import type { Config } from '../config/config';
 import type { ServerContext } from '../server-context';
 import { readLinkCookie, readSessionCookie } from './credential-cookies';
 

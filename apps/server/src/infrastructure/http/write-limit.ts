@@ -1,7 +1,7 @@
 import fastifyRateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { AuthenticatedPrincipal } from '../authentication';
-import type { Config } from '../config';
+import type { AuthenticatedPrincipal } from '../access/authentication';
+import type { Config } from '../config/config';
 import { createRateLimitError } from '../rate-limit';
 
 declare module 'fastify' {

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { Config } from '../../infrastructure/config';
+import type { Config } from '../../infrastructure/config/config';
 
 /** Serves the files by which iOS and Android open links in the installed app. */
 export function registerAssociationRoutes(app: FastifyInstance, { appLinks }: Config): void {

@@ -11,10 +11,10 @@ import { setItemClaim } from '../../features/items/set-item-claim';
 import { setSmsOptOutByLink } from '../../features/links/link-sms-opt-out';
 import { renameParticipant } from '../../features/rsvp/rename-participant';
 import { setRsvp } from '../../features/rsvp/set-rsvp';
-import type { AuthenticatedLink } from '../../infrastructure/authentication';
+import type { AuthenticatedLink } from '../../infrastructure/access/authentication';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { parseNumberField, type FormFields } from '../link-page/form-submission';
-import { parseDishTagFields } from './dish-tag-fields';
+import { parseDishTagFields } from './items/dish-tag-fields';
 
 export const FORM_NAMES = [
   'rsvp',

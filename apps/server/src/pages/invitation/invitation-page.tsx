@@ -6,7 +6,7 @@ import { GuestForms } from './guest-forms';
 import { InvitationFooter } from './invitation-footer';
 import { InvitationHeading } from './invitation-heading';
 import { isInlineFailure, type ViewProps } from './invitation-view';
-import { ItemSections } from './item-sections';
+import { ItemSections } from './items/item-sections';
 import { RsvpCard } from './rsvp-card';
 import { ScheduleChangeNotice } from './schedule-change-notice';
 

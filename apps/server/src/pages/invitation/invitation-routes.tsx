@@ -2,7 +2,7 @@ import { buildPersonalLinkUrl } from '@potluck/contract/links';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { sendCalendarFile } from '../../features/events/calendar-file';
 import { requirePersonalLink } from '../../features/links/personal-links';
-import type { AuthenticatedLink } from '../../infrastructure/authentication';
+import type { AuthenticatedLink } from '../../infrastructure/access/authentication';
 import { setLinkCookie } from '../../infrastructure/http/credential-cookies';
 import { consumeWriteLimit } from '../../infrastructure/http/write-limit';
 import type { ServerContext } from '../../infrastructure/server-context';

@@ -7,7 +7,7 @@ import type { FastifyRequest } from 'fastify';
 import { getEventDetail } from '../../features/event-detail/get-event-detail';
 import { createLinkNotFoundError } from '../../features/links/link-errors';
 import { findSmsRecipient } from '../../features/links/link-sms-opt-out';
-import type { AuthenticatedLink } from '../../infrastructure/authentication';
+import type { AuthenticatedLink } from '../../infrastructure/access/authentication';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { FormFailure, FormFields } from '../link-page/form-submission';
 import type { LinkPageView } from '../link-page/send-link-page';

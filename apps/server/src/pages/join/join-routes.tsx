@@ -10,7 +10,7 @@ import { isAccountParticipant } from '../../features/links/account-participant';
 import { requireEventPreview } from '../../features/links/group-link';
 import { joinEventWithAccount, joinEventWithName } from '../../features/links/join-event';
 import { findRequestSession } from '../../features/links/request-credentials';
-import { authenticateLink } from '../../infrastructure/authentication';
+import { authenticateLink } from '../../infrastructure/access/authentication';
 import { readLinkCookie, setLinkCookie } from '../../infrastructure/http/credential-cookies';
 import { requireAllowedOrigin } from '../../infrastructure/http/request-principal';
 import type { ServerContext } from '../../infrastructure/server-context';

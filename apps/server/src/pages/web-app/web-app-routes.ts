@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import { API_PREFIX } from '@potluck/contract/endpoint';
 import type { FastifyInstance } from 'fastify';
-import type { Config } from '../../infrastructure/config';
+import type { Config } from '../../infrastructure/config/config';
 
 // Expo puts a content hash in the name of every file under these directories.
 const IMMUTABLE_PATH_PATTERN = /^\/(_expo\/static|assets)\//;

@@ -3,12 +3,12 @@ import type { DeliveryChannel } from '../../../database/tables/notifications';
 import type { QueueWorker } from '../../../infrastructure/job-runner';
 import type { ServerContext } from '../../../infrastructure/server-context';
 import {
-  claimDeliveries,
+  leaseDeliveries,
   extendLeases,
   getUnsentOutcome,
   LEASE_SECONDS,
   type Delivery,
-} from './claim-deliveries';
+} from './lease-deliveries';
 import { recordResults, type AttemptResult } from './record-results';
 
 /** A delivery that is still failing at this age fails for good. */
@@ -30,7 +30,7 @@ async function processDeliveryBatch(
   context: ServerContext,
   { channel, batchSize, sendDeliveries }: DeliveryWorkerOptions,
 ): Promise<number> {
-  const deliveries = await claimDeliveries(context, channel, batchSize);
+  const deliveries = await leaseDeliveries(context, channel, batchSize);
   if (deliveries.length === 0) return 0;
 
   const now = context.clock.getNow();

@@ -12,13 +12,13 @@ import {
   registerTestDevice,
 } from '../../../../testing/test-notifications';
 import { createTestServer } from '../../../../testing/test-server';
-import { MAX_PUSH_DEVICES_PER_USER } from '../push-devices';
-import { claimDeliveries, extendLeases, LEASE_SECONDS } from './claim-deliveries';
+import { MAX_PUSH_DEVICES_PER_USER } from '../push/push-devices';
+import { RECEIPT_DELAY_MINUTES } from '../push/push-receipts';
+import { pushWorker, SMS_FALLBACK_DELAY_MINUTES } from '../push/push-worker';
+import { smsWorker } from '../sms/sms-worker';
 import { DELIVERY_TIMEOUT_HOURS } from './delivery-worker';
-import { RECEIPT_DELAY_MINUTES } from './push-receipts';
-import { pushWorker, SMS_FALLBACK_DELAY_MINUTES } from './push-worker';
+import { leaseDeliveries, extendLeases, LEASE_SECONDS } from './lease-deliveries';
 import { MAX_RETRY_DELAY_SECONDS } from './record-results';
-import { smsWorker } from './sms-worker';
 
 const server = await createTestServer({ environment: { SMS_ALLOWED_REGIONS: 'US' } });
 const { smsSender, pushSender } = server;
@@ -203,7 +203,7 @@ describe('several processes', () => {
 
   test('a delivery is taken over only after its process has stopped renewing the lease', async () => {
     const guest = await addLinkGuest(server, await createTestEvent(server));
-    const deliveries = await claimDeliveries(server.context, 'sms', 100);
+    const deliveries = await leaseDeliveries(server.context, 'sms', 100);
     await deliverAfter({ seconds: LEASE_SECONDS - 1 });
     await extendLeases(server.context, deliveries);
     await deliverAfter({ seconds: LEASE_SECONDS - 1 });

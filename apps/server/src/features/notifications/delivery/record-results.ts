@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { sql } from 'kysely';
+import { setBackgroundLockTimeout } from '../../../database/lock-timeout';
 import type { DeliveryOutcome } from '../../../database/tables/notifications';
 import {
   lockEvents,
@@ -7,9 +8,8 @@ import {
   type TransactionScope,
 } from '../../../infrastructure/run-transaction';
 import type { ServerContext } from '../../../infrastructure/server-context';
-import { setBackgroundLockTimeout } from '../lock-timeout';
-import type { Delivery } from './claim-deliveries';
 import { refreshDeliveryStatuses } from './delivery-status';
+import type { Delivery } from './lease-deliveries';
 
 /** Delivery resumes within this long after a provider recovers. */
 export const MAX_RETRY_DELAY_SECONDS = 30;

@@ -1,0 +1,118 @@
+import { getEventPhase } from '@potluck/domain/event-phase';
+import { countCalendarDays } from '@potluck/domain/event-time';
+import type { NotificationContent } from '@potluck/domain/notification';
+import dayjs from 'dayjs';
+import { sql } from 'kysely';
+import type {
+  DeliveryChannel,
+  DeliveryOutcome,
+  SmsQuota,
+} from '../../../database/tables/notifications';
+import type { ServerContext } from '../../../infrastructure/server-context';
+import {
+  IS_BLOCKED_SQL,
+  IS_MESSAGE_READ_SQL,
+  IS_WITHDRAWN_SQL,
+  NOTIFICATION_CONTENT_SQL,
+  NOTIFICATION_JOINS_SQL,
+} from '../notification-query';
+
+/** Another process takes over the deliveries of a killed one after this long. */
+export const LEASE_SECONDS = 20;
+
+/** A leased notification, with its recipient's state at the time of this attempt. */
+export interface Delivery {
+  id: string;
+  eventId: string;
+  isEventDeleted: boolean;
+  content: NotificationContent;
+  createdAt: Date;
+  attemptCount: number;
+  smsQuota: SmsQuota | null;
+  isSmsCounted: boolean;
+  hostId: string;
+  endsAt: Date | null;
+  phone: string | null;
+  smsLinkToken: string | null;
+  pushTokens: string[];
+  isSuppressed: boolean;
+  isObsolete: boolean;
+}
+
+function getLeaseExpiry({ clock }: ServerContext): Date {
+  return dayjs(clock.getNow()).add(LEASE_SECONDS, 'second').toDate();
+}
+
+const IS_TOGGLED_OFF_SQL = sql<boolean>`(
+  case when type = 'rsvp-received' then is_rsvp_notification_enabled
+    when type = 'chat-message' then is_chat_notification_enabled and not recipient.is_chat_muted
+    when type in ('invite-reminder', 'event-reminder') then is_reminder_notification_enabled
+  end is false
+)`;
+
+const IS_OBSOLETE_SQL = sql<boolean>`((
+  ${IS_WITHDRAWN_SQL} or ${IS_MESSAGE_READ_SQL}
+  or (event.status = 'cancelled' and type not in ('event-cancelled', 'chat-message'))
+  or (type = 'invite-reminder' and recipient.rsvp <> 'pending')
+  or (type = 'event-reminder' and recipient.rsvp <> 'going')
+) is true)`;
+
+/** Leases up to `batchSize` due notifications of `channel`, oldest first. */
+export async function leaseDeliveries(
+  context: ServerContext,
+  channel: DeliveryChannel,
+  batchSize: number,
+): Promise<Delivery[]> {
+  const now = context.clock.getNow();
+  // A change waits for the recipient's earlier change: in the reverse order they would mislead.
+  const { rows } = await sql<Delivery>`
+    with leased as (
+      update notification set leased_until = ${getLeaseExpiry(context)}, attempt_count = attempt_count + 1
+      where id = any(array(
+        select id from notification as due
+        where outcome is null and channel = ${channel} and next_attempt_at <= ${now}
+          and (leased_until is null or leased_until <= ${now})
+          and (type <> 'event-changed' or not exists (
+            select from notification
+            where participant_id = due.participant_id and id < due.id and type = due.type and outcome is null))
+        order by next_attempt_at, id limit ${sql.lit(batchSize)}
+        for no key update skip locked))
+      returning *
+    )
+    select notification.id, event.id as event_id, ${NOTIFICATION_CONTENT_SQL} as content,
+      deleted_event is not null as is_event_deleted,
+      notification.created_at, attempt_count, sms_quota, is_sms_counted,
+      coalesce(event.host_id, actor_id) as host_id, event.ends_at,
+      coalesce(recipient.phone, profile.phone, notification.phone) as phone, recipient.sms_link_token,
+      array(select token from push_device where user_id = profile.id) as push_tokens,
+      ${IS_TOGGLED_OFF_SQL} or ${IS_BLOCKED_SQL} as is_suppressed, ${IS_OBSOLETE_SQL} as is_obsolete
+    from leased as notification
+    ${NOTIFICATION_JOINS_SQL}
+    left join profile on profile.id = coalesce(recipient.user_id, notification.user_id)
+    order by notification.id
+  `.execute(context.database);
+  return rows;
+}
+
+export async function extendLeases(context: ServerContext, deliveries: Delivery[]): Promise<void> {
+  await sql`
+    update notification set leased_until = ${getLeaseExpiry(context)} where id in (
+      select id from notification
+      where id = any(${deliveries.map(({ id }) => id)}::bigint[]) and leased_until is not null
+      for no key update skip locked)
+  `.execute(context.database);
+}
+
+/** Returns the outcome of a delivery that must not be sent, or `null`. */
+export function getUnsentOutcome(
+  { content, endsAt, isSuppressed, isObsolete }: Delivery,
+  now: Date,
+): DeliveryOutcome | null {
+  const isPast = getEventPhase({ startsAt: content.startsAt, endsAt }, now) === 'past';
+  const isMessageDeleted = content.type === 'chat-message' && !content.messageBody;
+  const isReminderMistimed =
+    content.type === 'event-reminder' &&
+    countCalendarDays(now, content.startsAt, content.timeZone) !== 1;
+  if (isObsolete || isPast || isMessageDeleted || isReminderMistimed) return 'skipped';
+  return isSuppressed ? 'suppressed' : null;
+}

@@ -1,0 +1,95 @@
+import { LINK_TOKEN_PATTERN } from '@potluck/contract/fields';
+import { SESSION_IDLE_LIFETIME_DAYS } from '@potluck/domain/limits';
+import type { LinkPrincipal, Principal, SessionPrincipal } from '@potluck/domain/principal';
+import dayjs from 'dayjs';
+import { sql } from 'kysely';
+import { defineBatchedLookup } from '../../database/batching/batched-lookup';
+import type { ServerContext } from '../server-context';
+
+export interface AuthenticatedSession extends SessionPrincipal {
+  sessionId: string;
+}
+
+export interface AuthenticatedLink extends LinkPrincipal {
+  token: string;
+  /** The token came from our own text, which proves access to the participant's number. */
+  isSmsLink: boolean;
+}
+
+/** A `Principal` with its credential. It is never sent to a client. */
+export type AuthenticatedPrincipal = AuthenticatedSession | AuthenticatedLink;
+
+export function omitCredential(principal: AuthenticatedPrincipal): Principal {
+  return principal.type === 'session'
+    ? { type: 'session', userId: principal.userId }
+    : { type: 'link', eventId: principal.eventId, participantId: principal.participantId };
+}
+
+/**
+ * The account whose blocks filter what `principal` reads. A link has none: a host can open it, and
+ * would learn whom the number's owner has blocked.
+ */
+export function getBlockerUserId(principal: Principal): string | null {
+  return principal.type === 'session' ? principal.userId : null;
+}
+
+/** A session last used at or before the returned instant has expired. */
+export function getSessionExpiryCutoff(now: Date): Date {
+  return dayjs(now)
+    .subtract(SESSION_IDLE_LIFETIME_DAYS * 24, 'hour')
+    .toDate();
+}
+
+const LAST_USE_PRECISION_MS = 3_600_000;
+
+const findSession = defineBatchedLookup<{ id: string }, { userId: string; lastUsedAt: Date }>(
+  { id: 'uuid' },
+  sql`select user_id, last_used_at from session where id = input.id`,
+);
+
+const findLinkParticipant = defineBatchedLookup<
+  { token: string },
+  { id: string; eventId: string; isSmsLink: boolean }
+>(
+  { token: 'text' },
+  sql`
+    select id, event_id, sms_link_token = token as is_sms_link from participant
+    where token in (sms_link_token, shared_link_token) and removed_at is null`,
+);
+
+export async function authenticateSession(
+  { database, clock, sessionTokenCodec }: ServerContext,
+  token: string,
+): Promise<AuthenticatedSession | null> {
+  const claims = sessionTokenCodec.verifyToken(token);
+  if (!claims) return null;
+  const session = await findSession(database, { id: claims.sessionId });
+  if (session?.userId !== claims.userId) return null;
+
+  const now = clock.getNow();
+  if (now.getTime() - session.lastUsedAt.getTime() >= LAST_USE_PRECISION_MS) {
+    if (session.lastUsedAt <= getSessionExpiryCutoff(now)) return null;
+    await database
+      .updateTable('session')
+      .set({ lastUsedAt: now })
+      .where('id', '=', claims.sessionId)
+      .execute();
+  }
+  return { type: 'session', ...claims };
+}
+
+export async function authenticateLink(
+  { database }: ServerContext,
+  token: string,
+): Promise<AuthenticatedLink | null> {
+  if (!LINK_TOKEN_PATTERN.test(token)) return null;
+  const participant = await findLinkParticipant(database, { token });
+  if (!participant) return null;
+  return {
+    type: 'link',
+    eventId: participant.eventId,
+    participantId: participant.id,
+    token,
+    isSmsLink: participant.isSmsLink,
+  };
+}
