@@ -1,3 +1,4 @@
+import { signInUser } from '@potluck/server/testing/test-data';
 import { expect, test } from '../support/fixtures';
 
 test('serves the app at every route, hashed files as immutable, and errors under /api', async ({
@@ -15,4 +16,25 @@ test('serves the app at every route, hashed files as immutable, and errors under
     expect(response.status()).toBe(404);
     expect(response.headers()['cache-control']).toBe('no-store');
   }
+});
+
+test('preloads other screens, and recovers from a screen that cannot be loaded', async ({
+  server,
+  openPage,
+}) => {
+  const page = await openPage(await signInUser(server), '/api/health');
+  await page.route(/memories-screen/, (route) => route.abort());
+  const preloadResponse = page.waitForResponse(/settings-screen/);
+  await page.goto('/');
+  await (await preloadResponse).finished();
+
+  await page.route(/settings-screen/, (route) => route.abort());
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Memories' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('heading', { name: 'Memories', exact: true })).toBeVisible();
 });

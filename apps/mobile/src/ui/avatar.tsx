@@ -1,13 +1,13 @@
 import { getAvatarColor, getAvatarInitial } from '@potluck/theme/avatar';
 import { AVATAR_TEXT_COLOR, RADII } from '@potluck/theme/tokens';
-import { Image, type ImageSource } from 'expo-image';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { FillImage, type FillImageProps } from './fill-image';
 
 interface AvatarProps {
   name: string;
-  source?: ImageSource | null;
+  source?: FillImageProps['source'] | null;
   size?: number;
 }
 
@@ -32,14 +32,7 @@ export const Avatar = memo(function Avatar({ name, source, size = 40 }: AvatarPr
       ) : (
         <UserRound size={size / 2} color={AVATAR_TEXT_COLOR} strokeWidth={1.5} />
       )}
-      {source && (
-        <Image
-          source={source}
-          recyclingKey={source.uri}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {source && <FillImage source={source} />}
     </View>
   );
 });

@@ -1,5 +1,5 @@
-import { Image } from 'expo-image';
 import { useEffect, useRef } from 'react';
+import { clearImageCache } from '../../ui/fill-image';
 import { useSession } from '../session/use-session';
 
 /** A phone's image cache serves photos without credentials, so it must not outlive the session. */
@@ -8,10 +8,7 @@ export function useImageCacheErasure(): void {
   const previousStatus = useRef(status);
 
   useEffect(() => {
-    if (previousStatus.current === 'signedIn' && status === 'signedOut') {
-      void Image.clearMemoryCache();
-      void Image.clearDiskCache();
-    }
+    if (previousStatus.current === 'signedIn' && status === 'signedOut') clearImageCache();
     previousStatus.current = status;
   }, [status]);
 }

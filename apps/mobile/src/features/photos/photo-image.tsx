@@ -1,6 +1,5 @@
-import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
-import { useImageSource } from '../session/use-image-source';
+import { FillImage } from '../../ui/fill-image';
+import { useImageSourceBuilder } from '../session/use-image-source';
 import { useImageRetry } from './use-image-retry';
 
 interface PhotoImageProps {
@@ -12,19 +11,14 @@ interface PhotoImageProps {
 
 /** Fills its parent, which carries the accessible name. */
 export function PhotoImage({ path, thumbhash }: PhotoImageProps) {
+  const buildImageSource = useImageSourceBuilder();
   const { retryCount, reportFailure } = useImageRetry(path);
   return (
-    <Image
+    <FillImage
       key={retryCount}
+      source={buildImageSource(path)}
+      thumbhash={thumbhash}
       onError={reportFailure}
-      source={useImageSource(path)}
-      placeholder={thumbhash && { thumbhash }}
-      placeholderContentFit="cover"
-      recyclingKey={path}
-      accessibilityLabel=""
-      accessibilityIgnoresInvertColors
-      draggable={false}
-      style={StyleSheet.absoluteFill}
     />
   );
 }

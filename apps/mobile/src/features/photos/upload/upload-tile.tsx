@@ -1,9 +1,9 @@
 import { SPACING } from '@potluck/theme/tokens';
-import { Image } from 'expo-image';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeviceAdapters } from '../../../device/device-adapters';
+import { FillImage } from '../../../ui/fill-image';
 import { Icon } from '../../../ui/icon';
 import { ProgressBar } from '../../../ui/progress-bar';
 import { useTileStyles } from '../tile-styles';
@@ -24,14 +24,7 @@ function StoredImagePreview({ fileId }: { fileId: string }) {
   }, [images, fileId]);
 
   if (!uri) return null;
-  return (
-    <Image
-      source={{ uri }}
-      cachePolicy="none"
-      accessibilityLabel=""
-      style={[StyleSheet.absoluteFill, styles.preview]}
-    />
-  );
+  return <FillImage source={{ uri }} isCached={false} opacity={0.4} />;
 }
 
 export function UploadTile({ upload }: { upload: PhotoUpload }) {
@@ -55,6 +48,5 @@ export function UploadTile({ upload }: { upload: PhotoUpload }) {
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
-  preview: { opacity: 0.4 },
   progressBar: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
 });
