@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { runAfterModalDismissal } from './overlay/modal-transition';
 import { useOverlayCommands, type ConfirmOptions } from './overlay/overlay-context';
 
@@ -8,7 +8,8 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const { requestConfirmation } = useOverlayCommands();
   return useCallback(
     async (options) => {
-      Keyboard.dismiss();
+      // In a browser this would blur the field to which the dialog returns the focus.
+      if (Platform.OS !== 'web') Keyboard.dismiss();
       const isConfirmed = await requestConfirmation(options);
       await new Promise<void>(runAfterModalDismissal);
       return isConfirmed;

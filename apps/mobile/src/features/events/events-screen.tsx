@@ -1,5 +1,4 @@
 import { SPACING } from '@potluck/theme/tokens';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen, ScreenScrollView } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { SectionHeading } from '../../ui/section-heading';
+import { VirtualList } from '../../ui/virtual-list';
 import { RecentMemoryBanner } from '../memories/recent-memory-banner';
 import { ActivityButton } from '../notifications/activity-button';
 import { UploadStatus } from '../photos/upload/upload-status';
@@ -65,7 +65,7 @@ export function EventsScreen() {
               />
             </ScreenScrollView>
           ) : (
-            <FlashList
+            <VirtualList
               data={buildEventListRows(events, now)}
               keyExtractor={(row) => row.key}
               getItemType={(row) => row.type}

@@ -1,10 +1,10 @@
 import { RADII, SPACING } from '@potluck/theme/tokens';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen, ScreenScrollView } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Skeleton } from '../../ui/skeleton';
+import { VirtualList } from '../../ui/virtual-list';
 import { UploadStatus } from '../photos/upload/upload-status';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';
@@ -49,7 +49,7 @@ export function MemoriesScreen() {
               <MemoriesEmptyState />
             </ScreenScrollView>
           ) : (
-            <FlashList
+            <VirtualList
               data={rows}
               renderItem={renderRow}
               keyExtractor={(row) => row.key}
