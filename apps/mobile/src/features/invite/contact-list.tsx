@@ -8,6 +8,7 @@ import type { DeviceContact } from '../../device/contacts/contacts-adapter';
 import { ActionSheet } from '../../ui/action-sheet';
 import { CardSegment, getSegmentPosition } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
+import { KEYBOARD_DISMISS_MODE } from '../../ui/keyboard';
 import { SearchField } from '../../ui/search-field';
 import { VirtualList } from '../../ui/virtual-list';
 import { searchContacts, type IndexedContact } from './contact-index';
@@ -61,6 +62,7 @@ export function ContactList({
         ref={listRef}
         data={matchingContacts}
         keyExtractor={({ id }) => id}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
