@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { FakeClock } from '@potluck/dev-server/fake-clock';
+import { convertToMilliseconds } from '@potluck/dev-server/fake-clock';
 import { SESSION_COOKIE_NAME } from '@potluck/server/infrastructure/http/credential-cookies';
 import { connectToServer } from './remote-server';
 import { startServerProcess } from './server-process';
@@ -7,12 +7,6 @@ import { startServerProcess } from './server-process';
 export { expect };
 
 const contextsWithFakeTimers = new WeakSet();
-
-function convertToMilliseconds(duration) {
-  const clock = new FakeClock(new Date(0));
-  clock.advanceTime(duration);
-  return clock.getNow().getTime();
-}
 
 export const test = baseTest.extend({
   server: [

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findFreePort } from '@potluck/dev-server/find-free-port';
 import { createTemporaryDatabase } from '@potluck/dev-server/local-postgres';
+import { LOCAL_SETTINGS } from '@potluck/dev-server/local-settings';
 import { ROOT_DIRECTORY, WEB_DIRECTORY } from './paths';
 
 const SESSION_SECRET = 'a-session-secret-for-end-to-end-tests';
@@ -26,10 +27,7 @@ export async function startServerProcess() {
       PUBLIC_URL: url,
       HOST: '127.0.0.1',
       PORT: String(port),
-      SUPPORT_EMAIL: 'support@potluck.example',
-      SMS_ALLOWED_REGIONS: '*',
-      LOG_LEVEL: 'error',
-      LOAD_SHEDDING: 'false',
+      ...LOCAL_SETTINGS,
     },
   });
   const exitPromise = once(childProcess, 'exit');

@@ -5,6 +5,7 @@ import { FakeClock } from '@potluck/dev-server/fake-clock';
 import { FakePushSender } from '@potluck/dev-server/fake-push-sender';
 import { FakeSmsSender } from '@potluck/dev-server/fake-sms-sender';
 import { createTemporaryDatabase } from '@potluck/dev-server/local-postgres';
+import { LOCAL_SETTINGS } from '@potluck/dev-server/local-settings';
 import { afterAll, beforeEach, vi } from 'vitest';
 import { DiskPhotoStorage } from '../src/adapters/disk-photo-storage';
 import { buildServer } from '../src/build-server';
@@ -40,10 +41,7 @@ export async function createTestServer({ environment = {}, ...dependencyOverride
       DATABASE_URL: databaseUrl,
       SESSION_SECRET: 'a-session-secret-that-only-tests-use',
       PUBLIC_URL: TEST_PUBLIC_URL,
-      SUPPORT_EMAIL: 'support@potluck.example',
-      SMS_ALLOWED_REGIONS: '*',
-      LOG_LEVEL: 'error',
-      LOAD_SHEDDING: 'false',
+      ...LOCAL_SETTINGS,
       ...environment,
     }),
     database: createDatabase(databaseUrl),
@@ -71,7 +69,7 @@ export async function createTestServer({ environment = {}, ...dependencyOverride
     address,
     photoDirectory,
     anonymous: createTestClient(app),
-    runPendingJobs: (options) => jobRunner.runPendingJobs(options),
+    runPendingJobs: () => jobRunner.runPendingJobs(),
     runScheduledTasks: () => jobRunner.runScheduledTasks(),
     /** Counts the statements of `runAction`, without BEGIN and COMMIT. */
     countQueries: (runAction) => countQueries(dependencies.database, runAction),

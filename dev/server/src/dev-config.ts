@@ -5,6 +5,7 @@ import { readConfig, type Config } from '@potluck/server/infrastructure/config/c
 import { findFreePort } from './find-free-port';
 import { listLanAddresses } from './lan-addresses';
 import { ensureDatabase } from './local-postgres';
+import { LOCAL_SETTINGS } from './local-settings';
 
 const DEFAULT_PORT = 3000;
 
@@ -33,10 +34,7 @@ export async function readDevConfig(dataDirectory: string): Promise<Config> {
     PUBLIC_URL: origins[0],
     ADDITIONAL_ORIGINS: origins.join(','),
     HOST: '0.0.0.0',
-    SUPPORT_EMAIL: 'support@potluck.example',
-    SMS_ALLOWED_REGIONS: '*',
-    LOG_LEVEL: 'error',
-    LOAD_SHEDDING: 'false',
+    ...LOCAL_SETTINGS,
     ...process.env,
     DATABASE_URL: databaseUrl,
     PORT: String(port),

@@ -1,6 +1,17 @@
 import type { Clock } from '@potluck/server/infrastructure/clock';
 
-/** Stands still until a test moves it. */
+type Duration = Partial<Record<'days' | 'hours' | 'minutes' | 'seconds', number>>;
+
+export function convertToMilliseconds({
+  days = 0,
+  hours = 0,
+  minutes = 0,
+  seconds = 0,
+}: Duration): number {
+  return (((days * 24 + hours) * 60 + minutes) * 60 + seconds) * 1000;
+}
+
+/** Its time changes only through `setTime` and `advanceTime`. */
 export class FakeClock implements Clock {
   private now: Date;
 
@@ -16,8 +27,7 @@ export class FakeClock implements Clock {
     this.now = new Date(now);
   }
 
-  advanceTime({ days = 0, hours = 0, minutes = 0, seconds = 0 }): void {
-    const totalSeconds = ((days * 24 + hours) * 60 + minutes) * 60 + seconds;
-    this.now = new Date(this.now.getTime() + totalSeconds * 1000);
+  advanceTime(duration: Duration): void {
+    this.now = new Date(this.now.getTime() + convertToMilliseconds(duration));
   }
 }

@@ -17,7 +17,7 @@ function getServerUrl(): string {
   return `postgresql://${encodeURIComponent(userInfo().username)}@${encodeURIComponent(host)}/postgres`;
 }
 
-function describeFailure({ code = '', message }: NodeJS.ErrnoException): StartupError {
+function convertToStartupError({ code = '', message }: NodeJS.ErrnoException): StartupError {
   return new StartupError(
     ROLE_ERROR_CODES.includes(code)
       ? `PostgreSQL refused the role (${message}). Run: sudo -u postgres createuser --createdb "$(whoami)", or set DATABASE_URL.`
@@ -32,7 +32,7 @@ async function executeAdminStatements(...statements: string[]): Promise<void> {
     for (const statement of statements) await client.query(statement);
   } catch (error) {
     const isDuplicate = error instanceof pg.DatabaseError && error.code === DUPLICATE_DATABASE_CODE;
-    if (!isDuplicate) throw error instanceof Error ? describeFailure(error) : error;
+    if (!isDuplicate) throw error instanceof Error ? convertToStartupError(error) : error;
   } finally {
     await client.end();
   }

@@ -1,3 +1,4 @@
+import { splitTextLinks } from '@potluck/domain/text-links';
 import { BASE_CSS } from '@potluck/server/pages/document/base-styles';
 import { createStyleSheet } from '@potluck/server/pages/document/inline-source';
 import { sendPage } from '@potluck/server/pages/document/send-page';
@@ -9,7 +10,7 @@ export const SENT_MESSAGES_PATH = '/dev';
 
 const MAX_LISTED_MESSAGE_COUNT = 100;
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
-const URL_PATTERN = /(https?:\/\/\S+)/;
+
 const STYLE_SHEET = createStyleSheet(
   BASE_CSS,
   '.card { gap: 4px; white-space: pre-wrap } header { display: flex; justify-content: space-between; align-items: center }',
@@ -33,9 +34,9 @@ function MessageList({
           <article class="card">
             <p class="muted">To {recipient}</p>
             <p>
-              {text
-                .split(URL_PATTERN)
-                .map((part) => (URL_PATTERN.test(part) ? <a href={part}>{part}</a> : part))}
+              {splitTextLinks(text).map((segment) =>
+                segment.url ? <a href={segment.url}>{segment.text}</a> : segment.text,
+              )}
             </p>
           </article>
         ))}

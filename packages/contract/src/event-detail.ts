@@ -1,11 +1,11 @@
 import type { CoverTheme } from '@potluck/domain/cover-theme';
 import type { DietaryNeedCounts } from '@potluck/domain/dietary-needs';
 import type { EventStatus } from '@potluck/domain/event-phase';
+import type { EventSchedule } from '@potluck/domain/event-schedule';
 import type { DeliveryStatus, ParticipantRole, Rsvp } from '@potluck/domain/participant';
 import type { PermissionSubject } from '@potluck/domain/permissions';
 import type { Principal } from '@potluck/domain/principal';
 import { declareJsonResponse, type EndpointTable, type Versioned } from './endpoint';
-import type { EventSchedule } from './events';
 import type { Item } from './items';
 
 export interface EventHeader extends EventSchedule {

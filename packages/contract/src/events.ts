@@ -1,5 +1,6 @@
 import { COVER_THEMES, type CoverTheme } from '@potluck/domain/cover-theme';
 import type { EventStatus } from '@potluck/domain/event-phase';
+import type { EventSchedule } from '@potluck/domain/event-schedule';
 import { isValidTimeZone } from '@potluck/domain/event-time';
 import { MAX_PARTICIPANTS_PER_EVENT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import type { ParticipantRole, Rsvp } from '@potluck/domain/participant';
@@ -20,14 +21,6 @@ export const EVENT_ERROR_STATUSES = {
   START_NOT_IN_FUTURE: 400,
   END_NOT_AFTER_START: 400,
 } as const;
-
-/** The fields whose change notifies the guests. */
-export interface EventSchedule {
-  startsAt: string;
-  endsAt: string | null;
-  timeZone: string;
-  locationText: string;
-}
 
 export interface PhotoPreview {
   url: string;

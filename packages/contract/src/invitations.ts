@@ -46,7 +46,6 @@ export const inviteeSchema = object({
   test: ({ phone, contactName, displayName }) =>
     typeof phone === 'string' || Boolean(contactName || displayName),
 });
-export type Invitee = InferType<typeof inviteeSchema>;
 
 export const createInvitationsSchema = object({
   invitees: createListSchema(inviteeSchema.required(), MAX_PARTICIPANTS_PER_EVENT)

@@ -1,7 +1,7 @@
+import type { Party } from '@potluck/domain/party';
 import { object, type InferType } from 'yup';
 import { declareJsonResponse, type EndpointTable } from './endpoint';
 import { booleanSchema, displayNameSchema } from './fields';
-import type { Party } from './rsvp';
 
 export const PRIVACY_PAGE_PATH = '/privacy';
 

@@ -17,8 +17,6 @@ export const RSVP_ERROR_STATUSES = {
   HOST_RSVP_FIXED: 403,
 } as const;
 
-export type { Party } from '@potluck/domain/party';
-
 const personCountSchema = createIntegerSchema(0, MAX_PEOPLE_PER_RSVP);
 const dietaryNeedCountsSchema = createRecordSchema(DIETARY_NEEDS, personCountSchema.required());
 const dietaryNoteSchema = createTextSchema(MAX_TEXT_LENGTH.dietaryNote);

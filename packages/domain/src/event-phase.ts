@@ -11,7 +11,7 @@ export interface EventTimeRange {
   endsAt: Date | string | null;
 }
 
-export function getEffectiveEnd({ startsAt, endsAt }: EventTimeRange): Date {
+function getEffectiveEnd({ startsAt, endsAt }: EventTimeRange): Date {
   return endsAt
     ? new Date(endsAt)
     : dayjs(startsAt).add(DEFAULT_EVENT_DURATION_HOURS, 'hour').toDate();

@@ -1,5 +1,13 @@
 import type { Instant } from './event-time';
 
+/** The fields whose change notifies the guests. */
+export interface EventSchedule {
+  startsAt: string;
+  endsAt: string | null;
+  timeZone: string;
+  locationText: string;
+}
+
 export type ScheduleViolation = 'START_NOT_IN_FUTURE' | 'END_NOT_AFTER_START';
 
 interface ScheduleInput {

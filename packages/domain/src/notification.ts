@@ -1,13 +1,7 @@
+import type { EventSchedule } from './event-schedule';
 import type { RsvpChoice } from './participant';
 
 export const NOTIFICATION_RETENTION_DAYS = 90;
-
-export interface NotifiedSchedule {
-  startsAt: string;
-  endsAt: string | null;
-  timeZone: string;
-  locationText: string;
-}
 
 export interface NotifiedClaim {
   itemName: string;
@@ -15,8 +9,8 @@ export interface NotifiedClaim {
 }
 
 export interface ScheduleChange {
-  previousSchedule: NotifiedSchedule;
-  schedule: NotifiedSchedule;
+  previousSchedule: EventSchedule;
+  schedule: EventSchedule;
 }
 
 export type NotificationDetails =

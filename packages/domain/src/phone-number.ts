@@ -90,12 +90,3 @@ export function formatPhoneNumber(phone: string, viewerRegion?: string): string 
     ? phoneNumber.formatNational()
     : phoneNumber.formatInternational();
 }
-
-/** Keeps the country code and at most four final digits: `+1 ••• 0143`. */
-export function maskPhoneNumber(phone: string): string {
-  const phoneNumber = parsePhoneNumberFromString(phone);
-  if (!phoneNumber) return '•••';
-  const { countryCallingCode, nationalNumber } = phoneNumber;
-  const visibleDigitCount = Math.min(4, Math.floor(nationalNumber.length / 2));
-  return `+${countryCallingCode} ••• ${nationalNumber.slice(-visibleDigitCount)}`;
-}

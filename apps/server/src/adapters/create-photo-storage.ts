@@ -2,7 +2,11 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { string } from 'yup';
 import type { PhotoStorage } from '../infrastructure/adapter-interfaces/photo-storage';
-import { readSettings, type Environment } from '../infrastructure/config/settings';
+import {
+  createUrlSetting,
+  readSettings,
+  type Environment,
+} from '../infrastructure/config/settings';
 import { StartupError } from '../infrastructure/config/startup-error';
 import { DiskPhotoStorage } from './disk-photo-storage';
 import { readProviderTimeoutMs } from './provider-timeout';
@@ -35,11 +39,7 @@ function createS3Storage(environment: Environment, bucketUrl: string): PhotoStor
 export async function createPhotoStorage(environment: Environment): Promise<PhotoStorage> {
   const { PHOTO_DIRECTORY: directory, S3_BUCKET_URL: bucketUrl } = readSettings(environment, {
     PHOTO_DIRECTORY: string(),
-    S3_BUCKET_URL: string().test(
-      'url',
-      'S3_BUCKET_URL must be an http or https URL',
-      (text) => !text || /^https?:$/.test(URL.parse(text)?.protocol ?? ''),
-    ),
+    S3_BUCKET_URL: createUrlSetting('http'),
   });
   if (directory && !bucketUrl) return createDiskStorage(path.resolve(directory));
   if (bucketUrl && !directory) return createS3Storage(environment, bucketUrl);

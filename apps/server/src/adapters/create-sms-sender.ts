@@ -1,18 +1,13 @@
 import { string } from 'yup';
 import type { SmsSender } from '../infrastructure/adapter-interfaces/sms-sender';
-import { readSettings, type Environment } from '../infrastructure/config/settings';
+import {
+  createUrlSetting,
+  readSettings,
+  type Environment,
+} from '../infrastructure/config/settings';
 import { readProviderTimeoutMs } from './provider-timeout';
 import { GATEWAY_PLACEHOLDER_PATTERN, SmtpSmsSender } from './smtp-sms-sender';
 import { TwilioSmsSender } from './twilio-sms-sender';
-
-function createUrlSetting(scheme: 'smtp' | 'http') {
-  return string().test({
-    name: 'url',
-    message: `\${path} must be a URL that starts with ${scheme}:// or ${scheme}s://`,
-    skipAbsent: true,
-    test: (text = '') => new RegExp(`^${scheme}s?://[^/]`).test(text) && URL.canParse(text),
-  });
-}
 
 function isAddressTemplate(template = ''): boolean {
   const address = template.replace(GATEWAY_PLACEHOLDER_PATTERN, '1');

@@ -2,11 +2,9 @@ import { ApiError } from '@potluck/contract/errors';
 import dayjs from 'dayjs';
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
+import { getSecondsUntil, SECONDS_PER_DAY, SECONDS_PER_HOUR } from './durations';
 import { computeKeyedHash } from './keyed-hash';
 import type { TransactionScope } from './run-transaction';
-
-export const SECONDS_PER_HOUR = 3600;
-export const SECONDS_PER_DAY = 86_400;
 
 /** A fixed window that opens at its first use, counted in PostgreSQL across all processes. */
 export interface RateLimit {
@@ -85,8 +83,4 @@ export async function consumeIpAddressLimits(
 export function getNetworkKey(ipAddress: string): string {
   if (!ipaddr.isValid(ipAddress)) return ipAddress;
   return ipaddr.process(ipAddress).toByteArray().slice(0, 8).join('.');
-}
-
-export function getSecondsUntil(instant: Date, now: Date): number {
-  return Math.max(0, Math.ceil((instant.getTime() - now.getTime()) / 1000));
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Transaction } from '../database/database';
 import { isTransientDatabaseError } from '../database/database-errors';
 import type { EventRow } from '../database/tables/events';
-import type { Change } from './changes/change-publisher';
+import type { Change } from './changes/change';
 import type { ServerContext } from './server-context';
 
 /** Inside a transaction, query only through `transaction`: a second connection can exhaust the pool. */

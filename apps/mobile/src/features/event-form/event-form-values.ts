@@ -1,6 +1,6 @@
 import type { EventHeader } from '@potluck/contract/event-detail';
-import type { EventSchedule } from '@potluck/contract/events';
 import { suggestCoverTheme, type CoverTheme } from '@potluck/domain/cover-theme';
+import type { EventSchedule } from '@potluck/domain/event-schedule';
 import {
   convertToInstant,
   convertToLocalDateTime,

@@ -1,4 +1,4 @@
-import type { Party } from '@potluck/contract/rsvp';
+import type { Party } from '@potluck/domain/party';
 import type { Generated } from 'kysely';
 
 export interface AccountTables {

@@ -1,7 +1,7 @@
-import type { EventSchedule } from '@potluck/contract/events';
 import type { CoverTheme } from '@potluck/domain/cover-theme';
 import type { DietaryNeedCounts } from '@potluck/domain/dietary-needs';
 import type { EventStatus } from '@potluck/domain/event-phase';
+import type { EventSchedule } from '@potluck/domain/event-schedule';
 import type { DeliveryStatus, ParticipantRole, Rsvp } from '@potluck/domain/participant';
 import type { Generated, Selectable } from 'kysely';
 

@@ -1,6 +1,7 @@
 import { authEndpoints } from '@potluck/contract/auth';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { authenticateSession } from '../../infrastructure/access/authentication';
+import { SECONDS_PER_HOUR } from '../../infrastructure/durations';
 import type { Feature } from '../../infrastructure/feature';
 import {
   clearSessionCookie,
@@ -9,7 +10,6 @@ import {
 } from '../../infrastructure/http/credential-cookies';
 import { defineRoute } from '../../infrastructure/http/define-route';
 import { hasAllowedOrigin } from '../../infrastructure/http/request-principal';
-import { SECONDS_PER_HOUR } from '../../infrastructure/rate-limit';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { pruneAuthRecords } from './prune-auth-records';
 import { requestCode } from './request-code';

@@ -10,14 +10,12 @@ import {
 import dayjs from 'dayjs';
 import { SmsSendError } from '../../infrastructure/adapter-interfaces/sms-sender';
 import { isSmsRegionAllowed } from '../../infrastructure/config/config';
+import { getSecondsUntil, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../infrastructure/durations';
 import { computeKeyedHash } from '../../infrastructure/keyed-hash';
 import {
   consumeIpAddressLimits,
   consumeRateLimit,
   createRateLimitError,
-  getSecondsUntil,
-  SECONDS_PER_DAY,
-  SECONDS_PER_HOUR,
 } from '../../infrastructure/rate-limit';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';

@@ -6,13 +6,9 @@ import {
   MAX_WRONG_CODES_PER_NUMBER_AND_IP_PER_DAY,
   MAX_WRONG_CODES_PER_NUMBER_PER_DAY,
 } from '@potluck/domain/limits';
+import { SECONDS_PER_DAY } from '../../infrastructure/durations';
 import { computeKeyedHash } from '../../infrastructure/keyed-hash';
-import {
-  consumeRateLimit,
-  getNetworkKey,
-  SECONDS_PER_DAY,
-  type RateLimit,
-} from '../../infrastructure/rate-limit';
+import { consumeRateLimit, getNetworkKey, type RateLimit } from '../../infrastructure/rate-limit';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getResendDelaySeconds } from './request-code';

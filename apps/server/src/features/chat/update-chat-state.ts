@@ -1,6 +1,7 @@
 import type { UpdateChatStateInput } from '@potluck/contract/chat';
 import { sql } from 'kysely';
 import { requireEventAccess, type EventCaller } from '../../infrastructure/access/event-access';
+import { buildParticipantChange } from '../../infrastructure/changes/change';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 /**
@@ -22,11 +23,5 @@ export async function updateChatState(
     })
     .where('id', '=', actor.id)
     .execute();
-  context.changePublisher.publishChange({
-    type: 'viewerChanged',
-    eventId: event.id,
-    eventVersion: event.version,
-    participantId: actor.id,
-    userId: actor.userId,
-  });
+  context.changePublisher.publishChange(buildParticipantChange('viewerChanged', event, actor));
 }

@@ -1,8 +1,8 @@
 import type { EventSummary } from '@potluck/contract/events';
 import { buildPhotoUrls } from '@potluck/contract/photos';
-import { DEFAULT_EVENT_DURATION_HOURS } from '@potluck/domain/event-phase';
 import { isPermitted } from '@potluck/domain/permissions';
 import { sql } from 'kysely';
+import { EFFECTIVE_END_SQL } from '../../database/expressions/effective-end';
 import { formatInstantSql } from '../../database/expressions/format-instant';
 import { getPermissionSubject } from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
@@ -19,9 +19,6 @@ interface EventSummaryRow extends Omit<EventSummary, 'coverPhoto' | 'recentPhoto
 }
 
 // In these fragments `participant` is the viewer's row.
-
-const EFFECTIVE_END_SQL = sql`
-  coalesce(event.ends_at, event.starts_at + ${sql.lit(DEFAULT_EVENT_DURATION_HOURS)} * interval '1 hour')`;
 
 const VIEWER_CLAIMS_SQL = sql`
   select coalesce(json_agg(

@@ -1,4 +1,5 @@
-import type { EventSchedule, UpdateEventInput } from '@potluck/contract/events';
+import type { UpdateEventInput } from '@potluck/contract/events';
+import type { EventSchedule } from '@potluck/domain/event-schedule';
 import { listScheduleDifferences } from '@potluck/domain/schedule-change';
 import type { EventRow } from '../../database/tables/events';
 import type { EventCaller } from '../../infrastructure/access/event-access';

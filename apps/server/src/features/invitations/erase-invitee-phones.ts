@@ -1,7 +1,7 @@
-import { DEFAULT_EVENT_DURATION_HOURS } from '@potluck/domain/event-phase';
 import { INVITEE_PHONE_RETENTION_DAYS } from '@potluck/domain/limits';
-import dayjs from 'dayjs';
 import { sql } from 'kysely';
+import { EFFECTIVE_END_SQL } from '../../database/expressions/effective-end';
+import { subtractDays } from '../../infrastructure/durations';
 import { lockEvents, runTransaction } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 
@@ -9,20 +9,14 @@ const EVENT_BATCH_SIZE = 100;
 const IS_ERASABLE_SQL = sql<boolean>`participant.phone is not null and participant.user_id is null`;
 
 async function listExpiredEventIds({ database, clock }: ServerContext): Promise<string[]> {
-  const cutoff = dayjs(clock.getNow())
-    .subtract(INVITEE_PHONE_RETENTION_DAYS * 24, 'hour')
-    .toDate();
+  const cutoff = subtractDays(clock.getNow(), INVITEE_PHONE_RETENTION_DAYS);
   const events = await database
     .selectFrom('event')
     .innerJoin('participant', 'participant.eventId', 'event.id')
     .select('event.id')
     .distinct()
     .where(IS_ERASABLE_SQL)
-    .where(
-      sql`coalesce(ends_at, starts_at + make_interval(hours => ${DEFAULT_EVENT_DURATION_HOURS}))`,
-      '<=',
-      cutoff,
-    )
+    .where(EFFECTIVE_END_SQL, '<=', cutoff)
     .limit(EVENT_BATCH_SIZE)
     .execute();
   return events.map(({ id }) => id);

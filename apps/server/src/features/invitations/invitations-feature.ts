@@ -1,7 +1,7 @@
 import { invitationEndpoints } from '@potluck/contract/invitations';
+import { SECONDS_PER_HOUR } from '../../infrastructure/durations';
 import type { Feature } from '../../infrastructure/feature';
 import { defineRoute } from '../../infrastructure/http/define-route';
-import { SECONDS_PER_HOUR } from '../../infrastructure/rate-limit';
 import { correctParticipantPhone } from './correct-participant-phone';
 import { createInvitations } from './create-invitations';
 import { eraseInviteePhones } from './erase-invitee-phones';

@@ -6,6 +6,7 @@ import {
   requirePermission,
   type EventCaller,
 } from '../../infrastructure/access/event-access';
+import { buildParticipantChange } from '../../infrastructure/changes/change';
 import {
   runEventCommand,
   type EventCommand,
@@ -40,14 +41,8 @@ export async function markParticipantsRemoved(
     where id = any(${participantIds}::uuid[])
   `.execute(transaction);
 
-  for (const { id: participantId, userId } of participants) {
-    command.publishAfterCommit({
-      type: 'accessEnded',
-      eventId: event.id,
-      eventVersion: event.version,
-      participantId,
-      userId,
-    });
+  for (const participant of participants) {
+    command.publishAfterCommit(buildParticipantChange('accessEnded', event, participant));
   }
 }
 

@@ -3,7 +3,6 @@ import { sql, type Selectable } from 'kysely';
 import { defineBatchedLookup } from '../../database/batching/batched-lookup';
 import { defineBatchedStatement } from '../../database/batching/batched-statement';
 import type { Tables } from '../../database/database';
-import { CLAIMED_QUANTITY_SQL } from './claimed-quantity';
 
 interface ClaimKey {
   itemId: string;
@@ -13,6 +12,11 @@ interface ClaimKey {
 export type ClaimFields = Omit<ItemClaim, 'participantId' | 'isEnteredByHost'>;
 
 const CLAIM_KEY_TYPES = { itemId: 'uuid', participantId: 'uuid' };
+
+/** The sum of the claims on the `item` row of the enclosing query. */
+export const CLAIMED_QUANTITY_SQL = sql<number>`(
+  select coalesce(sum(quantity), 0)::integer from item_claim where item_id = item.id
+)`;
 
 /** Returns an empty claim if the participant has none, and nothing if the event has no such item. */
 export const findStoredClaim = defineBatchedLookup<

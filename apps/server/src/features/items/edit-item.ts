@@ -8,7 +8,7 @@ import {
   type EventCommandOptions,
 } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { CLAIMED_QUANTITY_SQL } from './claimed-quantity';
+import { CLAIMED_QUANTITY_SQL } from './claim-statements';
 import { createItemNotFoundError, requireQuantityCoversClaims } from './item-errors';
 
 const COMMAND_OPTIONS: EventCommandOptions = {

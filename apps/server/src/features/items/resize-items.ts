@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { EventCaller } from '../../infrastructure/access/event-access';
 import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { CLAIMED_QUANTITY_SQL } from './claimed-quantity';
+import { CLAIMED_QUANTITY_SQL } from './claim-statements';
 import { createItemNotFoundError, requireQuantityCoversClaims } from './item-errors';
 
 export function resizeItems(

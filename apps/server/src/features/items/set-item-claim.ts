@@ -2,7 +2,11 @@ import { ApiError } from '@potluck/contract/errors';
 import type { SetItemClaimInput } from '@potluck/contract/items';
 import type { DishTags } from '@potluck/domain/item';
 import { findTagContradiction } from '@potluck/domain/menu/dish-tags';
-import { requireParticipant, type EventCaller } from '../../infrastructure/access/event-access';
+import {
+  isOwnParticipantId,
+  requireParticipant,
+  type EventCaller,
+} from '../../infrastructure/access/event-access';
 import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { CLAIM_DELETE, CLAIM_UPSERT, findStoredClaim, type ClaimFields } from './claim-statements';
@@ -17,13 +21,13 @@ export function setItemClaim(context: ServerContext, caller: EventCaller, input:
     caller,
     {
       action: (actor) =>
-        ['me', actor.id].includes(input.participantId) ? 'contributeItems' : 'manageItems',
+        isOwnParticipantId(actor, input.participantId) ? 'contributeItems' : 'manageItems',
       changedResourceTypes: ['items'],
       canShareTransaction: true,
     },
     async (command) => {
-      const claimant = await requireParticipant(command.transaction, command, input.participantId);
       const { transaction, event, actor, now } = command;
+      const claimant = await requireParticipant(transaction, command, input.participantId);
       const claimKey = { itemId: input.itemId, participantId: claimant.id };
       const stored = await findStoredClaim(transaction, { ...claimKey, eventId: event.id });
       if (!stored) throw createItemNotFoundError(input.itemId);

@@ -3,6 +3,7 @@ import type { Block } from '@potluck/contract/moderation';
 import { FORMER_MEMBER_NAME } from '@potluck/domain/participant';
 import { formatInstantSql } from '../../database/expressions/format-instant';
 import type { AuthenticatedSession } from '../../infrastructure/access/authentication';
+import { isOwnParticipantId } from '../../infrastructure/access/event-access';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { runModerationCommand } from './run-moderation-command';
@@ -23,7 +24,7 @@ export function blockParticipant(
     const participant = await scope.transaction
       .selectFrom('participant')
       .select(['id', 'userId', 'hasAccountActed', 'displayName'])
-      .where('id', '=', participantId === 'me' ? actor.id : participantId)
+      .where('id', '=', isOwnParticipantId(actor, participantId) ? actor.id : participantId)
       .where('eventId', '=', eventId)
       .executeTakeFirstOrThrow(
         () => new ApiError('NOT_FOUND', `participant ${participantId} is not in event ${eventId}`),

@@ -1,7 +1,7 @@
 import { notificationEndpoints } from '@potluck/contract/notifications';
+import { SECONDS_PER_HOUR } from '../../infrastructure/durations';
 import type { Feature } from '../../infrastructure/feature';
 import { defineRoute } from '../../infrastructure/http/define-route';
-import { SECONDS_PER_HOUR } from '../../infrastructure/rate-limit';
 import { listNotifications, markNotificationsRead } from './list-notifications';
 import { pruneNotifications } from './prune-notifications';
 import { registerPushDevice, unregisterPushDevice } from './push/push-devices';

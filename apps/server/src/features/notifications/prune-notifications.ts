@@ -1,23 +1,16 @@
 import { NOTIFICATION_RETENTION_DAYS } from '@potluck/domain/notification';
-import dayjs from 'dayjs';
 import { sql } from 'kysely';
-import { SECONDS_PER_DAY } from '../../infrastructure/rate-limit';
+import { subtractDays } from '../../infrastructure/durations';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 // Expo keeps a receipt for one day.
 const PUSH_TICKET_RETENTION_DAYS = 1;
 const BATCH_SIZE = 10_000;
 
-function getCutoff({ clock }: ServerContext, dayCount: number): Date {
-  return dayjs(clock.getNow())
-    .subtract(dayCount * SECONDS_PER_DAY, 'second')
-    .toDate();
-}
-
 /** Ids grow with time, so each statement reads one batch and stays within the statement timeout. */
 async function deleteOldestNotifications(context: ServerContext): Promise<void> {
   const { database } = context;
-  const cutoff = getCutoff(context, NOTIFICATION_RETENTION_DAYS);
+  const cutoff = subtractDays(context.clock.getNow(), NOTIFICATION_RETENTION_DAYS);
   // An open invitation's row records its sender, by which `listEvents` applies a block.
   const isPrunable = sql<boolean>`not (type = 'invitation-received' and exists (
     select from participant join event on event.id = participant.event_id
@@ -43,7 +36,7 @@ async function deleteOldestNotifications(context: ServerContext): Promise<void> 
 export async function pruneNotifications(context: ServerContext): Promise<void> {
   await context.database
     .deleteFrom('pushTicket')
-    .where('createdAt', '<=', getCutoff(context, PUSH_TICKET_RETENTION_DAYS))
+    .where('createdAt', '<=', subtractDays(context.clock.getNow(), PUSH_TICKET_RETENTION_DAYS))
     .execute();
   await deleteOldestNotifications(context);
 }

@@ -5,7 +5,7 @@ import { MAX_PHOTOS_PER_EVENT } from '@potluck/domain/limits';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { requireEventAccess, type EventCaller } from '../../infrastructure/access/event-access';
-import { findFirstResponse } from '../../infrastructure/event-command/find-first-response';
+import { findFirstResponse } from '../../infrastructure/event-command/idempotency-records';
 import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { UploadedFile, UploadReceiver } from './images/receive-upload';

@@ -8,7 +8,7 @@ import type { ServerContext } from '../../infrastructure/server-context';
 import {
   INITIAL_CHANNEL_SQL,
   IS_REACHABLE_SQL,
-} from '../notifications/queueing/queue-guest-notifications';
+} from '../notifications/queueing/recipient-expressions';
 
 const LOOKAHEAD_HOURS = 48;
 /** A guest who has only just accepted gets time to claim, so that the reminder names the claims. */

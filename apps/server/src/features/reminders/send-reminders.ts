@@ -8,10 +8,8 @@ import {
   type EventCommand,
 } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
-import {
-  IS_REACHABLE_SQL,
-  queueGuestNotifications,
-} from '../notifications/queueing/queue-guest-notifications';
+import { queueGuestNotifications } from '../notifications/queueing/queue-guest-notifications';
+import { IS_REACHABLE_SQL } from '../notifications/queueing/recipient-expressions';
 
 async function listPendingGuests(command: EventCommand, participantId?: string) {
   const query = command.transaction

@@ -1,5 +1,9 @@
 import { ApiError } from '@potluck/contract/errors';
-import { requireParticipant, type EventCaller } from '../../infrastructure/access/event-access';
+import {
+  isOwnParticipantId,
+  requireParticipant,
+  type EventCaller,
+} from '../../infrastructure/access/event-access';
 import { runEventCommand } from '../../infrastructure/event-command/run-event-command';
 import type { ServerContext } from '../../infrastructure/server-context';
 
@@ -13,7 +17,7 @@ export function renameParticipant(
     context,
     caller,
     {
-      action: (actor) => (['me', actor.id].includes(participantId) ? 'setOwnName' : 'manageGuests'),
+      action: (actor) => (isOwnParticipantId(actor, participantId) ? 'setOwnName' : 'manageGuests'),
       changedResourceTypes: ['participants', 'messages', 'photos'],
     },
     async (command) => {

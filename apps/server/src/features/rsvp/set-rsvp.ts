@@ -8,7 +8,12 @@ import type { EventAction } from '@potluck/domain/permissions';
 import { sql } from 'kysely';
 import { defineBatchedStatement } from '../../database/batching/batched-statement';
 import type { ParticipantRow } from '../../database/tables/events';
-import { requireParticipant, type EventCaller } from '../../infrastructure/access/event-access';
+import {
+  isOwnParticipantId,
+  requireParticipant,
+  type EventCaller,
+} from '../../infrastructure/access/event-access';
+import { buildParticipantChange } from '../../infrastructure/changes/change';
 import {
   runEventCommand,
   type EventCommand,
@@ -21,7 +26,7 @@ function selectRsvpAction(
   actor: ParticipantRow,
   participantId: string,
 ): EventAction {
-  const isOwnRsvp = participantId === 'me' || participantId === actor.id;
+  const isOwnRsvp = isOwnParticipantId(actor, participantId);
   // The host corrects their own party after the start, like anyone else's.
   const isSignedInHost = actor.role === 'host' && principal.type === 'session';
   return isOwnRsvp && !isSignedInHost ? 'setOwnRsvp' : 'setRsvpForOthers';
@@ -105,13 +110,9 @@ export function setRsvp(
       }
       // Declining ends access to chat and photos, and a later RSVP restores it.
       if ((participant.rsvp === 'declined') !== (rsvp === 'declined')) {
-        command.publishAfterCommit({
-          type: 'viewerChanged',
-          eventId: command.event.id,
-          eventVersion: command.event.version,
-          participantId: participant.id,
-          userId: participant.userId,
-        });
+        command.publishAfterCommit(
+          buildParticipantChange('viewerChanged', command.event, participant),
+        );
       }
 
       const { principal } = caller;

@@ -1,9 +1,9 @@
 import { LINK_TOKEN_PATTERN } from '@potluck/contract/fields';
 import { SESSION_IDLE_LIFETIME_DAYS } from '@potluck/domain/limits';
 import type { LinkPrincipal, Principal, SessionPrincipal } from '@potluck/domain/principal';
-import dayjs from 'dayjs';
 import { sql } from 'kysely';
 import { defineBatchedLookup } from '../../database/batching/batched-lookup';
+import { subtractDays } from '../durations';
 import type { ServerContext } from '../server-context';
 
 export interface AuthenticatedSession extends SessionPrincipal {
@@ -35,9 +35,7 @@ export function getBlockerUserId(principal: Principal): string | null {
 
 /** A session last used at or before the returned instant has expired. */
 export function getSessionExpiryCutoff(now: Date): Date {
-  return dayjs(now)
-    .subtract(SESSION_IDLE_LIFETIME_DAYS * 24, 'hour')
-    .toDate();
+  return subtractDays(now, SESSION_IDLE_LIFETIME_DAYS);
 }
 
 const LAST_USE_PRECISION_MS = 3_600_000;

@@ -69,13 +69,17 @@ export async function requireEventAccess(
   return access;
 }
 
+export function isOwnParticipantId(actor: ParticipantRow, participantId: string): boolean {
+  return participantId === 'me' || participantId === actor.id;
+}
+
 /** Resolves the path parameter `participantId`, which may be `me`, within the caller's event. */
 export async function requireParticipant(
   database: Database,
   { actor }: Pick<EventAccess, 'actor'>,
   participantId: string,
 ): Promise<ParticipantRow> {
-  if (participantId === 'me' || participantId === actor.id) return actor;
+  if (isOwnParticipantId(actor, participantId)) return actor;
   return database
     .selectFrom('participant')
     .selectAll()

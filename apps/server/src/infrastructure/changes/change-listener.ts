@@ -6,7 +6,7 @@ import {
   SERVER_KEEPALIVE_SQL,
   type ConnectionPool,
 } from '../../database/driver/connection-pool';
-import { CHANGE_CHANNEL, type Change } from './change-publisher';
+import { CHANGE_CHANNEL, type Change } from './change';
 import { PeerMonitor } from './peer-monitor';
 
 const PROBE_INTERVAL_MS = 1000;

@@ -1,28 +1,8 @@
-import type { EventChangedFrame } from '@potluck/contract/socket';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { BatchProcessor } from './batch-processor';
-
-export const CHANGE_CHANNEL = 'potluck_changes';
-
-interface ParticipantChange {
-  eventId: string;
-  eventVersion: number;
-  participantId: string;
-  userId: string | null;
-}
-
-/** What one server process tells all of them after a commit. It holds ids, never content. */
-export type Change =
-  | EventChangedFrame
-  | { type: 'messageAdded'; eventId: string; sequenceNumber: number }
-  /** State that only this participant sees has changed: read position, mute flag or blocks. */
-  | ({ type: 'viewerChanged' } & ParticipantChange)
-  /** The participant was removed or the event deleted, so `eventChanged` no longer finds them. */
-  | ({ type: 'accessEnded' } & ParticipantChange)
-  /** Sessions of `userId`, or the links of `participantId`, were revoked. */
-  | { type: 'credentialsRevoked'; userId?: string; participantId?: string };
+import { CHANGE_CHANNEL, type Change } from './change';
 
 // A NOTIFY payload holds under 8,000 bytes, and a serialized change under 250.
 const MAX_CHANGES_PER_PAYLOAD = 30;

@@ -96,6 +96,7 @@ export function readConfig(environment: Environment, webDirectory?: string) {
     sessionSecret: settings.SESSION_SECRET,
     /** An origin, without a trailing slash. */
     publicUrl,
+    isHttps: publicUrl.startsWith('https:'),
     /** Origins whose pages may use cookie credentials. */
     allowedOrigins: [
       publicUrl,

@@ -1,4 +1,4 @@
-import { object, ValidationError, type ObjectShape } from 'yup';
+import { object, string, ValidationError, type ObjectShape } from 'yup';
 import { StartupError } from './startup-error';
 
 export type Environment = Readonly<Record<string, string | undefined>>;
@@ -21,4 +21,13 @@ export function readSettings<Shape extends ObjectShape>(environment: Environment
         : error.message,
     );
   }
+}
+
+export function createUrlSetting(scheme: 'smtp' | 'http') {
+  return string().test({
+    name: 'url',
+    message: `\${path} must be a URL that starts with ${scheme}:// or ${scheme}s://`,
+    skipAbsent: true,
+    test: (text = '') => new RegExp(`^${scheme}s?://[^/]`).test(text) && URL.canParse(text),
+  });
 }

@@ -1,9 +1,5 @@
 import type { ResourceType } from '@potluck/contract/socket';
 import type { EventAction } from '@potluck/domain/permissions';
-import { getPrincipalKey } from '@potluck/domain/principal';
-import { sql } from 'kysely';
-import { defineBatchedStatement } from '../../database/batching/batched-statement';
-import type { Tables } from '../../database/database';
 import type { EventRow, ParticipantRow } from '../../database/tables/events';
 import {
   createEventNotFoundError,
@@ -14,6 +10,7 @@ import {
 } from '../access/event-access';
 import type { TransactionScope } from '../run-transaction';
 import { copyProfileToParticipant } from './copy-profile';
+import { storeResponse } from './idempotency-records';
 import type { LockedState } from './lock-command-events';
 
 export interface EventCommand extends TransactionScope, EventAccess {
@@ -42,14 +39,6 @@ export class RepeatedCommandError extends Error {
   }
 }
 
-// The condition inserts nothing when the command deleted the event.
-const RESPONSE_INSERT = defineBatchedStatement<Tables['idempotencyRecord']>(
-  { eventId: 'uuid', principalKey: 'text', idempotencyKey: 'text', response: 'jsonb' },
-  sql`
-    insert into idempotency_record (event_id, principal_key, idempotency_key, response)
-    select * from input where (select true from event where id = input.event_id)`,
-);
-
 /** Runs the steps of a command that follow the lock, and returns its response. */
 export async function executeCommand(
   scope: TransactionScope,
@@ -57,7 +46,7 @@ export async function executeCommand(
   { event, participant, firstResponse }: LockedState,
 ): Promise<object> {
   const { transaction, now } = scope;
-  const { principal, idempotencyKey } = caller;
+  const { principal } = caller;
   const { action, changedResourceTypes, canShareTransaction } = options;
   if (firstResponse) throw new RepeatedCommandError(firstResponse);
   if (!participant) throw createEventNotFoundError(event.id);
@@ -79,14 +68,7 @@ export async function executeCommand(
   if (isFirstAction && canShareTransaction) await copyProfileToParticipant(transaction, actor.id);
 
   const response = { ...result, eventVersion: event.version };
-  if (idempotencyKey) {
-    transaction.queueRow(RESPONSE_INSERT, {
-      eventId: event.id,
-      principalKey: getPrincipalKey(principal),
-      idempotencyKey,
-      response,
-    });
-  }
+  storeResponse(transaction, caller, response);
   scope.publishAfterCommit({
     type: 'eventChanged',
     eventId: event.id,

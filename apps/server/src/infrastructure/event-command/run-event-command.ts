@@ -11,8 +11,8 @@ import {
   type EventCommandOptions,
   type PendingCommand,
 } from './execute-command';
+import { replayFirstResponse, storeRefusal } from './idempotency-records';
 import { lockCommandEvents, undoVersionIncrement } from './lock-command-events';
-import { replayFirstResponse, storeRefusal } from './store-refusal';
 
 export type { EventCommand, EventCommandOptions };
 

@@ -12,25 +12,17 @@ import Fastify, {
   type FastifyInstance,
   type FastifyRequest,
 } from 'fastify';
-import helmet from 'helmet';
-import pino from 'pino';
 import type { Config } from '../config/config';
 import { closeUnupgradedConnection } from './close-unupgraded-connection';
 import { drainConnectionsOnClose } from './drain-connections';
 import { sendErrorResponse } from './error-handler';
+import { createLoggerOptions, logCompletedRequests } from './logging';
+import { createSecurityHeaderMiddleware } from './security-headers';
 import { registerWriteLimit } from './write-limit';
 
 const REQUEST_TIMEOUT_MS = 300_000;
 const SOCKET_INACTIVITY_TIMEOUT_MS = 60_000;
 const MAX_EVENT_LOOP_DELAY_MS = 2000;
-
-// One write per line would cost a system call per request. pino flushes at exit.
-const logDestination = pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 });
-
-/** PostgreSQL's `detail` and providers' responses can quote a phone number, so they are left out. */
-function serializeError({ name, code, message, stack = '' }: FastifyError) {
-  return { type: name, code, message, stack };
-}
 
 /** Liveness is exempt, because restarting an overloaded process adds to the load of the others. */
 async function shedRequest({ routeOptions }: FastifyRequest): Promise<void> {
@@ -45,11 +37,7 @@ async function shedRequest({ routeOptions }: FastifyRequest): Promise<void> {
 /** Creates the Fastify instance with the plugins that every route shares. */
 export async function createHttpServer(config: Config): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: {
-      level: config.logLevel,
-      serializers: { err: serializeError },
-      stream: logDestination,
-    },
+    logger: createLoggerOptions(config),
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
@@ -64,23 +52,10 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
     },
   });
   drainConnectionsOnClose(app);
+  logCompletedRequests(app);
   app.setErrorHandler<FastifyError>(sendErrorResponse);
   app.setNotFoundHandler((request) => {
     throw new ApiError('NOT_FOUND', `no ${request.method} route matches the path`);
-  });
-  // The route pattern is logged instead of the URL, which can hold a link token.
-  app.addHook('onResponse', (request, reply, done) => {
-    const { statusCode, elapsedTime } = reply;
-    request.log.info(
-      {
-        method: request.method,
-        route: request.routeOptions.url,
-        statusCode,
-        durationMs: Math.round(elapsedTime),
-      },
-      'request completed',
-    );
-    done();
   });
 
   // Clients often send `Content-Type: application/json` on a request that has no body.
@@ -92,21 +67,7 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
     (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
   );
 
-  const isHttps = config.publicUrl.startsWith('https:');
-  const setSecurityHeaders = helmet({
-    // A route that answers with HTML replaces this policy with its own.
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
-    // With `no-referrer`, a form would send `Origin: null`.
-    referrerPolicy: { policy: 'same-origin' },
-    strictTransportSecurity: isHttps,
-    // Only retired browsers and plug-ins read these.
-    xDownloadOptions: false,
-    xPermittedCrossDomainPolicies: false,
-    xXssProtection: false,
-  });
+  const setSecurityHeaders = createSecurityHeaderMiddleware(config);
   app.addHook('onRequest', (request, reply, done) => {
     closeUnupgradedConnection(request, reply);
     setSecurityHeaders(request.raw, reply.raw, () => done());

@@ -2,7 +2,7 @@ import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { AuthenticatedLink } from '../access/authentication';
 import type { Config } from '../config/config';
-import { SECONDS_PER_DAY } from '../rate-limit';
+import { SECONDS_PER_DAY } from '../durations';
 
 export const SESSION_COOKIE_NAME = 'potluck_session';
 
@@ -13,13 +13,9 @@ export function getLinkCookieName(eventId: string): string {
   return `potluck_link_${eventId}`;
 }
 
-function isHttps({ publicUrl }: Config): boolean {
-  return publicUrl.startsWith('https:');
-}
-
 /** No sibling domain can set a cookie with this prefix. Browsers accept it only over HTTPS. */
 function addHostPrefix(config: Config, cookieName: string): string {
-  return isHttps(config) ? `__Host-${cookieName}` : cookieName;
+  return config.isHttps ? `__Host-${cookieName}` : cookieName;
 }
 
 function getCookieOptions(config: Config): CookieSerializeOptions {
@@ -27,7 +23,7 @@ function getCookieOptions(config: Config): CookieSerializeOptions {
     path: '/',
     httpOnly: true,
     sameSite: 'lax',
-    secure: isHttps(config),
+    secure: config.isHttps,
     maxAge: COOKIE_LIFETIME_SECONDS,
   };
 }

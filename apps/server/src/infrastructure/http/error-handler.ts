@@ -22,17 +22,24 @@ export function convertToApiError(error: Partial<FastifyError>): ApiError {
   return new ApiError('INTERNAL_ERROR', 'unexpected server error');
 }
 
+export function setErrorStatus(
+  reply: FastifyReply,
+  { statusCode, details }: ApiError,
+): FastifyReply {
+  if (details.retryAfterSeconds !== undefined)
+    reply.header('retry-after', details.retryAfterSeconds);
+  return reply.status(statusCode);
+}
+
 export function sendErrorResponse(
   error: Partial<FastifyError>,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, code, message, details } = convertToApiError(error);
+  const apiError = convertToApiError(error);
+  const { statusCode, code, message, details } = apiError;
   if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
-  if (details.retryAfterSeconds !== undefined)
-    reply.header('retry-after', details.retryAfterSeconds);
-  reply
-    .status(statusCode)
+  setErrorStatus(reply, apiError)
     .header('cache-control', 'no-store')
     .header('x-request-id', request.id)
     .removeHeader('content-disposition')

@@ -1,5 +1,4 @@
 import { ApiError } from '@potluck/contract/errors';
-import type { FastifyReply } from 'fastify';
 
 export type FormFields = Partial<Record<string, string>>;
 
@@ -12,15 +11,6 @@ export interface FormFailure {
 /** The contract's schemas do not coerce, and they refuse the `NaN` of unparsable text. */
 export function parseNumberField(text: string | undefined): number | undefined {
   return text?.trim() ? Number(text.normalize('NFKC')) : undefined;
-}
-
-export function setErrorStatus(
-  reply: FastifyReply,
-  { statusCode, details }: ApiError,
-): FastifyReply {
-  if (details.retryAfterSeconds !== undefined)
-    reply.header('retry-after', details.retryAfterSeconds);
-  return reply.status(statusCode);
 }
 
 /** Rethrows whatever is not a refusal by an operation. */

@@ -3,10 +3,9 @@ import fastifyCompress, { type FastifyCompressOptions } from '@fastify/compress'
 import fastifyFormbody from '@fastify/formbody';
 import { getErrorResponseMessage } from '@potluck/contract/error-wording';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { convertToApiError } from '../../infrastructure/http/error-handler';
+import { convertToApiError, setErrorStatus } from '../../infrastructure/http/error-handler';
 import { sendPage } from '../document/send-page';
 import { Cover } from './cover';
-import { setErrorStatus } from './form-submission';
 import { LINK_PAGE_STYLE_SHEET } from './link-page-styles';
 
 // Every page is personal, so it is compressed per request. The default levels save a tenth of the

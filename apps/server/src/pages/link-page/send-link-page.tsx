@@ -1,9 +1,10 @@
 import type { EventPreview } from '@potluck/contract/links';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren } from 'preact';
+import { setErrorStatus } from '../../infrastructure/http/error-handler';
 import { sendPage } from '../document/send-page';
 import { Cover } from './cover';
-import { setErrorStatus, type FormFailure } from './form-submission';
+import type { FormFailure } from './form-submission';
 import { LINK_PAGE_STYLE_SHEET } from './link-page-styles';
 import { getPreviewImagePath, PREVIEW_IMAGE_SIZE } from './preview-images';
 import { VIEWER_TIME_SCRIPT, type TimeView } from './time-format';

@@ -3,7 +3,7 @@ import { setBackgroundLockTimeout } from '../../../database/lock-timeout';
 import type { QueueWorker } from '../../../infrastructure/job-runner';
 import { runTransaction, type TransactionScope } from '../../../infrastructure/run-transaction';
 import type { ServerContext } from '../../../infrastructure/server-context';
-import { INITIAL_PUSH_OUTCOME_SQL } from './queue-guest-notifications';
+import { INITIAL_PUSH_OUTCOME_SQL } from './recipient-expressions';
 
 const BATCH_SIZE = 50;
 

@@ -3,7 +3,7 @@ import type { RsvpChoice } from '@potluck/domain/participant';
 import { sql } from 'kysely';
 import { defineBatchedStatement } from '../../../database/batching/batched-statement';
 import type { EventCommand } from '../../../infrastructure/event-command/run-event-command';
-import { INITIAL_PUSH_OUTCOME_SQL } from './queue-guest-notifications';
+import { INITIAL_PUSH_OUTCOME_SQL } from './recipient-expressions';
 
 interface RsvpChange {
   participantId: string;

@@ -1,5 +1,6 @@
 import { ApiError } from '@potluck/contract/errors';
-import { consumeRateLimit, SECONDS_PER_DAY } from '../../../infrastructure/rate-limit';
+import { SECONDS_PER_DAY } from '../../../infrastructure/durations';
+import { consumeRateLimit } from '../../../infrastructure/rate-limit';
 import { runTransaction } from '../../../infrastructure/run-transaction';
 import type { ServerContext } from '../../../infrastructure/server-context';
 import type { Delivery } from '../delivery/lease-deliveries';

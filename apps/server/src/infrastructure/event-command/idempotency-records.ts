@@ -1,8 +1,41 @@
 import { ApiError, type ErrorResponse } from '@potluck/contract/errors';
 import { getPrincipalKey } from '@potluck/domain/principal';
 import { sql } from 'kysely';
-import type { Database } from '../../database/database';
+import { defineBatchedStatement } from '../../database/batching/batched-statement';
+import type { Database, Tables, Transaction } from '../../database/database';
 import type { EventCaller } from '../access/event-access';
+
+// The condition inserts nothing when the command deleted the event.
+const RESPONSE_INSERT = defineBatchedStatement<Tables['idempotencyRecord']>(
+  { eventId: 'uuid', principalKey: 'text', idempotencyKey: 'text', response: 'jsonb' },
+  sql`
+    insert into idempotency_record (event_id, principal_key, idempotency_key, response)
+    select * from input where (select true from event where id = input.event_id)`,
+);
+
+export function storeResponse(
+  transaction: Transaction,
+  { eventId, principal, idempotencyKey }: EventCaller,
+  response: object,
+): void {
+  if (!idempotencyKey) return;
+  const principalKey = getPrincipalKey(principal);
+  transaction.queueRow(RESPONSE_INSERT, { eventId, principalKey, idempotencyKey, response });
+}
+
+/** Returns the response of a used idempotency key, for an operation that works before its command. */
+export async function findFirstResponse<Response>(
+  database: Database,
+  { eventId, principal, idempotencyKey }: EventCaller,
+): Promise<Response | undefined> {
+  if (!idempotencyKey) return undefined;
+  const { rows } = await sql<{ response: Response }>`
+    select response from idempotency_record
+    where event_id = ${eventId} and principal_key = ${getPrincipalKey(principal)}
+      and idempotency_key = ${idempotencyKey}
+  `.execute(database);
+  return rows[0]?.response;
+}
 
 /** Returns the stored result of a command, or throws its stored refusal. */
 export function replayFirstResponse(firstResponse: { refusal?: ErrorResponse }): object {
