@@ -3,7 +3,7 @@ import fastCheck from 'fast-check';
 const NESTING_DEPTH = 10_000;
 const PLACEHOLDER = 'replaced-value';
 
-export const UNSTORABLE_TEXTS = ['a\0b', 'a\uD800', '\uDC00a'];
+const UNSTORABLE_TEXTS = ['a\0b', 'a\uD800', '\uDC00a'];
 export const OUT_OF_RANGE_NUMBERS = ['-1', '0.5', '2147483648', '9007199254740993', '1e999'];
 
 const OUT_OF_RANGE_INSTANTS = [

@@ -10,7 +10,7 @@ import {
 } from './fields';
 
 export const DEFAULT_MESSAGE_PAGE_SIZE = 50;
-export const MAX_MESSAGE_PAGE_SIZE = 200;
+const MAX_MESSAGE_PAGE_SIZE = 200;
 /** Unread messages are counted up to this value, which the app shows as "99+". */
 export const MAX_UNREAD_MESSAGE_COUNT = 100;
 

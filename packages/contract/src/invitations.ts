@@ -35,7 +35,7 @@ export interface InvitationResult {
 }
 
 /** An invitee without `phone` is added by name alone. */
-export const inviteeSchema = object({
+const inviteeSchema = object({
   phone: phoneInputSchema.nullable(),
   contactName: createTextSchema(MAX_TEXT_LENGTH.contactName),
   displayName: createTextSchema(MAX_TEXT_LENGTH.displayName),
