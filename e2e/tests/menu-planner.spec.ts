@@ -103,7 +103,7 @@ test('a Thanksgiving for 24 with a peanut allergy and two vegans, from template 
     await expect(
       hostPage.getByText('1 peanut allergy: Smoked turkey, marked made without peanuts'),
     ).toBeVisible();
-    await expect(hostPage.getByText('Maybe, not counted: 2 more people')).toBeVisible();
+    await expect(hostPage.getByText('Not counting maybes: 2 more people')).toBeVisible();
   });
 
   await test.step('the headcount outgrows the list, and one tap raises the quantities', async () => {

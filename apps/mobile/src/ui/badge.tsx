@@ -6,6 +6,8 @@ import { useTheme } from './theme';
 import { TONE_COLORS, type Tone } from './tone';
 
 const MAX_DISPLAYED_COUNT = 99;
+// A larger count would cover the icon that it marks.
+const MAX_COUNT_FONT_SCALE = 1.25;
 
 interface BadgeProps {
   label: string;
@@ -38,7 +40,7 @@ export function CountBadge({ count, label }: { count: number; label: string }) {
       aria-label={label}
       style={[styles.count, { backgroundColor: colors.accent }]}
     >
-      <Text variant="smallStrong" color="onAccent">
+      <Text variant="smallStrong" color="onAccent" maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

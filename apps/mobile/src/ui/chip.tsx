@@ -42,9 +42,10 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    minWidth: 56,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,
@@ -53,7 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
   // The thicker border shows the selection without color; the padding keeps the width constant.
   selected: {
     borderWidth: 2,
-    paddingHorizontal: SPACING.lg - 1,
+    paddingHorizontal: SPACING.md - 1,
     borderColor: colors.accent,
     backgroundColor: colors.accentSurface,
   },

@@ -29,5 +29,5 @@ export const useInputStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { minHeight: 104, lineHeight: 22, textAlignVertical: 'top' },
 }));

@@ -3,9 +3,10 @@ import { Link } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from './text';
 
+/** A paragraph that a user wrote, so its own script decides its direction. */
 export function LinkedText({ segments, ...textProps }: TextProps & { segments: TextSegment[] }) {
   return (
-    <Text {...textProps}>
+    <Text {...textProps} style={[styles.text, textProps.style]}>
       {segments.map(({ text, url }, index) =>
         url ? (
           <Link
@@ -25,4 +26,7 @@ export function LinkedText({ segments, ...textProps }: TextProps & { segments: T
   );
 }
 
-const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
+const styles = StyleSheet.create({
+  text: { writingDirection: 'auto' },
+  link: { textDecorationLine: 'underline' },
+});

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   large: { gap: SPACING.sm, minHeight: 76, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   compact: { gap: SPACING.xs, minHeight: 60, paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: SPACING.xs },
 });

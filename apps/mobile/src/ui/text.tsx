@@ -32,7 +32,13 @@ const useColorStyles = createThemedStyles((colors) =>
   Object.fromEntries(Object.entries(colors).map(([colorName, color]) => [colorName, { color }])),
 );
 
-const alignmentStyles = StyleSheet.create({
+const layoutStyles = StyleSheet.create({
+  base: {
+    // In a browser, a flex item is otherwise at least as wide as its longest word.
+    minWidth: 0,
+    // An English sentence that starts with a right-to-left name would otherwise be reordered.
+    writingDirection: 'ltr',
+  },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });
@@ -43,6 +49,7 @@ const SERIF_VARIANTS = new Set<TextVariant>(['display', 'title', 'heading']);
 
 // iOS scales text up to 3.6 times, at which a word of a heading is wider than the screen.
 export const MAX_FONT_SCALE = 2;
+const MAX_DISPLAY_FONT_SCALE = 1.5;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -67,12 +74,13 @@ export const Text = memo(function Text({
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
       style={[
+        layoutStyles.base,
         variantStyles[variant],
         SERIF_VARIANTS.has(variant) && serifStyle,
         colorStyles[color],
-        align && alignmentStyles[align],
+        align && layoutStyles[align],
         style,
       ]}
       {...textProps}

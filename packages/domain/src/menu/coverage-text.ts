@@ -59,7 +59,7 @@ export function formatPartyAllergies(dietaryNeedTotals: DietaryNeedCounts): stri
   return allergies.length > 0 ? `At this party: ${formatConjunction(allergies)}` : null;
 }
 
-/** "Maybe, not counted: 3 more people and desserts for 8", or `null` when nothing is tentative. */
+/** "Not counting maybes: 3 more people and desserts for 8", or `null` when nothing is tentative. */
 export function formatTentativeCoverage({ maybeCount, courses }: MenuCoverage): string | null {
   const phrases = courses
     .filter(({ tentativeServingCount }) => tentativeServingCount > 0)
@@ -68,5 +68,5 @@ export function formatTentativeCoverage({ maybeCount, courses }: MenuCoverage): 
         `${COURSE_PLURAL_LABELS[course].toLowerCase()} for ${tentativeServingCount}`,
     );
   if (maybeCount > 0) phrases.unshift(`${maybeCount} more ${pluralize('person', maybeCount)}`);
-  return phrases.length > 0 ? `Maybe, not counted: ${formatConjunction(phrases)}` : null;
+  return phrases.length > 0 ? `Not counting maybes: ${formatConjunction(phrases)}` : null;
 }

@@ -36,5 +36,5 @@ export function HostToolbar({ detail }: { detail: EventDetail }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

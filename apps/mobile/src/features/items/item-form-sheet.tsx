@@ -95,7 +95,7 @@ export function ItemFormSheet({ detail, item, onClose }: ItemFormSheetProps) {
         control={control}
         name="name"
         label="Name"
-        placeholder="Lasagne, lemonade, folding chairs"
+        placeholder="Lasagna, lemonade, chairs"
         autoFocus={!item}
         characterLimit={MAX_TEXT_LENGTH.itemName}
         errorMessages={{ required: 'Give the item a name' }}

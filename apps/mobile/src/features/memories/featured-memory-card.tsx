@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card';
 import { EventCover } from '../../ui/event-cover';
 import { Text } from '../../ui/text';
+import { useIsWideWindow } from '../../ui/use-is-wide-window';
 import { PhotoImage } from '../photos/photo-image';
 import { formatMemoryDate, MemoryLink } from './memory-link';
 import { PhotoCountBadge } from './photo-count-badge';
@@ -18,10 +19,12 @@ function formatAttendance({ viewerRole, hostName, goingPersonCount }: EventSumma
 export function FeaturedMemoryCard({ event }: { event: EventSummary }) {
   const { coverPhoto, recentPhotos, photoCount } = event;
   const isCollage = recentPhotos.length > 0;
+  // The caption stays above the fold of a laptop window.
+  const albumAspectRatio = useIsWideWindow() ? 1.5 : 1.12;
   return (
     <MemoryLink event={event}>
       <Card isPadded={false}>
-        <View style={[styles.artwork, { aspectRatio: coverPhoto ? 1.12 : 2.2 }]}>
+        <View style={[styles.artwork, { aspectRatio: coverPhoto ? albumAspectRatio : 2.2 }]}>
           <EventCover theme={event.coverTheme} style={StyleSheet.absoluteFill} />
           {coverPhoto && (
             <PhotoPrint

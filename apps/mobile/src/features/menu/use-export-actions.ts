@@ -56,7 +56,7 @@ export function useExportActions({ event, items, participants }: EventDetail): S
     ...(hasFood(items) ? [dishCardAction] : []),
     {
       label: 'Print checklist',
-      description: 'Tick off who and what has arrived',
+      description: 'Check off who and what has arrived',
       icon: ListChecks,
       onPress: () => openExport('getHostChecklist', 'html'),
     },

@@ -71,5 +71,5 @@ export function NotificationToggles() {
 }
 
 const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footnote: { paddingTop: SPACING.sm },
 });

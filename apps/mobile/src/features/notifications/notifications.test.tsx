@@ -67,7 +67,7 @@ test('the permission is requested on demand, and revoking it unregisters the dev
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
   renderApp(user, '/activity', adapters);
   await waitFor(async () => expect(await listDevices(user)).toEqual([]));
-  fireEvent.press(await screen.findByText('Open settings'));
+  fireEvent.press(await screen.findByText('Open Settings'));
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 

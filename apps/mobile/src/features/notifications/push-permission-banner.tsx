@@ -19,7 +19,7 @@ export function PushPermissionBanner() {
       message="You may miss answers and chat."
       action={
         permission === 'denied'
-          ? { label: 'Open settings', onPress: () => void Linking.openSettings() }
+          ? { label: 'Open Settings', onPress: () => void Linking.openSettings() }
           : {
               label: 'Turn on',
               accessibilityLabel: 'Turn on notifications',

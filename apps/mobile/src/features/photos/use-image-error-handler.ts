@@ -14,7 +14,7 @@ export function useImageErrorHandler(texts: { permissionTitle: string; failureMe
     const shouldOpenSettings = await requestConfirmation({
       title: texts.permissionTitle,
       message: "You can allow it for Potluck in your phone's settings.",
-      confirmLabel: 'Open settings',
+      confirmLabel: 'Open Settings',
       cancelLabel: 'Not now',
     });
     if (shouldOpenSettings) await Linking.openSettings();

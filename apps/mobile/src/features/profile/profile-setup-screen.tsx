@@ -1,11 +1,15 @@
 import { Button } from '../../ui/button';
 import { FormIntroduction } from '../../ui/form-introduction';
 import { FormScreen } from '../../ui/form-screen';
+import { useErrorToast } from '../session/use-error-toast';
+import { useSession } from '../session/use-session';
 import { ProfileFields } from './profile-fields';
 import { useProfileForm } from './use-profile-form';
 
 export function ProfileSetupScreen() {
   const form = useProfileForm();
+  const { signOut } = useSession();
+  const showError = useErrorToast();
   return (
     <FormScreen
       footer={<Button label="Continue" isLoading={form.isSaving} onPress={form.saveProfile} />}
@@ -16,6 +20,12 @@ export function ProfileSetupScreen() {
         message="This is how hosts and other guests will know you. A photo is optional."
       />
       <ProfileFields form={form} autoFocus />
+      <Button
+        label="Use a different number"
+        variant="plain"
+        size="small"
+        onPress={() => void signOut().catch(showError)}
+      />
     </FormScreen>
   );
 }

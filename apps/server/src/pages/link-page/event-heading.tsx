@@ -17,7 +17,7 @@ export function EventHeading({ view, guestName, calendarLinks, location }: Event
         <p class="muted">
           {guestName && (
             <>
-              <bdi>{guestName}</bdi>,{' '}
+              Hi <bdi>{guestName}</bdi>!{' '}
             </>
           )}
           <bdi>{event.hostName}</bdi> invited you to
