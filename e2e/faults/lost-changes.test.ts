@@ -1,3 +1,4 @@
+import { isMessageFrame } from '@potluck/server/testing/test-chat';
 import { addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
 import { uploadTestPhoto } from '@potluck/server/testing/test-images';
 import { openTestSocket } from '@potluck/server/testing/test-socket';
@@ -7,10 +8,6 @@ import { createCluster } from './support/cluster';
 import { buildMessageRequest, listMessageBodies, openDevice } from './support/event-actions';
 
 const SERVICE_RESTART_CLOSE_CODE = 1012;
-
-function isMessageFrame({ type }) {
-  return type === 'messageAdded';
-}
 
 /** The users' own clients call server A, and the guest has a socket on server B. */
 async function createScenario() {

@@ -5,7 +5,8 @@ import {
   generatePhone,
   signInUser,
 } from '@potluck/server/testing/test-data';
-import { getGuestRow, registerTestDevice } from '@potluck/server/testing/test-notifications';
+import { registerTestDevice } from '@potluck/server/testing/test-notifications';
+import { getGuestRow } from '@potluck/server/testing/test-participants';
 import { expect, test } from 'vitest';
 import { waitUntilPassing } from '../sync/test-device';
 import { createCluster } from './support/cluster';

@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { convertToMilliseconds } from '@potluck/dev-server/fake-clock';
+import { convertToMilliseconds } from '@potluck/dev-server/fakes/fake-clock';
 import { SESSION_COOKIE_NAME } from '@potluck/server/infrastructure/http/credential-cookies';
 import { connectToServer } from './remote-server';
 import { startServerProcess } from './server-process';

@@ -1,4 +1,4 @@
-import { OffsetClock } from '@potluck/dev-server/offset-clock';
+import { OffsetClock } from '@potluck/dev-server/fakes/offset-clock';
 import { createDatabase } from '@potluck/server/database/database';
 import { createSessionTokenCodec } from '@potluck/server/infrastructure/access/session-token';
 import { ChangePublisher } from '@potluck/server/infrastructure/changes/change-publisher';

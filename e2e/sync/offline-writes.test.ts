@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sendTestMessage } from '@potluck/server/testing/test-chat';
 import { addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
 import { createTestServer } from '@potluck/server/testing/test-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -209,7 +210,7 @@ test('a chat that was read offline stays read after a restart, and then on the s
     [device.getView().detail.viewer, ...device.syncClient.cache.listUpcomingEvents()].map(
       ({ unreadMessageCount }) => unreadMessageCount,
     );
-  await host.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: 'By the oak' } });
+  await sendTestMessage(host, { eventId }, 'By the oak');
   await waitUntilPassing(() => {
     expect(listUnreadCounts()).toEqual([1, 1]);
     expect(device.syncClient.cache.queryClient.isFetching()).toBe(0);

@@ -6,7 +6,7 @@ import {
 } from '@potluck/server/testing/test-data';
 import { createTestImage } from '@potluck/server/testing/test-images';
 import { buildItemInput } from '@potluck/server/testing/test-items';
-import { listGuests } from '@potluck/server/testing/test-links';
+import { listGuests } from '@potluck/server/testing/test-participants';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 

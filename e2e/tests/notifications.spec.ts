@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { NOTIFICATION_PAGE_SIZE } from '@potluck/contract/notifications';
 import { addLinkGuest, addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
-import {
-  claimNewItem,
-  getGuestRow,
-  listNotifications,
-} from '@potluck/server/testing/test-notifications';
+import { claimNewItem } from '@potluck/server/testing/test-items';
+import { listNotifications } from '@potluck/server/testing/test-notifications';
+import { getGuestRow } from '@potluck/server/testing/test-participants';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 

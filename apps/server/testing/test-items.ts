@@ -20,3 +20,12 @@ export async function createItemScenario(server, itemFields = {}) {
       client.sendRequest('setItemClaim', { eventId, itemId: item.id, participantId, body }),
   };
 }
+
+export async function claimNewItem(guest, eventId, name, quantity = 1) {
+  const itemId = randomUUID();
+  await guest.callApi('createItem', {
+    eventId,
+    body: { id: itemId, name, category: 'food', quantityNeeded: quantity },
+  });
+  await guest.callApi('setItemClaim', { eventId, itemId, body: { quantity } });
+}

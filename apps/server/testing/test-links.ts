@@ -29,8 +29,3 @@ export function submitForm(server, url, fields, headers = {}) {
     payload: new URLSearchParams(fields).toString(),
   });
 }
-
-export async function listGuests({ host, eventId }) {
-  const { participants } = await host.callApi('getEvent', { eventId });
-  return participants.filter(({ role }) => role !== 'host');
-}

@@ -1,9 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { FakeClock } from '@potluck/dev-server/fake-clock';
-import { FakePushSender } from '@potluck/dev-server/fake-push-sender';
-import { FakeSmsSender } from '@potluck/dev-server/fake-sms-sender';
+import { FakeClock } from '@potluck/dev-server/fakes/fake-clock';
+import { FakePushSender } from '@potluck/dev-server/fakes/fake-push-sender';
+import { FakeSmsSender } from '@potluck/dev-server/fakes/fake-sms-sender';
 import { createTemporaryDatabase } from '@potluck/dev-server/local-postgres';
 import { LOCAL_SETTINGS } from '@potluck/dev-server/local-settings';
 import { afterAll, beforeEach, vi } from 'vitest';

@@ -1,8 +1,8 @@
 import type { Server } from '@potluck/server/build-server';
 import type { SmsFailureKind } from '@potluck/server/infrastructure/adapter-interfaces/sms-sender';
-import type { FakePushSender } from './fake-push-sender';
-import type { FakeSmsSender } from './fake-sms-sender';
-import type { OffsetClock } from './offset-clock';
+import type { FakePushSender } from './fakes/fake-push-sender';
+import type { FakeSmsSender } from './fakes/fake-sms-sender';
+import type { OffsetClock } from './fakes/offset-clock';
 
 interface ControlledFakes {
   clock: OffsetClock;

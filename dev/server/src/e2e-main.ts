@@ -5,9 +5,9 @@ import { createDatabase } from '@potluck/server/database/database';
 import { migrateDatabase } from '@potluck/server/database/migrate';
 import { readConfig } from '@potluck/server/infrastructure/config/config';
 import { registerControlRoutes } from './control-routes';
-import { FakePushSender } from './fake-push-sender';
-import { FakeSmsSender } from './fake-sms-sender';
-import { OffsetClock } from './offset-clock';
+import { FakePushSender } from './fakes/fake-push-sender';
+import { FakeSmsSender } from './fakes/fake-sms-sender';
+import { OffsetClock } from './fakes/offset-clock';
 
 const [webDirectory, photoDirectory] = process.argv.slice(2);
 if (!photoDirectory) throw new Error('usage: e2e-main.ts <webDirectory> <photoDirectory>');

@@ -3,8 +3,8 @@ import { BASE_CSS } from '@potluck/server/pages/document/base-styles';
 import { createStyleSheet } from '@potluck/server/pages/document/inline-source';
 import { sendPage } from '@potluck/server/pages/document/send-page';
 import type { FastifyInstance } from 'fastify';
-import type { FakePushSender } from './fake-push-sender';
-import type { FakeSmsSender } from './fake-sms-sender';
+import type { FakePushSender } from './fakes/fake-push-sender';
+import type { FakeSmsSender } from './fakes/fake-sms-sender';
 
 export const SENT_MESSAGES_PATH = '/dev';
 

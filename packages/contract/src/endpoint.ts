@@ -6,7 +6,7 @@ export const API_PREFIX = '/api';
 export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
 
 /**
- * Holds `getPrincipalKey` of the principal that the client acts for. The server answers 401 when
+ * Holds `getPrincipalKey` of the principal that the client acts for. The server returns 401 when
  * the credentials name another one, as they do after a second browser tab changes the account.
  */
 export const EXPECTED_PRINCIPAL_HEADER = 'x-expected-principal';

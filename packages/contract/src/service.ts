@@ -1,7 +1,7 @@
 import { declareJsonResponse, type EndpointTable } from './endpoint';
 
 export const serviceEndpoints = {
-  /** Liveness: the process answers. */
+  /** Liveness: the process responds. */
   getHealth: {
     method: 'GET',
     path: '/health',

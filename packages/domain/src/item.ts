@@ -45,6 +45,17 @@ export function isConsumable({ category }: Pick<ItemFields, 'category'>): boolea
   return category === 'food' || category === 'drink';
 }
 
+/** Only food has a course; that of any other item is dropped. */
+export function getItemCourse({
+  category,
+  course = null,
+}: {
+  category: ItemCategory;
+  course?: Course | null;
+}): Course | null {
+  return category === 'food' ? course : null;
+}
+
 export function hasFood(items: readonly Pick<ItemFields, 'category'>[]): boolean {
   return items.some(({ category }) => category === 'food');
 }

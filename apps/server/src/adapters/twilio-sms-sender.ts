@@ -26,7 +26,7 @@ function getFailureKind(status: number, errorCode: unknown): SmsFailureKind {
 }
 
 async function readErrorCode(response: Response): Promise<unknown> {
-  // A proxy in front of Twilio answers with HTML.
+  // A proxy in front of Twilio responds with HTML.
   const body: unknown = await response.json().catch(() => null);
   return body instanceof Object && 'code' in body ? body.code : undefined;
 }

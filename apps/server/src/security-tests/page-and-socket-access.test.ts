@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createDatabaseSnapshot } from '../../testing/database-snapshot';
 import { createPopulatedEvent } from '../../testing/populated-event';
+import { sendTestMessage } from '../../testing/test-chat';
 import { addLinkGuest, createLinkClient } from '../../testing/test-data';
 import { submitForm } from '../../testing/test-links';
 import { createTestServer } from '../../testing/test-server';
@@ -122,7 +122,7 @@ test('the socket sends content to chat members, changes to participants and noth
     sockets[callerKind] = await openTestSocket(server, client, `?eventId=${eventId}`);
   }
 
-  await owner.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: 'Hello' } });
+  await sendTestMessage(owner, { eventId }, 'Hello');
   await host.callApi('updateEvent', { eventId, body: { name: 'Brunch' } });
   await sockets.host.waitForFrame((frame) => frame.changedResourceTypes?.includes('event'));
 

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { afterAll, expect, test } from 'vitest';
 import { startFakeSmtpServer } from '../../testing/providers/fake-smtp-server';
+import { sendTestMessage } from '../../testing/test-chat';
 import { createLinkClient, createTestEvent, signInUser } from '../../testing/test-data';
 import { uploadTestPhoto } from '../../testing/test-images';
 import { buildItemInput } from '../../testing/test-items';
@@ -61,7 +61,7 @@ await guest.callApi('setItemClaim', {
   itemId: item.id,
   body: { quantity: 2, dishName: typed.dish },
 });
-await guest.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: typed.message } });
+await sendTestMessage(guest, { eventId }, typed.message);
 await uploadTestPhoto(guest, eventId);
 const groupLinkToken = await enableTestGroupLink({ eventId, host });
 await server.runPendingJobs();

@@ -1,8 +1,8 @@
 import { convertToInstant, getLocalDate } from '@potluck/domain/event-time';
 import type { Server } from '@potluck/server/build-server';
 import { createSession } from '@potluck/server/features/auth/sessions';
-import type { FakeClock } from '../fake-clock';
-import type { FakeSmsSender } from '../fake-sms-sender';
+import type { FakeClock } from '../fakes/fake-clock';
+import type { FakeSmsSender } from '../fakes/fake-sms-sender';
 import { createDemoClient, type DemoClient } from './demo-client';
 
 export const DEMO_TIME_ZONE = 'America/New_York';

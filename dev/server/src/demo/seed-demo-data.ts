@@ -1,8 +1,8 @@
 import { buildServer } from '@potluck/server/build-server';
 import type { Database } from '@potluck/server/database/database';
 import type { ServerDependencies } from '@potluck/server/infrastructure/server-context';
-import { FakeClock } from '../fake-clock';
-import type { FakeSmsSender } from '../fake-sms-sender';
+import { FakeClock } from '../fakes/fake-clock';
+import type { FakeSmsSender } from '../fakes/fake-sms-sender';
 import { createImageForm } from './create-image-form';
 import { signInPerson, type DemoContext } from './demo-context';
 import { DEMO_PEOPLE } from './demo-people';

@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database';
-import {
-  lockEvents,
-  runTransaction,
-  type TransactionScope,
-} from '../../infrastructure/run-transaction';
+import { lockEvents } from '../../infrastructure/lock-events';
+import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 // An invitation that races with its number's first sign-in must still link. Invitations share

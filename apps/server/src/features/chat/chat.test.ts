@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { isMessageFrame, sendTestMessage } from '../../../testing/test-chat';
 import {
   addLinkGuest,
   addTestGuest,
@@ -13,14 +14,6 @@ import { openTestSocket } from '../../../testing/test-socket';
 
 const server = await createTestServer();
 
-async function sendMessage(client, { eventId }, body = 'Hello') {
-  const { messages } = await client.callApi('sendMessage', {
-    eventId,
-    body: { id: randomUUID(), body },
-  });
-  return messages[0];
-}
-
 async function listSequenceNumbers({ host, eventId }, query) {
   const { messages } = await host.callApi('listMessages', { eventId, query });
   return messages.map(({ sequenceNumber }) => sequenceNumber);
@@ -30,15 +23,11 @@ async function getUnreadCount(client, testEvent) {
   return (await client.callApi('getEvent', testEvent)).viewer.unreadMessageCount;
 }
 
-function isMessageFrame(frame) {
-  return frame.type === 'messageAdded';
-}
-
 test('a message keeps its characters in the frame and in the history', async () => {
   const testEvent = await createTestEvent(server);
   const guest = await addLinkGuest(server, testEvent);
   const hostSocket = await openTestSocket(server, testEvent.host);
-  await sendMessage(guest, testEvent, 'Mac & cheese\r\n<3');
+  await sendTestMessage(guest, testEvent, 'Mac & cheese\r\n<3');
 
   const { message } = await hostSocket.waitForFrame(isMessageFrame);
   expect(message).toMatchObject({
@@ -54,7 +43,7 @@ test('simultaneous writers get consecutive sequence numbers, which page in both 
   const testEvent = await createTestEvent(server);
   const authors = [testEvent.host, await addTestGuest(server, testEvent)];
   await Promise.all(
-    Array.from({ length: 60 }, (_, index) => sendMessage(authors[index % 2], testEvent)),
+    Array.from({ length: 60 }, (_, index) => sendTestMessage(authors[index % 2], testEvent)),
   );
 
   const sequenceNumbers = Array.from({ length: 60 }, (_, index) => index + 1);
@@ -85,7 +74,7 @@ test("a repeated id stores one message, and another author's id is refused", asy
   const request = { eventId: testEvent.eventId, body: { id: randomUUID(), body: 'Hello' } };
   await Promise.all([guest.callApi('sendMessage', request), guest.callApi('sendMessage', request)]);
   expect(await testEvent.host.getOutcome('sendMessage', request)).toBe('ID_CONFLICT');
-  await sendMessage(guest, testEvent);
+  await sendTestMessage(guest, testEvent);
   expect(await listSequenceNumbers(testEvent)).toEqual([1, 2]);
 });
 
@@ -123,8 +112,11 @@ test('the author or a host deletes a message, and a client learns of it outside 
   const testEvent = await createTestEvent(server);
   const { host, eventId } = testEvent;
   const guest = await addTestGuest(server, testEvent);
-  const hostMessage = await sendMessage(host, testEvent);
-  const guestMessages = [await sendMessage(guest, testEvent), await sendMessage(guest, testEvent)];
+  const hostMessage = await sendTestMessage(host, testEvent);
+  const guestMessages = [
+    await sendTestMessage(guest, testEvent),
+    await sendTestMessage(guest, testEvent),
+  ];
   const { eventVersion } = await host.callApi('listMessages', testEvent);
 
   expect(await guest.getOutcome('deleteMessage', { eventId, messageId: hostMessage.id })).toBe(
@@ -151,13 +143,13 @@ test("the unread count is shared by a user's devices and never counts their own 
   const guest = await addTestGuest(server, testEvent);
   const secondDevice = await signInUser(server, guest.displayName, guest.phone);
   const secondSocket = await openTestSocket(server, secondDevice);
-  for (const author of [host, guest, host]) await sendMessage(author, testEvent);
+  for (const author of [host, guest, host]) await sendTestMessage(author, testEvent);
   expect(await getUnreadCount(secondDevice, testEvent)).toBe(2);
 
   await guest.callApi('updateChatState', { eventId, body: { lastReadSequenceNumber: 99 } });
   await guest.callApi('updateChatState', { eventId, body: { lastReadSequenceNumber: 1 } });
   await secondSocket.waitForFrame((frame) => frame.changedResourceTypes?.includes('viewer'));
-  await sendMessage(host, testEvent);
+  await sendTestMessage(host, testEvent);
   expect(await getUnreadCount(secondDevice, testEvent)).toBe(1);
 });
 
@@ -179,7 +171,7 @@ test('no content reaches the sockets of a guest who declined, a restricted link 
   });
   // A direct delete publishes nothing, like a revocation whose NOTIFY was lost.
   await server.database.deleteFrom('session').where('userId', '=', revokedGuest.userId).execute();
-  await sendMessage(testEvent.host, testEvent);
+  await sendTestMessage(testEvent.host, testEvent);
 
   await hostSocket.waitForFrame(isMessageFrame);
   for (const { frames, flushFrames } of excludedSockets) {
@@ -198,6 +190,6 @@ test('after the LISTEN connection recovers, clients are made to reconnect and de
   expect(await closeCode).toBe(1012);
 
   const { waitForFrame } = await openTestSocket(server, testEvent.host);
-  await sendMessage(testEvent.host, testEvent, 'Back again');
+  await sendTestMessage(testEvent.host, testEvent, 'Back again');
   expect((await waitForFrame(isMessageFrame)).message.body).toBe('Back again');
 });

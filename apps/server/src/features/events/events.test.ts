@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { sendTestMessage } from '../../../testing/test-chat';
 import {
   addLinkGuest,
   addTestGuest,
@@ -102,7 +103,7 @@ test('the list is sorted by start and shows a declined guest no content', async 
   const singleEventQueryCount = await server.countQueries(() => listEvents(guest));
   await createTestEvent(server, { host: guest, name: 'Sooner', startsAt: '2027-06-02T12:00Z' });
   await createClaimedItem(guest, eventId, 'Pies');
-  await host.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: 'Hello' } });
+  await sendTestMessage(host, { eventId }, 'Hello');
 
   expect(await listEvents(guest)).toMatchObject([
     { name: 'Sooner', viewerRole: 'host' },

@@ -2,7 +2,8 @@ import { INVITEE_PHONE_RETENTION_DAYS } from '@potluck/domain/limits';
 import { sql } from 'kysely';
 import { EFFECTIVE_END_SQL } from '../../database/expressions/effective-end';
 import { subtractDays } from '../../infrastructure/durations';
-import { lockEvents, runTransaction } from '../../infrastructure/run-transaction';
+import { lockEvents } from '../../infrastructure/lock-events';
+import { runTransaction } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 const EVENT_BATCH_SIZE = 100;

@@ -8,6 +8,7 @@ import {
   generatePhone,
   signInUser,
 } from '../../../testing/test-data';
+import { listParticipants } from '../../../testing/test-participants';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
 
@@ -19,10 +20,6 @@ async function inviteGuests({ eventId, host }, invitees, options = {}) {
     body: { invitees, ...options },
   });
   return response.invitationResults;
-}
-
-async function listParticipants({ eventId, host }) {
-  return (await host.callApi('getEvent', { eventId })).participants;
 }
 
 function generateNamedInvitees(length) {

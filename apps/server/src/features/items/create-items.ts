@@ -1,5 +1,6 @@
 import { ApiError } from '@potluck/contract/errors';
 import type { CreateItemInput } from '@potluck/contract/items';
+import { getItemCourse } from '@potluck/domain/item';
 import { MAX_ITEMS_PER_EVENT } from '@potluck/domain/limits';
 import { sql } from 'kysely';
 import type { EventCaller } from '../../infrastructure/access/event-access';
@@ -39,16 +40,17 @@ async function insertItems(
     }
   }
 
+  const inputRows = items.map((item) => ({ ...item, course: getItemCourse(item) }));
   await sql`
     with input as (
-      select * from jsonb_to_recordset(${JSON.stringify(items)}) as input (
+      select * from jsonb_to_recordset(${JSON.stringify(inputRows)}) as input (
         id uuid, name text, category text, "quantityNeeded" integer, course text, unit text,
         "servingCountPerUnit" integer, "claimQuantity" integer)
     ), inserted as (
       insert into item (id, event_id, name, category, quantity_needed, course, unit,
         serving_count_per_unit, created_by, created_at)
-      select id, ${event.id}, name, category, "quantityNeeded",
-        case when category = 'food' then course end, coalesce(unit, ''),
+      select id, ${event.id}, name, category, "quantityNeeded", course,
+        coalesce(unit, ''),
         "servingCountPerUnit", ${actor.id}, ${now}
       from input
       on conflict (id) do nothing

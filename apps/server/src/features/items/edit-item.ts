@@ -1,5 +1,6 @@
 import { ApiError } from '@potluck/contract/errors';
 import type { UpdateItemInput } from '@potluck/contract/items';
+import { getItemCourse } from '@potluck/domain/item';
 import { isPermitted } from '@potluck/domain/permissions';
 import { requirePermission, type EventCaller } from '../../infrastructure/access/event-access';
 import {
@@ -26,7 +27,11 @@ export function updateItem(
 ) {
   return runEventCommand(context, caller, COMMAND_OPTIONS, async (command) => {
     const item = await requireEditableItem(command, itemId);
-    const { category = item.category, quantityNeeded = item.quantityNeeded } = changes;
+    const {
+      category = item.category,
+      course = item.course,
+      quantityNeeded = item.quantityNeeded,
+    } = changes;
     if (item.claimedQuantity > 0) {
       const isFixedFieldChanged = FIELDS_FIXED_BY_CLAIM.some(
         (field) => changes[field] !== undefined && changes[field] !== item[field],
@@ -38,7 +43,7 @@ export function updateItem(
     }
     await command.transaction
       .updateTable('item')
-      .set({ ...changes, category, course: category === 'food' ? changes.course : null })
+      .set({ ...changes, category, course: getItemCourse({ category, course }) })
       .where('id', '=', itemId)
       .execute();
   });

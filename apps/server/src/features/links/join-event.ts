@@ -7,12 +7,9 @@ import type { AuthenticatedSession } from '../../infrastructure/access/authentic
 import { requirePermission } from '../../infrastructure/access/event-access';
 import { generatePersonalLinkTokens } from '../../infrastructure/access/link-token';
 import { copyProfileToParticipant } from '../../infrastructure/event-command/copy-profile';
+import { lockEvents } from '../../infrastructure/lock-events';
 import { consumeIpAddressLimits } from '../../infrastructure/rate-limit';
-import {
-  lockEvents,
-  runTransaction,
-  type TransactionScope,
-} from '../../infrastructure/run-transaction';
+import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { requireParticipantCapacity } from '../invitations/insert-invitations';
 import { notifyRsvpReceived } from '../notifications/queueing/notify-rsvp-received';

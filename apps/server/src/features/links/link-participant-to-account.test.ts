@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { sendTestMessage } from '../../../testing/test-chat';
 import {
   addLinkGuest,
   addTestGuest,
@@ -7,7 +8,8 @@ import {
   signInUser,
 } from '../../../testing/test-data';
 import { uploadTestPhoto } from '../../../testing/test-images';
-import { joinByName, listGuests } from '../../../testing/test-links';
+import { joinByName } from '../../../testing/test-links';
+import { listGuests } from '../../../testing/test-participants';
 import { createTestServer } from '../../../testing/test-server';
 
 const server = await createTestServer();
@@ -35,7 +37,7 @@ async function addContributions(guest, { eventId }) {
     itemId: id,
     body: { quantity: 2, dishName: 'Pecan pie' },
   });
-  await guest.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: 'Hello' } });
+  await sendTestMessage(guest, { eventId }, 'Hello');
   await uploadTestPhoto(guest, eventId);
   return id;
 }

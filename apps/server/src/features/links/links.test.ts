@@ -7,12 +7,8 @@ import {
   createTestEvent,
   signInUser,
 } from '../../../testing/test-data';
-import {
-  enableTestGroupLink,
-  getLinkToken,
-  joinByName,
-  listGuests,
-} from '../../../testing/test-links';
+import { enableTestGroupLink, getLinkToken, joinByName } from '../../../testing/test-links';
+import { listGuests } from '../../../testing/test-participants';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
 

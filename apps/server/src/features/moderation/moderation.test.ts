@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { sendTestMessage } from '../../../testing/test-chat';
 import {
   addLinkGuest,
   addTestGuest,
@@ -12,12 +12,6 @@ import { openTestSocket } from '../../../testing/test-socket';
 import { parseOperatorCommand } from './reports/operator-commands';
 
 const server = await createTestServer();
-
-async function sendMessage(client, eventId, body) {
-  const id = randomUUID();
-  await client.callApi('sendMessage', { eventId, body: { id, body } });
-  return id;
-}
 
 async function readContent(client, eventId) {
   const { messages } = await client.callApi('listMessages', { eventId });
@@ -41,7 +35,7 @@ describe('blocks', () => {
       const { eventId, host } = testEvent;
       const blocker = await addTestGuest(server, testEvent);
       const author = await addGuest(server, testEvent, { displayName: 'Sam' });
-      await sendMessage(author, eventId, 'Hello');
+      await sendTestMessage(author, { eventId }, 'Hello');
       await uploadTestPhoto(author, eventId);
       const { waitForFrame } = await openTestSocket(server, blocker);
 
@@ -99,7 +93,7 @@ describe('blocks', () => {
     await user.callApi('blockParticipant', { eventId, participantId: host.participantId });
     const linkClient = await createLinkClient(server, user.participantId);
     const { waitForFrame } = await openTestSocket(server, linkClient);
-    await sendMessage(host, eventId, 'Hello');
+    await sendTestMessage(host, { eventId }, 'Hello');
     await uploadTestPhoto(host, eventId);
 
     expect((await waitForFrame(({ message }) => message)).message.body).toBe('Hello');
@@ -147,7 +141,7 @@ describe('reports', () => {
       await addTestGuest(server, testEvent),
     ];
     const targetIds = {
-      message: await sendMessage(host, eventId, 'Spam\n\u001b[2J\u009b\u202e'),
+      message: (await sendTestMessage(host, { eventId }, 'Spam\n\u001b[2J\u009b\u202e')).id,
       photo: (await uploadTestPhoto(host, eventId)).id,
       event: eventId,
     };
@@ -195,8 +189,8 @@ describe('reports', () => {
     const { eventId, host } = testEvent;
     const otherEvent = await createTestEvent(server);
     const declinedGuest = await addTestGuest(server, testEvent, { rsvp: 'declined' });
-    const messageId = await sendMessage(host, eventId, 'Hello');
-    const otherMessageId = await sendMessage(otherEvent.host, otherEvent.eventId, 'Hello');
+    const messageId = (await sendTestMessage(host, { eventId }, 'Hello')).id;
+    const otherMessageId = (await sendTestMessage(otherEvent.host, otherEvent)).id;
     const sendReport = (client, targetType, targetId, reason) =>
       client.getOutcome('createReport', { eventId, body: { targetType, targetId, reason } });
 

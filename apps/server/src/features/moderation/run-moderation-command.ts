@@ -1,11 +1,8 @@
 import type { EventAction } from '@potluck/domain/permissions';
 import type { ParticipantRow } from '../../database/tables/events';
 import { requireEventAccess, type EventCaller } from '../../infrastructure/access/event-access';
-import {
-  lockEvents,
-  runTransaction,
-  type TransactionScope,
-} from '../../infrastructure/run-transaction';
+import { lockEvents } from '../../infrastructure/lock-events';
+import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 /**

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { NOTIFICATION_PAGE_SIZE } from '@potluck/contract/notifications';
 import { describe, expect, test } from 'vitest';
+import { sendTestMessage } from '../../../testing/test-chat';
 import {
   addLinkGuest,
   addTestGuest,
@@ -8,13 +8,13 @@ import {
   generatePhone,
   signInUser,
 } from '../../../testing/test-data';
+import { claimNewItem } from '../../../testing/test-items';
 import {
-  claimNewItem,
-  getGuestRow,
   listNotifications,
   listPushBodies,
   registerTestDevice,
 } from '../../../testing/test-notifications';
+import { getGuestRow } from '../../../testing/test-participants';
 import { createTestServer, TEST_PUBLIC_URL } from '../../../testing/test-server';
 
 const server = await createTestServer();
@@ -235,7 +235,7 @@ test('the statements of a notifying write do not depend on the guest count', asy
     return server.countQueries(async () => {
       await host.callApi('createInvitations', { eventId, body: { invitees } });
       await host.callApi('sendReminders', { eventId, body: {} });
-      await host.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: 'Hello' } });
+      await sendTestMessage(host, { eventId }, 'Hello');
       await host.callApi('updateEvent', { eventId, body: { locationText: 'The park' } });
       await host.callApi('cancelEvent', { eventId });
     });

@@ -32,7 +32,7 @@ async function listPhotoIds(client, eventId) {
 }
 
 async function runTasksAnHourLater() {
-  server.clock.setTime(new Date(server.clock.getNow().getTime() + 3_600_000));
+  server.clock.advanceTime({ hours: 1 });
   await server.runScheduledTasks();
 }
 

@@ -1,5 +1,5 @@
 import type { DeleteProfileInput } from '@potluck/contract/profile';
-import { publishEventChanges } from '../../infrastructure/run-transaction';
+import { publishEventChanges } from '../../infrastructure/lock-events';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { deleteLockedEvents } from '../events/delete-event';
 import { anonymizeModerationRecords } from '../moderation/anonymize-moderation-records';

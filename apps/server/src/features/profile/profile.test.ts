@@ -3,6 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { CREDENTIAL_REVOKED_CLOSE_CODE } from '@potluck/contract/socket';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
+import { sendTestMessage } from '../../../testing/test-chat';
 import {
   addLinkGuest,
   addTestGuest,
@@ -40,7 +41,7 @@ async function listDisplayNames({ host, eventId }) {
 }
 
 async function addContent(user, eventId) {
-  await user.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: 'See you there' } });
+  await sendTestMessage(user, { eventId }, 'See you there');
   await uploadTestPhoto(user, eventId);
 }
 

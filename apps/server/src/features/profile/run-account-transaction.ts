@@ -1,11 +1,8 @@
 import type { Profile } from '@potluck/contract/profile';
 import type { Transaction } from '../../database/database';
 import type { EventRow, ParticipantRow } from '../../database/tables/events';
-import {
-  lockEvents,
-  runTransaction,
-  type TransactionScope,
-} from '../../infrastructure/run-transaction';
+import { lockEvents } from '../../infrastructure/lock-events';
+import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getProfile, lockProfile } from './get-profile';
 

@@ -1,6 +1,6 @@
 import type { Profile, UpdateProfileInput } from '@potluck/contract/profile';
 import type { Database } from '../../database/database';
-import { publishEventChanges } from '../../infrastructure/run-transaction';
+import { publishEventChanges } from '../../infrastructure/lock-events';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getProfile } from './get-profile';
 import { runAccountTransaction, type AccountScope } from './run-account-transaction';

@@ -62,7 +62,7 @@ export class ConnectionRegistry {
     return [...this.connectionsByOwnerId.values()].flat();
   }
 
-  /** Drops the sockets that did not answer the previous call's ping. */
+  /** Drops the sockets that did not respond to the previous call's ping. */
   pingConnections(): void {
     for (const connection of this.listConnections()) {
       if (connection.isPongPending) connection.socket.terminate();

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { isMessageFrame, sendTestMessage } from '../../../testing/test-chat';
 import { createTestEvent } from '../../../testing/test-data';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
@@ -11,7 +11,7 @@ async function createWatchedChat() {
   const { host, eventId } = await createTestEvent(server);
   const socket = await openTestSocket(server, host);
   for (const sequenceNumber of SEQUENCE_NUMBERS) {
-    await host.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: 'Hello' } });
+    await sendTestMessage(host, { eventId }, 'Hello');
     await socket.waitForFrame((frame) => frame.message?.sequenceNumber === sequenceNumber);
   }
   socket.frames.length = 0;
@@ -32,7 +32,7 @@ test("a batch that spans events gives each socket its own event's messages, in o
   for (const { eventId, socket } of chats) {
     await socket.waitForFrame((frame) => frame.message?.sequenceNumber === 3);
     await socket.flushFrames();
-    expect(socket.frames.filter(({ type }) => type === 'messageAdded')).toMatchObject(
+    expect(socket.frames.filter(isMessageFrame)).toMatchObject(
       SEQUENCE_NUMBERS.map((sequenceNumber) => ({ eventId, message: { sequenceNumber } })),
     );
   }

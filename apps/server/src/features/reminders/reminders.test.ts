@@ -1,11 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { addLinkGuest, addTestGuest, createTestEvent } from '../../../testing/test-data';
-import {
-  claimNewItem,
-  getGuestRow,
-  listPushBodies,
-  registerTestDevice,
-} from '../../../testing/test-notifications';
+import { claimNewItem } from '../../../testing/test-items';
+import { listPushBodies, registerTestDevice } from '../../../testing/test-notifications';
+import { getGuestRow } from '../../../testing/test-participants';
 import { createTestServer, TEST_START_TIME } from '../../../testing/test-server';
 import { setSmsOptOut } from '../notifications/sms/sms-opt-out';
 

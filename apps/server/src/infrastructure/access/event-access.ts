@@ -19,7 +19,7 @@ export interface EventCaller {
   idempotencyKey?: string;
 }
 
-/** It is a `PermissionInput`, so `isPermitted(action, access)` answers further questions. */
+/** It is a `PermissionInput`, so `isPermitted(action, access)` checks further actions. */
 export interface EventAccess extends PermissionInput {
   event: Pick<EventRow, 'id' | 'status' | 'startsAt' | 'endsAt' | 'version'>;
   /** The caller's participant row. */

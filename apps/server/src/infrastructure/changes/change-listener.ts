@@ -11,11 +11,11 @@ import { PeerMonitor } from './peer-monitor';
 
 const PROBE_INTERVAL_MS = 1000;
 // Counting intervals instead of elapsed time keeps a blocked event loop from looking like an outage.
-const MAX_UNANSWERED_INTERVAL_COUNT = 3;
+const PROBE_TIMEOUT_INTERVAL_COUNT = 3;
 
 export interface ChangeListenerOptions {
   databaseUrl: string;
-  /** Its circuit is open while PostgreSQL does not answer the probes. */
+  /** Its circuit is open while PostgreSQL does not respond to the probes. */
   pool: ConnectionPool;
   logger: FastifyBaseLogger;
   onChange(change: Change): void;
@@ -28,7 +28,7 @@ export class ChangeListener {
   private connection: { client: pg.Client; peerMonitor: PeerMonitor } | null = null;
   private probeTimer: NodeJS.Timeout | undefined;
   /** `null` while no probe is running. */
-  private unansweredIntervalCount: number | null = null;
+  private elapsedIntervalCount: number | null = null;
 
   constructor(private readonly options: ChangeListenerOptions) {}
 
@@ -46,9 +46,9 @@ export class ChangeListener {
   }
 
   private handleInterval(): void {
-    if (this.unansweredIntervalCount === null) {
+    if (this.elapsedIntervalCount === null) {
       void this.runProbe();
-    } else if (++this.unansweredIntervalCount === MAX_UNANSWERED_INTERVAL_COUNT) {
+    } else if (++this.elapsedIntervalCount === PROBE_TIMEOUT_INTERVAL_COUNT) {
       this.options.pool.openCircuit();
       this.connection?.client.connection.stream.destroy(new Error('PostgreSQL does not respond'));
     }
@@ -56,7 +56,7 @@ export class ChangeListener {
 
   private async runProbe(): Promise<void> {
     const { logger, pool } = this.options;
-    this.unansweredIntervalCount = 0;
+    this.elapsedIntervalCount = 0;
     try {
       if (this.connection) await this.checkPeers(this.connection.peerMonitor);
       else await this.openConnection();
@@ -66,7 +66,7 @@ export class ChangeListener {
       this.connection?.client.connection.stream.destroy();
       this.connection = null;
     }
-    this.unansweredIntervalCount = null;
+    this.elapsedIntervalCount = null;
   }
 
   private async checkPeers(peerMonitor: PeerMonitor): Promise<void> {

@@ -3,7 +3,7 @@ import type { Config } from '../config/config';
 
 export function createSecurityHeaderMiddleware({ isHttps }: Config) {
   return helmet({
-    // A route that answers with HTML replaces this policy with its own.
+    // A route that responds with HTML replaces this policy with its own.
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },

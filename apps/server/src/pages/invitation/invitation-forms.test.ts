@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import fastCheck from 'fast-check';
 import { expect, test } from 'vitest';
 import { addLinkGuest, createTestEvent } from '../../../testing/test-data';
-import { listGuests, submitForm } from '../../../testing/test-links';
+import { submitForm } from '../../../testing/test-links';
+import { listGuests } from '../../../testing/test-participants';
 import { createTestServer } from '../../../testing/test-server';
 import { FORM_NAMES } from './invitation-forms';
 

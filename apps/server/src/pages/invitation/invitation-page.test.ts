@@ -3,7 +3,8 @@ import { COVER_THEMES } from '@potluck/domain/cover-theme';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { addLinkGuest, createTestEvent } from '../../../testing/test-data';
-import { enableTestGroupLink, listGuests } from '../../../testing/test-links';
+import { enableTestGroupLink } from '../../../testing/test-links';
+import { listGuests } from '../../../testing/test-participants';
 import { createTestServer, TEST_PUBLIC_URL } from '../../../testing/test-server';
 
 const ANDROID_FINGERPRINT = Array(32).fill('AB').join(':');

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { addLinkGuest, createTestEvent, signInUser } from '../../../testing/test-data';
-import { enableTestGroupLink, listGuests, submitForm } from '../../../testing/test-links';
+import { enableTestGroupLink, submitForm } from '../../../testing/test-links';
+import { listGuests } from '../../../testing/test-participants';
 import { createTestServer, TEST_PUBLIC_URL } from '../../../testing/test-server';
 import { SESSION_COOKIE_NAME } from '../../infrastructure/http/credential-cookies';
 

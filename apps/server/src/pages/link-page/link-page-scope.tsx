@@ -45,7 +45,7 @@ function sendErrorPage(thrownError: FastifyError, request: FastifyRequest, reply
   });
 }
 
-/** Makes `app` accept HTML forms only, compress its pages and answer errors with a page. */
+/** Makes `app` accept HTML forms only, compress its pages and render errors as pages. */
 export async function configureLinkPageScope(app: FastifyInstance): Promise<void> {
   app.setErrorHandler(sendErrorPage);
   // A link that is copied out of a sentence often includes the punctuation after it.

@@ -1,4 +1,5 @@
-import { lockEvents, runTransaction } from '../../../infrastructure/run-transaction';
+import { lockEvents } from '../../../infrastructure/lock-events';
+import { runTransaction } from '../../../infrastructure/run-transaction';
 import type { ServerContext } from '../../../infrastructure/server-context';
 import { buildMessageErasure } from '../../chat/delete-message';
 import { deleteLockedEvents } from '../../events/delete-event';

@@ -1,14 +1,10 @@
+import { getEventPhase } from '@potluck/domain/event-phase';
+import { countCalendarDays } from '@potluck/domain/event-time';
 import dayjs from 'dayjs';
-import type { DeliveryChannel } from '../../../database/tables/notifications';
+import type { DeliveryChannel, DeliveryOutcome } from '../../../database/tables/notifications';
 import type { QueueWorker } from '../../../infrastructure/job-runner';
 import type { ServerContext } from '../../../infrastructure/server-context';
-import {
-  leaseDeliveries,
-  extendLeases,
-  getUnsentOutcome,
-  LEASE_SECONDS,
-  type Delivery,
-} from './lease-deliveries';
+import { extendLeases, LEASE_SECONDS, leaseDeliveries, type Delivery } from './lease-deliveries';
 import { recordResults, type AttemptResult } from './record-results';
 
 /** A delivery that is still failing at this age fails for good. */
@@ -19,6 +15,20 @@ interface DeliveryWorkerOptions {
   channel: DeliveryChannel;
   batchSize: number;
   sendDeliveries(context: ServerContext, deliveries: Delivery[]): Promise<AttemptResult[]>;
+}
+
+/** Returns the outcome of a delivery that must not be sent, or `null`. */
+function getUnsentOutcome(
+  { content, endsAt, isSuppressed, isObsolete }: Delivery,
+  now: Date,
+): DeliveryOutcome | null {
+  const isPast = getEventPhase({ startsAt: content.startsAt, endsAt }, now) === 'past';
+  const isMessageDeleted = content.type === 'chat-message' && !content.messageBody;
+  const isReminderMistimed =
+    content.type === 'event-reminder' &&
+    countCalendarDays(now, content.startsAt, content.timeZone) !== 1;
+  if (isObsolete || isPast || isMessageDeleted || isReminderMistimed) return 'skipped';
+  return isSuppressed ? 'suppressed' : null;
 }
 
 function applyDeliveryTimeout({ delivery, status }: AttemptResult, now: Date): AttemptResult {

@@ -6,11 +6,8 @@ import {
   generatePhone,
   signInUser,
 } from '../../../../testing/test-data';
-import {
-  getGuestRow,
-  listPushBodies,
-  registerTestDevice,
-} from '../../../../testing/test-notifications';
+import { listPushBodies, registerTestDevice } from '../../../../testing/test-notifications';
+import { getGuestRow } from '../../../../testing/test-participants';
 import { createTestServer } from '../../../../testing/test-server';
 import { MAX_PUSH_DEVICES_PER_USER } from '../push/push-devices';
 import { RECEIPT_DELAY_MINUTES } from '../push/push-receipts';

@@ -1,13 +1,7 @@
-import { getEventPhase } from '@potluck/domain/event-phase';
-import { countCalendarDays } from '@potluck/domain/event-time';
 import type { NotificationContent } from '@potluck/domain/notification';
 import dayjs from 'dayjs';
 import { sql } from 'kysely';
-import type {
-  DeliveryChannel,
-  DeliveryOutcome,
-  SmsQuota,
-} from '../../../database/tables/notifications';
+import type { DeliveryChannel, SmsQuota } from '../../../database/tables/notifications';
 import type { ServerContext } from '../../../infrastructure/server-context';
 import {
   IS_BLOCKED_SQL,
@@ -101,18 +95,4 @@ export async function extendLeases(context: ServerContext, deliveries: Delivery[
       where id = any(${deliveries.map(({ id }) => id)}::bigint[]) and leased_until is not null
       for no key update skip locked)
   `.execute(context.database);
-}
-
-/** Returns the outcome of a delivery that must not be sent, or `null`. */
-export function getUnsentOutcome(
-  { content, endsAt, isSuppressed, isObsolete }: Delivery,
-  now: Date,
-): DeliveryOutcome | null {
-  const isPast = getEventPhase({ startsAt: content.startsAt, endsAt }, now) === 'past';
-  const isMessageDeleted = content.type === 'chat-message' && !content.messageBody;
-  const isReminderMistimed =
-    content.type === 'event-reminder' &&
-    countCalendarDays(now, content.startsAt, content.timeZone) !== 1;
-  if (isObsolete || isPast || isMessageDeleted || isReminderMistimed) return 'skipped';
-  return isSuppressed ? 'suppressed' : null;
 }

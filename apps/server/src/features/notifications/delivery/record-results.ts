@@ -2,11 +2,8 @@ import dayjs from 'dayjs';
 import { sql } from 'kysely';
 import { setBackgroundLockTimeout } from '../../../database/lock-timeout';
 import type { DeliveryOutcome } from '../../../database/tables/notifications';
-import {
-  lockEvents,
-  runTransaction,
-  type TransactionScope,
-} from '../../../infrastructure/run-transaction';
+import { lockEvents } from '../../../infrastructure/lock-events';
+import { runTransaction, type TransactionScope } from '../../../infrastructure/run-transaction';
 import type { ServerContext } from '../../../infrastructure/server-context';
 import { refreshDeliveryStatuses } from './delivery-status';
 import type { Delivery } from './lease-deliveries';

@@ -7,7 +7,8 @@ import {
   registerTestDevice,
 } from '../../../../testing/test-notifications';
 import { createTestServer } from '../../../../testing/test-server';
-import { lockEvents, runTransaction } from '../../../infrastructure/run-transaction';
+import { lockEvents } from '../../../infrastructure/lock-events';
+import { runTransaction } from '../../../infrastructure/run-transaction';
 import { BURST_DURATION_MINUTES } from './chat-burst-worker';
 
 const server = await createTestServer();

@@ -4,7 +4,7 @@ import {
   startFakeTwilioServer,
 } from '../../../../testing/providers/fake-twilio-server';
 import { addLinkGuest, createTestEvent, generatePhone } from '../../../../testing/test-data';
-import { getGuestRow } from '../../../../testing/test-notifications';
+import { getGuestRow } from '../../../../testing/test-participants';
 import { createTestServer, TEST_PUBLIC_URL } from '../../../../testing/test-server';
 import { createSmsSender } from '../../../adapters/create-sms-sender';
 import { isSmsOptedOut } from './sms-opt-out';

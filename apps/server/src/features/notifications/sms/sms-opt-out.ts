@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database';
-import { lockEvents, runTransaction } from '../../../infrastructure/run-transaction';
+import { lockEvents } from '../../../infrastructure/lock-events';
+import { runTransaction } from '../../../infrastructure/run-transaction';
 import type { ServerContext } from '../../../infrastructure/server-context';
 import { refreshDeliveryStatuses } from '../delivery/delivery-status';
 

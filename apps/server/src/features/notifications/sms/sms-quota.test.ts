@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createTestEvent, generatePhone } from '../../../../testing/test-data';
-import { getGuestRow } from '../../../../testing/test-notifications';
+import { getGuestRow } from '../../../../testing/test-participants';
 import { createTestServer } from '../../../../testing/test-server';
 
 const server = await createTestServer({
