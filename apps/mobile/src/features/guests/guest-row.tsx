@@ -81,6 +81,11 @@ export const GuestRow = memo(function GuestRow({
             {failureLabel}
           </Text>
         ) : null}
+        {canRemind && requiresSharedLink(participant) && (
+          <Text variant="small" color="textMuted">
+            Tap to answer or edit
+          </Text>
+        )}
         {participant.rsvp !== 'declined' && hasDietaryDetails(party) && (
           <View style={styles.needs}>
             {needBadges}
