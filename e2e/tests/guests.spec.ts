@@ -5,6 +5,7 @@ import {
   createTestEvent,
   generatePhone,
 } from '@potluck/server/testing/test-data';
+import { buildItemInput } from '@potluck/server/testing/test-items';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 
@@ -131,4 +132,73 @@ test('a host sends a link, corrects a number, answers for a guest, removes guest
   await getGuestRow(page, 'Noor').click();
   await pressButtons(page, 'Make co-host', 'Make co-host');
   await expect(getGuestRow(page, 'Noor')).toContainText('Co-host');
+});
+
+test('a host on a laptop enters a paper sheet from the keyboard, and removes a duplicate', async ({
+  server,
+  openPage,
+}) => {
+  const { eventId, host } = await createTestEvent(server);
+  const memberNames = Array.from({ length: 40 }, (_value, index) => `Member ${index + 10}`);
+  const invitees = [...memberNames, 'Harold Whitfield'].map((contactName) => ({ contactName }));
+  await host.callApi('createInvitations', { eventId, body: { invitees } });
+  await host.callApi('createItem', { eventId, body: buildItemInput() });
+  const { url: groupLinkUrl } = await host.callApi('enableGroupLink', { eventId });
+  await fetch(groupLinkUrl, {
+    method: 'POST',
+    body: new URLSearchParams({ displayName: 'harold whitfield', rsvp: 'going' }),
+  });
+  const page = await openPage(host, `/events/${eventId}/guests`, {
+    viewport: { width: 1280, height: 720 },
+  });
+  const searchField = page.getByRole('textbox', { name: 'Search guests' });
+  async function pressKeys(...keys) {
+    for (const key of keys) await page.keyboard.press(key);
+  }
+
+  await test.step('the wheel scrolls from the margin, and recycled rows stay in order', async () => {
+    await expect(page).toHaveTitle('Saturday Supper · Potluck');
+    await expect(getGuestRow(page, 'Member 12')).toBeVisible();
+    await page.mouse.move(20, 400);
+    await page.mouse.wheel(0, 2000);
+    await expect(getGuestRow(page, 'Member 33')).toBeInViewport();
+    const renderedNames = await page.getByText(/^Member \d+$/).allTextContents();
+    expect(renderedNames).toEqual(renderedNames.toSorted());
+  });
+
+  await test.step('a new name is added, answered for and signed up', async () => {
+    await searchField.fill('Walter Finch');
+    await pressKeys('Enter');
+    await expect(page.getByRole('button', { name: 'Cancel' })).toBeFocused();
+    await pressKeys('Tab', 'Enter');
+    await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
+    await pressKeys('Tab', 'ArrowRight', 'Space');
+    await expect(page.getByRole('radio', { name: 'Maybe' })).toBeChecked();
+    await pressKeys('Tab', 'Tab', 'Enter');
+    await expect(page.getByRole('textbox', { name: 'Search items' })).toBeFocused();
+    await pressKeys('Enter');
+    await page.getByRole('button', { name: 'Sign up Walter Finch' }).press('Enter');
+    await expect(searchField).toBeFocused();
+    await expect(getGuestRow(page, 'Walter Finch')).toBeInViewport();
+    await expect
+      .poll(async () => (await host.callApi('getEvent', { eventId })).items)
+      .toMatchObject([{ claims: [{ isEnteredByHost: true }] }]);
+  });
+
+  await test.step('removing a duplicate offers to replace the group link', async () => {
+    await searchField.fill('Whitfield, Harold');
+    await expect(page.getByText('Same name as another guest')).toHaveCount(2);
+    await getGuestRow(page, 'Harold').press('Enter');
+    await pressButtons(page, 'Remove from event', 'Remove', 'Replace link');
+    await expect(page.getByText('Group link replaced')).toBeVisible();
+    await expect(page.getByText('Same name as another guest')).toHaveCount(0);
+    expect((await fetch(groupLinkUrl)).status).toBe(404);
+  });
+
+  await test.step('"Host again" leaves out the guest whom nothing can reach', async () => {
+    await pressButtons(page, 'Event options', 'Host again', 'Next');
+    await expect(page.getByText('1 guest used the group link')).toBeVisible();
+    await page.getByRole('button', { name: 'Choose guests' }).click();
+    await expect(page.getByText('0 of 41 chosen')).toBeVisible();
+  });
 });
