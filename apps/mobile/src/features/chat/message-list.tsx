@@ -71,7 +71,16 @@ export function MessageList({
 
   function renderRow({ item: message, index }: ListRenderItemInfo<ListedMessage>) {
     if (!('sequenceNumber' in message))
-      return <QueuedMessageRow message={message} isLast={index === rows.length - 1} />;
+      return (
+        <QueuedMessageRow
+          message={message}
+          isFirstOfGroup={
+            index === messages.length &&
+            messages.at(-1)?.authorParticipantId !== viewerParticipantId
+          }
+          isLast={index === rows.length - 1}
+        />
+      );
     // Until its predecessor has loaded, the oldest row has no caption that could vanish and move it.
     const previousMessage = messages[index - 1] ?? (chat.hasOlderMessages ? message : undefined);
     return (

@@ -50,7 +50,7 @@ export const MessageRow = memo(function MessageRow({
         <Text
           variant="small"
           color="textMuted"
-          style={[styles.caption, isOwn ? styles.ownCaption : styles.otherCaption]}
+          style={[styles.groupStart, isOwn ? styles.ownCaption : styles.otherCaption]}
         >
           {captionParts.filter(Boolean).join(' · ')}
         </Text>
@@ -79,10 +79,16 @@ export const MessageRow = memo(function MessageRow({
   );
 });
 
-export function QueuedMessageRow({ message, isLast }: { message: QueuedMessage; isLast: boolean }) {
+interface QueuedMessageRowProps {
+  message: QueuedMessage;
+  isFirstOfGroup: boolean;
+  isLast: boolean;
+}
+
+export function QueuedMessageRow({ message, isFirstOfGroup, isLast }: QueuedMessageRowProps) {
   const isOnline = useIsOnline();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isFirstOfGroup && styles.groupStart]}>
       <View style={[styles.line, styles.ownLine]}>
         <MessageBubble body={message.body} variant={message.isUnconfirmed ? 'queued' : 'own'} />
       </View>
@@ -98,7 +104,7 @@ export function QueuedMessageRow({ message, isLast }: { message: QueuedMessage; 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.xs },
   daySeparator: { marginTop: SPACING.lg },
-  caption: { marginTop: SPACING.sm },
+  groupStart: { marginTop: SPACING.sm },
   ownCaption: { textAlign: 'right', marginRight: SPACING.md },
   otherCaption: { textAlign: 'left', marginLeft: AVATAR_SIZE + SPACING.sm + SPACING.md },
   line: { flexDirection: 'row', alignItems: 'flex-end' },
