@@ -25,7 +25,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : Boolean(isSelected)}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, isSelected && styles.selected, role === 'radio' && styles.radio, style]}
       {...touchableProps}
     >
       {icon && <Icon icon={icon} size={16} color={color} />}
@@ -42,10 +42,9 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    minWidth: 56,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,
@@ -54,9 +53,11 @@ const useStyles = createThemedStyles((colors) => ({
   // The thicker border shows the selection without color; the padding keeps the width constant.
   selected: {
     borderWidth: 2,
-    paddingHorizontal: SPACING.md - 1,
+    paddingHorizontal: SPACING.lg - 1,
     borderColor: colors.accent,
     backgroundColor: colors.accentSurface,
   },
+  // The options of a single choice share one row, also at 320 px.
+  radio: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1 },
 }));

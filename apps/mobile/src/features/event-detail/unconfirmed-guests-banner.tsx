@@ -31,7 +31,7 @@ function UnconfirmedGuestRow({ event, guest }: { event: EventHeader; guest: Part
   return (
     <ListRow
       title={guestName}
-      subtitle={`${RSVP_LABELS[guest.rsvp]} · ${guest.phone ? formatPhoneNumber(guest.phone) : 'No phone number'}`}
+      subtitle={`${RSVP_LABELS[guest.rsvp]}\n${guest.phone ? formatPhoneNumber(guest.phone) : 'No phone number'}`}
       action={
         <Button
           label="I told them"

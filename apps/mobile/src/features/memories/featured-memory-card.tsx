@@ -64,8 +64,8 @@ const styles = StyleSheet.create({
   singlePrint: { width: '80%', height: '70%' },
   collagePrint: { top: '6%', left: '6%', width: '76%', height: '64%' },
   smallPrint: { aspectRatio: 1, padding: 6 },
-  rightPrint: { right: '4%', bottom: '8%', width: '34%' },
-  leftPrint: { right: '36%', bottom: '4%', width: '29%' },
+  rightPrint: { right: '4%', bottom: '8%', height: '38%' },
+  leftPrint: { right: '36%', bottom: '4%', height: '32%' },
   caption: { gap: SPACING.xs, padding: SPACING.lg, paddingTop: 20 },
   badge: {
     position: 'absolute',

@@ -4,17 +4,13 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { Button } from '../../ui/button';
-import { useEnqueueWrite } from '../session/use-enqueue-write';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { PartySheet } from './party-sheet';
 import { getParty, hasDietaryDetails, isDefaultParty } from './party-summary';
-import { SavedPartyOffer } from './saved-party-offer';
 
 /** Asks a viewer who has answered for their party. The host is asked only while a menu lacks it. */
 export function ViewerParty({ detail }: { detail: EventDetailView }) {
-  const eventId = detail.event.id;
-  const { isPermitted } = useEventPermissions(eventId);
-  const enqueueWrite = useEnqueueWrite();
+  const { isPermitted } = useEventPermissions(detail.event.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const viewer = detail.participants.find(({ id }) => id === detail.viewerParticipantId);
   if (!viewer || !isPermitted('setOwnRsvp')) return null;
@@ -31,16 +27,6 @@ export function ViewerParty({ detail }: { detail: EventDetailView }) {
 
   return (
     <>
-      {isNeededByMenu && isEmphasized && (
-        <SavedPartyOffer
-          onAccept={(savedParty) =>
-            void enqueueWrite('setRsvp', {
-              params: { eventId, participantId: 'me' },
-              body: { rsvp, ...savedParty },
-            })
-          }
-        />
-      )}
       <Button
         label={isUnanswered ? prompt : `You: ${summary}`}
         variant={isEmphasized ? 'tonal' : 'plain'}

@@ -12,8 +12,10 @@ import type { ToastMessage } from './overlay-context';
 
 // On Android, a live region would repeat what `useAnnouncement` speaks.
 const LIVE_REGION_MODE = Platform.OS === 'web' ? 'polite' : 'off';
+// The height of an event's title bar and tab strip, whose controls stay visible.
+const HEADER_CLEARANCE = 116;
 
-/** Appears at the top, where no keyboard, tab bar or sheet covers it. Touches pass through it. */
+/** Appears near the top, where no keyboard, tab bar or sheet covers it. Touches pass through it. */
 export function Toast({ toast }: { toast: ToastMessage | undefined }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -21,7 +23,10 @@ export function Toast({ toast }: { toast: ToastMessage | undefined }) {
 
   // A live region announces only changes, so it stays mounted while empty.
   return (
-    <View aria-live={LIVE_REGION_MODE} style={[styles.region, { top: insets.top + SPACING.sm }]}>
+    <View
+      aria-live={LIVE_REGION_MODE}
+      style={[styles.region, { top: insets.top + HEADER_CLEARANCE }]}
+    >
       {toast && (
         <EntranceView
           key={toast.message}
