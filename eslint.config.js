@@ -4,7 +4,7 @@ import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', '**/jest.config.js', 'e2e/**'];
 const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
 
 const DEVELOPMENT_PACKAGES = ['dev-app', 'dev-server', 'e2e', 'benchmarks'];

@@ -13,6 +13,7 @@ import {
 import type { QueuedMessage } from '../../sync/outbox/views';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/icon-button';
+import { KEYBOARD_DISMISS_MODE } from '../../ui/keyboard';
 import { useTheme } from '../../ui/theme';
 import { useDrawDistance } from '../../ui/use-draw-distance';
 import { VirtualList } from '../../ui/virtual-list';
@@ -105,6 +106,7 @@ export function MessageList({
         onStartReached={chat.loadOlderMessages}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
       />
       <View style={styles.olderMessagesStatus}>
