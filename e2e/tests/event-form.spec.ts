@@ -108,7 +108,7 @@ test('five invitations go out twelve taps after the Events tab', async ({ server
   await page.getByRole('button', { name: 'Review and send' }).click();
   await pressButton(page, 'Send');
 
-  await expect(page.getByRole('button', { name: /^Fri, .* 7:00 PM/ })).toBeVisible();
+  await expect(page.getByText(/^Fri, .* 7:00 PM/).filter({ visible: true })).toBeVisible();
   await expect(page.getByText('5 Pending')).toBeVisible();
 });
 
