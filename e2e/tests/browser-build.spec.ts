@@ -36,5 +36,6 @@ test('preloads other screens, and recovers from a screen that cannot be loaded',
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('tab', { name: 'Memories' }).click();
   await expect(page.getByRole('heading', { name: 'Memories', exact: true })).toBeVisible();
 });
