@@ -86,3 +86,10 @@ export function findClaim<Claim extends ClaimFields>(
 ): Claim | undefined {
   return item.claims.find((claim) => claim.participantId === participantId);
 }
+
+export function listClaimedItemNames(
+  items: readonly ItemWithClaims[],
+  participantId: string,
+): string[] {
+  return items.filter((item) => findClaim(item, participantId)).map(({ name }) => name);
+}

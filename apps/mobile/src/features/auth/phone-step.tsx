@@ -12,10 +12,10 @@ import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
 import { FormScreen } from '../../ui/form-screen';
 import { FormTextField } from '../../ui/form-text-field';
 import { IconButton } from '../../ui/icon-button';
-import { SKIP_REASON_MESSAGES } from '../invite/skip-reason-messages';
 import { useOpenPrivacyPage } from '../profile/use-open-privacy-page';
 import { getDeviceRegion } from './countries';
 import { CountryPicker } from './country-picker';
+import { INVALID_PHONE_MESSAGES } from './invalid-phone-messages';
 import type { CodeRequest } from './use-code-request';
 import { useCountdown } from './use-countdown';
 import { WelcomeHeader } from './welcome-header';
@@ -61,7 +61,7 @@ export function PhoneStep({ form, codeRequest, previousPhone, onCodeSent }: Phon
   const submitPhone = handleSubmit(async () => {
     if (countdown || codeRequest.isPending) return;
     if (!phoneResult.isValid) {
-      const message = SKIP_REASON_MESSAGES[phoneResult.reason];
+      const message = INVALID_PHONE_MESSAGES[phoneResult.reason];
       setError('phone', { type: USER_MESSAGE_ERROR_TYPE, message }, { shouldFocus: true });
     } else if (hasRecentCode || (await codeRequest.requestCode(phoneResult.phone))) {
       onCodeSent(phoneResult.phone);
@@ -95,7 +95,7 @@ export function PhoneStep({ form, codeRequest, previousPhone, onCodeSent }: Phon
         name="phone"
         label="Phone number"
         hint={`We'll text you a ${SIGN_IN_CODE_LENGTH}-digit code. No password needed.`}
-        errorMessages={{ required: 'Enter your phone number' }}
+        errorMessages={{ required: INVALID_PHONE_MESSAGES.empty }}
         error={codeRequest.errorMessage}
         inputMode="tel"
         autoComplete="tel"

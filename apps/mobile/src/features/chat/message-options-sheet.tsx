@@ -1,11 +1,10 @@
 import type { ChatMessage } from '@potluck/contract/chat';
 import { formatDateTime } from '@potluck/domain/event-time-format';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { ActionSheet } from '../../ui/action-sheet';
 import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
+import { useCopyText } from '../../ui/use-copy-text';
 import { useModerationActions } from '../moderation/use-moderation-actions';
 import { useApiMutation } from '../session/use-api-mutation';
 import { useErrorToast } from '../session/use-error-toast';
@@ -29,12 +28,8 @@ export function MessageOptionsSheet({
   const { getReportAction, getBlockAction, reportSheet } = useModerationActions(eventId);
   const messageDeletion = useApiMutation('deleteMessage');
   const requestConfirmation = useConfirm();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const showError = useErrorToast();
-
-  async function copyMessage() {
-    if (await setStringAsync(message.body)) showToast('Copied');
-  }
 
   async function deleteMessage() {
     const isConfirmed = await requestConfirmation({
@@ -54,7 +49,7 @@ export function MessageOptionsSheet({
         title={isOwn ? 'Your message' : `Message from ${message.authorName}`}
         subtitle={formatDateTime(message.createdAt)}
         actions={[
-          { label: 'Copy text', icon: Copy, onPress: copyMessage },
+          { label: 'Copy text', icon: Copy, onPress: () => copyText(message.body) },
           isPermitted(isOwn ? 'deleteOwnContent' : 'moderateContent') && {
             label: 'Delete message',
             icon: Trash,

@@ -8,8 +8,8 @@ import Download from 'lucide-react-native/icons/download';
 import { downloadFile } from '../../device/files/download-file';
 import { ActionSheet } from '../../ui/action-sheet';
 import { useOpenUrl } from '../../ui/use-open-url';
+import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
 import { useErrorToast } from '../session/use-error-toast';
-import { useImageSourceBuilder } from '../session/use-image-source';
 import { useIsOnline } from '../session/use-is-online';
 
 interface CalendarSheetProps {
@@ -19,7 +19,7 @@ interface CalendarSheetProps {
 }
 
 export function CalendarSheet({ event, ...sheetProps }: CalendarSheetProps) {
-  const buildSource = useImageSourceBuilder();
+  const buildSource = useAuthenticatedSourceBuilder();
   const isOnline = useIsOnline();
   const openUrl = useOpenUrl();
   const showError = useErrorToast();

@@ -6,13 +6,12 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { ActionSheet } from '../../ui/action-sheet';
 import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
 import { useChatMuteAction } from '../chat/use-chat-mute-action';
 import { useExportActions } from '../menu/use-export-actions';
 import { useModerationActions } from '../moderation/use-moderation-actions';
-import { useErrorToast } from '../session/use-error-toast';
 import { useApiMutation } from '../session/use-api-mutation';
 import { useEventPermissions } from '../session/use-event-permissions';
+import { useOutcomeToast } from '../session/use-outcome-toast';
 
 interface EventMenuProps {
   detail: EventDetail;
@@ -29,22 +28,9 @@ export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
   const cancellation = useApiMutation('cancelEvent');
   const deletion = useApiMutation('deleteEvent');
   const requestConfirmation = useConfirm();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const reportOutcome = useOutcomeToast();
   const params = { eventId: event.id };
   const isHosting = isPermitted('viewPrivateGuestData');
-
-  /** Resolves with whether `request` succeeded. */
-  async function reportOutcome(request: Promise<unknown>, successMessage: string) {
-    try {
-      await request;
-      showToast(successMessage, { tone: 'success' });
-      return true;
-    } catch (error) {
-      showError(error);
-      return false;
-    }
-  }
 
   async function cancelEvent() {
     const isConfirmed = await requestConfirmation({

@@ -1,3 +1,4 @@
+import { groupByKey } from '@potluck/domain/group-by-key';
 import type { Rsvp } from '@potluck/domain/participant';
 import { createSearchMatcher, normalizeSearchText } from '@potluck/domain/search-text';
 import type { ParticipantView } from '../../sync/outbox/views';
@@ -43,11 +44,7 @@ function getNameKey(participant: ParticipantView): string {
 /** Returns the ids of those who share a name with a guest who joined by the group link. */
 export function findPossibleDuplicateIds(participants: ParticipantView[]): Set<string> {
   if (!participants.some(hasJoinedByName)) return new Set();
-  const guestsByName = new Map<string, ParticipantView[]>();
-  for (const participant of participants) {
-    const nameKey = getNameKey(participant);
-    guestsByName.set(nameKey, [...(guestsByName.get(nameKey) ?? []), participant]);
-  }
+  const guestsByName = groupByKey(participants, getNameKey);
   const duplicates = [...guestsByName.values()].filter(
     (guests) => guests.length > 1 && guests.some(hasJoinedByName),
   );

@@ -1,4 +1,5 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import { listClaimedItemNames } from '@potluck/domain/item';
 import { formatConjunction } from '@potluck/domain/menu/labels';
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
 import { useState } from 'react';
@@ -8,7 +9,6 @@ import { Text } from '../../ui/text';
 import { useModerationActions } from '../moderation/use-moderation-actions';
 import { PartySheet } from '../rsvp/party-sheet';
 import { RsvpButtons } from '../rsvp/rsvp-buttons';
-import { listClaimedItemNames } from '../rsvp/use-set-rsvp';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { CorrectPhoneSheet } from './correct-phone-sheet';
 import { GuestClaimSheets } from './guest-claim-sheets';

@@ -17,8 +17,7 @@ import { GUEST_SECTION_ORDER } from './guest-list-entries';
 export function HeadcountCard({ detail, now }: { detail: EventDetail; now: Date }) {
   const headcount = computeHeadcount(detail.participants);
   const { going, maybe } = headcount;
-  const hasTakenPlace =
-    detail.event.status === 'active' && getEventPhase(detail.event, now) === 'past';
+  const hasEnded = detail.event.status === 'active' && getEventPhase(detail.event, now) === 'past';
   const breakdownText = [
     going.childCount > 0 && formatPartySize(going, ' · '),
     maybe.personCount > 0 && `maybe ${maybe.personCount} more`,
@@ -31,7 +30,7 @@ export function HeadcountCard({ detail, now }: { detail: EventDetail; now: Date 
     <Card>
       <View aria-live="polite">
         <Text variant="title" headingLevel={2}>
-          {formatPersonCount(going.personCount)} {hasTakenPlace ? 'went' : 'going'}
+          {formatPersonCount(going.personCount)} {hasEnded ? 'went' : 'going'}
         </Text>
         {breakdownText ? (
           <Text variant="caption" color="textMuted">

@@ -1,10 +1,10 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import { listClaimedItemNames } from '@potluck/domain/item';
 import { formatConjunction } from '@potluck/domain/menu/labels';
 import { formatGuestCount } from '@potluck/domain/participant-text';
 import { useConfirm } from '../../ui/use-confirm';
 import { useToast } from '../../ui/use-toast';
 import { useGroupLinkReplacementOffer } from '../links/use-group-link-replacement-offer';
-import { listClaimedItemNames } from '../rsvp/use-set-rsvp';
 import { useApiMutation } from '../session/use-api-mutation';
 import { getGuestName } from './guest-status';
 

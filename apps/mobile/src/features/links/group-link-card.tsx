@@ -1,6 +1,5 @@
 import { renderQrCodeSvg } from '@potluck/theme/qr-code';
 import { RADII, SPACING } from '@potluck/theme/tokens';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo } from 'react';
@@ -9,16 +8,11 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { SvgBackground } from '../../ui/svg-background';
 import { Text } from '../../ui/text';
-import { useToast } from '../../ui/use-toast';
+import { useCopyText } from '../../ui/use-copy-text';
 
 export function GroupLinkCard({ url, onShare }: { url: string; onShare: () => void }) {
-  const showToast = useToast();
+  const copyText = useCopyText();
   const qrCodeSvg = useMemo(() => renderQrCodeSvg(url), [url]);
-
-  async function copyLink() {
-    if (await setStringAsync(url).catch(() => false)) showToast('Link copied');
-    else showToast("Couldn't copy. Select the link and copy it yourself.", { tone: 'danger' });
-  }
 
   return (
     <Card>
@@ -38,7 +32,7 @@ export function GroupLinkCard({ url, onShare }: { url: string; onShare: () => vo
           icon={Copy}
           variant="secondary"
           style={styles.action}
-          onPress={() => void copyLink()}
+          onPress={() => void copyText(url, 'Link copied')}
         />
       </View>
     </Card>

@@ -1,5 +1,6 @@
 import type { EventSummary } from '@potluck/contract/events';
 import { getLocalYear } from '@potluck/domain/event-time';
+import { groupByKey } from '@potluck/domain/group-by-key';
 
 export interface YearRow {
   type: 'year';
@@ -34,13 +35,7 @@ function buildEventRows(events: EventSummary[]): MemoryRow[] {
 
 /** Groups `events`, which are sorted latest first, by the year in each event's own time zone. */
 export function buildMemoryRows(events: EventSummary[]): MemoryRow[] {
-  const eventsByYear = new Map<number, EventSummary[]>();
-  for (const event of events) {
-    const year = getLocalYear(event.startsAt, event.timeZone);
-    const yearEvents = eventsByYear.get(year) ?? [];
-    yearEvents.push(event);
-    eventsByYear.set(year, yearEvents);
-  }
+  const eventsByYear = groupByKey(events, (event) => getLocalYear(event.startsAt, event.timeZone));
   return [...eventsByYear]
     .sort(([leftYear], [rightYear]) => rightYear - leftYear)
     .flatMap(([year, yearEvents]): MemoryRow[] => [

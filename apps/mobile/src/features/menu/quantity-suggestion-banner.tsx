@@ -3,9 +3,8 @@ import { suggestQuantities } from '@potluck/domain/menu/quantity-suggestions';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo } from 'react';
 import { Banner } from '../../ui/banner';
-import { useToast } from '../../ui/use-toast';
 import { useApiMutation } from '../session/use-api-mutation';
-import { useErrorToast } from '../session/use-error-toast';
+import { useOutcomeToast } from '../session/use-outcome-toast';
 
 interface QuantitySuggestionBannerProps {
   eventId: string;
@@ -18,8 +17,7 @@ export function QuantitySuggestionBanner({
   items,
   goingCount,
 }: QuantitySuggestionBannerProps) {
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const reportOutcome = useOutcomeToast();
   const { mutateAsync: resizeItems, isPending } = useApiMutation('resizeItems');
   const suggestions = useMemo(() => suggestQuantities(items, goingCount), [items, goingCount]);
   if (suggestions.length === 0) return null;
@@ -30,12 +28,10 @@ export function QuantitySuggestionBanner({
       id: item.id,
       quantityNeeded,
     }));
-    try {
-      await resizeItems({ params: { eventId }, body: { items: resizedItems } });
-      showToast(`Quantities updated for ${goingCount}`, { tone: 'success' });
-    } catch (error) {
-      showError(error);
-    }
+    await reportOutcome(
+      resizeItems({ params: { eventId }, body: { items: resizedItems } }),
+      `Quantities updated for ${goingCount}`,
+    );
   }
 
   return (

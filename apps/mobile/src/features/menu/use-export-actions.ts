@@ -10,7 +10,7 @@ import { downloadFile } from '../../device/files/download-file';
 import { printPage } from '../../device/files/print-page';
 import type { SheetAction } from '../../ui/action-sheet';
 import { useToast } from '../../ui/use-toast';
-import { useApiClient } from '../session/use-api-client';
+import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { useIsOnline } from '../session/use-is-online';
 
@@ -20,7 +20,7 @@ const FILE_HANDLERS = { html: printPage, csv: downloadFile };
 
 /** The entries for printing and exporting an event. A guest has none, nor has a small event without food. */
 export function useExportActions({ event, items, participants }: EventDetail): SheetAction[] {
-  const apiClient = useApiClient();
+  const buildSource = useAuthenticatedSourceBuilder();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const { isPermitted } = useEventPermissions(event.id);
@@ -37,10 +37,7 @@ export function useExportActions({ event, items, participants }: EventDetail): S
   ) {
     if (!isOnline) return showFailure();
     FILE_HANDLERS[format]({
-      uri: apiClient.buildUrl(
-        buildEndpointPath(exportEndpoints[endpointName], { eventId: event.id }),
-      ),
-      headers: apiClient.getHeaders(),
+      ...buildSource(buildEndpointPath(exportEndpoints[endpointName], { eventId: event.id })),
       fileName: buildFileName(event.name, format),
       mimeType: `text/${format}`,
     }).catch(showFailure);

@@ -11,14 +11,13 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
-import { useToast } from '../../ui/use-toast';
 import { VirtualList } from '../../ui/virtual-list';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';
 import { useApiMutation } from '../session/use-api-mutation';
-import { useErrorToast } from '../session/use-error-toast';
 import { useApiQuery } from '../session/use-api-query';
 import { useNow } from '../session/use-now';
+import { useOutcomeToast } from '../session/use-outcome-toast';
 
 export function BlockedPeopleScreen() {
   const blocksQuery = useApiQuery('listBlocks', {});
@@ -64,17 +63,14 @@ function BlockList({ blocks }: { blocks: Block[] }) {
 
 function BlockRow({ block: { id: blockId, displayName, createdAt } }: { block: Block }) {
   const blockDeletion = useApiMutation('deleteBlock');
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const reportOutcome = useOutcomeToast();
   const now = useNow();
 
   async function deleteBlock() {
-    try {
-      await blockDeletion.mutateAsync({ params: { blockId } });
-      showToast(`${displayName} is unblocked`, { tone: 'success' });
-    } catch (error) {
-      showError(error);
-    }
+    await reportOutcome(
+      blockDeletion.mutateAsync({ params: { blockId } }),
+      `${displayName} is unblocked`,
+    );
   }
 
   return (

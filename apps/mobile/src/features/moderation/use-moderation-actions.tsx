@@ -4,10 +4,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import type { SheetAction } from '../../ui/action-sheet';
 import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
 import { useApiMutation } from '../session/use-api-mutation';
-import { useErrorToast } from '../session/use-error-toast';
 import { useEventDetail } from '../session/use-event-detail';
+import { useOutcomeToast } from '../session/use-outcome-toast';
 import { ReportSheet, type ReportTarget } from './report-sheet';
 
 interface BlockTarget {
@@ -24,8 +23,7 @@ export function useModerationActions(eventId: string) {
   const detail = useEventDetail(eventId).data;
   const blockCreation = useApiMutation('blockParticipant');
   const requestConfirmation = useConfirm();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const reportOutcome = useOutcomeToast();
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
   async function blockParticipant({ id: participantId, displayName }: BlockTarget) {
@@ -37,12 +35,10 @@ export function useModerationActions(eventId: string) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await blockCreation.mutateAsync({ params: { eventId, participantId } });
-      showToast(`${displayName} is blocked`, { tone: 'success' });
-    } catch (error) {
-      showError(error);
-    }
+    await reportOutcome(
+      blockCreation.mutateAsync({ params: { eventId, participantId } }),
+      `${displayName} is blocked`,
+    );
   }
 
   function getReportAction(targetType: ReportTargetType, targetId: string): SheetAction {

@@ -1,5 +1,6 @@
 import type { Notification } from '@potluck/contract/notifications';
 import { formatDayLabel } from '@potluck/domain/event-time-format';
+import { groupByKey } from '@potluck/domain/group-by-key';
 import { SPACING } from '@potluck/theme/tokens';
 import Bell from 'lucide-react-native/icons/bell';
 import { useMemo } from 'react';
@@ -19,12 +20,9 @@ import { useNewNotificationIds } from './use-new-notification-ids';
 import { useNotificationHistory, type NotificationPage } from './use-notification-history';
 
 function buildRows(notifications: Notification[], now: Date) {
-  const notificationsByDay = new Map<string, Notification[]>();
-  for (const notification of notifications) {
-    const dayLabel = formatDayLabel(notification.createdAt, now);
-    if (!notificationsByDay.has(dayLabel)) notificationsByDay.set(dayLabel, []);
-    notificationsByDay.get(dayLabel)?.push(notification);
-  }
+  const notificationsByDay = groupByKey(notifications, ({ createdAt }) =>
+    formatDayLabel(createdAt, now),
+  );
   return [...notificationsByDay].flatMap(([dayLabel, dayNotifications]) =>
     dayNotifications.map((notification, index) => ({
       notification,

@@ -10,20 +10,20 @@ import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/use-toast';
 import { NO_CONNECTION_MESSAGE } from '../session/error-messages';
+import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
 import { useEventDetail } from '../session/use-event-detail';
-import { useImageSourceBuilder } from '../session/use-image-source';
 import { useIsOnline } from '../session/use-is-online';
 import { formatPhotoCount } from './format-photo-count';
 
 export function AlbumSummary({ eventId, photos }: { eventId: string; photos: Photo[] }) {
   const eventName = useEventDetail(eventId).data?.event.name ?? '';
-  const buildImageSource = useImageSourceBuilder();
+  const buildSource = useAuthenticatedSourceBuilder();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const download = useMutation({
     mutationFn: () =>
       downloadFile({
-        ...buildImageSource(buildEndpointPath(photoEndpoints.getPhotoArchive, { eventId })),
+        ...buildSource(buildEndpointPath(photoEndpoints.getPhotoArchive, { eventId })),
         fileName: buildFileName(eventName, 'zip'),
         mimeType: 'application/zip',
       }),

@@ -1,5 +1,5 @@
 import { FillImage } from '../../ui/fill-image';
-import { useImageSourceBuilder } from '../session/use-image-source';
+import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
 import { useImageRetry } from './use-image-retry';
 
 interface PhotoImageProps {
@@ -11,12 +11,12 @@ interface PhotoImageProps {
 
 /** Fills its parent, which carries the accessible name. */
 export function PhotoImage({ path, thumbhash }: PhotoImageProps) {
-  const buildImageSource = useImageSourceBuilder();
+  const buildSource = useAuthenticatedSourceBuilder();
   const { retryCount, reportFailure } = useImageRetry(path);
   return (
     <FillImage
       key={retryCount}
-      source={buildImageSource(path)}
+      source={buildSource(path)}
       thumbhash={thumbhash}
       onError={reportFailure}
     />

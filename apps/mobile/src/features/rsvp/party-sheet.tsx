@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
 import { partySchema } from '@potluck/contract/rsvp';
 import { ALLERGENS, DIETS } from '@potluck/domain/dietary-needs';
+import { hasFood } from '@potluck/domain/item';
 import { MAX_PEOPLE_PER_RSVP, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import type { RsvpChoice } from '@potluck/domain/participant';
 import { clampDietaryNeedCounts } from '@potluck/domain/party';
@@ -30,7 +31,7 @@ export function PartySheet({ detail, participant, rsvp, onClose }: PartySheetPro
   const isViewer = participant.id === detail.viewerParticipantId;
   const storedParty = getParty(participant);
   const [isDietVisible, setIsDietVisible] = useState(
-    hasDietaryDetails(storedParty) || detail.items.some(({ category }) => category === 'food'),
+    hasDietaryDetails(storedParty) || hasFood(detail.items),
   );
 
   const { control, handleSubmit, reset, formState } = useForm({

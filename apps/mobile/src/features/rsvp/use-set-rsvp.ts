@@ -1,5 +1,3 @@
-import type { Item } from '@potluck/contract/items';
-import { findClaim } from '@potluck/domain/item';
 import { formatConjunction } from '@potluck/domain/menu/labels';
 import type { RsvpChoice } from '@potluck/domain/participant';
 import { useConfirm } from '../../ui/use-confirm';
@@ -12,10 +10,6 @@ export interface RsvpTarget {
   claimedItemNames: readonly string[];
   /** The guest for whom a host answers. Absent for the viewer's own RSVP. */
   guest?: { id: string; displayName: string };
-}
-
-export function listClaimedItemNames(items: readonly Item[], participantId: string): string[] {
-  return items.filter((item) => findClaim(item, participantId)).map(({ name }) => name);
 }
 
 /** Queues an RSVP and resolves with whether it did. A decline that releases claims asks first. */

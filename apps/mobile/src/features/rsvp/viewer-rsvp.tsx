@@ -1,3 +1,4 @@
+import { listClaimedItemNames } from '@potluck/domain/item';
 import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetailView } from '../../sync/outbox/views';
@@ -5,7 +6,6 @@ import { Text } from '../../ui/text';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { useIsOnline } from '../session/use-is-online';
 import { RsvpButtons } from './rsvp-buttons';
-import { listClaimedItemNames } from './use-set-rsvp';
 
 /** The viewer's RSVP in the event header. The host, who always goes, gets nothing. */
 export function ViewerRsvp({ detail }: { detail: EventDetailView }) {

@@ -1,12 +1,11 @@
 import { getErrorResponseMessage } from '@potluck/contract/error-wording';
 import { SPACING } from '@potluck/theme/tokens';
-import { setStringAsync } from 'expo-clipboard';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { ScrollView, StyleSheet } from 'react-native';
 import { eventWriteOutbox, type EventOutboxEntry } from '../../sync/outbox/event-writes';
 import { Banner } from '../../ui/banner';
 import { Text } from '../../ui/text';
-import { useToast } from '../../ui/use-toast';
+import { useCopyText } from '../../ui/use-copy-text';
 import { describeWrite } from './describe-write';
 import { useOutbox } from './use-outbox';
 import { useOutboxEntries } from './use-outbox-entries';
@@ -29,7 +28,7 @@ function FailedWriteBanner({
   showsEventName: boolean;
 }) {
   const { outbox } = useOutbox(eventWriteOutbox);
-  const showToast = useToast();
+  const copyText = useCopyText();
   const { subject, typedText } = describeWrite(entry.write);
   const eventLine = showsEventName && entry.write.eventName ? `${entry.write.eventName}\n` : '';
   const discardEntry = () => void outbox.discardEntry(entry.id);
@@ -38,10 +37,6 @@ function FailedWriteBanner({
       {typedText}
     </Text>
   ) : null;
-
-  async function copyText(text: string): Promise<void> {
-    if (await setStringAsync(text)) showToast('Copied');
-  }
 
   if (!entry.error) {
     return (

@@ -1,25 +1,10 @@
-import { useCallback, useMemo } from 'react';
-import { useApiClient } from './use-api-client';
-
-export interface AuthenticatedSource {
-  uri: string;
-  headers?: Record<string, string>;
-}
-
-/** Returns a function that adds the server's address and the viewer's credentials to an API path. */
-export function useImageSourceBuilder(): (path: string) => AuthenticatedSource {
-  const apiClient = useApiClient();
-  return useCallback(
-    (path) => {
-      const headers = apiClient.getHeaders();
-      // With `headers`, even empty ones, expo-image in a browser fetches a blob instead of using <img>.
-      return { uri: apiClient.buildUrl(path), ...(headers.authorization && { headers }) };
-    },
-    [apiClient],
-  );
-}
+import { useMemo } from 'react';
+import {
+  useAuthenticatedSourceBuilder,
+  type AuthenticatedSource,
+} from './use-authenticated-source-builder';
 
 export function useImageSource(path: string | null | undefined): AuthenticatedSource | undefined {
-  const buildImageSource = useImageSourceBuilder();
-  return useMemo(() => (path ? buildImageSource(path) : undefined), [buildImageSource, path]);
+  const buildSource = useAuthenticatedSourceBuilder();
+  return useMemo(() => (path ? buildSource(path) : undefined), [buildSource, path]);
 }

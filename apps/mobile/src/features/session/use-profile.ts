@@ -1,9 +1,9 @@
 import type { Profile } from '@potluck/contract/profile';
+import { useSyncClient } from './sync-client-context';
 import { useApiQuery } from './use-api-query';
-import { usePrincipal } from './use-principal';
 
 /** `undefined` while signed out and for a link guest. */
 export function useProfile(): Profile | undefined {
-  const principal = usePrincipal();
+  const { principal } = useSyncClient();
   return useApiQuery('getProfile', {}, { enabled: principal?.type === 'session' }).data?.profile;
 }

@@ -37,7 +37,6 @@ export function DeleteAccountScreen() {
   const showToast = useToast();
   const [shouldDeleteContent, setShouldDeleteContent] = useState(false);
   const deletion = useMutation({
-    networkMode: 'always',
     mutationFn: () => deleteAccount({ shouldDeleteContent }),
     onSuccess: () => showToast('Your account was deleted'),
   });

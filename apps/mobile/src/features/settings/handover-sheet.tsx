@@ -6,20 +6,18 @@ import { EmptyState } from '../../ui/empty-state';
 import { PickerSheet } from '../../ui/picker-sheet';
 import { SkeletonList } from '../../ui/skeleton';
 import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
 import { QueryStateView } from '../session/query-state-view';
 import { useApiMutation } from '../session/use-api-mutation';
-import { useErrorToast } from '../session/use-error-toast';
+import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
 import { useEventDetail } from '../session/use-event-detail';
-import { useImageSourceBuilder } from '../session/use-image-source';
+import { useOutcomeToast } from '../session/use-outcome-toast';
 
 export function HandoverSheet({ event, onClose }: { event: EventSummary; onClose: () => void }) {
   const detailQuery = useEventDetail(event.id);
   const roleUpdate = useApiMutation('setParticipantRole');
-  const buildImageSource = useImageSourceBuilder();
+  const buildSource = useAuthenticatedSourceBuilder();
   const requestConfirmation = useConfirm();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const reportOutcome = useOutcomeToast();
   const candidates = detailQuery.data?.participants.filter(canBecomeHost) ?? [];
 
   async function transferHostRole(participantId: string) {
@@ -30,15 +28,11 @@ export function HandoverSheet({ event, onClose }: { event: EventSummary; onClose
       confirmLabel: 'Hand over',
     });
     if (!isConfirmed) return;
-    try {
-      await roleUpdate.mutateAsync({
-        params: { eventId: event.id, participantId },
-        body: { role: 'host' },
-      });
-      showToast(`${displayName} is now the host`, { tone: 'success' });
-    } catch (error) {
-      showError(error);
-    }
+    const params = { eventId: event.id, participantId };
+    await reportOutcome(
+      roleUpdate.mutateAsync({ params, body: { role: 'host' } }),
+      `${displayName} is now the host`,
+    );
   }
 
   return (
@@ -50,9 +44,7 @@ export function HandoverSheet({ event, onClose }: { event: EventSummary; onClose
         value: id,
         label: displayName,
         detail: role === 'cohost' ? 'Co-host' : undefined,
-        leading: (
-          <Avatar name={displayName} source={avatarUrl ? buildImageSource(avatarUrl) : null} />
-        ),
+        leading: <Avatar name={displayName} source={avatarUrl ? buildSource(avatarUrl) : null} />,
       }))}
       emptyView={
         <QueryStateView query={detailQuery} loadingView={<SkeletonList />}>

@@ -33,7 +33,7 @@ export function isServerQuery({ queryKey }: Query): boolean {
 }
 
 /** A restored query has data to draw at once and is refetched as soon as it is used. */
-function toRestorableQuery(query: DehydratedQuery): DehydratedQuery {
+function convertToRestorableQuery(query: DehydratedQuery): DehydratedQuery {
   const { state, queryKey } = query;
   const isHistory = parseQueryKey(queryKey).queryName === 'messageHistory';
   return {
@@ -58,7 +58,7 @@ function selectPersistedQueries(queries: DehydratedQuery[], upcomingEventIds: Se
     .filter((query) => !isRequired(query))
     .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
     .slice(0, MAX_PERSISTED_PAST_QUERY_COUNT);
-  return [...queries.filter(isRequired), ...recentPastQueries].map(toRestorableQuery);
+  return [...queries.filter(isRequired), ...recentPastQueries].map(convertToRestorableQuery);
 }
 
 /** Restores the stored cache, then saves each change. Resolves with the function that stops saving. */

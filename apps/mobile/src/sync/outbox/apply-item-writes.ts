@@ -1,4 +1,5 @@
 import type { CreateItemInput, SetItemClaimInput, UpdateItemInput } from '@potluck/contract/items';
+import { findClaim, getItemCourse } from '@potluck/domain/item';
 import type { ItemClaimView, ItemView } from './views';
 
 type ClaimContext = Pick<ItemClaimView, 'participantId' | 'isEnteredByHost' | 'isUnconfirmed'>;
@@ -25,7 +26,7 @@ export function applyClaim(
   context: ClaimContext,
 ): ItemView {
   if (input.quantity === 0) return releaseClaim(item, context.participantId);
-  const previousClaim = item.claims.find((claim) => claim.participantId === context.participantId);
+  const previousClaim = findClaim(item, context.participantId);
   const updatedClaim = mergeDefinedFields<ItemClaimView>(
     {
       quantity: input.quantity,
@@ -52,7 +53,7 @@ export function applyItemUpdate(
   isUnconfirmed?: boolean,
 ): ItemView {
   const updatedItem = mergeDefinedFields(item, input);
-  const course = updatedItem.category === 'food' ? updatedItem.course : null;
+  const course = getItemCourse(updatedItem);
   return replaceClaims({ ...updatedItem, course, isUnconfirmed }, item.claims);
 }
 
@@ -62,7 +63,7 @@ export function buildItem(
 ): ItemView {
   const item: ItemView = {
     ...input,
-    course: input.course ?? null,
+    course: getItemCourse(input),
     unit: input.unit ?? '',
     servingCountPerUnit: input.servingCountPerUnit ?? null,
     remainingQuantity: input.quantityNeeded,

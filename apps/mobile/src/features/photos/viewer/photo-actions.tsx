@@ -12,16 +12,16 @@ import { useToast } from '../../../ui/use-toast';
 import { useModerationActions } from '../../moderation/use-moderation-actions';
 import { NO_CONNECTION_MESSAGE } from '../../session/error-messages';
 import { useApiMutation } from '../../session/use-api-mutation';
-import { useErrorToast } from '../../session/use-error-toast';
+import { useAuthenticatedSourceBuilder } from '../../session/use-authenticated-source-builder';
 import { useEventDetail } from '../../session/use-event-detail';
 import { useEventPermissions } from '../../session/use-event-permissions';
-import { useImageSourceBuilder } from '../../session/use-image-source';
 import { useIsOnline } from '../../session/use-is-online';
+import { useOutcomeToast } from '../../session/use-outcome-toast';
 import { useImageErrorHandler } from '../use-image-error-handler';
 
 function SavePhotoButton({ photo }: { photo: Photo }) {
   const { images } = useDeviceAdapters();
-  const buildImageSource = useImageSourceBuilder();
+  const buildSource = useAuthenticatedSourceBuilder();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const handleImageError = useImageErrorHandler({
@@ -31,7 +31,7 @@ function SavePhotoButton({ photo }: { photo: Photo }) {
   const saving = useMutation({
     mutationFn: () =>
       images.saveImage({
-        ...buildImageSource(photo.url),
+        ...buildSource(photo.url),
         fileName: `Potluck ${photo.id.slice(0, 8)}.jpg`,
         mimeType: 'image/jpeg',
       }),
@@ -56,8 +56,7 @@ export function PhotoActions({ eventId, photo }: { eventId: string; photo: Photo
   const { getReportAction, getBlockAction, reportSheet } = useModerationActions(eventId);
   const deletion = useApiMutation('deletePhoto');
   const requestConfirmation = useConfirm();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const reportOutcome = useOutcomeToast();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isOwnPhoto = photo.uploaderParticipantId === viewerParticipantId;
 
@@ -69,9 +68,10 @@ export function PhotoActions({ eventId, photo }: { eventId: string; photo: Photo
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deletion
-      .mutateAsync({ params: { eventId, photoId: photo.id } })
-      .then(() => showToast('Photo deleted', { tone: 'success' }), showError);
+    await reportOutcome(
+      deletion.mutateAsync({ params: { eventId, photoId: photo.id } }),
+      'Photo deleted',
+    );
   }
 
   return (
