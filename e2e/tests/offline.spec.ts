@@ -83,6 +83,8 @@ test('reopens offline days later with an unvisited event, and explains a rejecte
   await page.getByText('Saturday Supper').click();
   await page.getByRole('tab', { name: 'Guests' }).click();
   await expect(page.getByText('2 people going')).toBeVisible();
+  await page.getByRole('radio', { name: 'Maybe' }).click();
+  await expect(page.getByText('Your answer will be sent')).toBeVisible();
   await page.getByRole('tab', { name: 'Chat' }).click();
   await expect(page.getByText('Welcome!', { exact: true })).toBeVisible();
 
