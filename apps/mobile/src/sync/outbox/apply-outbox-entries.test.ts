@@ -120,3 +120,9 @@ test.each([
     );
   },
 );
+
+test('a queued item that is not food has no course', () => {
+  const body = { id: 'cider', name: 'Cider', category: 'drink', course: 'main', quantityNeeded: 1 };
+  const { items } = applyOutboxEntries(DETAIL, [createEntry('createItem', body)]);
+  expect(items.at(-1)).toMatchObject({ id: 'cider', course: null });
+});

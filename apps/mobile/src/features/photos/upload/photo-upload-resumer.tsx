@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useDeviceAdapters } from '../../../device/device-adapters';
-import { usePhotoOutbox, usePickerTargetStorage } from './use-photo-outbox';
+import { usePhotoOutbox } from './use-photo-outbox';
+import { usePickerTargetStorage } from './use-picker-target-storage';
 
 /** Mounted once per principal, so that interrupted uploads continue on any screen. */
 export function PhotoUploadResumer() {

@@ -1,6 +1,7 @@
 import type { ImageOrigin } from '../../../device/images/image-adapter';
 import { usePickImages } from '../use-pick-images';
-import { usePhotoOutbox, usePickerTargetStorage } from './use-photo-outbox';
+import { usePhotoOutbox } from './use-photo-outbox';
+import { usePickerTargetStorage } from './use-picker-target-storage';
 
 export function useAddPhotos(eventId: string) {
   const pickImages = usePickImages();

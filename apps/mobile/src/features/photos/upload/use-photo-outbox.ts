@@ -4,16 +4,10 @@ import { useDeviceAdapters } from '../../../device/device-adapters';
 import { generateId } from '../../../device/generate-id';
 import type { PickedImage } from '../../../device/images/image-adapter';
 import { useToast } from '../../../ui/use-toast';
-import { useDraftStorage } from '../../session/use-draft-storage';
 import { useOutbox } from '../../session/use-outbox';
 import { formatFileNames } from './format-file-names';
 import { scheduleImageCopy } from './image-copy-queue';
 import { createPhotoOutboxDefinition } from './photo-outbox';
-
-/** Remembers the event while the picker is open, because Android may end the app meanwhile. */
-export function usePickerTargetStorage() {
-  return useDraftStorage<{ eventId: string }>('photo-picker');
-}
 
 export function usePhotoOutbox() {
   const { images } = useDeviceAdapters();
