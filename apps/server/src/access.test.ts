@@ -4,7 +4,7 @@ import { createDatabaseSnapshot } from '../testing/database-snapshot';
 import { createPopulatedEvent } from '../testing/populated-event';
 import { createTestServer } from '../testing/test-server';
 import { buildValidRequest } from '../testing/valid-requests';
-import { loadEventSnapshot } from './features/event-detail/event-snapshot';
+import { findSerializedSnapshot, parseEventSnapshot } from './features/event-detail/event-snapshot';
 
 const server = await createTestServer();
 const populatedEvent = await createPopulatedEvent(server);
@@ -128,7 +128,8 @@ const PRIVATE_VALUES = [
 ];
 
 async function loadEventData() {
-  return { ...(await loadEventSnapshot(server.database, populatedEvent.eventId)), revision: null };
+  const row = await findSerializedSnapshot(server.database, { eventId: populatedEvent.eventId });
+  return row ? parseEventSnapshot(row.json) : {};
 }
 
 const initialEventData = await loadEventData();

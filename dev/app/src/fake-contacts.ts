@@ -80,7 +80,7 @@ function generateContact(index: number): DeviceContact {
   };
 }
 
-export function createFakeContacts({
+function createFakeContacts({
   permission = 'granted',
   contactCount = 40,
 }: FakeContactsOptions = {}): ContactsAdapter {

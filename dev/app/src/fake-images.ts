@@ -47,5 +47,3 @@ export class FakeImages implements ImageAdapter {
     return { ...file, storeFile: async (fileId) => void this.storedFileIds.add(fileId) };
   }
 }
-
-export const fakeImages = new FakeImages();

@@ -42,10 +42,6 @@ export function CardSegment({
   return <View style={[styles.base, styles[position], style]} {...viewProps} />;
 }
 
-export function Divider() {
-  return <View style={useStyles().divider} />;
-}
-
 const useStyles = createThemedStyles((colors) => ({
   base: {
     backgroundColor: colors.surface,

@@ -3,9 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './button';
 
-/** Bottom padding that lets a list's last row scroll clear of the button and the home indicator. */
-export const FLOATING_BUTTON_CLEARANCE = 120;
-
 export function FloatingActionButton({ style, ...buttonProps }: ButtonProps) {
   const insets = useSafeAreaInsets();
   return (

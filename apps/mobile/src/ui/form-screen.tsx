@@ -38,7 +38,7 @@ export function FormScreen({ header, footer, children }: PropsWithChildren<FormS
 }
 
 /** The last child of a `Screen`: it clears the home indicator and moves with the keyboard. */
-export function ScreenFooter({ style, ...viewProps }: ViewProps) {
+function ScreenFooter({ style, ...viewProps }: ViewProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

@@ -98,7 +98,10 @@ test('an extra key never reaches the database, even with the name of a column', 
 test('every query parameter refuses invalid values', async () => {
   for (const endpointName of listEndpointNames(({ querySchema }) => querySchema)) {
     for (const name of Object.keys(endpoints[endpointName].querySchema.fields)) {
-      for (const value of ['\0', 'text', '-1', '0.5', '1e999', '9'.repeat(30)]) {
+      // `syncToken` is opaque text, and an unknown one returns the whole list.
+      const invalidIntegers =
+        name === 'syncToken' ? [] : ['text', '-1', '0.5', '1e999', '9'.repeat(30)];
+      for (const value of ['\0', 'a'.repeat(65), ...invalidIntegers]) {
         await expectRefusal(endpointName, { query: { [name]: value } }, 400);
       }
     }
