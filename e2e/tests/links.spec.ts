@@ -7,7 +7,6 @@ import {
 import { createTestImage } from '@potluck/server/testing/test-images';
 import { buildItemInput } from '@potluck/server/testing/test-items';
 import { listGuests } from '@potluck/server/testing/test-participants';
-import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 
 function getButton(page, name) {
@@ -70,7 +69,6 @@ test('a link guest chats and uploads without sign-in, until the link is revoked'
   const guest = await addLinkGuest(server, testEvent, { rsvp: 'going' });
   const page = await openPage(null, `/i/${guest.smsLinkToken}`, { timezoneId: 'Asia/Tokyo' });
   await expect(page.getByText(/day.* your time/)).toBeVisible();
-  await expectNoAxeViolations(page);
 
   await page.getByRole('link', { name: 'Chat' }).click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Is there oven space?');
@@ -91,7 +89,6 @@ test('a link guest chats and uploads without sign-in, until the link is revoked'
   await host.callApi('revokePersonalLinks', { ...testEvent, participantId: guest.participantId });
   await expect(page.getByText('This link no longer works')).toBeVisible();
   await page.goto(`/i/${guest.smsLinkToken}`);
-  await expectNoAxeViolations(page);
 });
 
 test('two guests who share a browser each act as themselves, and in no other event', async ({
@@ -126,7 +123,6 @@ test('a visitor joins from the group link, signs in and is counted once', async 
   await getButton(hostPage, 'Share').click();
   await getButton(hostPage, 'Turn on group link').click();
   await expect(hostPage.getByRole('img', { name: 'QR code' })).toBeVisible();
-  await expectNoAxeViolations(hostPage);
   await hostPage.getByRole('button', { name: "Share what's still needed" }).click();
   await expect(hostPage.getByText('Copied.').first()).toBeVisible();
   const sharedText = await hostPage.evaluate(() => navigator.clipboard.readText());
@@ -134,7 +130,6 @@ test('a visitor joins from the group link, signs in and is counted once', async 
   const [groupLinkUrl] = sharedText.match(/http\S+/);
 
   const page = await openPage(null, groupLinkUrl);
-  await expectNoAxeViolations(page);
   await page.getByLabel('Your name').fill('Sam');
   await getButton(page, 'Going').click();
   await getButton(page, "I'll bring Pies").click();

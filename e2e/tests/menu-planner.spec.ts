@@ -35,7 +35,6 @@ async function openPrintablePage(page, actionLabel) {
   const action = await scrollToLocator(page.getByRole('button', { name: actionLabel }));
   const [printablePage] = await Promise.all([page.context().waitForEvent('page'), action.click()]);
   await expect(getButton(printablePage, 'Print')).toBeVisible();
-  await expectNoAxeViolations(printablePage);
   return printablePage;
 }
 

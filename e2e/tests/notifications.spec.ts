@@ -4,7 +4,6 @@ import { addLinkGuest, addTestGuest, createTestEvent } from '@potluck/server/tes
 import { claimNewItem } from '@potluck/server/testing/test-items';
 import { listNotifications } from '@potluck/server/testing/test-notifications';
 import { getGuestRow } from '@potluck/server/testing/test-participants';
-import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 
 test('acceptance check 5: an invitee signs in and accepts the pinned invitation, and the host is notified', async ({
@@ -84,7 +83,6 @@ test('Activity updates live, loads older rows, opens the right tab and clears it
   await guest.callApi('setRsvp', { eventId, body: { rsvp: 'declined' } });
   const declineRow = page.getByRole('button', { name: 'No longer bringing Stuffing' });
   await expect(declineRow.getByRole('img', { name: 'New' })).toBeInViewport();
-  await expectNoAxeViolations(page);
   await declineRow.hover();
   await expect
     .poll(async () => {

@@ -1,3 +1,4 @@
+import { createSession } from '@potluck/server/features/auth/sessions';
 import { addTestGuest, createTestEvent, generatePhone } from '@potluck/server/testing/test-data';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
@@ -89,4 +90,10 @@ test('sign-in explains each failure, counts down to a resend and returns to the 
 
   await page.getByLabel('6-digit code').fill(await server.findLatestSignInCode(phone));
   await expect(page).toHaveURL(eventPath);
+});
+
+test('profile setup leads back to sign-in for a different number', async ({ server, openPage }) => {
+  const page = await openPage(await createSession(server.context, generatePhone()));
+  await page.getByRole('button', { name: 'Use a different number' }).click();
+  await expect(page.getByLabel('Phone number')).toBeVisible();
 });

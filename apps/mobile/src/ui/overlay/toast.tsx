@@ -47,16 +47,15 @@ export function Toast({ toast }: { toast: ToastMessage | undefined }) {
 const useStyles = createThemedStyles((colors) => ({
   region: {
     position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
+    left: SPACING.lg,
+    right: SPACING.lg,
     flexDirection: 'row',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    flex: 1,
+    flexShrink: 1,
     maxWidth: MAX_CONTENT_WIDTH,
-    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
