@@ -43,7 +43,10 @@ export async function convertHeicToJpeg(content: Buffer, iccProfile?: Buffer): P
   if (!pixels) throw createImageTooLargeError('pixels');
   const jpeg = await sharp(pixels, { raw: { width, height, channels: 4 } })
     .flatten({ background: 'white' })
-    .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
     .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
   return iccProfile ? embedIccProfile(jpeg, iccProfile) : jpeg;

@@ -49,16 +49,22 @@ export async function withDecodedImage<Result>(
   renderImage: (image: Sharp) => Promise<Result>,
 ): Promise<Result> {
   if (limitImageWork.pendingCount >= MAX_WAITING_IMAGE_COUNT) {
-    throw new ApiError('SERVICE_UNAVAILABLE', `${MAX_WAITING_IMAGE_COUNT} images are already waiting`, {
-      retryAfterSeconds: 10,
-    });
+    throw new ApiError(
+      'SERVICE_UNAVAILABLE',
+      `${MAX_WAITING_IMAGE_COUNT} images are already waiting`,
+      {
+        retryAfterSeconds: 10,
+      },
+    );
   }
   return limitImageWork(async () => {
     const content = await file.readContent();
     try {
       const metadata = await readSupportedMetadata(content);
       const processImage = () => openImage(content, metadata).then(renderImage);
-      return await (isMemoryIntensive(metadata) ? limitMemoryIntensiveWork(processImage) : processImage());
+      return await (isMemoryIntensive(metadata)
+        ? limitMemoryIntensiveWork(processImage)
+        : processImage());
     } catch (error) {
       if (error instanceof ApiError) throw error;
       throw new ApiError('IMAGE_CORRUPT', 'image is truncated or corrupt');

@@ -9,7 +9,10 @@ export default async function decodeFirstImage({ content, maxPixelCount }) {
     const { width, height, decode } = images[0];
     if (width * height > maxPixelCount) return { width, height };
     const { data: pixels } = await decode();
-    return move({ [transferableSymbol]: [pixels.buffer], [valueSymbol]: { width, height, pixels } });
+    return move({
+      [transferableSymbol]: [pixels.buffer],
+      [valueSymbol]: { width, height, pixels },
+    });
   } finally {
     images.dispose();
   }
