@@ -1,8 +1,5 @@
+import { getButton } from './buttons';
 import { expect } from './fixtures';
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 /** The pressable part of an item's row, whose accessible name starts with the item's name. */
 export function getItemRow(page, itemName) {

@@ -6,14 +6,11 @@ import {
   signInUser,
 } from '@potluck/server/testing/test-data';
 import { expectNoAxeViolations } from '../support/accessibility';
+import { clickButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 
 // Far enough ahead to be in the future on any date. US clocks go forward on 8 March 2099.
 const FUTURE_YEAR = 2099;
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function listEvents(user) {
   return (await user.callApi('listEvents')).events;
@@ -22,7 +19,7 @@ async function listEvents(user) {
 async function fillUpToTimeStep(page, eventName) {
   await page.getByLabel('Event name').fill(eventName);
   await page.getByLabel('Description').fill('Bring a chair');
-  await pressButton(page, 'Next');
+  await clickButton(page, 'Next');
   await page.getByLabel('Location').fill('22 Birch Street');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Step 3 of 4')).toBeVisible();
@@ -35,7 +32,7 @@ test('acceptance check 2: a draft resumes at step 3 after a force-quit', async (
 }) => {
   const host = await signInUser(server);
   const firstPage = await openPage(host);
-  await pressButton(firstPage, 'Create');
+  await clickButton(firstPage, 'Create');
   const startInput = await fillUpToTimeStep(firstPage, 'Friendsgiving');
   await startInput.fill(`${FUTURE_YEAR}-11-26T16:00`);
   await expectNoAxeViolations(firstPage);
@@ -45,15 +42,15 @@ test('acceptance check 2: a draft resumes at step 3 after a force-quit', async (
   await page.goto('/');
   await expect(page.getByText('Step 3 of 4')).toBeVisible();
   await expect(page.getByLabel('Start', { exact: true })).toHaveValue(`${FUTURE_YEAR}-11-26T16:00`);
-  await pressButton(page, 'What');
+  await clickButton(page, 'What');
   await expect(page.getByRole('radio', { name: 'Harvest' })).toBeChecked();
   await expectNoAxeViolations(page);
 
-  await pressButton(page, 'Close');
+  await clickButton(page, 'Close');
   await page.getByRole('button', { name: /Friendsgiving Draft/ }).click();
-  await pressButton(page, 'Review');
+  await clickButton(page, 'Review');
   await expectNoAxeViolations(page);
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page).toHaveURL(/\/invite$/);
 
   const [{ id: eventId }] = await listEvents(host);
@@ -76,14 +73,14 @@ test('acceptance check 3: a start in the past is refused and nothing is saved', 
 }) => {
   const host = await signInUser(server);
   const page = await openPage(host, '/events/new');
-  await pressButton(page, 'Next');
+  await clickButton(page, 'Next');
   await expect(page.getByRole('alert')).toHaveText('Give your event a name');
 
   const startInput = await fillUpToTimeStep(page, 'Supper');
   await startInput.fill(`${FUTURE_YEAR}-03-08T02:30`);
   await expect(page.getByRole('alert')).toContainText("That time doesn't exist");
   await startInput.fill('2020-01-01T18:00');
-  await pressButton(page, 'Next');
+  await clickButton(page, 'Next');
   await expect(page.getByRole('alert')).toHaveText('Start must be in the future');
   await expect(page.getByText('Step 3 of 4')).toBeVisible();
   expect(await listEvents(host)).toEqual([]);
@@ -94,19 +91,19 @@ test('five invitations go out twelve taps after the Events tab', async ({ server
   const page = await openPage(host);
   await page.addInitScript(() => (globalThis.fakeContactsOptions = { contactCount: 6 }));
   await page.reload();
-  await pressButton(page, 'New event');
+  await clickButton(page, 'New event');
   await expect(page.getByLabel('Event name')).toBeFocused();
   await page.keyboard.type('Friday drinks');
   for (const stepNumber of [2, 3, 4]) {
-    await pressButton(page, 'Next');
+    await clickButton(page, 'Next');
     await expect(page.getByText(`Step ${stepNumber} of 4`)).toBeVisible();
   }
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   for (const name of ['Noor Haddad', 'Mei Lin', 'Iris Novak', 'Theo Park', 'José García']) {
     await page.getByRole('checkbox', { name }).click();
   }
   await page.getByRole('button', { name: 'Review and send' }).click();
-  await pressButton(page, 'Send');
+  await clickButton(page, 'Send');
 
   await expect(page.getByText(/^Fri, .* 7:00 PM/).filter({ visible: true })).toBeVisible();
   await expect(page.getByText('5 Pending')).toBeVisible();
@@ -119,7 +116,7 @@ test('saving again after a lost response gives one event with the latest values'
   const host = await signInUser(server);
   const page = await openPage(host, '/events/new');
   await (await fillUpToTimeStep(page, 'Drinks')).fill(`${FUTURE_YEAR}-06-05T19:00`);
-  await pressButton(page, 'Next');
+  await clickButton(page, 'Next');
   await page.route(
     '**/api/events',
     async (route) => {
@@ -128,16 +125,16 @@ test('saving again after a lost response gives one event with the latest values'
     },
     { times: 1 },
   );
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('No connection, try again');
 
-  await pressButton(page, 'When');
-  await pressButton(page, 'Time zone: New York');
+  await clickButton(page, 'When');
+  await clickButton(page, 'Time zone: New York');
   await page.getByLabel('Search by city or country').fill('amsterdam');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Friday 1:00 PM your time')).toBeVisible();
-  await pressButton(page, 'Next');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Next');
+  await clickButton(page, 'Save');
   await expect(page).toHaveURL(/\/invite$/);
   expect(await listEvents(host)).toMatchObject([
     { timeZone: 'Europe/Amsterdam', startsAt: `${FUTURE_YEAR}-06-05T17:00:00.000Z` },
@@ -160,17 +157,17 @@ test('moving the start keeps the duration, and a guest confirms the change', asy
   await expect(guestPage.getByText('Friday 6:00 AM your time')).toBeVisible();
 
   const hostPage = await openPage(testEvent.host, eventPath);
-  await pressButton(hostPage, 'Event options');
-  await pressButton(hostPage, 'Edit');
-  await pressButton(hostPage, 'When');
+  await clickButton(hostPage, 'Event options');
+  await clickButton(hostPage, 'Edit');
+  await clickButton(hostPage, 'When');
   await hostPage.getByLabel('Start', { exact: true }).clear();
   await hostPage.getByLabel('Start', { exact: true }).fill(`${FUTURE_YEAR}-11-27T14:00`);
   await expect(hostPage.getByLabel('End', { exact: true })).toHaveValue(
     `${FUTURE_YEAR}-11-27T18:30`,
   );
   await expect(hostPage.getByText('Guests will be told about the new time.')).toBeVisible();
-  await pressButton(hostPage, 'Save');
-  await pressButton(hostPage, 'See who');
+  await clickButton(hostPage, 'Save');
+  await clickButton(hostPage, 'See who');
   await expect(hostPage.getByRole('dialog')).toContainText('Noor');
   await hostPage.getByRole('button', { name: 'I told them: June' }).click();
   const unconfirmedBanner = hostPage.getByText('confirmed the change');
@@ -181,7 +178,7 @@ test('moving the start keeps the duration, and a guest confirms the change', asy
   ).toBeVisible();
   await expectNoAxeViolations(guestPage);
   await guestPage.context().setOffline(true);
-  await pressButton(guestPage, 'Got it');
+  await clickButton(guestPage, 'Got it');
   await expect(guestPage.getByText('The time changed')).toBeHidden();
   await guestPage.context().setOffline(false);
   await expect(unconfirmedBanner).toBeHidden();
@@ -205,14 +202,14 @@ test('"Host again" copies the details, the list and the chosen guests', async ({
   await guest.callApi('createItem', { eventId, body });
 
   const page = await openPage(host, `/events/${eventId}`);
-  await pressButton(page, 'Event options');
-  await pressButton(page, 'Host again');
-  await pressButton(page, 'Next');
+  await clickButton(page, 'Event options');
+  await clickButton(page, 'Host again');
+  await clickButton(page, 'Next');
   await page.getByRole('button', { name: 'Choose guests' }).click();
   await page.getByRole('checkbox', { name: 'Noor' }).click();
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Done');
   await expect(page.getByText(/You're invited to Saturday Supper on .* by Alex/)).toBeVisible();
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page).toHaveURL(/\/guests$/);
 
   const [, copy] = await listEvents(host);

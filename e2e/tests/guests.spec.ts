@@ -7,14 +7,11 @@ import {
 } from '@potluck/server/testing/test-data';
 import { buildItemInput } from '@potluck/server/testing/test-items';
 import { expectNoAxeViolations } from '../support/accessibility';
+import { clickButtons } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 
 function getGuestRow(page, guestName) {
   return page.getByRole('button', { name: new RegExp(`^${guestName}`) });
-}
-
-async function pressButtons(page, ...labels) {
-  for (const name of labels) await page.getByRole('button', { name, exact: true }).click();
 }
 
 test('acceptance check 8: the claims of a guest who declines disappear from Items', async ({
@@ -40,7 +37,7 @@ test('acceptance check 8: the claims of a guest who declines disappear from Item
   const guestPage = await openPage(guest, `/events/${eventId}/guests`);
   await guestPage.getByRole('radio', { name: 'Not going' }).click();
   await expect(guestPage.getByText("You're bringing Roast turkey. Decline anyway?")).toBeVisible();
-  await pressButtons(guestPage, 'Decline');
+  await clickButtons(guestPage, 'Decline');
 
   await expect(hostPage.getByText('Noor is bringing it')).toBeHidden();
   await expect(hostPage.getByText('1 left')).toBeVisible();
@@ -57,7 +54,7 @@ test('a party and its needs reach the host live, and are offered for the next ev
   const guestPage = await openPage(guest, `/events/${testEvent.eventId}/guests`);
 
   await guestPage.getByRole('radio', { name: 'Going', exact: true }).click();
-  await pressButtons(
+  await clickButtons(
     guestPage,
     'Bringing anyone?',
     'Increase Adults',
@@ -68,7 +65,7 @@ test('a party and its needs reach the host live, and are offered for the next ev
   await guestPage.getByRole('checkbox', { name: 'Peanuts' }).click();
   await guestPage.getByRole('textbox', { name: 'Note for the host' }).fill('Mia carries an EpiPen');
   await expectNoAxeViolations(guestPage);
-  await pressButtons(guestPage, 'Increase Vegan', 'Save');
+  await clickButtons(guestPage, 'Increase Vegan', 'Save');
 
   await expect(hostPage.getByRole('heading', { name: '4 people going' })).toBeVisible();
   await expect(hostPage.getByText('2 vegans · 1 peanut allergy')).toBeVisible();
@@ -80,7 +77,7 @@ test('a party and its needs reach the host live, and are offered for the next ev
   const nextEvent = await createTestEvent(server);
   await addTestGuest(server, nextEvent, { user: guest });
   await guestPage.goto(`/events/${nextEvent.eventId}/guests`);
-  await pressButtons(guestPage, 'Bringing anyone?', 'Use again', 'Save');
+  await clickButtons(guestPage, 'Bringing anyone?', 'Use again', 'Save');
   await expect(guestPage.getByText('2 vegans · 1 peanut allergy')).toBeVisible();
 });
 
@@ -100,7 +97,7 @@ test('a host sends a link, corrects a number, answers for a guest, removes guest
   });
 
   await expect(getGuestRow(page, 'Theo')).toContainText('Text failed');
-  await pressButtons(page, 'Send link to Theo (contact)');
+  await clickButtons(page, 'Send link to Theo (contact)');
   await expect(page.getByText('Link for Theo (contact) copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
     `/i/${theo.sharedLinkToken}`,
@@ -108,29 +105,29 @@ test('a host sends a link, corrects a number, answers for a guest, removes guest
 
   const correctedPhone = generatePhone();
   await getGuestRow(page, 'Theo').click();
-  await pressButtons(page, 'Correct the number');
+  await clickButtons(page, 'Correct the number');
   await page.getByRole('textbox', { name: 'Phone number' }).fill(correctedPhone);
-  await pressButtons(page, 'Send new invitation');
+  await clickButtons(page, 'Send new invitation');
   await expect(getGuestRow(page, 'Theo')).toContainText('Sent');
   expect(await server.listSmsMessages(correctedPhone)).toHaveLength(1);
 
   await getGuestRow(page, 'Iris').click();
   await page.getByRole('radio', { name: 'Going', exact: true }).click();
   await expectNoAxeViolations(page);
-  await pressButtons(page, 'Revoke links', 'Revoke');
+  await clickButtons(page, 'Revoke links', 'Revoke');
   await expect(page.getByText('Links revoked')).toBeVisible();
   await expect(iris.callApi('getEvent', { eventId })).rejects.toThrow('UNAUTHENTICATED');
   await expect(getGuestRow(page, 'Iris')).toContainText('You answered for them');
 
-  await pressButtons(page, 'Remove guests');
+  await clickButtons(page, 'Remove guests');
   await page.getByRole('checkbox', { name: 'Iris' }).click();
   await page.getByRole('checkbox', { name: 'Theo' }).click();
-  await pressButtons(page, 'Remove 2 guests', 'Remove');
+  await clickButtons(page, 'Remove 2 guests', 'Remove');
   await expect(page.getByRole('heading', { name: '2 people going' })).toBeVisible();
   await expect(getGuestRow(page, 'Theo')).toBeHidden();
 
   await getGuestRow(page, 'Noor').click();
-  await pressButtons(page, 'Make co-host', 'Make co-host');
+  await clickButtons(page, 'Make co-host', 'Make co-host');
   await expect(getGuestRow(page, 'Noor')).toContainText('Co-host');
 });
 
@@ -189,14 +186,14 @@ test('a host on a laptop enters a paper sheet from the keyboard, and removes a d
     await searchField.fill('Whitfield, Harold');
     await expect(page.getByText('Same name as another guest')).toHaveCount(2);
     await getGuestRow(page, 'Harold').press('Enter');
-    await pressButtons(page, 'Remove from event', 'Remove', 'Replace link');
+    await clickButtons(page, 'Remove from event', 'Remove', 'Replace link');
     await expect(page.getByText('Group link replaced')).toBeVisible();
     await expect(page.getByText('Same name as another guest')).toHaveCount(0);
     expect((await fetch(groupLinkUrl)).status).toBe(404);
   });
 
   await test.step('"Host again" leaves out the guest whom nothing can reach', async () => {
-    await pressButtons(page, 'Event options', 'Host again', 'Next');
+    await clickButtons(page, 'Event options', 'Host again', 'Next');
     await expect(page.getByText('1 guest used the group link')).toBeVisible();
     await page.getByRole('button', { name: 'Choose guests' }).click();
     await expect(page.getByText('0 of 41 chosen')).toBeVisible();

@@ -1,8 +1,9 @@
 import { addLinkGuest } from '@potluck/server/testing/test-data';
 import { createItemScenario } from '@potluck/server/testing/test-items';
 import { expectNoAxeViolations } from '../support/accessibility';
+import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { getButton, getItemRow, openClaimSheet } from '../support/items-tab';
+import { getItemRow, openClaimSheet } from '../support/items-tab';
 
 test('acceptance check 7: of two simultaneous claims of 2 on a quantity of 2, one succeeds and the other sees "0 left"', async ({
   server,

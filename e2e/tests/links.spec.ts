@@ -7,11 +7,8 @@ import {
 import { createTestImage } from '@potluck/server/testing/test-images';
 import { buildItemInput } from '@potluck/server/testing/test-items';
 import { listGuests } from '@potluck/server/testing/test-participants';
+import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function waitForSmsLink(server, phone) {
   await expect.poll(() => server.listSmsMessages(phone)).toHaveLength(1);

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { addLinkGuest, addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
 import { expectNoAxeViolations } from '../support/accessibility';
+import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { getButton, getItemRow, openClaimSheet, scrollToLocator } from '../support/items-tab';
+import { getItemRow, openClaimSheet, scrollToLocator } from '../support/items-tab';
 
 /** With the host, 17 adults and 7 children are going. */
 async function createThanksgiving(server) {

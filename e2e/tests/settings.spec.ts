@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addTestGuest, createTestEvent, signInUser } from '@potluck/server/testing/test-data';
 import { expectNoAxeViolations } from '../support/accessibility';
+import { clickButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-
-function clickButton(container, name) {
-  return container.getByRole('button', { name, exact: true }).click();
-}
 
 test('a user edits the profile by keyboard, reads the privacy page and signs out everywhere', async ({
   server,
