@@ -1,9 +1,9 @@
-import type { RemoteFile } from '../../../apps/mobile/src/device/files/remote-file';
+import type { RemoteFile } from '@potluck/mobile/src/device/files/remote-file';
 import type {
   ImageAdapter,
   ImageUploadRequest,
   PickedImage,
-} from '../../../apps/mobile/src/device/images/image-adapter';
+} from '@potluck/mobile/src/device/images/image-adapter';
 
 type FakeImageFile = Pick<PickedImage, 'name' | 'byteCount'>;
 

@@ -2,10 +2,10 @@ import { COVER_THEMES } from '@potluck/domain/cover-theme';
 import { renderCoverSvg } from '@potluck/theme/covers/render-cover-svg';
 import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
-import { Avatar } from './avatar';
-import { EventCover } from './event-cover';
+import { Stepper } from './forms/stepper';
+import { Avatar } from './images/avatar';
+import { EventCover } from './images/event-cover';
 import { runAfterModalDismissal, useCanPresentModal } from './overlay/modal-transition';
-import { Stepper } from './stepper';
 
 afterEach(() => void jest.useRealTimers());
 

@@ -3,7 +3,7 @@ import { COLOR_PALETTES } from '@potluck/theme/tokens';
 import { useFonts } from 'expo-font';
 import { useMemo, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import { KeyboardProvider } from './keyboard';
+import { KeyboardProvider } from './layout/keyboard';
 import { OverlayProvider } from './overlay/overlay-provider';
 import { HEADING_FONT_FAMILY } from './text';
 import { ThemeContext, type Theme } from './theme';

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useToast } from './use-toast';
+import { useToast } from './overlay/use-toast';
 
 /** Returns a function that writes `text` to the clipboard and shows the outcome in a toast. */
 export function useCopyText() {

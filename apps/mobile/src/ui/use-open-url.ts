@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { useToast } from './use-toast';
+import { useToast } from './overlay/use-toast';
 
 /** Returns a function that opens a URL in another app or browser tab, and reports a failure. */
 export function useOpenUrl(): (url: string) => void {

@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
-import { ErrorState } from '../../ui/error-state';
-import { Screen } from '../../ui/screen';
+import { ErrorState } from '../../ui/feedback/error-state';
+import { Screen } from '../../ui/layout/screen';
 import { UiProvider } from '../../ui/ui-provider';
 
 /** Replaces the root layout. It reloads the app, which also recovers from a chunk that a release removed. */

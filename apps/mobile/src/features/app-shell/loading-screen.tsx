@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { Screen } from '../../ui/screen';
+import { Screen } from '../../ui/layout/screen';
 import { useTheme } from '../../ui/theme';
 
 /** Fills a route, or a tab of one, while its code or its principal loads. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
-import { EmptyState } from '../../ui/empty-state';
-import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { Screen } from '../../ui/layout/screen';
 
 export function NotFoundScreen() {
   return (

@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
+import { useAnnouncement } from '../../ui/feedback/use-announcement';
 import { useTheme } from '../../ui/theme';
 import { UiProvider } from '../../ui/ui-provider';
-import { useAnnouncement } from '../../ui/use-announcement';
 import { AccountLinkPrompt } from '../links/account-link-prompt';
 import { PushObserver } from '../notifications/push-observer';
 import { PhotoUploadResumer } from '../photos/upload/photo-upload-resumer';

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { clearImageCache } from '../../ui/fill-image';
+import { clearImageCache } from '../../ui/images/fill-image';
 import { useSession } from '../session/use-session';
 
 /** A phone's image cache serves photos without credentials, so it must not outlive the session. */

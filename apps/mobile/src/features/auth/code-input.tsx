@@ -2,8 +2,8 @@ import { SIGN_IN_CODE_LENGTH } from '@potluck/domain/limits';
 import { FONT_SIZES, SPACING } from '@potluck/theme/tokens';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Field } from '../../ui/field';
-import { useInputStyles } from '../../ui/input-styles';
+import { Field } from '../../ui/forms/field';
+import { useInputStyles } from '../../ui/forms/input-styles';
 import { Text } from '../../ui/text';
 
 const LABEL = `${SIGN_IN_CODE_LENGTH}-digit code`;

@@ -2,11 +2,11 @@ import { formatCallingCode, PHONE_REGIONS, type PhoneRegion } from '@potluck/dom
 import { MIN_TOUCH_TARGET, SPACING } from '@potluck/theme/tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Icon } from '../../ui/icon';
-import { PickerSheet, type PickerOption } from '../../ui/picker-sheet';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/images/icon';
+import { PickerSheet, type PickerOption } from '../../ui/overlay/picker-sheet';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 import { getCountryKeywords, getCountryName } from './countries';
 
 /** Lists `selectedRegion` first, then the other regions by name. */

@@ -1,9 +1,9 @@
 import { RADII, SPACING } from '@potluck/theme/tokens';
 import { useWindowDimensions, View } from 'react-native';
-import { EventCover } from '../../ui/event-cover';
+import { EventCover } from '../../ui/images/event-cover';
+import { useScreenTitle } from '../../ui/layout/use-screen-title';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { useScreenTitle } from '../../ui/use-screen-title';
 
 const MAX_CARD_HEIGHT = 220;
 

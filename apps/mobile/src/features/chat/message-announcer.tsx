@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@potluck/contract/chat';
 import { useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { useAnnouncement } from '../../ui/use-announcement';
+import { useAnnouncement } from '../../ui/feedback/use-announcement';
 import { useIsScreenVisible } from './use-is-screen-visible';
 
 /** Speaks a message as it arrives. The list cannot be a live region, because it recycles its rows. */

@@ -2,10 +2,10 @@ import { splitTextLinks } from '@potluck/domain/text-links';
 import { RADII, SPACING, type ColorName } from '@potluck/theme/tokens';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { View } from 'react-native';
-import { IconButton } from '../../ui/icon-button';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
 import { LinkedText } from '../../ui/linked-text';
 import { createThemedStyles } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 
 const TEXT_COLORS = { own: 'onAccent', other: 'text', queued: 'textMuted' } satisfies Record<
   string,

@@ -11,12 +11,12 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import type { QueuedMessage } from '../../sync/outbox/views';
-import { Banner } from '../../ui/banner';
-import { IconButton } from '../../ui/icon-button';
-import { KEYBOARD_DISMISS_MODE } from '../../ui/keyboard';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Banner } from '../../ui/feedback/banner';
+import { KEYBOARD_DISMISS_MODE } from '../../ui/layout/keyboard';
+import { useDrawDistance } from '../../ui/layout/use-draw-distance';
+import { VirtualList } from '../../ui/layout/virtual-list';
 import { useTheme } from '../../ui/theme';
-import { useDrawDistance } from '../../ui/use-draw-distance';
-import { VirtualList } from '../../ui/virtual-list';
 import type { useChatMessages } from '../session/use-chat-messages';
 import { getMessagePosition } from './message-position';
 import { MessageRow, QueuedMessageRow } from './message-row';

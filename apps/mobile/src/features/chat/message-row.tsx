@@ -4,7 +4,7 @@ import { SPACING } from '@potluck/theme/tokens';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { QueuedMessage } from '../../sync/outbox/views';
-import { Avatar } from '../../ui/avatar';
+import { Avatar } from '../../ui/images/avatar';
 import { Text } from '../../ui/text';
 import { useImageSource } from '../session/use-image-source';
 import { useIsOnline } from '../session/use-is-online';

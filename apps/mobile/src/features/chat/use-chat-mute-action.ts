@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import type { SheetAction } from '../../ui/action-sheet';
-import { useToast } from '../../ui/use-toast';
+import type { SheetAction } from '../../ui/overlay/action-sheet';
+import { useToast } from '../../ui/overlay/use-toast';
 import { useApiMutation } from '../session/use-api-mutation';
 import { useErrorToast } from '../session/use-error-toast';
 import { useEventDetail } from '../session/use-event-detail';

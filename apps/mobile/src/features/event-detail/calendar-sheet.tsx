@@ -6,7 +6,7 @@ import { buildFileName } from '@potluck/domain/file-name';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Download from 'lucide-react-native/icons/download';
 import { downloadFile } from '../../device/files/download-file';
-import { ActionSheet } from '../../ui/action-sheet';
+import { ActionSheet } from '../../ui/overlay/action-sheet';
 import { useOpenUrl } from '../../ui/use-open-url';
 import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
 import { useErrorToast } from '../session/use-error-toast';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
-import { IconButton } from '../../ui/icon-button';
+import { IconButton } from '../../ui/controls/icon-button';
 import { useEventId } from '../session/use-event-id';
 import { useEventPermissions } from '../session/use-event-permissions';
 

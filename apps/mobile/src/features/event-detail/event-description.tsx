@@ -2,9 +2,9 @@ import { splitTextLinks } from '@potluck/domain/text-links';
 import { MIN_TOUCH_TARGET } from '@potluck/theme/tokens';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../ui/controls/touchable';
 import { LinkedText } from '../../ui/linked-text';
 import { Text } from '../../ui/text';
-import { Touchable } from '../../ui/touchable';
 
 const PREVIEW_LINE_COUNT = 2;
 // The toggle is two lines high, so truncating a shorter description would save no space.

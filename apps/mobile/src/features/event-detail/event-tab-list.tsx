@@ -3,8 +3,8 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { use, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDrawDistance } from '../../ui/use-draw-distance';
-import { VirtualList } from '../../ui/virtual-list';
+import { useDrawDistance } from '../../ui/layout/use-draw-distance';
+import { VirtualList } from '../../ui/layout/virtual-list';
 import { EventTabContext } from './event-tab-context';
 
 /** Keeps the last row clear of a floating action button. */

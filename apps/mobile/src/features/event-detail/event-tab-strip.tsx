@@ -1,9 +1,9 @@
 import { SPACING } from '@potluck/theme/tokens';
 import { Platform, View } from 'react-native';
-import { CountBadge } from '../../ui/badge';
+import { Touchable } from '../../ui/controls/touchable';
+import { CountBadge } from '../../ui/feedback/badge';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 
 const TAB_LABELS = { guests: 'Guests', items: 'Items', chat: 'Chat', photos: 'Photos' };
 

@@ -2,7 +2,7 @@ import type { EventDetail } from '@potluck/contract/event-detail';
 import { isConfirmationDue, listScheduleDifferences } from '@potluck/domain/schedule-change';
 import { RADII, SPACING } from '@potluck/theme/tokens';
 import { View } from 'react-native';
-import { Button } from '../../ui/button';
+import { Button } from '../../ui/controls/button';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { useEnqueueWrite } from '../session/use-enqueue-write';

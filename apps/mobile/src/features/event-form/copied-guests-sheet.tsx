@@ -2,8 +2,8 @@ import type { Participant } from '@potluck/contract/event-detail';
 import { RSVP_LABELS } from '@potluck/domain/participant-text';
 import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/button';
-import { Sheet } from '../../ui/sheet';
+import { Button } from '../../ui/controls/button';
+import { Sheet } from '../../ui/overlay/sheet';
 import { GuestChecklist } from '../guests/guest-checklist';
 
 interface CopiedGuestsSheetProps {

@@ -3,7 +3,7 @@ import { copyEventSchema } from '@potluck/contract/events';
 import { checkSchedule } from '@potluck/domain/event-schedule';
 import { convertToInstant, isLocalDateTime, type LocalDateTime } from '@potluck/domain/event-time';
 import { string, type InferType, type TestConfig } from 'yup';
-import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
+import { USER_MESSAGE_ERROR_TYPE } from '../../ui/forms/field-error-message';
 import { getErrorMessage } from '../session/error-messages';
 
 interface LocalTimes {

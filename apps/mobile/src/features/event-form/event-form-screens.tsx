@@ -5,7 +5,7 @@ import { convertToLocalDateTime } from '@potluck/domain/event-time';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { navigateBack } from '../../ui/navigate-back';
-import { useToast } from '../../ui/use-toast';
+import { useToast } from '../../ui/overlay/use-toast';
 import { useApiMutation } from '../session/use-api-mutation';
 import { CopyOptions } from './copy-options';
 import { NEW_EVENT_DRAFT_NAME } from './event-draft';
@@ -19,8 +19,8 @@ import {
 } from './event-form-values';
 import { EventPermissionGuard } from './event-permission-guard';
 import { EventWizard } from './event-wizard';
+import { STEP_INDEXES } from './steps/wizard-steps';
 import type { SaveAttempt } from './use-event-wizard';
-import { STEP_INDEXES } from './wizard-steps';
 
 /** With `sourceEventId`, the new event is a copy of that one. */
 function useNewEventSaver(sourceEventId?: string) {

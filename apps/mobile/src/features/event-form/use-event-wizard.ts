@@ -5,13 +5,13 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import { generateId } from '../../device/generate-id';
 import { hasErrorCode } from '../../sync/api-errors';
-import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
+import { USER_MESSAGE_ERROR_TYPE } from '../../ui/forms/field-error-message';
 import { getErrorMessage } from '../session/error-messages';
 import { useDraftStorage } from '../session/use-draft-storage';
 import type { EventDraft } from './event-draft';
 import { eventFormSchema, type EventFormContext, type EventFormValues } from './event-form-schema';
 import { pickChangedFields } from './event-form-values';
-import { STEP_INDEXES, WIZARD_STEPS } from './wizard-steps';
+import { STEP_INDEXES, WIZARD_STEPS } from './steps/wizard-steps';
 
 export type SaveAttempt = Pick<EventDraft, 'localId' | 'wasSubmitted'>;
 

@@ -1,6 +1,6 @@
 import { RADII } from '@potluck/theme/tokens';
 import { View } from 'react-native';
-import { EventCover } from '../../ui/event-cover';
+import { EventCover } from '../../ui/images/event-cover';
 import { createThemedStyles } from '../../ui/theme';
 
 export function CoverCollage() {

@@ -4,11 +4,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListCard } from '../../ui/card';
-import { IconButton } from '../../ui/icon-button';
-import { IconCircle } from '../../ui/icon-circle';
-import { ListRow } from '../../ui/list-row';
-import { useConfirm } from '../../ui/use-confirm';
+import { IconButton } from '../../ui/controls/icon-button';
+import { IconCircle } from '../../ui/images/icon-circle';
+import { ListCard } from '../../ui/layout/card';
+import { ListRow } from '../../ui/layout/list-row';
+import { useConfirm } from '../../ui/overlay/use-confirm';
 import { NEW_EVENT_DRAFT_NAME, type EventDraft } from '../event-form/event-draft';
 import { useDraftStorage } from '../session/use-draft-storage';
 

@@ -8,11 +8,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EventSummaryView } from '../../sync/outbox/views';
-import { Badge, CountBadge } from '../../ui/badge';
-import { Card } from '../../ui/card';
-import { EventCover } from '../../ui/event-cover';
+import { Touchable } from '../../ui/controls/touchable';
+import { Badge, CountBadge } from '../../ui/feedback/badge';
+import { EventCover } from '../../ui/images/event-cover';
+import { Card } from '../../ui/layout/card';
 import { Text } from '../../ui/text';
-import { Touchable } from '../../ui/touchable';
 import { RSVP_TONES } from '../rsvp/rsvp-tones';
 import { useNow } from '../session/use-now';
 

@@ -3,11 +3,11 @@ import { formatEventStart, formatViewerTime } from '@potluck/domain/event-time-f
 import { SPACING } from '@potluck/theme/tokens';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { CountBadge } from '../../ui/badge';
-import { Card } from '../../ui/card';
-import { EventCover } from '../../ui/event-cover';
+import { Touchable } from '../../ui/controls/touchable';
+import { CountBadge } from '../../ui/feedback/badge';
+import { EventCover } from '../../ui/images/event-cover';
+import { Card } from '../../ui/layout/card';
 import { Text } from '../../ui/text';
-import { Touchable } from '../../ui/touchable';
 import { RsvpButtons } from '../rsvp/rsvp-buttons';
 import { useNow } from '../session/use-now';
 

@@ -2,12 +2,12 @@ import { SPACING } from '@potluck/theme/tokens';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ParticipantView } from '../../sync/outbox/views';
-import { CardSegment, getSegmentPosition } from '../../ui/card';
-import { CheckboxIndicator } from '../../ui/checkbox';
-import { EmptyState } from '../../ui/empty-state';
-import { ListRow } from '../../ui/list-row';
-import { SearchField } from '../../ui/search-field';
-import { VirtualList } from '../../ui/virtual-list';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { CheckboxIndicator } from '../../ui/forms/checkbox';
+import { SearchField } from '../../ui/forms/search-field';
+import { CardSegment, getSegmentPosition } from '../../ui/layout/card';
+import { ListRow } from '../../ui/layout/list-row';
+import { VirtualList } from '../../ui/layout/virtual-list';
 import { filterGuests, sortGuests } from './guest-list-entries';
 import { getGuestName } from './guest-status';
 

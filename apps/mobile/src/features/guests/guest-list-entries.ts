@@ -2,7 +2,7 @@ import { groupByKey } from '@potluck/domain/group-by-key';
 import type { Rsvp } from '@potluck/domain/participant';
 import { createSearchMatcher, normalizeSearchText } from '@potluck/domain/search-text';
 import type { ParticipantView } from '../../sync/outbox/views';
-import { getSegmentPosition, type SegmentPosition } from '../../ui/card';
+import { getSegmentPosition, type SegmentPosition } from '../../ui/layout/card';
 import { getGuestName, hasJoinedByName } from './guest-status';
 
 /** Hosts act on pending guests; other viewers look for who is going. */

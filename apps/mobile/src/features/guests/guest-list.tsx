@@ -3,14 +3,17 @@ import { SPACING } from '@potluck/theme/tokens';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetailView, ParticipantView } from '../../sync/outbox/views';
-import { Button } from '../../ui/button';
-import { SectionHeading } from '../../ui/section-heading';
+import { Button } from '../../ui/controls/button';
+import { SectionHeading } from '../../ui/layout/section-heading';
+import { useIsWideWindow } from '../../ui/layout/use-is-wide-window';
 import { Text } from '../../ui/text';
-import { useIsWideWindow } from '../../ui/use-is-wide-window';
 import { EventTabList } from '../event-detail/event-tab-list';
 import { ViewerParty } from '../rsvp/viewer-party';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { useNow } from '../session/use-now';
+import { GuestSheets } from './actions/guest-sheets';
+import { RemoveGuestsSheet } from './actions/remove-guests-sheet';
+import { useAddGuestByName } from './actions/use-add-guest-by-name';
 import {
   buildGuestListEntries,
   filterGuests,
@@ -22,13 +25,10 @@ import {
 } from './guest-list-entries';
 import { GuestRow } from './guest-row';
 import { GuestSearchField } from './guest-search-field';
-import { GuestSheets } from './guest-sheets';
 import { formatGuestStatus } from './guest-status';
 import { HeadcountCard } from './headcount-card';
 import { HostToolbar } from './host-toolbar';
 import { NoGuestMatches } from './no-guest-matches';
-import { RemoveGuestsSheet } from './remove-guests-sheet';
-import { useAddGuestByName } from './use-add-guest-by-name';
 
 const MIN_SEARCHABLE_PARTICIPANT_COUNT = 20;
 

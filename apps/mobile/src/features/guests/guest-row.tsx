@@ -5,16 +5,16 @@ import { SPACING } from '@potluck/theme/tokens';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ParticipantView } from '../../sync/outbox/views';
-import { Avatar } from '../../ui/avatar';
-import { Badge } from '../../ui/badge';
-import { CardSegment, type SegmentPosition } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
+import { Badge } from '../../ui/feedback/badge';
+import { Avatar } from '../../ui/images/avatar';
+import { CardSegment, type SegmentPosition } from '../../ui/layout/card';
+import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
 import { getParty, hasDietaryDetails } from '../rsvp/party-summary';
 import { useImageSource } from '../session/use-image-source';
+import { RemindButton } from './actions/remind-button';
+import { SendLinkButton } from './actions/send-link-button';
 import { getDeliveryFailureLabel, getGuestName, requiresSharedLink } from './guest-status';
-import { RemindButton } from './remind-button';
-import { SendLinkButton } from './send-link-button';
 
 interface GuestRowProps {
   event: EventHeader;

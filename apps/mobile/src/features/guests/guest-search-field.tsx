@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { SearchField } from '../../ui/search-field';
+import { SearchField } from '../../ui/forms/search-field';
 import { EventTabContext } from '../event-detail/event-tab-context';
 
 interface GuestSearchFieldProps {

@@ -6,9 +6,9 @@ import { formatPartySize, formatPersonCount, RSVP_LABELS } from '@potluck/domain
 import { SPACING } from '@potluck/theme/tokens';
 import Leaf from 'lucide-react-native/icons/leaf';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../ui/badge';
-import { Card } from '../../ui/card';
-import { Icon } from '../../ui/icon';
+import { Badge } from '../../ui/feedback/badge';
+import { Icon } from '../../ui/images/icon';
+import { Card } from '../../ui/layout/card';
 import { Text } from '../../ui/text';
 import { RSVP_TONES } from '../rsvp/rsvp-tones';
 import { GUEST_SECTION_ORDER } from './guest-list-entries';

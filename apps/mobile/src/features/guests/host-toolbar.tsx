@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/button';
+import { Button } from '../../ui/controls/button';
 import { useEventPermissions } from '../session/use-event-permissions';
-import { RemindButton } from './remind-button';
+import { RemindButton } from './actions/remind-button';
 
 export function HostToolbar({ detail }: { detail: EventDetail }) {
   const eventId = detail.event.id;

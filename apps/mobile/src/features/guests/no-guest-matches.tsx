@@ -1,9 +1,9 @@
 import { SPACING } from '@potluck/theme/tokens';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/button';
+import { Button } from '../../ui/controls/button';
 import { Text } from '../../ui/text';
-import type { useAddGuestByName } from './use-add-guest-by-name';
+import type { useAddGuestByName } from './actions/use-add-guest-by-name';
 
 export function NoGuestMatches({ newGuest }: { newGuest: ReturnType<typeof useAddGuestByName> }) {
   return (

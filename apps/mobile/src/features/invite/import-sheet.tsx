@@ -5,13 +5,13 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 import { pickTextFile } from '../../device/files/pick-text-file';
 import { MAX_TEXT_FILE_BYTES, TextFileTooLargeError } from '../../device/files/text-file';
-import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { ListCard } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
-import { Sheet } from '../../ui/sheet';
-import { TextField } from '../../ui/text-field';
-import { useIsWideWindow } from '../../ui/use-is-wide-window';
+import { Button } from '../../ui/controls/button';
+import { Banner } from '../../ui/feedback/banner';
+import { TextField } from '../../ui/forms/text-field';
+import { ListCard } from '../../ui/layout/card';
+import { ListRow } from '../../ui/layout/list-row';
+import { useIsWideWindow } from '../../ui/layout/use-is-wide-window';
+import { Sheet } from '../../ui/overlay/sheet';
 
 /** Leaves room for duplicate and invalid rows in a list that fills an event. */
 const MAX_IMPORT_ROW_COUNT = 2 * MAX_PARTICIPANTS_PER_EVENT;

@@ -1,8 +1,8 @@
 import { RADII, SPACING } from '@potluck/theme/tokens';
-import { Icon, type IconComponent } from '../../ui/icon';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon, type IconComponent } from '../../ui/images/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 
 interface InviteMethodTileProps {
   label: string;

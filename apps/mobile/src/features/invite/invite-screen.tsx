@@ -1,7 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { EmptyState } from '../../ui/empty-state';
-import { Screen } from '../../ui/screen';
-import { ScreenHeader } from '../../ui/screen-header';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { Screen } from '../../ui/layout/screen';
+import { ScreenHeader } from '../../ui/layout/screen-header';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';
 import { useEventDetail } from '../session/use-event-detail';

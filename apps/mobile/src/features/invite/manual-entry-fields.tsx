@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Button } from '../../ui/button';
-import { FormTextField } from '../../ui/form-text-field';
+import { Button } from '../../ui/controls/button';
+import { FormTextField } from '../../ui/forms/form-text-field';
 import type { EntryValues, ManualEntry } from './use-manual-entry';
 
 interface ManualEntryFieldsProps {

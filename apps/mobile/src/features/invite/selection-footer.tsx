@@ -4,7 +4,7 @@ import { formatPhoneNumber } from '@potluck/domain/phone-number';
 import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, type ButtonProps } from '../../ui/button';
+import { Button, type ButtonProps } from '../../ui/controls/button';
 import { Text } from '../../ui/text';
 
 const MAX_NAMED_INVITEE_COUNT = 12;

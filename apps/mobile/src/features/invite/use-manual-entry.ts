@@ -1,7 +1,7 @@
 import { findPhoneLikeTexts, type GuestListRow } from '@potluck/domain/guest-list/guest-list-row';
 import { parseGuestList } from '@potluck/domain/guest-list/parse-guest-list';
 import { useForm } from 'react-hook-form';
-import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
+import { USER_MESSAGE_ERROR_TYPE } from '../../ui/forms/field-error-message';
 import { SKIP_REASON_MESSAGES } from './skip-reason-messages';
 import type { InviteeSelection } from './use-invitee-selection';
 

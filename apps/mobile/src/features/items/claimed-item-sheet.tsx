@@ -3,9 +3,9 @@ import { getClaimedQuantity } from '@potluck/domain/item';
 import { MAX_ITEM_QUANTITY } from '@potluck/domain/limits';
 import { formatQuantity } from '@potluck/domain/menu/item-text';
 import { useState } from 'react';
-import { Button } from '../../ui/button';
-import { Sheet } from '../../ui/sheet';
-import { Stepper } from '../../ui/stepper';
+import { Button } from '../../ui/controls/button';
+import { Stepper } from '../../ui/forms/stepper';
+import { Sheet } from '../../ui/overlay/sheet';
 import { useEnqueueWrite } from '../session/use-enqueue-write';
 import { CourseField } from './item-form-fields';
 

@@ -3,9 +3,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../ui/icon';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/images/icon';
 import { Text } from '../../ui/text';
-import { Touchable } from '../../ui/touchable';
 
 interface DisclosureProps extends PropsWithChildren {
   label: string;

@@ -5,7 +5,7 @@ import { findSimilarDishes } from '@potluck/domain/menu/similar-dishes';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useDeferredValue, useMemo } from 'react';
-import { Banner } from '../../ui/banner';
+import { Banner } from '../../ui/feedback/banner';
 
 const MAX_LISTED_DISH_COUNT = 3;
 

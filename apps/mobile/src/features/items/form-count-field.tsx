@@ -1,5 +1,5 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { CountField, type CountFieldProps } from '../../ui/count-field';
+import { CountField, type CountFieldProps } from '../../ui/forms/count-field';
 
 interface FormCountFieldProps<Values extends FieldValues, Output> extends Omit<
   CountFieldProps,

@@ -8,13 +8,13 @@ import HandPlatter from 'lucide-react-native/icons/hand-platter';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { ActionSheet } from '../../ui/action-sheet';
-import { ListCard } from '../../ui/card';
+import { ListCard } from '../../ui/layout/card';
+import { ActionSheet } from '../../ui/overlay/action-sheet';
+import { useConfirm } from '../../ui/overlay/use-confirm';
 import { Text } from '../../ui/text';
-import { useConfirm } from '../../ui/use-confirm';
 import { useEnqueueWrite } from '../session/use-enqueue-write';
 import { useEventPermissions } from '../session/use-event-permissions';
-import { ClaimRow } from './claim-row';
+import { ClaimRow } from './claims/claim-row';
 import type { OpenItemSheet } from './item-sheet-state';
 
 interface ItemDetailSheetProps {

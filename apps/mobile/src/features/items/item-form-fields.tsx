@@ -8,8 +8,8 @@ import {
 import { MAX_SERVING_COUNT_PER_UNIT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { CATEGORY_LABELS, COURSE_LABELS } from '@potluck/domain/menu/labels';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
-import { ChoiceGroup } from '../../ui/choice-group';
-import { FormTextField } from '../../ui/form-text-field';
+import { ChoiceGroup } from '../../ui/forms/choice-group';
+import { FormTextField } from '../../ui/forms/form-text-field';
 import { Disclosure } from './disclosure';
 import { FormCountField } from './form-count-field';
 

@@ -10,11 +10,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ItemView } from '../../sync/outbox/views';
-import { Badge } from '../../ui/badge';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
+import { Button } from '../../ui/controls/button';
+import { Badge } from '../../ui/feedback/badge';
+import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
-import { DishTagBadges } from './dish-tag-badges';
+import { DishTagBadges } from './claims/dish-tag-badges';
 import type { OpenItemSheet } from './item-sheet-state';
 
 /** The item's detail sheet lists all claims. */

@@ -1,10 +1,10 @@
 import { findClaim } from '@potluck/domain/item';
 import { formatClaimedDish } from '@potluck/domain/menu/item-text';
 import type { EventDetailView } from '../../sync/outbox/views';
-import { PickerSheet } from '../../ui/picker-sheet';
+import { PickerSheet } from '../../ui/overlay/picker-sheet';
 import { TemplateSheet } from '../menu/template-sheet';
-import { ClaimSheet } from './claim-sheet';
 import { ClaimedItemSheet } from './claimed-item-sheet';
+import { ClaimSheet } from './claims/claim-sheet';
 import { ItemDetailSheet } from './item-detail-sheet';
 import { ItemFormSheet } from './item-form-sheet';
 import type { ItemSheetState, OpenItemSheet } from './item-sheet-state';

@@ -4,9 +4,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { SvgBackground } from '../../ui/svg-background';
+import { Button } from '../../ui/controls/button';
+import { SvgBackground } from '../../ui/images/svg-background';
+import { Card } from '../../ui/layout/card';
 import { Text } from '../../ui/text';
 import { useCopyText } from '../../ui/use-copy-text';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../ui/screen';
-import { ScreenHeader } from '../../ui/screen-header';
+import { Screen } from '../../ui/layout/screen';
+import { ScreenHeader } from '../../ui/layout/screen-header';
 import type { QueryState } from '../session/query-state';
 import { QueryStateView } from '../session/query-state-view';
 

@@ -2,8 +2,8 @@ import type { EventDetail } from '@potluck/contract/event-detail';
 import { formatEventTimeRange } from '@potluck/domain/event-time-format';
 import { buildStillNeededText } from '@potluck/domain/menu/item-text';
 import { shareText } from '../../device/share-text';
-import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
+import { useConfirm } from '../../ui/overlay/use-confirm';
+import { useToast } from '../../ui/overlay/use-toast';
 import { useApiMutation } from '../session/use-api-mutation';
 import { useErrorToast } from '../session/use-error-toast';
 

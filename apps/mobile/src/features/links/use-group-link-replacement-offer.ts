@@ -1,5 +1,5 @@
-import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
+import { useConfirm } from '../../ui/overlay/use-confirm';
+import { useToast } from '../../ui/overlay/use-toast';
 import { useApiMutation } from '../session/use-api-mutation';
 import { useApiQuery } from '../session/use-api-query';
 import { useErrorToast } from '../session/use-error-toast';

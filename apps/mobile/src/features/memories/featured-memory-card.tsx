@@ -1,10 +1,10 @@
 import type { EventSummary } from '@potluck/contract/events';
 import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../ui/card';
-import { EventCover } from '../../ui/event-cover';
+import { EventCover } from '../../ui/images/event-cover';
+import { Card } from '../../ui/layout/card';
+import { useIsWideWindow } from '../../ui/layout/use-is-wide-window';
 import { Text } from '../../ui/text';
-import { useIsWideWindow } from '../../ui/use-is-wide-window';
 import { PhotoImage } from '../photos/photo-image';
 import { formatMemoryDate, MemoryLink } from './memory-link';
 import { PhotoCountBadge } from './photo-count-badge';

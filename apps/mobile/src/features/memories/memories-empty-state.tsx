@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../ui/empty-state';
-import { EventCover } from '../../ui/event-cover';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { EventCover } from '../../ui/images/event-cover';
 import { PhotoPrint } from './photo-print';
 
 const ILLUSTRATION_PRINTS = [

@@ -1,10 +1,10 @@
 import { RADII, SPACING } from '@potluck/theme/tokens';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Screen, ScreenScrollView } from '../../ui/screen';
-import { ScreenHeader } from '../../ui/screen-header';
-import { Skeleton } from '../../ui/skeleton';
-import { VirtualList } from '../../ui/virtual-list';
+import { Skeleton } from '../../ui/feedback/skeleton';
+import { Screen, ScreenScrollView } from '../../ui/layout/screen';
+import { ScreenHeader } from '../../ui/layout/screen-header';
+import { VirtualList } from '../../ui/layout/virtual-list';
 import { UploadStatus } from '../photos/upload/upload-status';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';

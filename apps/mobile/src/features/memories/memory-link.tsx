@@ -1,7 +1,7 @@
 import type { EventSummary } from '@potluck/contract/events';
 import { formatDate } from '@potluck/domain/event-time-format';
 import { router } from 'expo-router';
-import { Touchable, type TouchableProps } from '../../ui/touchable';
+import { Touchable, type TouchableProps } from '../../ui/controls/touchable';
 
 export function formatMemoryDate({ startsAt, timeZone }: EventSummary): string {
   return formatDate(startsAt, { timeZone });

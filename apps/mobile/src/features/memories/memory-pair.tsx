@@ -1,7 +1,7 @@
 import type { EventSummary } from '@potluck/contract/events';
 import { DARK_COLORS, RADII, SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
-import { EventCover } from '../../ui/event-cover';
+import { EventCover } from '../../ui/images/event-cover';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { PhotoImage } from '../photos/photo-image';

@@ -1,7 +1,7 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Badge } from '../../ui/badge';
+import { Badge } from '../../ui/feedback/badge';
 import { formatPhotoCount } from '../photos/format-photo-count';
 
 export function PhotoCountBadge({

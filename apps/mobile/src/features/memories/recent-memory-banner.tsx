@@ -3,7 +3,7 @@ import { SPACING } from '@potluck/theme/tokens';
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../ui/banner';
+import { Banner } from '../../ui/feedback/banner';
 import { useEventList } from '../session/use-event-list';
 import { useNow } from '../session/use-now';
 

@@ -10,8 +10,8 @@ import { computeMenuCoverage, type CourseCoverage } from '@potluck/domain/menu/m
 import { SPACING } from '@potluck/theme/tokens';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card } from '../../ui/card';
-import { ProgressBar } from '../../ui/progress-bar';
+import { ProgressBar } from '../../ui/feedback/progress-bar';
+import { Card } from '../../ui/layout/card';
 import { Text } from '../../ui/text';
 import { useEventPermissions } from '../session/use-event-permissions';
 import { NeedCoverageList } from './need-coverage-list';

@@ -5,10 +5,10 @@ import { router } from 'expo-router';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Share from 'lucide-react-native/icons/share';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/button';
-import { ListCard } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
-import { SectionHeading } from '../../ui/section-heading';
+import { Button } from '../../ui/controls/button';
+import { ListCard } from '../../ui/layout/card';
+import { ListRow } from '../../ui/layout/list-row';
+import { SectionHeading } from '../../ui/layout/section-heading';
 import { useExportActions } from './use-export-actions';
 
 const TEMPLATE_ACTION_LABEL = 'Add from a template';

@@ -10,9 +10,9 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { generateId } from '../../device/generate-id';
-import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { Icon } from '../../ui/icon';
+import { Button } from '../../ui/controls/button';
+import { Banner } from '../../ui/feedback/banner';
+import { Icon } from '../../ui/images/icon';
 import { Text } from '../../ui/text';
 import { useEnqueueWrite } from '../session/use-enqueue-write';
 

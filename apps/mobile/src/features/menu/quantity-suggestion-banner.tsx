@@ -2,7 +2,7 @@ import type { Item } from '@potluck/contract/items';
 import { suggestQuantities } from '@potluck/domain/menu/quantity-suggestions';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo } from 'react';
-import { Banner } from '../../ui/banner';
+import { Banner } from '../../ui/feedback/banner';
 import { useApiMutation } from '../session/use-api-mutation';
 import { useOutcomeToast } from '../session/use-outcome-toast';
 

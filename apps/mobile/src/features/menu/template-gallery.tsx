@@ -6,10 +6,10 @@ import {
 } from '@potluck/domain/menu/menu-templates';
 import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../ui/card';
-import { EventCover } from '../../ui/event-cover';
+import { Touchable } from '../../ui/controls/touchable';
+import { EventCover } from '../../ui/images/event-cover';
+import { Card } from '../../ui/layout/card';
 import { Text } from '../../ui/text';
-import { Touchable } from '../../ui/touchable';
 
 const TEMPLATE_COVER_THEMES: Record<MenuTemplateId, CoverTheme> = {
   potluckDinner: 'citrus',

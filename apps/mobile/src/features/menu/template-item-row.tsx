@@ -5,9 +5,9 @@ import { SPACING } from '@potluck/theme/tokens';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../ui/icon-button';
-import { Stepper } from '../../ui/stepper';
-import { TextField } from '../../ui/text-field';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Stepper } from '../../ui/forms/stepper';
+import { TextField } from '../../ui/forms/text-field';
 import type { DraftItem, DraftItemEdit } from './use-template-draft';
 
 function describeDraftItem(item: DraftItem): string {

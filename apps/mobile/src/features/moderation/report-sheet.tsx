@@ -2,10 +2,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { createReportSchema, type CreateReportInput } from '@potluck/contract/moderation';
 import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../ui/button';
-import { FormTextField } from '../../ui/form-text-field';
-import { Sheet } from '../../ui/sheet';
-import { useToast } from '../../ui/use-toast';
+import { Button } from '../../ui/controls/button';
+import { FormTextField } from '../../ui/forms/form-text-field';
+import { Sheet } from '../../ui/overlay/sheet';
+import { useToast } from '../../ui/overlay/use-toast';
 import { getErrorMessage } from '../session/error-messages';
 import { useApiMutation } from '../session/use-api-mutation';
 

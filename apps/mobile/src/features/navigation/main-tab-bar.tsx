@@ -4,10 +4,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Images from 'lucide-react-native/icons/images';
 import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
-import { Icon } from '../../ui/icon';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/images/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 
 const TABS = [
   { routeName: 'index', label: 'Events', icon: CalendarDays },

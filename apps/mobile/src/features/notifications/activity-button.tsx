@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet, View } from 'react-native';
-import { CountBadge } from '../../ui/badge';
-import { IconButton } from '../../ui/icon-button';
+import { IconButton } from '../../ui/controls/icon-button';
+import { CountBadge } from '../../ui/feedback/badge';
 import { ACTIVITY_PATH } from './notification-path';
 import { useLatestNotifications } from './use-latest-notifications';
 

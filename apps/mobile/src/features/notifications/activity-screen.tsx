@@ -1,5 +1,5 @@
-import { Screen } from '../../ui/screen';
-import { ScreenHeader } from '../../ui/screen-header';
+import { Screen } from '../../ui/layout/screen';
+import { ScreenHeader } from '../../ui/layout/screen-header';
 import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/query-state-view';
 import { ActivityList } from './activity-list';

@@ -1,7 +1,7 @@
 import { SPACING } from '@potluck/theme/tokens';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { Linking } from 'react-native';
-import { Banner } from '../../ui/banner';
+import { Banner } from '../../ui/feedback/banner';
 import { usePushPermission } from './use-push-permission';
 import { usePushPermissionPrompt } from './use-push-permission-prompt';
 

@@ -1,7 +1,7 @@
 import type { PhotoList } from '@potluck/contract/photos';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/feedback/empty-state';
 import type { QueryState } from '../session/query-state';
 import { QueryStateView } from '../session/query-state-view';
 import { useIsOnline } from '../session/use-is-online';

@@ -1,8 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ImageOrigin } from '../../device/images/image-adapter';
-import { ActionSheet, type SheetAction } from '../../ui/action-sheet';
-import type { SheetProps } from '../../ui/sheet';
+import { ActionSheet, type SheetAction } from '../../ui/overlay/action-sheet';
+import type { SheetProps } from '../../ui/overlay/sheet';
 
 interface ImageOriginSheetProps extends Pick<
   SheetProps,

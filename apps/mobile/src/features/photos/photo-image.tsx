@@ -1,4 +1,4 @@
-import { FillImage } from '../../ui/fill-image';
+import { FillImage } from '../../ui/images/fill-image';
 import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
 import { useImageRetry } from './use-image-retry';
 

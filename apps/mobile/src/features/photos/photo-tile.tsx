@@ -1,7 +1,7 @@
 import type { Photo } from '@potluck/contract/photos';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/controls/touchable';
 import { PhotoImage } from './photo-image';
 import { useTileStyles } from './tile-styles';
 

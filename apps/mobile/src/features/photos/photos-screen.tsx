@@ -6,7 +6,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buildAlbumQuery } from '../../sync/cache/album-query';
 import { isEntryApplicable } from '../../sync/outbox/outbox-entry';
-import { FloatingActionButton } from '../../ui/floating-action-button';
+import { FloatingActionButton } from '../../ui/controls/floating-action-button';
 import { EventTabList } from '../event-detail/event-tab-list';
 import { useApiClient } from '../session/use-api-client';
 import { useEventId } from '../session/use-event-id';

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { ImagePermissionError } from '../../device/images/image-adapter';
-import { useConfirm } from '../../ui/use-confirm';
-import { useToast } from '../../ui/use-toast';
+import { useConfirm } from '../../ui/overlay/use-confirm';
+import { useToast } from '../../ui/overlay/use-toast';
 
 /** Returns a handler that offers the system settings for a refused permission, else shows a toast. */
 export function useImageErrorHandler(texts: { permissionTitle: string; failureMessage: string }) {

@@ -1,5 +1,5 @@
-import { Button } from '../../ui/button';
-import { Sheet } from '../../ui/sheet';
+import { Button } from '../../ui/controls/button';
+import { Sheet } from '../../ui/overlay/sheet';
 import { ProfileFields } from './profile-fields';
 import { useProfileForm } from './use-profile-form';
 

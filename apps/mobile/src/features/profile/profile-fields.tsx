@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { useWatch } from 'react-hook-form';
-import { FormTextField } from '../../ui/form-text-field';
+import { FormTextField } from '../../ui/forms/form-text-field';
 import { AvatarPicker } from '../photos/avatar-picker';
 import type { ProfileForm } from './use-profile-form';
 

@@ -1,6 +1,6 @@
-import { Button } from '../../ui/button';
-import { FormIntroduction } from '../../ui/form-introduction';
-import { FormScreen } from '../../ui/form-screen';
+import { Button } from '../../ui/controls/button';
+import { FormIntroduction } from '../../ui/forms/form-introduction';
+import { FormScreen } from '../../ui/forms/form-screen';
 import { useErrorToast } from '../session/use-error-toast';
 import { useSession } from '../session/use-session';
 import { ProfileFields } from './profile-fields';

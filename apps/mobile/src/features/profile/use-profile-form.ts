@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { displayNameSchema } from '@potluck/contract/fields';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
-import { USER_MESSAGE_ERROR_TYPE } from '../../ui/field-error-message';
+import { USER_MESSAGE_ERROR_TYPE } from '../../ui/forms/field-error-message';
 import { getErrorMessage } from '../session/error-messages';
 import { useApiMutation } from '../session/use-api-mutation';
 import { useProfile } from '../session/use-profile';

@@ -2,9 +2,9 @@ import type { DietaryNeed, DietaryNeedCounts } from '@potluck/domain/dietary-nee
 import { DIETARY_NEED_LABELS } from '@potluck/domain/menu/labels';
 import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../ui/card';
-import { MultipleChoiceGroup } from '../../ui/choice-group';
-import { Stepper } from '../../ui/stepper';
+import { MultipleChoiceGroup } from '../../ui/forms/choice-group';
+import { Stepper } from '../../ui/forms/stepper';
+import { Card } from '../../ui/layout/card';
 
 interface DietaryNeedsFieldProps {
   label: string;

@@ -2,8 +2,8 @@ import { RSVP_CHOICES, type Rsvp, type RsvpChoice } from '@potluck/domain/partic
 import { RSVP_LABELS } from '@potluck/domain/participant-text';
 import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/button';
-import { useToast } from '../../ui/use-toast';
+import { Button } from '../../ui/controls/button';
+import { useToast } from '../../ui/overlay/use-toast';
 import { useSetRsvp, type RsvpTarget } from './use-set-rsvp';
 
 const INVITATION_LABELS: Record<RsvpChoice, string> = {

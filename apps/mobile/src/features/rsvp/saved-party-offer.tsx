@@ -1,6 +1,6 @@
 import type { Party } from '@potluck/domain/party';
 import { useState } from 'react';
-import { Banner } from '../../ui/banner';
+import { Banner } from '../../ui/feedback/banner';
 import { useProfile } from '../session/use-profile';
 import { formatParty, isDefaultParty } from './party-summary';
 

@@ -1,6 +1,6 @@
 import { formatConjunction } from '@potluck/domain/menu/labels';
 import type { RsvpChoice } from '@potluck/domain/participant';
-import { useConfirm } from '../../ui/use-confirm';
+import { useConfirm } from '../../ui/overlay/use-confirm';
 import { usePushPermissionPrompt } from '../notifications/use-push-permission-prompt';
 import { useEnqueueWrite } from '../session/use-enqueue-write';
 

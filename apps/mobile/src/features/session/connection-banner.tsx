@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { Banner } from '../../ui/banner';
+import { Banner } from '../../ui/feedback/banner';
 import { useIsOnline } from './use-is-online';
 
 const DEFAULT_MESSAGE = "You're offline. Showing what was saved.";

@@ -3,7 +3,7 @@ import { SPACING } from '@potluck/theme/tokens';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { ScrollView, StyleSheet } from 'react-native';
 import { eventWriteOutbox, type EventOutboxEntry } from '../../sync/outbox/event-writes';
-import { Banner } from '../../ui/banner';
+import { Banner } from '../../ui/feedback/banner';
 import { Text } from '../../ui/text';
 import { useCopyText } from '../../ui/use-copy-text';
 import { describeWrite } from './describe-write';

@@ -1,11 +1,11 @@
 import type { EventSummary } from '@potluck/contract/events';
 import { canBecomeHost } from '@potluck/domain/host-handover';
 import Users from 'lucide-react-native/icons/users';
-import { Avatar } from '../../ui/avatar';
-import { EmptyState } from '../../ui/empty-state';
-import { PickerSheet } from '../../ui/picker-sheet';
-import { SkeletonList } from '../../ui/skeleton';
-import { useConfirm } from '../../ui/use-confirm';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { SkeletonList } from '../../ui/feedback/skeleton';
+import { Avatar } from '../../ui/images/avatar';
+import { PickerSheet } from '../../ui/overlay/picker-sheet';
+import { useConfirm } from '../../ui/overlay/use-confirm';
 import { QueryStateView } from '../session/query-state-view';
 import { useApiMutation } from '../session/use-api-mutation';
 import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';

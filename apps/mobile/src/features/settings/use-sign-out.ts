@@ -1,4 +1,4 @@
-import { useConfirm } from '../../ui/use-confirm';
+import { useConfirm } from '../../ui/overlay/use-confirm';
 import { useErrorToast } from '../session/use-error-toast';
 import { useSession } from '../session/use-session';
 import { useUnsentWriteCount } from '../session/use-unsent-write-count';

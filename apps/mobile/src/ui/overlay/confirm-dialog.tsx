@@ -1,6 +1,6 @@
 import { RADII, SPACING } from '@potluck/theme/tokens';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../button';
+import { Button } from '../controls/button';
 import { Text } from '../text';
 import { createThemedStyles } from '../theme';
 import { EntranceView } from './entrance-view';

@@ -3,10 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../icon';
+import { useAnnouncement } from '../feedback/use-announcement';
+import { Icon } from '../images/icon';
 import { Text } from '../text';
 import { createThemedStyles } from '../theme';
-import { useAnnouncement } from '../use-announcement';
 import { EntranceView } from './entrance-view';
 import type { ToastMessage } from './overlay-context';
 

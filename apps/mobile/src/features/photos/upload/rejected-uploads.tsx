@@ -1,9 +1,9 @@
 import { getErrorResponseMessage } from '@potluck/contract/error-wording';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { Banner } from '../../../ui/banner';
+import { Banner } from '../../../ui/feedback/banner';
+import { formatFileNames } from './format-file-names';
 import type { PhotoUpload } from './photo-outbox';
 import { usePhotoOutbox } from './use-photo-outbox';
-import { formatFileNames } from './format-file-names';
 
 const MISSING_FILE_MESSAGE = 'The app closed or ran out of space too soon. Please choose again.';
 

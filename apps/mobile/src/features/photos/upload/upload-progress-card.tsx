@@ -1,10 +1,10 @@
 import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../ui/button';
-import { Card } from '../../../ui/card';
-import { ProgressBar } from '../../../ui/progress-bar';
+import { Button } from '../../../ui/controls/button';
+import { ProgressBar } from '../../../ui/feedback/progress-bar';
+import { Card } from '../../../ui/layout/card';
+import { useConfirm } from '../../../ui/overlay/use-confirm';
 import { Text } from '../../../ui/text';
-import { useConfirm } from '../../../ui/use-confirm';
 import { useIsOnline } from '../../session/use-is-online';
 import { formatPhotoCount } from '../format-photo-count';
 import type { PhotoUpload } from './photo-outbox';

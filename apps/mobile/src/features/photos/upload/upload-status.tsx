@@ -2,7 +2,7 @@ import { SPACING } from '@potluck/theme/tokens';
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Banner } from '../../../ui/banner';
+import { Banner } from '../../../ui/feedback/banner';
 import { useIsOnline } from '../../session/use-is-online';
 import { formatPhotoCount } from '../format-photo-count';
 import { RejectedUploads } from './rejected-uploads';

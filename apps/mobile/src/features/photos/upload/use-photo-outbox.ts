@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useDeviceAdapters } from '../../../device/device-adapters';
 import { generateId } from '../../../device/generate-id';
 import type { PickedImage } from '../../../device/images/image-adapter';
-import { useToast } from '../../../ui/use-toast';
+import { useToast } from '../../../ui/overlay/use-toast';
 import { useOutbox } from '../../session/use-outbox';
 import { formatFileNames } from './format-file-names';
 import { scheduleImageCopy } from './image-copy-queue';

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { lazy, Suspense, useEffect, useMemo, useReducer, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
-import { ModalLayer } from '../../../ui/modal-layer';
+import { ModalLayer } from '../../../ui/overlay/modal-layer';
 import { ThemeContext, useTheme, type Theme } from '../../../ui/theme';
 import { useArrowKeys } from './use-arrow-keys';
 import { useViewerPosition } from './use-viewer-position';

@@ -1,0 +1,117 @@
+import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import type { Item, SetItemClaimInput } from '@potluck/contract/items';
+import { findClaim, isConsumable } from '@potluck/domain/item';
+import {
+  formatClaimedDish,
+  formatQuantity,
+  formatRemainingQuantity,
+} from '@potluck/domain/menu/item-text';
+import { Button } from '../../../ui/controls/button';
+import { FieldError } from '../../../ui/forms/field';
+import { Sheet } from '../../../ui/overlay/sheet';
+import { useConfirm } from '../../../ui/overlay/use-confirm';
+import { useEnqueueWrite } from '../../session/use-enqueue-write';
+import { PartyAllergiesBanner } from '../dish-hints';
+import { FormCountField } from '../form-count-field';
+import { DishFields } from './dish-fields';
+import { useClaimForm } from './use-claim-form';
+
+interface ClaimSheetProps {
+  detail: EventDetail;
+  item: Item;
+  /** The viewer, or the participant for whom a host enters the claim. */
+  claimant: Participant;
+  onClose: () => void;
+}
+
+export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps) {
+  const enqueueWrite = useEnqueueWrite();
+  const requestConfirmation = useConfirm();
+  const { form, availableQuantity, hasQuantityChoice, quantityError, tagError } = useClaimForm(
+    item,
+    claimant.id,
+  );
+  const claim = findClaim(item, claimant.id);
+  const isViewer = claimant.id === detail.viewerParticipantId;
+  const newClaimLabel = isViewer ? "I'll bring it" : `Sign up ${claimant.displayName}`;
+
+  async function saveClaim(body: SetItemClaimInput) {
+    const params = {
+      eventId: detail.event.id,
+      itemId: item.id,
+      participantId: isViewer ? 'me' : claimant.id,
+    };
+    if (await enqueueWrite('setItemClaim', { params, body })) onClose();
+  }
+
+  const submitClaim = form.handleSubmit(async (body) => {
+    if (!quantityError && !tagError) await saveClaim(body);
+  });
+
+  async function releaseClaim() {
+    const isConfirmed =
+      claim &&
+      (await requestConfirmation({
+        title: isViewer
+          ? "Can't bring it after all?"
+          : `Take this off ${claimant.displayName}'s list?`,
+        message: `${formatClaimedDish(item, claim)} goes back in the pot for someone else.`,
+        confirmLabel: 'Put it back',
+        cancelLabel: 'Keep it',
+        isDestructive: true,
+      }));
+    if (isConfirmed) await saveClaim({ quantity: 0 });
+  }
+
+  return (
+    <Sheet
+      title={item.name}
+      subtitle={
+        isViewer
+          ? formatRemainingQuantity(item)
+          : `For ${claimant.displayName}, shown as entered by the host`
+      }
+      onClose={onClose}
+      hasUnsavedChanges={form.formState.isDirty}
+      footer={
+        <>
+          <FieldError message={tagError ?? (hasQuantityChoice ? undefined : quantityError)} />
+          <Button
+            label={claim ? 'Save' : newClaimLabel}
+            isDisabled={Boolean(quantityError ?? tagError)}
+            onPress={submitClaim}
+          />
+          {claim && (
+            <Button
+              variant="plain"
+              label={isViewer ? "I can't bring this" : "They can't bring this"}
+              onPress={releaseClaim}
+            />
+          )}
+        </>
+      }
+    >
+      {isConsumable(item) && <PartyAllergiesBanner detail={detail} />}
+      {hasQuantityChoice && (
+        <FormCountField
+          control={form.control}
+          name="quantity"
+          label="Quantity"
+          description={`Up to ${formatQuantity(availableQuantity, item.unit)}`}
+          maximum={availableQuantity}
+          error={quantityError}
+          onSubmitEditing={submitClaim}
+        />
+      )}
+      {isConsumable(item) && (
+        <DishFields
+          control={form.control}
+          detail={detail}
+          item={item}
+          participantId={claimant.id}
+          onSubmit={submitClaim}
+        />
+      )}
+    </Sheet>
+  );
+}

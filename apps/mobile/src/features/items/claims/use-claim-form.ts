@@ -1,0 +1,53 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { ApiError } from '@potluck/contract/errors';
+import { claimFormSchema, type Item, type SetItemClaimInput } from '@potluck/contract/items';
+import { findClaim } from '@potluck/domain/item';
+import {
+  createTagsForNeed,
+  findTagContradiction,
+  formatTagContradiction,
+} from '@potluck/domain/menu/dish-tags';
+import { findRequestedNeed } from '@potluck/domain/menu/requested-need';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { getErrorMessage } from '../../session/error-messages';
+
+/** The form of a claim, with the two errors that depend on more than one field's value. */
+export function useClaimForm(item: Item, participantId: string) {
+  const claim = findClaim(item, participantId);
+  const initialTags = claim ?? createTagsForNeed(findRequestedNeed(item));
+  const form = useForm<SetItemClaimInput>({
+    resolver: yupResolver(claimFormSchema),
+    defaultValues: {
+      quantity: claim?.quantity ?? 1,
+      dishName: claim?.dishName ?? '',
+      servingCountPerUnit: claim?.servingCountPerUnit ?? null,
+      suitableDiets: initialTags.suitableDiets,
+      allergenDeclarations: initialTags.allergenDeclarations,
+    },
+  });
+  const [quantity, suitableDiets = [], allergenDeclarations = {}] = useWatch({
+    control: form.control,
+    name: ['quantity', 'suitableDiets', 'allergenDeclarations'],
+  });
+
+  const { remainingQuantity } = item;
+  const availableQuantity = remainingQuantity + (claim?.quantity ?? 0);
+  const [initialAvailableQuantity] = useState(availableQuantity);
+
+  function getQuantityError(): string | undefined {
+    if (quantity <= availableQuantity) return undefined;
+    if (availableQuantity >= initialAvailableQuantity) return `Only ${availableQuantity} needed`;
+    const message = `quantity ${quantity} exceeds remainingQuantity ${remainingQuantity}`;
+    return getErrorMessage(new ApiError('CLAIM_EXCEEDS_REMAINING', message, { remainingQuantity }));
+  }
+
+  const contradiction = findTagContradiction({ suitableDiets, allergenDeclarations });
+  return {
+    form,
+    availableQuantity,
+    hasQuantityChoice: Math.max(initialAvailableQuantity, availableQuantity, quantity) > 1,
+    quantityError: getQuantityError(),
+    tagError: contradiction && formatTagContradiction(contradiction),
+  };
+}

@@ -1,6 +1,0 @@
-import { useOverlayCommands, type OverlayCommands } from './overlay/overlay-context';
-
-/** Returns a function that shows and announces a short message. */
-export function useToast(): OverlayCommands['showToast'] {
-  return useOverlayCommands().showToast;
-}
