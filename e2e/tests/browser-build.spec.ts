@@ -36,6 +36,8 @@ test('preloads other screens, and recovers from a screen that cannot be loaded',
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).click();
+  // The failure can precede the change of URL, and the reload then opens Events.
+  await page.getByRole('tab', { name: 'Memories' }).click();
   await page.getByRole('tab', { name: 'Memories' }).click();
   await expect(page.getByRole('heading', { name: 'Memories', exact: true })).toBeVisible();
 });
