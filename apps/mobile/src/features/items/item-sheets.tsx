@@ -3,6 +3,7 @@ import { formatClaimedDish } from '@potluck/domain/menu/item-text';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { PickerSheet } from '../../ui/overlay/picker-sheet';
 import { TemplateSheet } from '../menu/template-sheet';
+import { getGuestName } from '../guests/guest-status';
 import { ClaimedItemSheet } from './claimed-item-sheet';
 import { ClaimSheet } from './claims/claim-sheet';
 import { ItemDetailSheet } from './item-detail-sheet';
@@ -40,11 +41,12 @@ export function ItemSheets({ sheet, detail, onOpenSheet, onClose }: ItemSheetsPr
           searchLabel="Search guests"
           options={detail.participants
             .filter(({ id, rsvp }) => rsvp !== 'declined' && id !== detail.viewerParticipantId)
-            .map(({ id, displayName, contactName }) => {
+            .map((participant) => {
+              const { id, displayName } = participant;
               const claim = findClaim(item, id);
               return {
                 value: id,
-                label: contactName || displayName,
+                label: getGuestName(participant),
                 keywords: displayName,
                 description: claim && `Already bringing ${formatClaimedDish(item, claim)}`,
               };
