@@ -8,7 +8,7 @@ export default defineConfig({
   testDir: 'tests',
   globalSetup: './support/global-setup.ts',
   fullyParallel: true,
-  workers: Math.min(Math.ceil(availableParallelism() / 2), MAX_WORKER_COUNT),
+  workers: Math.min(Math.max(2, Math.ceil(availableParallelism() / 2)), MAX_WORKER_COUNT),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
