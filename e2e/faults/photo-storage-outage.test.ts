@@ -21,7 +21,7 @@ async function enqueuePhoto({ syncClient, eventId }, content) {
     return { status: response.status, body: await response.text() };
   };
   const outbox = syncClient.outboxes.getOutbox(createPhotoOutboxDefinition(images));
-  await outbox.enqueueWrite(eventId, { fileId: 'file-1', byteCount: content.length });
+  await outbox.enqueueWrites(eventId, [{ fileId: 'file-1', byteCount: content.length }]);
   return { outbox, storedFileIds: images.storedFileIds };
 }
 
