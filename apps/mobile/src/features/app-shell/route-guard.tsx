@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { SyncClientProvider } from '../session/sync-client-context';
 import { useSyncRuntime } from '../session/sync-runtime-context';
-import { useProfile } from '../session/use-profile';
+import { useProfile } from '../session/reads/use-profile';
 import { useSession } from '../session/use-session';
 import { AuthRedirect, parseReturnPath } from './auth-redirect';
 import { EventPathRestorer } from './event-path-restorer';

@@ -12,7 +12,7 @@ import { FormScreen } from '../../ui/forms/form-screen';
 import { ScreenHeader } from '../../ui/layout/screen-header';
 import { useToast } from '../../ui/overlay/use-toast';
 import { useHardwareBack } from '../../ui/use-hardware-back';
-import { getErrorMessage } from '../session/error-messages';
+import { getErrorMessage } from '../session/errors/error-messages';
 import { useApiClient } from '../session/use-api-client';
 import { useSession } from '../session/use-session';
 import { CodeInput } from './code-input';

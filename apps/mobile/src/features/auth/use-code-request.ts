@@ -1,8 +1,8 @@
 import { ApiError } from '@potluck/contract/errors';
 import { useState } from 'react';
 import { hasErrorCode } from '../../sync/api-errors';
-import { getErrorMessage } from '../session/error-messages';
-import { useApiMutation } from '../session/use-api-mutation';
+import { getErrorMessage } from '../session/errors/error-messages';
+import { useApiMutation } from '../session/writes/use-api-mutation';
 
 export interface CodeRequest {
   /** Resolves to whether `phone` now has a code to enter. */

@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { FieldError } from '../../ui/forms/field';
 import { useInputStyles } from '../../ui/forms/input-styles';
 import { useTheme } from '../../ui/theme';
-import { useEnqueueWrite } from '../session/use-enqueue-write';
+import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 import { useMessageDraft } from './use-message-draft';
 
 // A phone's multiline input grows by itself; a browser's textarea has to be told to.

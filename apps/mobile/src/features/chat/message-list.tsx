@@ -17,7 +17,7 @@ import { KEYBOARD_DISMISS_MODE } from '../../ui/layout/keyboard';
 import { useDrawDistance } from '../../ui/layout/use-draw-distance';
 import { VirtualList } from '../../ui/layout/virtual-list';
 import { useTheme } from '../../ui/theme';
-import type { useChatMessages } from '../session/use-chat-messages';
+import type { useChatMessages } from '../session/reads/use-chat-messages';
 import { getMessagePosition } from './message-position';
 import { MessageRow, QueuedMessageRow } from './message-row';
 

@@ -6,9 +6,9 @@ import { ActionSheet } from '../../ui/overlay/action-sheet';
 import { useConfirm } from '../../ui/overlay/use-confirm';
 import { useCopyText } from '../../ui/use-copy-text';
 import { useModerationActions } from '../moderation/use-moderation-actions';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useErrorToast } from '../session/use-error-toast';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useErrorToast } from '../session/errors/use-error-toast';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 
 interface MessageOptionsSheetProps {
   eventId: string;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { QueuedMessage } from '../../sync/outbox/views';
 import { Avatar } from '../../ui/images/avatar';
 import { Text } from '../../ui/text';
-import { useImageSource } from '../session/use-image-source';
+import { useImageSource } from '../session/reads/use-image-source';
 import { useIsOnline } from '../session/use-is-online';
 import { useNow } from '../session/use-now';
 import { MessageBubble } from './message-bubble';

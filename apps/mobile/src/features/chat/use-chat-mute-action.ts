@@ -2,10 +2,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { SheetAction } from '../../ui/overlay/action-sheet';
 import { useToast } from '../../ui/overlay/use-toast';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useErrorToast } from '../session/use-error-toast';
-import { useEventDetail } from '../session/use-event-detail';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useErrorToast } from '../session/errors/use-error-toast';
+import { useEventDetail } from '../session/reads/use-event-detail';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 
 /** Returns `null` for a viewer who gets no chat notifications in any case. */
 export function useChatMuteAction(eventId: string): SheetAction | null {

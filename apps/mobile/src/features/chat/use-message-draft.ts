@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useDraftStorage } from '../session/use-draft-storage';
+import { useDraftStorage } from '../session/writes/use-draft-storage';
 
 /** The composer's text, which survives leaving the chat and restarting the app. */
 export function useMessageDraft(eventId: string) {

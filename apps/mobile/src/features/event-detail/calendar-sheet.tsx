@@ -8,8 +8,8 @@ import Download from 'lucide-react-native/icons/download';
 import { downloadFile } from '../../device/files/download-file';
 import { ActionSheet } from '../../ui/overlay/action-sheet';
 import { useOpenUrl } from '../../ui/use-open-url';
-import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
-import { useErrorToast } from '../session/use-error-toast';
+import { useAuthenticatedSourceBuilder } from '../session/reads/use-authenticated-source-builder';
+import { useErrorToast } from '../session/errors/use-error-toast';
 import { useIsOnline } from '../session/use-is-online';
 
 interface CalendarSheetProps {

@@ -1,7 +1,7 @@
 import { getEventPhase } from '@potluck/domain/event-phase';
 import { Redirect } from 'expo-router';
-import { useEventDetail } from '../session/use-event-detail';
-import { useEventId } from '../session/use-event-id';
+import { useEventDetail } from '../session/reads/use-event-detail';
+import { useEventId } from '../session/reads/use-event-id';
 import { useNow } from '../session/use-now';
 
 export function DefaultTabRedirect() {

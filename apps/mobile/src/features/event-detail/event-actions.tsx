@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import { IconButton } from '../../ui/controls/icon-button';
-import { useEventId } from '../session/use-event-id';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useEventId } from '../session/reads/use-event-id';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 
 interface EventActionsProps {
   variant: 'plain' | 'secondary';

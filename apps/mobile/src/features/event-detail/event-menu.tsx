@@ -9,9 +9,9 @@ import { useConfirm } from '../../ui/overlay/use-confirm';
 import { useChatMuteAction } from '../chat/use-chat-mute-action';
 import { useExportActions } from '../menu/use-export-actions';
 import { useModerationActions } from '../moderation/use-moderation-actions';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useEventPermissions } from '../session/use-event-permissions';
-import { useOutcomeToast } from '../session/use-outcome-toast';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
+import { useOutcomeToast } from '../session/errors/use-outcome-toast';
 
 interface EventMenuProps {
   detail: EventDetail;

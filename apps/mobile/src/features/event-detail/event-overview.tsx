@@ -14,7 +14,7 @@ import { EventCover } from '../../ui/images/event-cover';
 import { Text } from '../../ui/text';
 import { LinkGuestBanner } from '../links/link-guest-banner';
 import { ViewerRsvp } from '../rsvp/viewer-rsvp';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { useNow } from '../session/use-now';
 import { EventDescription } from './event-description';
 import { EventFacts } from './event-facts';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../ui/controls/button';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { useEnqueueWrite } from '../session/use-enqueue-write';
+import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 
 /** Shows the viewer the latest change of time or location until they confirm it. */
 export function ScheduleChangeBanner({ detail }: { detail: EventDetail }) {

@@ -14,7 +14,7 @@ import { VirtualList } from '../../ui/layout/virtual-list';
 import { Sheet } from '../../ui/overlay/sheet';
 import { Text } from '../../ui/text';
 import { getDeliveryFailureLabel, getGuestName, requiresSharedLink } from '../guests/guest-status';
-import { useEnqueueWrite } from '../session/use-enqueue-write';
+import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 
 function UnconfirmedGuestRow({ event, guest }: { event: EventHeader; guest: Participant }) {
   const enqueueWrite = useEnqueueWrite();

@@ -4,7 +4,7 @@ import { checkSchedule } from '@potluck/domain/event-schedule';
 import { convertToInstant, isLocalDateTime, type LocalDateTime } from '@potluck/domain/event-time';
 import { string, type InferType, type TestConfig } from 'yup';
 import { USER_MESSAGE_ERROR_TYPE } from '../../ui/forms/field-error-message';
-import { getErrorMessage } from '../session/error-messages';
+import { getErrorMessage } from '../session/errors/error-messages';
 
 interface LocalTimes {
   localStart: LocalDateTime;

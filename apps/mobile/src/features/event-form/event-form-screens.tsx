@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { navigateBack } from '../../ui/navigate-back';
 import { useToast } from '../../ui/overlay/use-toast';
-import { useApiMutation } from '../session/use-api-mutation';
+import { useApiMutation } from '../session/writes/use-api-mutation';
 import { CopyOptions } from './copy-options';
 import { NEW_EVENT_DRAFT_NAME } from './event-draft';
 import type { EventFormValues } from './event-form-schema';

@@ -6,11 +6,11 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { ScreenHeader } from '../../ui/layout/screen-header';
-import { getErrorMessage } from '../session/error-messages';
-import { QueryStateView } from '../session/query-state-view';
-import { useEventDetail } from '../session/use-event-detail';
-import { useEventId } from '../session/use-event-id';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { getErrorMessage } from '../session/errors/error-messages';
+import { QueryStateView } from '../session/reads/query-state-view';
+import { useEventDetail } from '../session/reads/use-event-detail';
+import { useEventId } from '../session/reads/use-event-id';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 
 interface EventPermissionGuardProps {
   title: string;

@@ -18,7 +18,7 @@ import { useConfirm } from '../../ui/overlay/use-confirm';
 import { useToast } from '../../ui/overlay/use-toast';
 import { Text } from '../../ui/text';
 import { useHardwareBack } from '../../ui/use-hardware-back';
-import { useDraftStorage } from '../session/use-draft-storage';
+import { useDraftStorage } from '../session/writes/use-draft-storage';
 import type { EventDraft } from './event-draft';
 import type { EventFormValues } from './event-form-schema';
 import { buildSchedule } from './event-form-values';

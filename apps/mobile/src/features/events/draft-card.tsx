@@ -10,7 +10,7 @@ import { ListCard } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
 import { useConfirm } from '../../ui/overlay/use-confirm';
 import { NEW_EVENT_DRAFT_NAME, type EventDraft } from '../event-form/event-draft';
-import { useDraftStorage } from '../session/use-draft-storage';
+import { useDraftStorage } from '../session/writes/use-draft-storage';
 
 /** Offers the unfinished event. At launch it resumes one that a crash or force-quit interrupted. */
 export function DraftCard({ onResume }: { onResume: () => void }) {

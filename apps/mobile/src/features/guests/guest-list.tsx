@@ -9,7 +9,7 @@ import { useIsWideWindow } from '../../ui/layout/use-is-wide-window';
 import { Text } from '../../ui/text';
 import { EventTabList } from '../event-detail/event-tab-list';
 import { ViewerParty } from '../rsvp/viewer-party';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { useNow } from '../session/use-now';
 import { GuestSheets } from './actions/guest-sheets';
 import { RemoveGuestsSheet } from './actions/remove-guests-sheet';

@@ -11,7 +11,7 @@ import { CardSegment, type SegmentPosition } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
 import { getParty, hasDietaryDetails } from '../rsvp/party-summary';
-import { useImageSource } from '../session/use-image-source';
+import { useImageSource } from '../session/reads/use-image-source';
 import { RemindButton } from './actions/remind-button';
 import { SendLinkButton } from './actions/send-link-button';
 import { getDeliveryFailureLabel, getGuestName, requiresSharedLink } from './guest-status';

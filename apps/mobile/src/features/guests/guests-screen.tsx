@@ -1,5 +1,5 @@
-import { useEventDetail } from '../session/use-event-detail';
-import { useEventId } from '../session/use-event-id';
+import { useEventDetail } from '../session/reads/use-event-detail';
+import { useEventId } from '../session/reads/use-event-id';
 import { GuestList } from './guest-list';
 
 /** The event's layout shows the loading and error states of the query that this tab shares. */

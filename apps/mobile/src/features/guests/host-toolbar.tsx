@@ -5,7 +5,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/controls/button';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { RemindButton } from './actions/remind-button';
 
 export function HostToolbar({ detail }: { detail: EventDetail }) {

@@ -3,10 +3,10 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { ScreenHeader } from '../../ui/layout/screen-header';
 import { ConnectionBanner } from '../session/connection-banner';
-import { QueryStateView } from '../session/query-state-view';
-import { useEventDetail } from '../session/use-event-detail';
-import { useEventId } from '../session/use-event-id';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { QueryStateView } from '../session/reads/query-state-view';
+import { useEventDetail } from '../session/reads/use-event-detail';
+import { useEventId } from '../session/reads/use-event-id';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { InviteePicker } from './invitee-picker';
 
 export function InviteScreen() {

@@ -6,8 +6,8 @@ import {
 import type { GuestListRow } from '@potluck/domain/guest-list/guest-list-row';
 import { getPhoneRegion } from '@potluck/domain/phone-number';
 import { useEffect, useMemo, useState } from 'react';
-import { useDraftStorage } from '../session/use-draft-storage';
-import { useProfile } from '../session/use-profile';
+import { useDraftStorage } from '../session/writes/use-draft-storage';
+import { useProfile } from '../session/reads/use-profile';
 
 export type InviteeSelection = ReturnType<typeof useInviteeSelection>;
 

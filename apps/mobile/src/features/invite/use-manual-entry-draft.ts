@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useDraftStorage } from '../session/use-draft-storage';
+import { useDraftStorage } from '../session/writes/use-draft-storage';
 import type { EntryValues, ManualEntry } from './use-manual-entry';
 
 /** Keeps the text of a guest who is typed in but not yet added. */

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { Button } from '../../ui/controls/button';
 import { Stepper } from '../../ui/forms/stepper';
 import { Sheet } from '../../ui/overlay/sheet';
-import { useEnqueueWrite } from '../session/use-enqueue-write';
+import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 import { CourseField } from './item-form-fields';
 
 interface ClaimedItemSheetProps {

@@ -12,8 +12,8 @@ import { ListCard } from '../../ui/layout/card';
 import { ActionSheet } from '../../ui/overlay/action-sheet';
 import { useConfirm } from '../../ui/overlay/use-confirm';
 import { Text } from '../../ui/text';
-import { useEnqueueWrite } from '../session/use-enqueue-write';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { ClaimRow } from './claims/claim-row';
 import type { OpenItemSheet } from './item-sheet-state';
 

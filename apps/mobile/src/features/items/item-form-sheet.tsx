@@ -11,7 +11,7 @@ import { Checkbox } from '../../ui/forms/checkbox';
 import { FormTextField } from '../../ui/forms/form-text-field';
 import { Sheet } from '../../ui/overlay/sheet';
 import { useToast } from '../../ui/overlay/use-toast';
-import { useEnqueueWrite } from '../session/use-enqueue-write';
+import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 import { PartyAllergiesBanner, SimilarDishHint } from './dish-hints';
 import { FormCountField } from './form-count-field';
 import { CategoryFields, UnitFields } from './item-form-fields';

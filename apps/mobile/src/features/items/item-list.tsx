@@ -13,7 +13,7 @@ import { Text } from '../../ui/text';
 import { EventTabList } from '../event-detail/event-tab-list';
 import { CoverageCard } from '../menu/coverage-card';
 import { HostTools } from '../menu/host-tools';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { ItemRow } from './item-row';
 import type { OpenItemSheet } from './item-sheet-state';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useEventDetail } from '../session/use-event-detail';
-import { useEventId } from '../session/use-event-id';
+import { useEventDetail } from '../session/reads/use-event-detail';
+import { useEventId } from '../session/reads/use-event-id';
 import { ItemList } from './item-list';
 import type { ItemSheetState } from './item-sheet-state';
 import { ItemSheets } from './item-sheets';

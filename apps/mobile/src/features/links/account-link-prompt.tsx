@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useProfile } from '../session/use-profile';
+import { useProfile } from '../session/reads/use-profile';
 import { useAccountLinkOffer } from './use-account-link-offer';
 
 /** Makes the offer after sign-in and at each start, so that a link guest is not counted twice. */

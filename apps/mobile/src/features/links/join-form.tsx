@@ -19,9 +19,9 @@ import { FormTextField } from '../../ui/forms/form-text-field';
 import { EventCover } from '../../ui/images/event-cover';
 import { ScreenHeader } from '../../ui/layout/screen-header';
 import { Text } from '../../ui/text';
-import { getErrorMessage } from '../session/error-messages';
+import { getErrorMessage } from '../session/errors/error-messages';
 import { useNow } from '../session/use-now';
-import { useProfile } from '../session/use-profile';
+import { useProfile } from '../session/reads/use-profile';
 import { useJoinEvent } from './use-join-event';
 
 const nameSchema = joinWithNameSchema.pick(['displayName']);

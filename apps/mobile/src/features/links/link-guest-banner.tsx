@@ -3,7 +3,7 @@ import { router, usePathname } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import { Banner } from '../../ui/feedback/banner';
 import { useToast } from '../../ui/overlay/use-toast';
-import { useErrorToast } from '../session/use-error-toast';
+import { useErrorToast } from '../session/errors/use-error-toast';
 import { useSession } from '../session/use-session';
 import { useAccountLinkOffer } from './use-account-link-offer';
 

@@ -2,7 +2,7 @@ import { MAX_LINK_TOKENS_PER_REQUEST, type LinkableParticipant } from '@potluck/
 import { useMutation } from '@tanstack/react-query';
 import type { SyncClient } from '../../sync/sync-client';
 import { useConfirm } from '../../ui/overlay/use-confirm';
-import { useErrorToast } from '../session/use-error-toast';
+import { useErrorToast } from '../session/errors/use-error-toast';
 import { useSession } from '../session/use-session';
 
 interface OfferOptions {

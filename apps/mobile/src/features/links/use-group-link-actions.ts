@@ -4,8 +4,8 @@ import { buildStillNeededText } from '@potluck/domain/menu/item-text';
 import { shareText } from '../../device/share-text';
 import { useConfirm } from '../../ui/overlay/use-confirm';
 import { useToast } from '../../ui/overlay/use-toast';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useErrorToast } from '../session/use-error-toast';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useErrorToast } from '../session/errors/use-error-toast';
 
 /** Sharing turns the group link on when `currentUrl` is `null`. */
 export function useGroupLinkActions({ event, items }: EventDetail, currentUrl: string | null) {

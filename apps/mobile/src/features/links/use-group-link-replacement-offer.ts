@@ -1,9 +1,9 @@
 import { useConfirm } from '../../ui/overlay/use-confirm';
 import { useToast } from '../../ui/overlay/use-toast';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useApiQuery } from '../session/use-api-query';
-import { useErrorToast } from '../session/use-error-toast';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useApiQuery } from '../session/reads/use-api-query';
+import { useErrorToast } from '../session/errors/use-error-toast';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 
 /** Returns a function that asks whether to replace the group link, if that is on. */
 export function useGroupLinkReplacementOffer(eventId: string): () => Promise<void> {

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../ui/feedback/banner';
-import { useEventList } from '../session/use-event-list';
+import { useEventList } from '../session/reads/use-event-list';
 import { useNow } from '../session/use-now';
 
 const VISIBLE_DURATION_MS = 24 * 3_600_000;

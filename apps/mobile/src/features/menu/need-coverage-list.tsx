@@ -14,7 +14,7 @@ import { Button } from '../../ui/controls/button';
 import { Banner } from '../../ui/feedback/banner';
 import { Icon } from '../../ui/images/icon';
 import { Text } from '../../ui/text';
-import { useEnqueueWrite } from '../session/use-enqueue-write';
+import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 
 /** A longer list is shortened to one row fewer, so that the items stay within reach. */
 const MAX_UNCOLLAPSED_NEED_COUNT = 4;

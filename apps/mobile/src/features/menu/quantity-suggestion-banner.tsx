@@ -3,8 +3,8 @@ import { suggestQuantities } from '@potluck/domain/menu/quantity-suggestions';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo } from 'react';
 import { Banner } from '../../ui/feedback/banner';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useOutcomeToast } from '../session/use-outcome-toast';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useOutcomeToast } from '../session/errors/use-outcome-toast';
 
 interface QuantitySuggestionBannerProps {
   eventId: string;

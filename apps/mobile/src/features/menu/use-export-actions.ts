@@ -10,8 +10,8 @@ import { downloadFile } from '../../device/files/download-file';
 import { printPage } from '../../device/files/print-page';
 import type { SheetAction } from '../../ui/overlay/action-sheet';
 import { useToast } from '../../ui/overlay/use-toast';
-import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useAuthenticatedSourceBuilder } from '../session/reads/use-authenticated-source-builder';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { useIsOnline } from '../session/use-is-online';
 
 const EXPORT_FAILED_MESSAGE = "Couldn't get that file. Check your connection and try again.";

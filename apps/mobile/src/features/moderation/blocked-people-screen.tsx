@@ -13,11 +13,11 @@ import { ScreenHeader } from '../../ui/layout/screen-header';
 import { VirtualList } from '../../ui/layout/virtual-list';
 import { Text } from '../../ui/text';
 import { ConnectionBanner } from '../session/connection-banner';
-import { QueryStateView } from '../session/query-state-view';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useApiQuery } from '../session/use-api-query';
+import { QueryStateView } from '../session/reads/query-state-view';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useApiQuery } from '../session/reads/use-api-query';
 import { useNow } from '../session/use-now';
-import { useOutcomeToast } from '../session/use-outcome-toast';
+import { useOutcomeToast } from '../session/errors/use-outcome-toast';
 
 export function BlockedPeopleScreen() {
   const blocksQuery = useApiQuery('listBlocks', {});

@@ -6,8 +6,8 @@ import { Button } from '../../ui/controls/button';
 import { FormTextField } from '../../ui/forms/form-text-field';
 import { Sheet } from '../../ui/overlay/sheet';
 import { useToast } from '../../ui/overlay/use-toast';
-import { getErrorMessage } from '../session/error-messages';
-import { useApiMutation } from '../session/use-api-mutation';
+import { getErrorMessage } from '../session/errors/error-messages';
+import { useApiMutation } from '../session/writes/use-api-mutation';
 
 export type ReportTarget = Pick<CreateReportInput, 'targetType' | 'targetId'>;
 

@@ -4,9 +4,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import type { SheetAction } from '../../ui/overlay/action-sheet';
 import { useConfirm } from '../../ui/overlay/use-confirm';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useEventDetail } from '../session/use-event-detail';
-import { useOutcomeToast } from '../session/use-outcome-toast';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useEventDetail } from '../session/reads/use-event-detail';
+import { useOutcomeToast } from '../session/errors/use-outcome-toast';
 import { ReportSheet, type ReportTarget } from './report-sheet';
 
 interface BlockTarget {

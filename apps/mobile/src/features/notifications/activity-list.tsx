@@ -12,7 +12,7 @@ import { SkeletonList } from '../../ui/feedback/skeleton';
 import { CardSegment, getSegmentPosition } from '../../ui/layout/card';
 import { SectionHeading } from '../../ui/layout/section-heading';
 import { VirtualList } from '../../ui/layout/virtual-list';
-import { getErrorMessage } from '../session/error-messages';
+import { getErrorMessage } from '../session/errors/error-messages';
 import { useNow } from '../session/use-now';
 import { ActivityRow } from './activity-row';
 import { PushPermissionBanner } from './push-permission-banner';

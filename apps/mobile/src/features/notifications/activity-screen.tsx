@@ -1,7 +1,7 @@
 import { Screen } from '../../ui/layout/screen';
 import { ScreenHeader } from '../../ui/layout/screen-header';
 import { ConnectionBanner } from '../session/connection-banner';
-import { QueryStateView } from '../session/query-state-view';
+import { QueryStateView } from '../session/reads/query-state-view';
 import { ActivityList } from './activity-list';
 import { useLatestNotifications } from './use-latest-notifications';
 

@@ -7,9 +7,9 @@ import { SwitchRow } from '../../ui/forms/switch-row';
 import { ListCard } from '../../ui/layout/card';
 import { SectionHeading } from '../../ui/layout/section-heading';
 import { Text } from '../../ui/text';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useErrorToast } from '../session/use-error-toast';
-import { useProfile } from '../session/use-profile';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useErrorToast } from '../session/errors/use-error-toast';
+import { useProfile } from '../session/reads/use-profile';
 import { PushPermissionBanner } from './push-permission-banner';
 
 const TOGGLES = [

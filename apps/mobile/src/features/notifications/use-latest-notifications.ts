@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useApiQuery } from '../session/use-api-query';
+import { useApiQuery } from '../session/reads/use-api-query';
 
 /**
  * The newest page. Every change of every event invalidates it, so it is fetched only while its

@@ -2,8 +2,8 @@ import type { PhotoList } from '@potluck/contract/photos';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import type { QueryState } from '../session/query-state';
-import { QueryStateView } from '../session/query-state-view';
+import type { QueryState } from '../session/reads/query-state';
+import { QueryStateView } from '../session/reads/query-state-view';
 import { useIsOnline } from '../session/use-is-online';
 import { GRID_COLUMN_COUNT, useTileStyles } from './tile-styles';
 

@@ -9,9 +9,9 @@ import { downloadFile } from '../../device/files/download-file';
 import { Button } from '../../ui/controls/button';
 import { useToast } from '../../ui/overlay/use-toast';
 import { Text } from '../../ui/text';
-import { NO_CONNECTION_MESSAGE } from '../session/error-messages';
-import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
-import { useEventDetail } from '../session/use-event-detail';
+import { NO_CONNECTION_MESSAGE } from '../session/errors/error-messages';
+import { useAuthenticatedSourceBuilder } from '../session/reads/use-authenticated-source-builder';
+import { useEventDetail } from '../session/reads/use-event-detail';
 import { useIsOnline } from '../session/use-is-online';
 import { formatPhotoCount } from './format-photo-count';
 

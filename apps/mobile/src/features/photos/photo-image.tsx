@@ -1,5 +1,5 @@
 import { FillImage } from '../../ui/images/fill-image';
-import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
+import { useAuthenticatedSourceBuilder } from '../session/reads/use-authenticated-source-builder';
 import { useImageRetry } from './use-image-retry';
 
 interface PhotoImageProps {

@@ -6,7 +6,7 @@ import { Button } from '../../ui/controls/button';
 import { Avatar } from '../../ui/images/avatar';
 import { Card } from '../../ui/layout/card';
 import { Text } from '../../ui/text';
-import { useImageSource } from '../session/use-image-source';
+import { useImageSource } from '../session/reads/use-image-source';
 import { EditProfileSheet } from './edit-profile-sheet';
 
 export function ProfileCard({ profile }: { profile: Profile }) {

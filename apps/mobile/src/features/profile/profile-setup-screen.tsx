@@ -1,7 +1,7 @@
 import { Button } from '../../ui/controls/button';
 import { FormIntroduction } from '../../ui/forms/form-introduction';
 import { FormScreen } from '../../ui/forms/form-screen';
-import { useErrorToast } from '../session/use-error-toast';
+import { useErrorToast } from '../session/errors/use-error-toast';
 import { useSession } from '../session/use-session';
 import { ProfileFields } from './profile-fields';
 import { useProfileForm } from './use-profile-form';

@@ -3,9 +3,9 @@ import { displayNameSchema } from '@potluck/contract/fields';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { USER_MESSAGE_ERROR_TYPE } from '../../ui/forms/field-error-message';
-import { getErrorMessage } from '../session/error-messages';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useProfile } from '../session/use-profile';
+import { getErrorMessage } from '../session/errors/error-messages';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useProfile } from '../session/reads/use-profile';
 
 const profileFormSchema = object({ displayName: displayNameSchema.required() });
 

@@ -14,7 +14,7 @@ import { FormTextField } from '../../ui/forms/form-text-field';
 import { Stepper } from '../../ui/forms/stepper';
 import { Card } from '../../ui/layout/card';
 import { Sheet } from '../../ui/overlay/sheet';
-import { useEnqueueWrite } from '../session/use-enqueue-write';
+import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 import { DietaryNeedsField } from './dietary-needs-field';
 import { getParty, hasDietaryDetails, isDefaultParty } from './party-summary';
 import { SavedPartyOffer } from './saved-party-offer';

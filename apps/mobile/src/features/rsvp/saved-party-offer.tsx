@@ -1,7 +1,7 @@
 import type { Party } from '@potluck/domain/party';
 import { useState } from 'react';
 import { Banner } from '../../ui/feedback/banner';
-import { useProfile } from '../session/use-profile';
+import { useProfile } from '../session/reads/use-profile';
 import { formatParty, isDefaultParty } from './party-summary';
 
 /** Offers the party of the viewer's latest RSVP. Hosts see none of it until the viewer accepts. */

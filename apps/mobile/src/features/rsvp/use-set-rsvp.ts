@@ -2,7 +2,7 @@ import { formatConjunction } from '@potluck/domain/menu/labels';
 import type { RsvpChoice } from '@potluck/domain/participant';
 import { useConfirm } from '../../ui/overlay/use-confirm';
 import { usePushPermissionPrompt } from '../notifications/use-push-permission-prompt';
-import { useEnqueueWrite } from '../session/use-enqueue-write';
+import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 
 export interface RsvpTarget {
   eventId: string;

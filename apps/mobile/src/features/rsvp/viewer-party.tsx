@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { Button } from '../../ui/controls/button';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { PartySheet } from './party-sheet';
 import { getParty, hasDietaryDetails, isDefaultParty } from './party-summary';
 

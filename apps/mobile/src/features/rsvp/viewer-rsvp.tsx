@@ -3,7 +3,7 @@ import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { Text } from '../../ui/text';
-import { useEventPermissions } from '../session/use-event-permissions';
+import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { useIsOnline } from '../session/use-is-online';
 import { RsvpButtons } from './rsvp-buttons';
 

@@ -6,11 +6,11 @@ import { SkeletonList } from '../../ui/feedback/skeleton';
 import { Avatar } from '../../ui/images/avatar';
 import { PickerSheet } from '../../ui/overlay/picker-sheet';
 import { useConfirm } from '../../ui/overlay/use-confirm';
-import { QueryStateView } from '../session/query-state-view';
-import { useApiMutation } from '../session/use-api-mutation';
-import { useAuthenticatedSourceBuilder } from '../session/use-authenticated-source-builder';
-import { useEventDetail } from '../session/use-event-detail';
-import { useOutcomeToast } from '../session/use-outcome-toast';
+import { QueryStateView } from '../session/reads/query-state-view';
+import { useApiMutation } from '../session/writes/use-api-mutation';
+import { useAuthenticatedSourceBuilder } from '../session/reads/use-authenticated-source-builder';
+import { useEventDetail } from '../session/reads/use-event-detail';
+import { useOutcomeToast } from '../session/errors/use-outcome-toast';
 
 export function HandoverSheet({ event, onClose }: { event: EventSummary; onClose: () => void }) {
   const detailQuery = useEventDetail(event.id);

@@ -18,8 +18,8 @@ import { NotificationToggles } from '../notifications/notification-toggles';
 import { ProfileCard } from '../profile/profile-card';
 import { useOpenPrivacyPage } from '../profile/use-open-privacy-page';
 import { ConnectionBanner } from '../session/connection-banner';
-import { useApiQuery } from '../session/use-api-query';
-import { useProfile } from '../session/use-profile';
+import { useApiQuery } from '../session/reads/use-api-query';
+import { useProfile } from '../session/reads/use-profile';
 import { useSignOut } from './use-sign-out';
 
 export function SettingsScreen() {

@@ -1,4 +1,4 @@
-import { useEventList } from '../session/use-event-list';
+import { useEventList } from '../session/reads/use-event-list';
 
 /** The upcoming and past events whose host is the signed-in user. */
 export function useHostedEvents(): ReturnType<typeof useEventList> {

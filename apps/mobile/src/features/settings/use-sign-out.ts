@@ -1,7 +1,7 @@
 import { useConfirm } from '../../ui/overlay/use-confirm';
-import { useErrorToast } from '../session/use-error-toast';
+import { useErrorToast } from '../session/errors/use-error-toast';
 import { useSession } from '../session/use-session';
-import { useUnsentWriteCount } from '../session/use-unsent-write-count';
+import { useUnsentWriteCount } from '../session/writes/use-unsent-write-count';
 
 const CONFIRMATIONS = {
   signOut: {

@@ -4,7 +4,7 @@ import { Field } from '../../../ui/forms/field';
 import { FormTextField } from '../../../ui/forms/form-text-field';
 import { ListCard } from '../../../ui/layout/card';
 import { ListRow } from '../../../ui/layout/list-row';
-import { useEventList } from '../../session/use-event-list';
+import { useEventList } from '../../session/reads/use-event-list';
 import { useEventForm } from '../use-event-form';
 
 const MAX_SUGGESTION_COUNT = 3;

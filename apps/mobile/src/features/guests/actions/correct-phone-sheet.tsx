@@ -10,8 +10,8 @@ import { USER_MESSAGE_ERROR_TYPE } from '../../../ui/forms/field-error-message';
 import { FormTextField } from '../../../ui/forms/form-text-field';
 import { Sheet } from '../../../ui/overlay/sheet';
 import { useToast } from '../../../ui/overlay/use-toast';
-import { getErrorMessage } from '../../session/error-messages';
-import { useApiMutation } from '../../session/use-api-mutation';
+import { getErrorMessage } from '../../session/errors/error-messages';
+import { useApiMutation } from '../../session/writes/use-api-mutation';
 
 const CORRECTION_WORDING = {
   title: 'Correct the number',

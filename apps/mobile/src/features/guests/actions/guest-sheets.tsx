@@ -9,7 +9,7 @@ import { Text } from '../../../ui/text';
 import { useModerationActions } from '../../moderation/use-moderation-actions';
 import { PartySheet } from '../../rsvp/party-sheet';
 import { RsvpButtons } from '../../rsvp/rsvp-buttons';
-import { useEventPermissions } from '../../session/use-event-permissions';
+import { useEventPermissions } from '../../session/reads/use-event-permissions';
 import { getGuestName } from '../guest-status';
 import { CorrectPhoneSheet } from './correct-phone-sheet';
 import { GuestClaimSheets } from './guest-claim-sheets';

@@ -1,8 +1,8 @@
 import { formatGuestCount } from '@potluck/domain/participant-text';
 import { Button, type ButtonProps } from '../../../ui/controls/button';
 import { useToast } from '../../../ui/overlay/use-toast';
-import { useApiMutation } from '../../session/use-api-mutation';
-import { useErrorToast } from '../../session/use-error-toast';
+import { useApiMutation } from '../../session/writes/use-api-mutation';
+import { useErrorToast } from '../../session/errors/use-error-toast';
 
 interface RemindButtonProps extends ButtonProps {
   eventId: string;

@@ -3,7 +3,7 @@ import { formatGuestCount, RSVP_LABELS } from '@potluck/domain/participant-text'
 import { useState } from 'react';
 import { Button } from '../../../ui/controls/button';
 import { Sheet } from '../../../ui/overlay/sheet';
-import { useErrorToast } from '../../session/use-error-toast';
+import { useErrorToast } from '../../session/errors/use-error-toast';
 import { GuestChecklist } from '../guest-checklist';
 import { useRemoveGuests } from './use-remove-guests';
 

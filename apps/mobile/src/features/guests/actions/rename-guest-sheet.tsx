@@ -6,8 +6,8 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../../ui/controls/button';
 import { FormTextField } from '../../../ui/forms/form-text-field';
 import { Sheet } from '../../../ui/overlay/sheet';
-import { getErrorMessage } from '../../session/error-messages';
-import { useApiMutation } from '../../session/use-api-mutation';
+import { getErrorMessage } from '../../session/errors/error-messages';
+import { useApiMutation } from '../../session/writes/use-api-mutation';
 
 interface RenameGuestSheetProps {
   eventId: string;

@@ -1,7 +1,7 @@
 import type { EventHeader, Participant } from '@potluck/contract/event-detail';
 import { useTransition } from 'react';
 import { Button } from '../../../ui/controls/button';
-import { useErrorToast } from '../../session/use-error-toast';
+import { useErrorToast } from '../../session/errors/use-error-toast';
 import { getGuestName } from '../guest-status';
 import { useGuestLinks } from './use-guest-links';
 

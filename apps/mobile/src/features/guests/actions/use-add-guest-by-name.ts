@@ -1,8 +1,8 @@
 import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { useConfirm } from '../../../ui/overlay/use-confirm';
-import { useApiMutation } from '../../session/use-api-mutation';
-import { useErrorToast } from '../../session/use-error-toast';
-import { useEventPermissions } from '../../session/use-event-permissions';
+import { useApiMutation } from '../../session/writes/use-api-mutation';
+import { useErrorToast } from '../../session/errors/use-error-toast';
+import { useEventPermissions } from '../../session/reads/use-event-permissions';
 
 /** Adds `searchText` as a guest without a number. Returns `null` when that is not possible. */
 export function useAddGuestByName(

@@ -4,7 +4,7 @@ import { shareText } from '../../../device/share-text';
 import { useConfirm } from '../../../ui/overlay/use-confirm';
 import { useToast } from '../../../ui/overlay/use-toast';
 import { useApiClient } from '../../session/use-api-client';
-import { useApiMutation } from '../../session/use-api-mutation';
+import { useApiMutation } from '../../session/writes/use-api-mutation';
 import { getGuestName } from '../guest-status';
 
 export function useGuestLinks(event: EventHeader, participant: Participant) {

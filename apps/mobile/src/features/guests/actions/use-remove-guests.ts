@@ -5,7 +5,7 @@ import { formatGuestCount } from '@potluck/domain/participant-text';
 import { useConfirm } from '../../../ui/overlay/use-confirm';
 import { useToast } from '../../../ui/overlay/use-toast';
 import { useGroupLinkReplacementOffer } from '../../links/use-group-link-replacement-offer';
-import { useApiMutation } from '../../session/use-api-mutation';
+import { useApiMutation } from '../../session/writes/use-api-mutation';
 import { getGuestName } from '../guest-status';
 
 const MAX_NAMED_ITEM_COUNT = 5;

@@ -2,7 +2,7 @@ import type { Participant } from '@potluck/contract/event-detail';
 import type { ParticipantRole } from '@potluck/domain/participant';
 import { useConfirm } from '../../../ui/overlay/use-confirm';
 import { useToast } from '../../../ui/overlay/use-toast';
-import { useApiMutation } from '../../session/use-api-mutation';
+import { useApiMutation } from '../../session/writes/use-api-mutation';
 
 function getRoleWording(role: ParticipantRole, name: string) {
   return {

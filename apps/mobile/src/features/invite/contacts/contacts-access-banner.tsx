@@ -1,6 +1,6 @@
 import { useDeviceAdapters } from '../../../device/device-adapters';
 import { Banner } from '../../../ui/feedback/banner';
-import { useErrorToast } from '../../session/use-error-toast';
+import { useErrorToast } from '../../session/errors/use-error-toast';
 import type { ContactsStatus } from './use-contacts';
 
 interface ContactsAccessBannerProps {

@@ -4,7 +4,7 @@ import { RADII, SPACING } from '@potluck/theme/tokens';
 import { View } from 'react-native';
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
-import { useProfile } from '../../session/use-profile';
+import { useProfile } from '../../session/reads/use-profile';
 
 /** The SMS that the viewer's invitation to `event` would send. */
 export function InvitationText({

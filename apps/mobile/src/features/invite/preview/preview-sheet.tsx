@@ -11,7 +11,7 @@ import { VirtualList } from '../../../ui/layout/virtual-list';
 import { DISCARD_CHANGES_CONFIRMATION, Sheet } from '../../../ui/overlay/sheet';
 import { useConfirm } from '../../../ui/overlay/use-confirm';
 import { Text } from '../../../ui/text';
-import { getErrorMessage } from '../../session/error-messages';
+import { getErrorMessage } from '../../session/errors/error-messages';
 import type { InviteeSelection } from '../use-invitee-selection';
 import { InvitationTextPreview } from './invitation-text-preview';
 import { buildPreviewEntries, describeSelection, type PreviewEntry } from './preview-entries';

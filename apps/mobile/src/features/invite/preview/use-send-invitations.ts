@@ -3,7 +3,7 @@ import { formatGuestCount } from '@potluck/domain/participant-text';
 import { useMemo } from 'react';
 import { generateId } from '../../../device/generate-id';
 import { useToast } from '../../../ui/overlay/use-toast';
-import { useApiMutation } from '../../session/use-api-mutation';
+import { useApiMutation } from '../../session/writes/use-api-mutation';
 
 export function useSendInvitations(
   eventId: string,

@@ -6,7 +6,7 @@ import { formatClaimedDish, listClaimRemarks } from '@potluck/domain/menu/item-t
 import { Avatar } from '../../../ui/images/avatar';
 import { ListRow } from '../../../ui/layout/list-row';
 import { Text } from '../../../ui/text';
-import { useImageSource } from '../../session/use-image-source';
+import { useImageSource } from '../../session/reads/use-image-source';
 import { DishTagBadges } from './dish-tag-badges';
 
 interface ClaimRowProps {

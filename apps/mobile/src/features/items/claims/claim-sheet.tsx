@@ -10,7 +10,7 @@ import { Button } from '../../../ui/controls/button';
 import { FieldError } from '../../../ui/forms/field';
 import { Sheet } from '../../../ui/overlay/sheet';
 import { useConfirm } from '../../../ui/overlay/use-confirm';
-import { useEnqueueWrite } from '../../session/use-enqueue-write';
+import { useEnqueueWrite } from '../../session/writes/use-enqueue-write';
 import { PartyAllergiesBanner } from '../dish-hints';
 import { FormCountField } from '../form-count-field';
 import { DishFields } from './dish-fields';

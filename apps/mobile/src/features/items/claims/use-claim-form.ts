@@ -10,7 +10,7 @@ import {
 import { findRequestedNeed } from '@potluck/domain/menu/requested-need';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { getErrorMessage } from '../../session/error-messages';
+import { getErrorMessage } from '../../session/errors/error-messages';
 
 /** The form of a claim, with the two errors that depend on more than one field's value. */
 export function useClaimForm(item: Item, participantId: string) {

@@ -4,7 +4,7 @@ import { useDeviceAdapters } from '../../../device/device-adapters';
 import { generateId } from '../../../device/generate-id';
 import type { PickedImage } from '../../../device/images/image-adapter';
 import { useToast } from '../../../ui/overlay/use-toast';
-import { useOutbox } from '../../session/use-outbox';
+import { useOutbox } from '../../session/writes/use-outbox';
 import { formatFileNames } from './format-file-names';
 import { scheduleImageCopy } from './image-copy-queue';
 import { createPhotoOutboxDefinition } from './photo-outbox';

@@ -1,4 +1,4 @@
-import { useDraftStorage } from '../../session/use-draft-storage';
+import { useDraftStorage } from '../../session/writes/use-draft-storage';
 
 /** Remembers the event while the picker is open, because Android may end the app meanwhile. */
 export function usePickerTargetStorage() {

@@ -10,13 +10,13 @@ import { ActionSheet } from '../../../ui/overlay/action-sheet';
 import { useConfirm } from '../../../ui/overlay/use-confirm';
 import { useToast } from '../../../ui/overlay/use-toast';
 import { useModerationActions } from '../../moderation/use-moderation-actions';
-import { NO_CONNECTION_MESSAGE } from '../../session/error-messages';
-import { useApiMutation } from '../../session/use-api-mutation';
-import { useAuthenticatedSourceBuilder } from '../../session/use-authenticated-source-builder';
-import { useEventDetail } from '../../session/use-event-detail';
-import { useEventPermissions } from '../../session/use-event-permissions';
+import { NO_CONNECTION_MESSAGE } from '../../session/errors/error-messages';
+import { useApiMutation } from '../../session/writes/use-api-mutation';
+import { useAuthenticatedSourceBuilder } from '../../session/reads/use-authenticated-source-builder';
+import { useEventDetail } from '../../session/reads/use-event-detail';
+import { useEventPermissions } from '../../session/reads/use-event-permissions';
 import { useIsOnline } from '../../session/use-is-online';
-import { useOutcomeToast } from '../../session/use-outcome-toast';
+import { useOutcomeToast } from '../../session/errors/use-outcome-toast';
 import { useImageErrorHandler } from '../use-image-error-handler';
 
 function SavePhotoButton({ photo }: { photo: Photo }) {

@@ -9,8 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { Avatar } from '../../../ui/images/avatar';
 import { Text } from '../../../ui/text';
-import { useEventDetail } from '../../session/use-event-detail';
-import { useImageSource } from '../../session/use-image-source';
+import { useEventDetail } from '../../session/reads/use-event-detail';
+import { useImageSource } from '../../session/reads/use-image-source';
 import { useNow } from '../../session/use-now';
 import { PhotoActions } from './photo-actions';
 

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useSyncClient } from './sync-client-context';
+import { useSyncClient } from '../sync-client-context';
 
 export interface DraftStorage<Draft> {
   loadDraft(): Promise<Draft | null>;

@@ -5,7 +5,7 @@ import {
 } from '@potluck/domain/permissions';
 import { useMemo } from 'react';
 import { useEventDetail } from './use-event-detail';
-import { useNow } from './use-now';
+import { useNow } from '../use-now';
 
 export interface EventPermissions {
   checkPermission(action: EventAction): PermissionDenial | null;

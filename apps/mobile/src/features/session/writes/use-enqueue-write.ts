@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import type { ApiRequest } from '../../sync/api-client';
-import type { EventWrite, EventWriteName } from '../../sync/outbox/event-writes';
-import { useToast } from '../../ui/overlay/use-toast';
-import { useSyncClient } from './sync-client-context';
+import type { ApiRequest } from '../../../sync/api-client';
+import type { EventWrite, EventWriteName } from '../../../sync/outbox/event-writes';
+import { useToast } from '../../../ui/overlay/use-toast';
+import { useSyncClient } from '../sync-client-context';
 
 /** The returned function resolves with `false`, after telling the user, if the device cannot store the write. */
 export function useEnqueueWrite() {

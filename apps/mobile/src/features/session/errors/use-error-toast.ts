@@ -1,4 +1,4 @@
-import { useToast } from '../../ui/overlay/use-toast';
+import { useToast } from '../../../ui/overlay/use-toast';
 import { getErrorMessage } from './error-messages';
 
 /** Reports a failed action that has no form in which to show the error. */

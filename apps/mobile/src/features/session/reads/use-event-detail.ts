@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { applyOutboxEntries } from '../../sync/outbox/apply-outbox-entries';
-import { isMessageEntry } from '../../sync/outbox/event-writes';
-import type { EventDetailView } from '../../sync/outbox/views';
+import { applyOutboxEntries } from '../../../sync/outbox/apply-outbox-entries';
+import { isMessageEntry } from '../../../sync/outbox/event-writes';
+import type { EventDetailView } from '../../../sync/outbox/views';
 import type { QueryState } from './query-state';
 import { useApiQuery } from './use-api-query';
-import { useOutboxEntries } from './use-outbox-entries';
+import { useOutboxEntries } from '../writes/use-outbox-entries';
 
 export function useEventDetail(eventId: string): QueryState<EventDetailView> {
   const { data: detail, error, refetch } = useApiQuery('getEvent', { params: { eventId } });

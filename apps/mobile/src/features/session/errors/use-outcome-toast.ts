@@ -1,4 +1,4 @@
-import { useToast } from '../../ui/overlay/use-toast';
+import { useToast } from '../../../ui/overlay/use-toast';
 import { useErrorToast } from './use-error-toast';
 
 /** The returned function shows how `request` settled, and resolves with whether it succeeded. */

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { getFirstSequenceNumber } from '../../sync/cache/message-history';
-import { listQueuedMessages } from '../../sync/outbox/list-queued-messages';
-import { useSyncClient } from './sync-client-context';
-import { useOutboxEntries } from './use-outbox-entries';
+import { getFirstSequenceNumber } from '../../../sync/cache/message-history';
+import { listQueuedMessages } from '../../../sync/outbox/list-queued-messages';
+import { useSyncClient } from '../sync-client-context';
+import { useOutboxEntries } from '../writes/use-outbox-entries';
 
 /** `data` is in ascending order; `queuedMessages` follow it. */
 export function useChatMessages(eventId: string) {

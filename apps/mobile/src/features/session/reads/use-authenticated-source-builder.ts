@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useApiClient } from './use-api-client';
+import { useApiClient } from '../use-api-client';
 
 export interface AuthenticatedSource {
   uri: string;

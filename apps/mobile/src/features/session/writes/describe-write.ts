@@ -1,4 +1,4 @@
-import type { EventWrite } from '../../sync/outbox/event-writes';
+import type { EventWrite } from '../../../sync/outbox/event-writes';
 
 interface WriteDescription {
   subject: string;

@@ -1,5 +1,5 @@
 import type { Profile } from '@potluck/contract/profile';
-import { useSyncClient } from './sync-client-context';
+import { useSyncClient } from '../sync-client-context';
 import { useApiQuery } from './use-api-query';
 
 /** `undefined` while signed out and for a link guest. */

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { selectPastEvents, selectUpcomingEvents } from '../../sync/cache/select-events';
-import { applyToEventSummary } from '../../sync/outbox/apply-to-event-summary';
-import { isMessageEntry } from '../../sync/outbox/event-writes';
-import type { EventSummaryView } from '../../sync/outbox/views';
+import { selectPastEvents, selectUpcomingEvents } from '../../../sync/cache/select-events';
+import { applyToEventSummary } from '../../../sync/outbox/apply-to-event-summary';
+import { isMessageEntry } from '../../../sync/outbox/event-writes';
+import type { EventSummaryView } from '../../../sync/outbox/views';
 import type { QueryState } from './query-state';
 import { useApiQuery } from './use-api-query';
-import { useNow } from './use-now';
-import { useOutboxEntries } from './use-outbox-entries';
+import { useNow } from '../use-now';
+import { useOutboxEntries } from '../writes/use-outbox-entries';
 
 export function useEventList(
   period: 'upcoming' | 'past',

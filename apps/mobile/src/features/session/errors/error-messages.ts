@@ -1,6 +1,6 @@
 import { GENERIC_ERROR_MESSAGE, getErrorResponseMessage } from '@potluck/contract/error-wording';
 import { ApiError } from '@potluck/contract/errors';
-import { ConnectionError } from '../../sync/api-errors';
+import { ConnectionError } from '../../../sync/api-errors';
 
 export const NO_CONNECTION_MESSAGE = 'No connection, try again';
 

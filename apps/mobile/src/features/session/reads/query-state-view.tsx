@@ -2,13 +2,13 @@ import { SPACING } from '@potluck/theme/tokens';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ConnectionError, isRejection } from '../../sync/api-errors';
-import { EmptyState } from '../../ui/feedback/empty-state';
-import { ErrorState } from '../../ui/feedback/error-state';
-import { SkeletonList } from '../../ui/feedback/skeleton';
-import { getErrorMessage } from './error-messages';
+import { ConnectionError, isRejection } from '../../../sync/api-errors';
+import { EmptyState } from '../../../ui/feedback/empty-state';
+import { ErrorState } from '../../../ui/feedback/error-state';
+import { SkeletonList } from '../../../ui/feedback/skeleton';
+import { getErrorMessage } from '../errors/error-messages';
 import type { QueryState } from './query-state';
-import { useIsOnline } from './use-is-online';
+import { useIsOnline } from '../use-is-online';
 
 interface QueryStateViewProps<Data> {
   query: QueryState<Data>;

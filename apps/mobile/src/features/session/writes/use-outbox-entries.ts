@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef, useSyncExternalStore } from 'react';
-import { eventWriteOutbox, type EventOutboxEntry } from '../../sync/outbox/event-writes';
-import { useSyncClient } from './sync-client-context';
+import { eventWriteOutbox, type EventOutboxEntry } from '../../../sync/outbox/event-writes';
+import { useSyncClient } from '../sync-client-context';
 
 /**
  * The queued RSVPs, items, claims and messages that satisfy `isRelevant`. A change to any other

@@ -1,7 +1,7 @@
 import type { EndpointName } from '@potluck/contract/endpoints';
 import { useMutation } from '@tanstack/react-query';
-import type { ApiRequest, ApiResponse, UntypedApiRequest } from '../../sync/api-client';
-import { useSyncClient } from './sync-client-context';
+import type { ApiRequest, ApiResponse, UntypedApiRequest } from '../../../sync/api-client';
+import { useSyncClient } from '../sync-client-context';
 
 type MutationRequest<Name extends EndpointName> =
   object extends ApiRequest<Name> ? ApiRequest<Name> | void : ApiRequest<Name>;
