@@ -64,6 +64,7 @@ const ENDPOINT_POLICIES = {
   createEvent: ACCOUNTS,
   listLinkableParticipants: ACCOUNTS,
   linkParticipantToAccount: { ...ACCOUNTS, host: 403, cohost: 403 },
+  transferLinkWrites: { ...assignStatus(403, Object.keys(callers)), ...WITHOUT_SESSION, host: 200 },
   joinEventWithAccount: { ...ACCOUNTS, removed: 403 },
 
   getEvent: PARTICIPANTS,

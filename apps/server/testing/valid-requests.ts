@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createUploadForm } from './test-images';
 
 function buildRequestFields({
+  callers,
   owner,
   nameOnlyGuest,
   itemId,
@@ -54,6 +55,9 @@ function buildRequestFields({
     listLinkableParticipants: { body: heldLinks },
     linkParticipantToAccount: {
       body: { ...heldLinks, participantId: nameOnlyGuest.participantId },
+    },
+    transferLinkWrites: {
+      body: { participantId: callers.host.participantId, idempotencyKeys: [randomUUID()] },
     },
     resolveGroupLink: { body: { token: groupLinkToken } },
     joinEventWithName: { body: { token: groupLinkToken, rsvp: 'going', displayName: 'Mei' } },

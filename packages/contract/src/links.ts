@@ -21,6 +21,7 @@ export const LINK_ERROR_STATUSES = {
 } as const;
 
 export const MAX_LINK_TOKENS_PER_REQUEST = 100;
+const MAX_TRANSFERRED_KEY_COUNT = 10;
 
 export function buildPersonalLinkUrl(publicUrl: string, token: string): string {
   return `${publicUrl}/i/${token}`;
@@ -68,6 +69,13 @@ const heldLinksSchema = object({
   tokens: createListSchema(linkTokenSchema.required(), MAX_LINK_TOKENS_PER_REQUEST),
 });
 
+const transferLinkWritesSchema = object({
+  participantId: idSchema.required(),
+  /** Those of the link's requests that got no response. */
+  idempotencyKeys: createListSchema(idSchema.required(), MAX_TRANSFERRED_KEY_COUNT),
+});
+export type TransferLinkWritesInput = InferType<typeof transferLinkWritesSchema>;
+
 export const linkEndpoints = {
   /** Returns as whom the caller acts in the link's event. */
   resolvePersonalLink: {
@@ -103,6 +111,14 @@ export const linkEndpoints = {
     access: 'session',
     bodySchema: heldLinksSchema.shape({ participantId: idSchema.required() }),
     response: declareJsonResponse<Versioned & { eventId: string }>(),
+  },
+  /** Succeeds only if the participant is the caller, who may then send the link's unsent writes. */
+  transferLinkWrites: {
+    method: 'POST',
+    path: '/personal-links/write-transfers',
+    access: 'session',
+    bodySchema: transferLinkWritesSchema,
+    response: declareJsonResponse<{ eventId: string }>(),
   },
   /** `url` is `null` while the group link is off. */
   getGroupLink: {

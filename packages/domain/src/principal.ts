@@ -13,8 +13,10 @@ export interface LinkPrincipal {
 
 export type Principal = SessionPrincipal | LinkPrincipal;
 
+export type PrincipalIdentity = SessionPrincipal | Omit<LinkPrincipal, 'eventId'>;
+
 /** Identifies a principal in storage keys and in the `X-Expected-Principal` header. */
-export function getPrincipalKey(principal: Principal): string {
+export function getPrincipalKey(principal: PrincipalIdentity): string {
   return principal.type === 'session'
     ? `session:${principal.userId}`
     : `link:${principal.participantId}`;

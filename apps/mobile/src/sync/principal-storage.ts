@@ -1,5 +1,14 @@
-import { getPrincipalKey, type Principal } from '@potluck/domain/principal';
+import { getPrincipalKey, type PrincipalIdentity } from '@potluck/domain/principal';
 import type { StorageAdapter } from '../device/storage/storage-adapter';
+
+export const OUTBOX_NAME_PREFIX = 'outbox/';
+export const DRAFT_NAME_PREFIX = 'drafts/';
+
+/** Includes the links that the device has forgotten and whose writes it still holds. */
+export async function listStoredLinkParticipantIds(storage: StorageAdapter): Promise<Set<string>> {
+  const keys = await storage.listKeys();
+  return new Set(keys.flatMap((key) => /^link:([^/]+)\//.exec(key)?.[1] ?? []));
+}
 
 /** The keys of one principal. Nobody else who uses the device reads or replays them. */
 export class PrincipalStorage {
@@ -8,7 +17,7 @@ export class PrincipalStorage {
 
   constructor(
     private readonly storage: StorageAdapter,
-    principal: Principal | null,
+    principal: PrincipalIdentity | null,
   ) {
     this.keyPrefix = `${principal ? getPrincipalKey(principal) : 'anonymous'}/`;
   }
@@ -43,8 +52,13 @@ export class PrincipalStorage {
     this.isClosed = true;
   }
 
+  async listItemNames(namePrefix = ''): Promise<string[]> {
+    return (await this.storage.listKeys())
+      .filter((key) => key.startsWith(this.keyPrefix + namePrefix))
+      .map((key) => key.slice(this.keyPrefix.length));
+  }
+
   async removeAllItems(): Promise<void> {
-    const keys = (await this.storage.listKeys()).filter((key) => key.startsWith(this.keyPrefix));
-    await Promise.all(keys.map((key) => this.storage.removeItem(key)));
+    await Promise.all((await this.listItemNames()).map((name) => this.removeItem(name)));
   }
 }

@@ -4,6 +4,7 @@ import { hasErrorCode } from './api-errors';
 import { ConnectionMonitor } from './connection/connection-monitor';
 import { AccountSession } from './session/account-session';
 import { LinkSessions } from './session/link-sessions';
+import { LinkWriteTransfer } from './session/link-write-transfer';
 import { SyncClient } from './sync-client';
 import type { SyncEnvironment } from './sync-environment';
 import { DEFAULT_SYNC_TIMING } from './sync-timing';
@@ -17,6 +18,7 @@ export class SyncRuntime {
   readonly connectionMonitor: ConnectionMonitor;
   readonly account: AccountSession;
   readonly links: LinkSessions;
+  readonly linkWriteTransfer: LinkWriteTransfer;
   /** For public endpoints. It stores nothing and opens no socket. */
   readonly anonymousClient: SyncClient;
   private readonly usesCookies: boolean;
@@ -26,6 +28,7 @@ export class SyncRuntime {
     const environment = { ...dependencies, connectionMonitor: this.connectionMonitor, timing };
     this.account = new AccountSession(environment);
     this.links = new LinkSessions(environment);
+    this.linkWriteTransfer = new LinkWriteTransfer(environment, this.account, this.links);
     this.anonymousClient = new SyncClient(environment);
     this.usesCookies = dependencies.tokenStorage.usesCookies;
     this.connectionMonitor.resumeCount.subscribe(() => {
@@ -49,8 +52,14 @@ export class SyncRuntime {
     const { apiClient } = this.account.getSyncClient() ?? this.anonymousClient;
     const response = await apiClient.callApi('resolvePersonalLink', { body: { token } });
     if (response.principal.type === 'link') await this.links.saveLink(response.principal, token);
-    else await this.links.forgetLink(response.eventId);
+    else await this.replaceLinkWithAccount(response.eventId);
     return response;
+  }
+
+  /** For an event that the signed-in account now takes part in. */
+  async replaceLinkWithAccount(eventId: string): Promise<void> {
+    await this.links.forgetLink(eventId);
+    void this.linkWriteTransfer.transferWrites();
   }
 
   /**

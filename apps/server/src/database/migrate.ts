@@ -7,6 +7,7 @@ import { chatMigration } from './migrations/0004-chat';
 import { photosMigration } from './migrations/0005-photos';
 import { notificationsMigration } from './migrations/0006-notifications';
 import { moderationMigration } from './migrations/0007-moderation';
+import { mergedParticipantsMigration } from './migrations/0008-merged-participants';
 
 function createMigration(statements: string): Migration {
   return {
@@ -25,6 +26,7 @@ const migrations = {
   '0005-photos': createMigration(photosMigration),
   '0006-notifications': createMigration(notificationsMigration),
   '0007-moderation': createMigration(moderationMigration),
+  '0008-merged-participants': createMigration(mergedParticipantsMigration),
 };
 
 /** Kysely holds an advisory lock meanwhile, so several processes may start at once. */

@@ -3,6 +3,10 @@ import { sql } from 'kysely';
 import type { EventRow } from '../database/tables/events';
 import type { TransactionScope } from './run-transaction';
 
+function buildLockQuery(eventIds: readonly string[]) {
+  return sql`select id from event where id = any(${eventIds}::uuid[]) order by id for no key update`;
+}
+
 /**
  * Locks events for a write that has no calling participant or that spans events, advances their
  * versions and publishes the change after commit. Id order prevents deadlocks, so call it once
@@ -15,13 +19,22 @@ export async function lockEvents(
 ): Promise<EventRow[]> {
   if (eventIds.length === 0) return [];
   const { rows: events } = await sql<EventRow>`
-    with locked as materialized (
-      select id from event where id = any(${eventIds}::uuid[]) order by id for no key update
-    )
+    with locked as materialized (${buildLockQuery(eventIds)})
     update event set version = version + 1 from locked where event.id = locked.id returning event.*
   `.execute(scope.transaction);
   publishEventChanges(scope, events, changedResourceTypes);
   return events;
+}
+
+/**
+ * Locks events as `lockEvents` does, for a write that their participants must not notice. It
+ * neither advances a version nor publishes, so the write must leave every event snapshot unchanged.
+ */
+export async function lockEventsWithoutVersioning(
+  { transaction }: TransactionScope,
+  eventIds: readonly string[],
+): Promise<void> {
+  await buildLockQuery(eventIds).execute(transaction);
 }
 
 export function publishEventChanges(

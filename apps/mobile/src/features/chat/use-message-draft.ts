@@ -1,16 +1,19 @@
 import { useEffect, useState } from 'react';
+import { useSyncRuntime } from '../session/sync-runtime-context';
+import { useObservableValue } from '../session/use-observable-value';
 import { useDraftStorage } from '../session/writes/use-draft-storage';
 
 /** The composer's text, which survives leaving the chat and restarting the app. */
 export function useMessageDraft(eventId: string) {
   const draftStorage = useDraftStorage<string>(`message-${eventId}`);
+  const transferCount = useObservableValue(useSyncRuntime().linkWriteTransfer.transferCount);
   const [draft, setDraft] = useState('');
 
   useEffect(() => {
     void draftStorage
       .loadDraft()
       .then((storedDraft) => setDraft((typedText) => typedText || (storedDraft ?? '')));
-  }, [draftStorage]);
+  }, [draftStorage, transferCount]);
 
   function changeDraft(text: string) {
     setDraft(text);

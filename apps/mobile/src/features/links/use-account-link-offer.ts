@@ -21,7 +21,7 @@ function getRefusalKey({ participantId }: LinkableParticipant): string {
  * them. It resolves with whether there was one.
  */
 export function useAccountLinkOffer(): (options?: OfferOptions) => Promise<boolean> {
-  const { state, listLinkTokens, forgetLink } = useSession();
+  const { state, listLinkTokens, replaceLinkWithAccount } = useSession();
   const requestConfirmation = useConfirm();
   const showError = useErrorToast();
 
@@ -40,7 +40,7 @@ export function useAccountLinkOffer(): (options?: OfferOptions) => Promise<boole
     if (!isConfirmed) return accountClient.storage.setItem(getRefusalKey(participant), 'true');
     await accountClient
       .sendMutation('linkParticipantToAccount', { body: { participantId, tokens } })
-      .then(() => forgetLink(eventId), showError);
+      .then(() => replaceLinkWithAccount(eventId), showError);
   }
 
   async function offerAccountLinks(options: OfferOptions): Promise<boolean> {

@@ -16,7 +16,7 @@ function createSessionCommands(runtime: SyncRuntime) {
     openPersonalLink: (token: string) => runtime.openPersonalLink(token),
     getLinkToken: (eventId: string) => links.getLinkToken(eventId),
     listLinkTokens: () => links.listLinkTokens(),
-    forgetLink: (eventId: string) => links.forgetLink(eventId),
+    replaceLinkWithAccount: (eventId: string) => runtime.replaceLinkWithAccount(eventId),
   };
 }
 

@@ -56,6 +56,10 @@ export class OutboxRegistry {
     for (const outbox of this.listOutboxes()) outbox.stop();
   }
 
+  async resumeStoredEntries(): Promise<void> {
+    await Promise.all(this.listOutboxes().map((outbox) => outbox.resumeStoredEntries()));
+  }
+
   flushEntries(): void {
     for (const outbox of this.listOutboxes()) outbox.flushEntries();
   }

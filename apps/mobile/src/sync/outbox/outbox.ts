@@ -2,7 +2,7 @@ import { ApiError } from '@potluck/contract/errors';
 import type { ApiClient } from '../api-client';
 import { hasErrorCode, isRejection } from '../api-errors';
 import type { ObservableValue } from '../observable-value';
-import type { PrincipalStorage } from '../principal-storage';
+import { OUTBOX_NAME_PREFIX, type PrincipalStorage } from '../principal-storage';
 import type { SyncEnvironment } from '../sync-environment';
 import { computeRetryDelay } from '../sync-timing';
 import type { OutboxDefinition, OutboxEntry } from './outbox-entry';
@@ -28,7 +28,7 @@ export class Outbox<Write> {
     readonly definition: OutboxDefinition<Write>,
     private readonly dependencies: OutboxDependencies<Write>,
   ) {
-    this.store = new OutboxStore(dependencies.storage, `outbox/${definition.name}`);
+    this.store = new OutboxStore(dependencies.storage, OUTBOX_NAME_PREFIX + definition.name);
     this.entries = this.store.entries;
   }
 
@@ -37,6 +37,10 @@ export class Outbox<Write> {
       this.store.storageName,
       () => void this.store.loadEntries(),
     );
+    await this.resumeStoredEntries();
+  }
+
+  async resumeStoredEntries(): Promise<void> {
     await this.store.loadEntries();
     this.flushEntries();
   }

@@ -43,9 +43,13 @@ export class LinkSessions {
     return tokens.filter((token) => token !== null);
   }
 
+  getParticipantId(eventId: string): Promise<string | null> {
+    return this.environment.storage.getItem(getStorageKey(eventId));
+  }
+
   /** Returns the running client of the event's stored link. It needs no network. */
   async findClient(eventId: string): Promise<SyncClient | null> {
-    const participantId = await this.environment.storage.getItem(getStorageKey(eventId));
+    const participantId = await this.getParticipantId(eventId);
     if (!participantId) return null;
     const client =
       this.clientsByEventId.get(eventId) ??
@@ -61,7 +65,7 @@ export class LinkSessions {
     await this.removeClient(eventId, async (syncClient) => syncClient.stop());
   }
 
-  /** Unsent writes stay, since the participant may receive a new link. */
+  /** Unsent writes stay, since the participant may receive a new link or sign in. */
   async forgetLink(eventId: string): Promise<void> {
     const { storage, tokenStorage } = this.environment;
     await storage.removeItem(getStorageKey(eventId));

@@ -56,6 +56,13 @@ export interface EventTables {
     removedAt: Date | null;
     createdAt: Date;
   };
+  /** A participant that was merged into `targetId` and deleted. */
+  mergedParticipant: {
+    id: string;
+    targetId: string;
+    /** Its `sharedLinkToken`, for as long as that acts as the target. */
+    linkToken: string | null;
+  };
   idempotencyRecord: {
     eventId: string;
     principalKey: string;

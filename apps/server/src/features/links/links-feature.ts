@@ -10,6 +10,7 @@ import { joinEventWithAccount, joinEventWithName } from './join-event';
 import { linkParticipantToAccount, listLinkableParticipants } from './link-participant-to-account';
 import { getSharedLink, requirePersonalLink, revokePersonalLinks } from './personal-links';
 import { findRequestSession, listRequestLinkTokens } from './request-credentials';
+import { transferLinkWrites } from './transfer-link-writes';
 
 export const linksFeature: Feature = {
   routes: [
@@ -38,6 +39,9 @@ export const linksFeature: Feature = {
       const tokens = listRequestLinkTokens(context, request, body.tokens);
       return linkParticipantToAccount(context, session, { ...body, tokens });
     }),
+    defineRoute(linkEndpoints.transferLinkWrites, ({ context, session, body }) =>
+      transferLinkWrites(context, session, body),
+    ),
     defineRoute(linkEndpoints.getGroupLink, ({ context, caller }) => getGroupLink(context, caller)),
     defineRoute(linkEndpoints.enableGroupLink, ({ context, caller }) =>
       enableGroupLink(context, caller),

@@ -60,6 +60,8 @@ async function moveReferences(transaction: Transaction, source: ParticipantRow, 
       update chat_message set author_id = ${targetId} where author_id = ${source.id}
     ), moved_photo as (
       update photo set uploader_id = ${targetId} where uploader_id = ${source.id}
+    ), moved_merge as (
+      update merged_participant set target_id = ${targetId} where target_id = ${source.id}
     ), moved_block as (
       update block set blocked_participant_id = ${targetId}
       where blocked_participant_id = ${source.id} and blocker_user_id not in (
@@ -91,6 +93,10 @@ export async function mergeActorIntoParticipant(
     await mergeClaims(transaction, source.id, target.id);
   }
   await moveReferences(transaction, source, target.id);
+  await transaction
+    .insertInto('mergedParticipant')
+    .values({ id: source.id, targetId: target.id })
+    .execute();
   await transaction.deleteFrom('participant').where('id', '=', source.id).execute();
   command.publishAfterCommit({ type: 'credentialsRevoked', participantId: source.id });
 }

@@ -24,7 +24,7 @@ export function storeResponse(
 }
 
 /** Returns the response of a used idempotency key, for an operation that works before its command. */
-export async function findFirstResponse<Response>(
+export async function findFirstResponse<Response extends object>(
   database: Database,
   { eventId, principal, idempotencyKey }: EventCaller,
 ): Promise<Response | undefined> {
@@ -34,11 +34,13 @@ export async function findFirstResponse<Response>(
     where event_id = ${eventId} and principal_key = ${getPrincipalKey(principal)}
       and idempotency_key = ${idempotencyKey}
   `.execute(database);
-  return rows[0]?.response;
+  return rows[0] && replayFirstResponse(rows[0].response);
 }
 
 /** Returns the stored result of a command, or throws its stored refusal. */
-export function replayFirstResponse(firstResponse: { refusal?: ErrorResponse }): object {
+export function replayFirstResponse<Response extends object>(
+  firstResponse: Response & { refusal?: ErrorResponse },
+): Response {
   const { refusal } = firstResponse;
   if (refusal) throw new ApiError(refusal.code, refusal.message, refusal.details);
   return firstResponse;

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { DRAFT_NAME_PREFIX } from '../../../sync/principal-storage';
 import { useSyncClient } from '../sync-client-context';
 
 export interface DraftStorage<Draft> {
@@ -11,7 +12,7 @@ export interface DraftStorage<Draft> {
 export function useDraftStorage<Draft>(draftName: string): DraftStorage<Draft> {
   const { storage } = useSyncClient();
   return useMemo(() => {
-    const storageName = `drafts/${draftName}`;
+    const storageName = DRAFT_NAME_PREFIX + draftName;
     return {
       loadDraft: async () => JSON.parse((await storage.getItem(storageName)) ?? 'null'),
       saveDraft: (draft) => storage.setItem(storageName, JSON.stringify(draft)),

@@ -1,0 +1,8 @@
+export const mergedParticipantsMigration = `
+  create table merged_participant (
+    id uuid primary key,
+    target_id uuid not null references participant on delete cascade,
+    link_token text unique
+  );
+  create index on merged_participant (target_id);
+`;
