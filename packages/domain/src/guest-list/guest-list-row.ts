@@ -26,6 +26,10 @@ export function findPhoneLikeTexts(text: string): string[] {
   return text.match(PHONE_LIKE_PATTERN) ?? [];
 }
 
+export function hasPhoneLikeText(text: string): boolean {
+  return findPhoneLikeTexts(text).length > 0;
+}
+
 /** Returns the first valid input, else the first one, so that its fault can be reported. */
 export function selectPhoneInput(phoneInputs: string[], defaultRegion: string | undefined): string {
   // A spreadsheet that treats the column as numeric may append a fraction of zero.

@@ -12,7 +12,9 @@ const DATE_PATTERN =
   /(^|[\s,;|])(\d\d?\/\d\d?\/(19|20)?\d\d|(19|20)\d\d-[01]\d-[0-3]\d)( \d\d?(:\d\d){1,2})?(?=[,;\t|]| \D|$)/g;
 /** A member number, an amount or a street address. */
 const NUMERIC_CELL_PATTERN = /(^|[,;\t|]) ?[#$]?\d[^,;\t|]*(?=[,;\t|])/g;
-const PHONE_LABEL_PATTERN = /(^|[\s(,])(no )?(mobile|cell|home|work|phone|tel|or)[\s.:)]*$/i;
+const NAME_LABEL_PATTERN = /^name ?:/i;
+const PHONE_LABEL_PATTERN =
+  /(^|[\s(,])((no )?(mobile|cell|home|work|phone|tel|or)|[chmw](?=[:)]))[\s.:),;]*$/i;
 const HEADING_PATTERN =
   /^#|:$|^((full|names?|guests?|members?|list|phones?|mobile|cell|numbers?)([\s,;|"-]+|$))+$/i;
 /** Up to two title lines above the header of a list with a single column. */
@@ -23,9 +25,10 @@ const CELL_SEPARATOR_PATTERN = /[,;\t|]/;
 function extractName(text: string): string {
   const textCells = text.replace(NUMERIC_CELL_PATTERN, '');
   const name = (/\p{L}/u.test(textCells) ? textCells : text)
+    .replace(NAME_LABEL_PATTERN, '')
     .replace(PHONE_LABEL_PATTERN, '')
-    // A comma inside quotes belongs to a name such as "Haddad, Noor".
-    .replace(/"([^"]*)"|[,;|]/g, ' $1 ')
+    // A comma inside quotes or before a tab belongs to a name such as "Haddad, Noor".
+    .replace(/"([^"]*)"|^([^",\t]+,[^",\t]+)\t|[,;|]/g, ' $1$2 ')
     .replace(/\s+/g, ' ')
     .replace(/^[\s:=>)/.'"–—-]+|[\s:=<(/'"–—-]{1,40}$/g, '');
   return /\p{L}/u.test(name) ? name : '';
@@ -79,7 +82,8 @@ function mergeAlternatingRows(rows: GuestListRow[]): GuestListRow[] {
   const mergedRows: GuestListRow[] = [];
   for (const row of rows) {
     const previousRow = mergedRows.at(-1);
-    if (row.phoneInput && previousRow?.contactName && !previousRow.phoneInput) {
+    // A line without a name or a number, such as an email address, may come in between.
+    if (!row.contactName && previousRow?.contactName && !previousRow.phoneInput) {
       previousRow.phoneInput = row.phoneInput;
     } else {
       mergedRows.push({ ...row });

@@ -61,6 +61,23 @@ const EQUIVALENT_LISTS = {
     'Guest list\n\nFamily:\n1. José García - cell: (202) 555-0143\n• +44 7400 123456 Zoë Lin',
   'single line': 'José García 202 555 0143, Zoë Lin <+44 7400 123456>',
   'numbers under names': 'José García\n202-555-0143\n\nZoë Lin\n+44 7400 123456',
+  'labelled lines':
+    'Name: José García\njose@example.com\nPhone: 202-555-0143\n\nName: Zoë Lin\nPhone: +44 7400 123456',
+  'labelled numbers':
+    'José García 202-555-0143 (cell), 202-555-0199 (home)\nZoë Lin m: +447400123456 h: 202-555-0198',
+  'a country code column':
+    'Name,Country code,Phone\nJosé García,1,2025550143\nZoë Lin,+44,07400 123456',
+  'numbers under Contact':
+    'Company,Guest,Contact\nAcme,José García,2025550143\nAcme,Zoë Lin,+447400123456',
+  'other columns that could hold a name':
+    'Household,Member,First Name,Last Name,Guest,Phone\nGarcía,Yes,José,García,Pat,2025550143\nLin,No,Zoë,Lin,,+447400123456',
+  'a class list':
+    "Child,Parent's name,Parent phone\nMia,José García,2025550143\nLeo,Zoë Lin,+447400123456",
+  "other people's mobile numbers":
+    'Name,Phone,Partner mobile,Next of kin cell\nJosé García,2025550143,2025550199,\nZoë Lin,+447400123456,,2025550198',
+  'columns repeated side by side':
+    'Name,Phone,,Name,Phone\nJosé García,2025550143,,,\n,,,Zoë Lin,+447400123456',
+  'two columns called Phone': 'Phone,Name,Phone\n2025550143,José García,\n,Zoë Lin,+447400123456',
   'second number': 'José García 202-555-0143 or 202-555-0199\nZoë Lin +447400123456',
 };
 
@@ -103,6 +120,19 @@ describe('parseGuestList', () => {
   test('finds a number that an unquoted comma has shifted', () => {
     expect(listNamesAndPhones('Name,Phone,Notes\nHaddad, Noor,2025550143,')).toEqual([
       ['Haddad', '+12025550143'],
+    ]);
+  });
+
+  test.each(['Name,Emergency phone\nJune,2025550199', 'Name,Phone,Doctor\nJune,none,2025550199'])(
+    "does not give a guest someone else's number from %j",
+    (text) => {
+      expect(listNamesAndPhones(text)).toEqual([['June', null]]);
+    },
+  );
+
+  test('finds the given name in a pasted cell that starts with the family name', () => {
+    expect(importList('Haddad, Noor\t2025550143').invitees).toMatchObject([
+      { contactName: 'Haddad, Noor', displayName: 'Noor' },
     ]);
   });
 
