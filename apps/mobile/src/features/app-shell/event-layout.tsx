@@ -1,13 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { PhotoUploadResumer } from '../photos/upload/photo-upload-resumer';
 import { QueryStateView } from '../session/reads/query-state-view';
 import { SyncClientProvider, useSyncClient } from '../session/sync-client-context';
 import { useSyncRuntime } from '../session/sync-runtime-context';
+import { EventDetailContext } from '../session/reads/use-event-detail';
+import { useEventDetailQuery } from '../session/reads/use-event-detail-query';
 import { EventIdContext } from '../session/reads/use-event-id';
 import { useObservableValue } from '../session/use-observable-value';
 import { AuthRedirect } from './auth-redirect';
@@ -25,6 +27,10 @@ function RevokedLinkScreen() {
       />
     </Screen>
   );
+}
+
+function EventDetailProvider({ eventId, children }: PropsWithChildren<{ eventId: string }>) {
+  return <EventDetailContext value={useEventDetailQuery(eventId)}>{children}</EventDetailContext>;
 }
 
 /** Acts as the account if it takes part in the event, and otherwise as the device's personal link. */
@@ -46,9 +52,11 @@ function EventPrincipalGuard({ eventId }: { eventId: string }) {
   if (syncClient) {
     return (
       <SyncClientProvider syncClient={syncClient}>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" />
-        </Stack>
+        <EventDetailProvider eventId={eventId}>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </EventDetailProvider>
         <PhotoUploadResumer />
       </SyncClientProvider>
     );

@@ -23,8 +23,8 @@ import { useReadMarker } from './use-read-marker';
 export function ChatScreen() {
   const eventId = useEventId();
   const insets = useSafeAreaInsets();
-  const viewerParticipantId = useEventDetail(eventId).data?.viewerParticipantId;
-  const sendDenial = useEventPermissions(eventId).checkPermission('sendMessage');
+  const viewerParticipantId = useEventDetail().data?.viewerParticipantId;
+  const sendDenial = useEventPermissions().checkPermission('sendMessage');
   const chat = useChatMessages(eventId);
   const messages = useMemo(
     () => chat.data?.filter(({ visibility }) => visibility !== 'blocked') ?? [],

@@ -24,7 +24,7 @@ export function MessageOptionsSheet({
   isOwn,
   ...sheetProps
 }: MessageOptionsSheetProps) {
-  const { isPermitted } = useEventPermissions(eventId);
+  const { isPermitted } = useEventPermissions();
   const { getReportAction, getBlockAction, reportSheet } = useModerationActions(eventId);
   const messageDeletion = useApiMutation('deleteMessage');
   const requestConfirmation = useConfirm();

@@ -9,8 +9,8 @@ import { useEventPermissions } from '../session/reads/use-event-permissions';
 
 /** Returns `null` for a viewer who gets no chat notifications in any case. */
 export function useChatMuteAction(eventId: string): SheetAction | null {
-  const viewer = useEventDetail(eventId).data?.viewer;
-  const { isPermitted } = useEventPermissions(eventId);
+  const viewer = useEventDetail().data?.viewer;
+  const { isPermitted } = useEventPermissions();
   const chatStateUpdate = useApiMutation('updateChatState');
   const showToast = useToast();
   const showError = useErrorToast();

@@ -6,7 +6,7 @@ import { useNow } from '../session/use-now';
 
 export function DefaultTabRedirect() {
   const eventId = useEventId();
-  const event = useEventDetail(eventId).data?.event;
+  const event = useEventDetail().data?.event;
   const now = useNow();
   const isPast = event && getEventPhase(event, now) === 'past';
   return <Redirect href={`/events/${eventId}/${isPast ? 'photos' : 'guests'}`} />;

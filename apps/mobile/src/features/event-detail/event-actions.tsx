@@ -12,7 +12,7 @@ interface EventActionsProps {
 
 export function EventActions({ variant, onOpenMenu }: EventActionsProps) {
   const eventId = useEventId();
-  const { isPermitted } = useEventPermissions(eventId);
+  const { isPermitted } = useEventPermissions();
   return (
     <>
       {isPermitted('inviteGuests') && (

@@ -21,7 +21,7 @@ interface EventMenuProps {
 
 export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
   const { event } = detail;
-  const { isPermitted } = useEventPermissions(event.id);
+  const { isPermitted } = useEventPermissions();
   const { getReportAction, getBlockAction, reportSheet } = useModerationActions(event.id);
   const chatMuteAction = useChatMuteAction(event.id);
   const exportActions = useExportActions(detail);

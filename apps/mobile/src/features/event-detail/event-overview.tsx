@@ -34,7 +34,7 @@ interface EventOverviewProps {
 export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewProps) {
   const { event } = detail;
   const phase = getEventPhase(event, useNow());
-  const { isPermitted } = useEventPermissions(event.id);
+  const { isPermitted } = useEventPermissions();
   const isCancelled = event.status === 'cancelled';
   const hostAgainAction = {
     label: 'Host again',

@@ -12,7 +12,6 @@ import { ConnectionBanner } from '../session/connection-banner';
 import { QueryStateView } from '../session/reads/query-state-view';
 import { RejectedWrites } from '../session/writes/rejected-writes';
 import { useEventDetail } from '../session/reads/use-event-detail';
-import { useEventId } from '../session/reads/use-event-id';
 import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { useNow } from '../session/use-now';
 import { EventActions } from './event-actions';
@@ -24,7 +23,7 @@ import { leaveEvent } from './leave-event';
 import { useCollapsingHeader } from './use-collapsing-header';
 
 export function EventTabsLayout() {
-  const query = useEventDetail(useEventId());
+  const query = useEventDetail();
   return (
     <Navigator>
       <Screen>
@@ -40,7 +39,7 @@ function EventShell({ detail }: { detail: EventDetailView }) {
   const styles = useStyles();
   const now = useNow();
   const isMotionReduced = useReducedMotion();
-  const { isPermitted } = useEventPermissions(event.id);
+  const { isPermitted } = useEventPermissions();
   const { state } = Navigator.useContext();
   const { headerState, tabStripHeight, list, createLayoutHandler, listBindings } =
     useCollapsingHeader();

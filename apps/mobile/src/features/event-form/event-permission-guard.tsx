@@ -21,8 +21,8 @@ interface EventPermissionGuardProps {
 /** Renders `children` once the event has loaded and `action` is permitted, and else says why not. */
 export function EventPermissionGuard({ title, action, children }: EventPermissionGuardProps) {
   const eventId = useEventId();
-  const query = useEventDetail(eventId);
-  const denial = useEventPermissions(eventId).checkPermission(action);
+  const query = useEventDetail();
+  const denial = useEventPermissions().checkPermission(action);
   if (!denial) return query.data && children(query.data);
 
   const message = getErrorMessage(new ApiError(denial, `action ${action} is not permitted`));

@@ -34,7 +34,7 @@ const MIN_SEARCHABLE_PARTICIPANT_COUNT = 20;
 
 export function GuestList({ detail }: { detail: EventDetailView }) {
   const { event, participants, viewer, viewerParticipantId } = detail;
-  const { isPermitted } = useEventPermissions(event.id);
+  const { isPermitted } = useEventPermissions();
   const now = useNow();
   const isWideWindow = useIsWideWindow();
   const [searchText, setSearchText] = useState('');

@@ -10,7 +10,7 @@ import { RemindButton } from './actions/remind-button';
 
 export function HostToolbar({ detail }: { detail: EventDetail }) {
   const eventId = detail.event.id;
-  const { isPermitted } = useEventPermissions(eventId);
+  const { isPermitted } = useEventPermissions();
   if (!isPermitted('inviteGuests')) return null;
   return (
     <View style={styles.row}>

@@ -11,8 +11,8 @@ import { InviteePicker } from './invitee-picker';
 
 export function InviteScreen() {
   const eventId = useEventId();
-  const detailQuery = useEventDetail(eventId);
-  const { isPermitted } = useEventPermissions(eventId);
+  const detailQuery = useEventDetail();
+  const { isPermitted } = useEventPermissions();
   return (
     <Screen>
       <ScreenHeader

@@ -37,7 +37,7 @@ export function ItemDetailSheet({ detail, item, onOpenSheet, onClose }: ItemDeta
   const { event, participants, viewerParticipantId } = detail;
   const enqueueWrite = useEnqueueWrite();
   const requestConfirmation = useConfirm();
-  const { isPermitted } = useEventPermissions(event.id);
+  const { isPermitted } = useEventPermissions();
   const itemId = item.id;
   const canContribute = isPermitted('contributeItems');
   const canManage = isPermitted('manageItems');

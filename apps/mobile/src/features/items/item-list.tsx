@@ -46,7 +46,7 @@ interface ItemListProps {
 
 export const ItemList = memo(function ItemList({ detail, onOpenSheet }: ItemListProps) {
   const { event, items, participants, viewerParticipantId } = detail;
-  const { isPermitted } = useEventPermissions(event.id);
+  const { isPermitted } = useEventPermissions();
   const rows = useMemo(() => buildRows(items), [items]);
   const participantsById = useMemo(
     () => new Map(participants.map((participant) => [participant.id, participant])),

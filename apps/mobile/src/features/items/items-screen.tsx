@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useEventDetail } from '../session/reads/use-event-detail';
-import { useEventId } from '../session/reads/use-event-id';
 import { ItemList } from './item-list';
 import type { ItemSheetState } from './item-sheet-state';
 import { ItemSheets } from './item-sheets';
 
 export function ItemsScreen() {
-  const { data: detail } = useEventDetail(useEventId());
+  const { data: detail } = useEventDetail();
   const [sheet, setSheet] = useState<ItemSheetState>();
   // The event's layout shows the loading and error states.
   if (!detail) return null;

@@ -92,7 +92,7 @@ function ShareOptions({ detail, url }: { detail: EventDetail; url: string | null
 
 export function ShareScreen() {
   const eventId = useEventId();
-  const detailQuery = useEventDetail(eventId);
+  const detailQuery = useEventDetail();
   const groupLinkQuery = useApiQuery('getGroupLink', { params: { eventId } });
   return (
     <Screen>

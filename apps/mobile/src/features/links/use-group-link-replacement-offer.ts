@@ -8,7 +8,7 @@ import { useEventPermissions } from '../session/reads/use-event-permissions';
 /** Returns a function that asks whether to replace the group link, if that is on. */
 export function useGroupLinkReplacementOffer(eventId: string): () => Promise<void> {
   const request = { params: { eventId } };
-  const canReplace = useEventPermissions(eventId).isPermitted('inviteGuests');
+  const canReplace = useEventPermissions().isPermitted('inviteGuests');
   const groupLinkQuery = useApiQuery('getGroupLink', request, { enabled: false });
   const replacement = useApiMutation('replaceGroupLink');
   const requestConfirmation = useConfirm();

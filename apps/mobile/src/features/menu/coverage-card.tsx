@@ -51,7 +51,7 @@ function CourseRow({ coverage, goingCount }: { coverage: CourseCoverage; goingCo
 /** Renders nothing until the list has a course, or has food and somebody has a dietary need. */
 export function CoverageCard({ detail }: { detail: EventDetail }) {
   const eventId = detail.event.id;
-  const { isPermitted } = useEventPermissions(eventId);
+  const { isPermitted } = useEventPermissions();
   const coverage = useMemo(() => computeMenuCoverage(detail), [detail]);
   const { goingCount, courses, needs } = coverage;
   if (courses.length === 0 && needs.length === 0) return null;

@@ -23,7 +23,7 @@ export function useExportActions({ event, items, participants }: EventDetail): S
   const buildSource = useAuthenticatedSourceBuilder();
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const { isPermitted } = useEventPermissions(event.id);
+  const { isPermitted } = useEventPermissions();
   if (!isPermitted('viewPrivateGuestData')) return [];
   if (!hasFood(items) && participants.length < MIN_EXPORTED_PARTICIPANT_COUNT) return [];
 

@@ -20,7 +20,7 @@ interface BlockTarget {
  * mounted when the action sheet closes.
  */
 export function useModerationActions(eventId: string) {
-  const detail = useEventDetail(eventId).data;
+  const detail = useEventDetail().data;
   const blockCreation = useApiMutation('blockParticipant');
   const requestConfirmation = useConfirm();
   const reportOutcome = useOutcomeToast();

@@ -16,7 +16,7 @@ import { useIsOnline } from '../session/use-is-online';
 import { formatPhotoCount } from './format-photo-count';
 
 export function AlbumSummary({ eventId, photos }: { eventId: string; photos: Photo[] }) {
-  const eventName = useEventDetail(eventId).data?.event.name ?? '';
+  const eventName = useEventDetail().data?.event.name ?? '';
   const buildSource = useAuthenticatedSourceBuilder();
   const isOnline = useIsOnline();
   const showToast = useToast();

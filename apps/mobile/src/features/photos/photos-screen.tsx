@@ -28,7 +28,7 @@ const NO_PHOTOS: Photo[] = [];
 
 export function PhotosScreen() {
   const eventId = useEventId();
-  const { isPermitted } = useEventPermissions(eventId);
+  const { isPermitted } = useEventPermissions();
   const query = useQuery(buildAlbumQuery(useApiClient(), eventId));
   const { photos = NO_PHOTOS, eventVersion = 0 } = query.data ?? {};
   const { uploads } = usePhotoOutbox();

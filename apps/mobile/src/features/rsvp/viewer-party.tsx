@@ -10,7 +10,7 @@ import { getParty, hasDietaryDetails, isDefaultParty } from './party-summary';
 
 /** Asks a viewer who has answered for their party. The host is asked only while a menu lacks it. */
 export function ViewerParty({ detail }: { detail: EventDetailView }) {
-  const { isPermitted } = useEventPermissions(detail.event.id);
+  const { isPermitted } = useEventPermissions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const viewer = detail.participants.find(({ id }) => id === detail.viewerParticipantId);
   if (!viewer || !isPermitted('setOwnRsvp')) return null;

@@ -10,7 +10,7 @@ import { RsvpButtons } from './rsvp-buttons';
 /** The viewer's RSVP in the event header. The host, who always goes, gets nothing. */
 export function ViewerRsvp({ detail }: { detail: EventDetailView }) {
   const { event, items, viewer, viewerParticipantId } = detail;
-  const denial = useEventPermissions(event.id).checkPermission('setOwnRsvp');
+  const denial = useEventPermissions().checkPermission('setOwnRsvp');
   const isOnline = useIsOnline();
   if (viewer.role === 'host' || denial === 'EVENT_ENDED') return null;
   const isUnconfirmed = detail.participants.find(

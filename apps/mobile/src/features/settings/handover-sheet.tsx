@@ -9,11 +9,11 @@ import { useConfirm } from '../../ui/overlay/use-confirm';
 import { QueryStateView } from '../session/reads/query-state-view';
 import { useApiMutation } from '../session/writes/use-api-mutation';
 import { useAuthenticatedSourceBuilder } from '../session/reads/use-authenticated-source-builder';
-import { useEventDetail } from '../session/reads/use-event-detail';
+import { useEventDetailQuery } from '../session/reads/use-event-detail-query';
 import { useOutcomeToast } from '../session/errors/use-outcome-toast';
 
 export function HandoverSheet({ event, onClose }: { event: EventSummary; onClose: () => void }) {
-  const detailQuery = useEventDetail(event.id);
+  const detailQuery = useEventDetailQuery(event.id);
   const roleUpdate = useApiMutation('setParticipantRole');
   const buildSource = useAuthenticatedSourceBuilder();
   const requestConfirmation = useConfirm();

@@ -27,7 +27,7 @@ interface GuestSheetsProps {
 export function GuestSheets({ detail, participant, isMenuOpen, onMenuClose }: GuestSheetsProps) {
   const eventId = detail.event.id;
   const [formType, setFormType] = useState<GuestFormType | null>(null);
-  const { isPermitted } = useEventPermissions(eventId);
+  const { isPermitted } = useEventPermissions();
   const { getBlockAction } = useModerationActions(eventId);
   const actions = useGuestActions(detail, participant, setFormType);
 

@@ -10,7 +10,7 @@ export function useAddGuestByName(
   searchText: string,
   onAdded: (participantId: string) => void,
 ) {
-  const { isPermitted } = useEventPermissions(eventId);
+  const { isPermitted } = useEventPermissions();
   const { mutate, isPending } = useApiMutation('createInvitations');
   const requestConfirmation = useConfirm();
   const showError = useErrorToast();

@@ -26,7 +26,7 @@ export function useGuestActions(
   participant: Participant,
   openForm: (formType: GuestFormType) => void,
 ): (SheetAction | false)[] {
-  const { isPermitted } = useEventPermissions(detail.event.id);
+  const { isPermitted } = useEventPermissions();
   const { sendLink, revokeLinks } = useGuestLinks(detail.event, participant);
   const setRole = useSetRole(detail.event.id, participant);
   const { removeGuests } = useRemoveGuests(detail);

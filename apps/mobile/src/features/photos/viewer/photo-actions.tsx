@@ -51,8 +51,8 @@ function SavePhotoButton({ photo }: { photo: Photo }) {
 }
 
 export function PhotoActions({ eventId, photo }: { eventId: string; photo: Photo }) {
-  const viewerParticipantId = useEventDetail(eventId).data?.viewerParticipantId;
-  const { isPermitted } = useEventPermissions(eventId);
+  const viewerParticipantId = useEventDetail().data?.viewerParticipantId;
+  const { isPermitted } = useEventPermissions();
   const { getReportAction, getBlockAction, reportSheet } = useModerationActions(eventId);
   const deletion = useApiMutation('deletePhoto');
   const requestConfirmation = useConfirm();

@@ -33,7 +33,7 @@ export function ViewerControls({
 }: ViewerControlsProps) {
   const insets = useSafeAreaInsets();
   const now = useNow();
-  const uploader = useEventDetail(eventId).data?.participants.find(
+  const uploader = useEventDetail().data?.participants.find(
     ({ id }) => id === photo.uploaderParticipantId,
   );
   const avatarSource = useImageSource(uploader?.avatarUrl);

@@ -1,14 +1,12 @@
-import { useMemo } from 'react';
-import { applyOutboxEntries } from '../../../sync/outbox/apply-outbox-entries';
-import { isMessageEntry } from '../../../sync/outbox/event-writes';
+import { createContext, useContext } from 'react';
 import type { EventDetailView } from '../../../sync/outbox/views';
 import type { QueryState } from './query-state';
-import { useApiQuery } from './use-api-query';
-import { useOutboxEntries } from '../writes/use-outbox-entries';
 
-export function useEventDetail(eventId: string): QueryState<EventDetailView> {
-  const { data: detail, error, refetch } = useApiQuery('getEvent', { params: { eventId } });
-  const entries = useOutboxEntries((entry) => entry.eventId === eventId && !isMessageEntry(entry));
-  const data = useMemo(() => detail && applyOutboxEntries(detail, entries), [detail, entries]);
-  return { data, error, refetch };
+/** The event's layout subscribes once, so all of its screens share one view of the event. */
+export const EventDetailContext = createContext<QueryState<EventDetailView> | null>(null);
+
+export function useEventDetail(): QueryState<EventDetailView> {
+  const query = useContext(EventDetailContext);
+  if (!query) throw new Error('useEventDetail requires a route under /events/[eventId]');
+  return query;
 }

@@ -13,8 +13,8 @@ export interface EventPermissions {
 }
 
 /** Every action is denied until the event has loaded. */
-export function useEventPermissions(eventId: string): EventPermissions {
-  const { viewer, event } = useEventDetail(eventId).data ?? {};
+export function useEventPermissions(): EventPermissions {
+  const { viewer, event } = useEventDetail().data ?? {};
   const now = useNow();
   return useMemo(() => {
     const findDenial = (action: EventAction) =>
