@@ -131,7 +131,7 @@ test('a host sends a link, corrects a number, answers for a guest, removes guest
   await expect(getGuestRow(page, 'Noor')).toContainText('Co-host');
 });
 
-test('a host on a laptop enters a paper sheet from the keyboard, and removes a duplicate', async ({
+test('a host on a laptop enters a paper sheet from the keyboard, and merges a duplicate', async ({
   server,
   openPage,
 }) => {
@@ -141,10 +141,12 @@ test('a host on a laptop enters a paper sheet from the keyboard, and removes a d
   await host.callApi('createInvitations', { eventId, body: { invitees } });
   await host.callApi('createItem', { eventId, body: buildItemInput() });
   const { url: groupLinkUrl } = await host.callApi('enableGroupLink', { eventId });
-  await fetch(groupLinkUrl, {
-    method: 'POST',
-    body: new URLSearchParams({ displayName: 'harold whitfield', rsvp: 'going' }),
-  });
+  for (const displayName of ['whitfield, harold', 'Member 49', 'Harry']) {
+    await fetch(groupLinkUrl, {
+      method: 'POST',
+      body: new URLSearchParams({ displayName, rsvp: 'going' }),
+    });
+  }
   const page = await openPage(host, `/events/${eventId}/guests`, {
     viewport: { width: 1280, height: 720 },
   });
@@ -182,13 +184,29 @@ test('a host on a laptop enters a paper sheet from the keyboard, and removes a d
       .toMatchObject([{ claims: [{ isEnteredByHost: true }] }]);
   });
 
-  await test.step('removing a duplicate offers to replace the group link', async () => {
+  await test.step('a suggested duplicate is merged or dismissed, and another is picked', async () => {
+    await expect(page.getByText('2 guests may be listed twice')).toBeVisible();
+    await clickButtons(page, 'Review');
+    await expectNoAxeViolations(page);
+    await clickButtons(page, 'Merge');
+    await expect(page.getByText('Member 49 may be listed twice')).toBeVisible();
+    await clickButtons(page, 'Review', "They're different people");
+    await expect(page.getByText('may be listed twice')).toBeHidden();
+
+    await searchField.fill('Harry');
+    await pressKeys('Enter');
+    await page.getByRole('button', { name: 'Merge with another guest' }).click();
+    await page.getByRole('textbox', { name: 'Search by name or number' }).fill('Harold');
+    await pressKeys('Enter');
+    await clickButtons(page, 'Merge');
+    await expect(page.getByRole('heading', { name: '3 people going' })).toBeVisible();
+  });
+
+  await test.step('removing a guest offers to replace the group link', async () => {
     await searchField.fill('Whitfield, Harold');
-    await expect(page.getByText('Same name as another guest')).toHaveCount(2);
     await getGuestRow(page, 'Harold').press('Enter');
     await clickButtons(page, 'Remove from event', 'Remove', 'Replace link');
     await expect(page.getByText('Group link replaced')).toBeVisible();
-    await expect(page.getByText('Same name as another guest')).toHaveCount(0);
     expect((await fetch(groupLinkUrl)).status).toBe(404);
   });
 

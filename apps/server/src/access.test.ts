@@ -96,6 +96,7 @@ const ENDPOINT_POLICIES = {
   correctParticipantPhone: HOSTS,
   removeParticipant: HOSTS,
   removeParticipants: HOSTS,
+  mergeGuests: HOSTS,
   getSharedLink: HOSTS,
   revokePersonalLinks: HOSTS,
   getGroupLink: HOSTS,

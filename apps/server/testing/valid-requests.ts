@@ -50,6 +50,7 @@ function buildRequestFields({
     updateChatState: { body: { isChatMuted: true } },
     uploadPhoto: { body: createUploadForm(image) },
     resolvePersonalLink: { body: { token: nameOnlyGuest.sharedLinkToken } },
+    mergeGuests: { participantId, body: { duplicateParticipantId: nameOnlyGuest.participantId } },
     getSharedLink: { participantId },
     revokePersonalLinks: { participantId },
     listLinkableParticipants: { body: heldLinks },

@@ -50,6 +50,7 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetai
   LINK_NOT_FOUND: 'This link no longer works. Ask the host for a new one.',
   ACCOUNT_LINK_REFUSED: 'This invitation belongs to someone else.',
   PARTICIPANT_REMOVED: 'The host removed you from this event.',
+  MERGE_REFUSED: "Hosts can't be merged, and neither can two guests who have both signed in.",
   CANNOT_BLOCK_SELF: "You can't block yourself.",
 
   IMAGE_CORRUPT: 'This file is damaged or incomplete.',

@@ -18,6 +18,8 @@ export const LINK_ERROR_STATUSES = {
   ACCOUNT_LINK_REFUSED: 403,
   /** A host removed the caller's account from the event. */
   PARTICIPANT_REMOVED: 403,
+  /** The participants are not two guests, or both have acted with an account. */
+  MERGE_REFUSED: 409,
 } as const;
 
 export const MAX_LINK_TOKENS_PER_REQUEST = 100;
@@ -119,6 +121,14 @@ export const linkEndpoints = {
     access: 'session',
     bodySchema: transferLinkWritesSchema,
     response: declareJsonResponse<{ eventId: string }>(),
+  },
+  /** Makes one guest of two. `planMerge` decides which row stays, and the response has its id. */
+  mergeGuests: {
+    method: 'POST',
+    path: '/events/:eventId/participants/:participantId/merges',
+    access: 'participant',
+    bodySchema: object({ duplicateParticipantId: idSchema.required() }),
+    response: declareJsonResponse<Versioned & { participantId: string }>(),
   },
   /** `url` is `null` while the group link is off. */
   getGroupLink: {

@@ -44,7 +44,7 @@ const PERMISSION_RULES = {
   setRsvpForOthers: { role: 'cohost', requiresActiveEvent: true },
   /** Change anyone's item, and claim for another participant. */
   manageItems: { role: 'cohost', requiresActiveEvent: true, closesAt: 'end' },
-  /** Remove or rename guests, and read, replace or revoke links. */
+  /** Remove, rename or merge guests, and read, replace or revoke links. */
   manageGuests: { role: 'cohost' },
 
   manageRoles: { role: 'host' },

@@ -1,9 +1,8 @@
-import { groupByKey } from '@potluck/domain/group-by-key';
 import type { Rsvp } from '@potluck/domain/participant';
 import { createSearchMatcher, normalizeSearchText } from '@potluck/domain/search-text';
 import type { ParticipantView } from '../../sync/outbox/views';
 import { getSegmentPosition, type SegmentPosition } from '../../ui/layout/card';
-import { getGuestName, hasJoinedByName } from './guest-status';
+import { getGuestName } from './guest-status';
 
 /** Hosts act on pending guests; other viewers look for who is going. */
 export const HOST_SECTION_ORDER: Rsvp[] = ['pending', 'going', 'maybe', 'declined'];
@@ -35,20 +34,6 @@ export function filterGuests(
   return participants.filter(({ displayName, contactName, phone }) =>
     isMatch(normalizeSearchText([displayName, contactName, phone].join(' '))),
   );
-}
-
-function getNameKey(participant: ParticipantView): string {
-  return normalizeSearchText(getGuestName(participant)).split(/[ ,]+/).sort().join(' ');
-}
-
-/** Returns the ids of those who share a name with a guest who joined by the group link. */
-export function findPossibleDuplicateIds(participants: ParticipantView[]): Set<string> {
-  if (!participants.some(hasJoinedByName)) return new Set();
-  const guestsByName = groupByKey(participants, getNameKey);
-  const duplicates = [...guestsByName.values()].filter(
-    (guests) => guests.length > 1 && guests.some(hasJoinedByName),
-  );
-  return new Set(duplicates.flat().map(({ id }) => id));
 }
 
 export function buildGuestListEntries(

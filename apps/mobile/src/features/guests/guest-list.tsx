@@ -14,10 +14,10 @@ import { useNow } from '../session/use-now';
 import { GuestSheets } from './actions/guest-sheets';
 import { RemoveGuestsSheet } from './actions/remove-guests-sheet';
 import { useAddGuestByName } from './actions/use-add-guest-by-name';
+import { DuplicateGuestsBanner } from './duplicates/duplicate-guests-banner';
 import {
   buildGuestListEntries,
   filterGuests,
-  findPossibleDuplicateIds,
   GUEST_SECTION_ORDER,
   HOST_SECTION_ORDER,
   sortGuests,
@@ -43,7 +43,6 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
 
   const canManageGuests = isPermitted('manageGuests');
   const sortedGuests = useMemo(() => sortGuests(participants), [participants]);
-  const duplicateIds = useMemo(() => findPossibleDuplicateIds(participants), [participants]);
   const matchingGuests = useMemo(
     () => filterGuests(sortedGuests, searchText),
     [sortedGuests, searchText],
@@ -82,13 +81,12 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
   function renderEntry({ item: entry }: { item: GuestListEntry }) {
     if (entry.type === 'heading') return <SectionHeading title={RSVP_LABELS[entry.key]} />;
     const { participant } = entry;
-    const duplicateText = duplicateIds.has(participant.id) ? '\nSame name as another guest' : '';
     return (
       <GuestRow
         event={event}
         participant={participant}
         position={entry.position}
-        subtitle={formatGuestStatus(participant, detail, now) + duplicateText}
+        subtitle={formatGuestStatus(participant, detail, now)}
         canRemind={participant.rsvp === 'pending' && isPermitted('remindGuests')}
         onOpenMenu={hasMenu(participant) ? openMenu : undefined}
       />
@@ -109,6 +107,7 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
               <>
                 <HeadcountCard detail={detail} now={now} />
                 <HostToolbar detail={detail} />
+                {canManageGuests && <DuplicateGuestsBanner detail={detail} />}
                 <ViewerParty detail={detail} />
               </>
             )}

@@ -51,11 +51,18 @@ export async function getEventDetail(
   const permissionInput = { subject, event: snapshot.event, now: clock.getNow() };
   const canViewContent = isPermitted('viewGuestsAndItems', permissionInput);
   const canViewPrivateData = isPermitted('viewPrivateGuestData', permissionInput);
+  // Hosts pass a shared link on, and a merge gives one to a visitor who only typed the guest's name.
+  const isSharedLink = caller.principal.type === 'link' && !caller.principal.isSmsLink;
 
   function selectVisibleFields(participant: SnapshotParticipant): Participant {
     const { publicFields, personalFields, hostOnlyFields } = participant;
     if (canViewPrivateData) return { ...publicFields, ...personalFields, ...hostOnlyFields };
-    return participant === viewer ? { ...publicFields, ...personalFields } : publicFields;
+    if (participant !== viewer) return publicFields;
+    return {
+      ...publicFields,
+      ...personalFields,
+      phone: isSharedLink ? null : personalFields.phone,
+    };
   }
 
   return {

@@ -14,13 +14,14 @@ import { markParticipantsRemoved } from '../invitations/remove-participants';
 import { lockProfile } from '../profile/get-profile';
 import { findAccountParticipant } from './account-participant';
 import { createLinkNotFoundError } from './link-errors';
-import { mergeActorIntoParticipant } from './merge-participants';
+import { mergeParticipants } from './merge-participants';
 import { requirePersonalLink } from './personal-links';
 
 function selectParticipantsByToken(database: Database, tokens: string[]) {
-  return database
-    .selectFrom('participant')
-    .where(sql<boolean>`(shared_link_token = any(${tokens}) or sms_link_token = any(${tokens}))`);
+  return database.selectFrom('participant').where(sql<boolean>`(
+    shared_link_token = any(${tokens}) or sms_link_token = any(${tokens})
+    or participant.id = any(array(select target_id from merged_participant where link_token = any(${tokens})))
+  )`);
 }
 
 /** Lists the participants of `tokens` that `linkParticipantToAccount` would accept. */
@@ -54,7 +55,7 @@ async function assignActorToAccount(
 ): Promise<void> {
   const { transaction, actor } = command;
   if (accountParticipant?.removedAt === null) {
-    await mergeActorIntoParticipant(command, accountParticipant);
+    await mergeParticipants(command, { source: actor, target: accountParticipant });
     await copyProfileToParticipant(transaction, accountParticipant.id);
     return;
   }

@@ -8,6 +8,7 @@ import { isAccountParticipant } from './account-participant';
 import { disableGroupLink, enableGroupLink, getGroupLink, requireEventPreview } from './group-link';
 import { joinEventWithAccount, joinEventWithName } from './join-event';
 import { linkParticipantToAccount, listLinkableParticipants } from './link-participant-to-account';
+import { mergeGuests } from './merge-guests';
 import { getSharedLink, requirePersonalLink, revokePersonalLinks } from './personal-links';
 import { findRequestSession, listRequestLinkTokens } from './request-credentials';
 import { transferLinkWrites } from './transfer-link-writes';
@@ -41,6 +42,9 @@ export const linksFeature: Feature = {
     }),
     defineRoute(linkEndpoints.transferLinkWrites, ({ context, session, body }) =>
       transferLinkWrites(context, session, body),
+    ),
+    defineRoute(linkEndpoints.mergeGuests, ({ context, caller, params, body }) =>
+      mergeGuests(context, caller, params.participantId, body.duplicateParticipantId),
     ),
     defineRoute(linkEndpoints.getGroupLink, ({ context, caller }) => getGroupLink(context, caller)),
     defineRoute(linkEndpoints.enableGroupLink, ({ context, caller }) =>

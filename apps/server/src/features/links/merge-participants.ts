@@ -1,14 +1,24 @@
 import { countPeople } from '@potluck/domain/headcount';
+import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
+import { orderByResponseTime } from '@potluck/domain/participant-merge';
 import { mergeParty } from '@potluck/domain/party';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database';
 import type { ParticipantRow } from '../../database/tables/events';
+import { buildParticipantChange } from '../../infrastructure/changes/change';
 import type { EventCommand } from '../../infrastructure/event-command/run-event-command';
+
+/** Either note may name an allergy, so neither replaces the other. */
+function mergeDietaryNotes(earlierNote: string, laterNote: string): string {
+  const notes = laterNote.includes(earlierNote) ? [laterNote] : [laterNote, earlierNote];
+  return Array.from(notes.filter(Boolean).join('; '))
+    .slice(0, MAX_TEXT_LENGTH.dietaryNote)
+    .join('');
+}
 
 /** The later RSVP wins. A party size or dietary need that only the earlier row states is kept. */
 function mergeParticipantFields(source: ParticipantRow, target: ParticipantRow) {
-  const isSourceLater = Number(source.respondedAt) > Number(target.respondedAt);
-  const [earlier, later] = isSourceLater ? [target, source] : [source, target];
+  const { earlier, later } = orderByResponseTime(source, target);
   const { adultCount, childCount } = countPeople(later) > 1 ? later : earlier;
   const dietaryNeedCounts = { ...earlier.dietaryNeedCounts, ...later.dietaryNeedCounts };
   return {
@@ -17,7 +27,7 @@ function mergeParticipantFields(source: ParticipantRow, target: ParticipantRow) 
         adultCount,
         childCount,
         dietaryNeedCounts,
-        dietaryNote: later.dietaryNote || earlier.dietaryNote,
+        dietaryNote: mergeDietaryNotes(earlier.dietaryNote, later.dietaryNote),
       },
       {},
     ),
@@ -52,7 +62,14 @@ async function mergeClaims(transaction: Transaction, sourceId: string, targetId:
 }
 
 /** A reference that is not moved here is deleted with the source row, by cascade. */
-async function moveReferences(transaction: Transaction, source: ParticipantRow, targetId: string) {
+async function moveReferences(
+  transaction: Transaction,
+  source: ParticipantRow,
+  target: ParticipantRow,
+) {
+  const targetId = target.id;
+  // A block that vanished as redundant would show its owner whose number was invited.
+  const knownUserId = target.hasAccountActed ? target.userId : null;
   await sql`
     with moved_item as (
       update item set created_by = ${targetId} where created_by = ${source.id}
@@ -65,9 +82,9 @@ async function moveReferences(transaction: Transaction, source: ParticipantRow, 
     ), moved_block as (
       update block set blocked_participant_id = ${targetId}
       where blocked_participant_id = ${source.id} and blocker_user_id not in (
-        select blocker_user_id from blocked_participant where participant_id = ${targetId}
-        union select user_id from participant where id = ${targetId}
-      )
+        select blocker_user_id from block
+        where blocked_participant_id = ${targetId} or blocked_user_id = ${knownUserId}
+      ) and blocker_user_id is distinct from ${target.userId}
     )
     update notification set actor_id = ${targetId}
     where actor_id = ${source.id}
@@ -75,12 +92,19 @@ async function moveReferences(transaction: Transaction, source: ParticipantRow, 
   `.execute(transaction);
 }
 
-/** Moves everything that the command's actor did to `target`, and deletes the actor's row. */
-export async function mergeActorIntoParticipant(
+interface Merge {
+  source: ParticipantRow;
+  target: ParticipantRow;
+  /** The shared link of `source` goes on working, as `target`. */
+  shouldKeepLink?: boolean;
+}
+
+/** Moves everything that `source` did to `target`, and deletes the row of `source`. */
+export async function mergeParticipants(
   command: EventCommand,
-  target: ParticipantRow,
+  { source, target, shouldKeepLink }: Merge,
 ): Promise<void> {
-  const { transaction, actor: source } = command;
+  const { transaction, event } = command;
   const mergedFields = mergeParticipantFields(source, target);
   await transaction
     .updateTable('participant')
@@ -92,11 +116,15 @@ export async function mergeActorIntoParticipant(
   } else {
     await mergeClaims(transaction, source.id, target.id);
   }
-  await moveReferences(transaction, source, target.id);
+  await moveReferences(transaction, source, target);
   await transaction
     .insertInto('mergedParticipant')
-    .values({ id: source.id, targetId: target.id })
+    .values({
+      id: source.id,
+      targetId: target.id,
+      linkToken: shouldKeepLink ? source.sharedLinkToken : null,
+    })
     .execute();
   await transaction.deleteFrom('participant').where('id', '=', source.id).execute();
-  command.publishAfterCommit({ type: 'credentialsRevoked', participantId: source.id });
+  command.publishAfterCommit(buildParticipantChange('accessEnded', event, source));
 }

@@ -60,6 +60,11 @@ export function revokePersonalLinks(
         .set(generatePersonalLinkTokens())
         .where('id', '=', id)
         .execute();
+      await command.transaction
+        .updateTable('mergedParticipant')
+        .set({ linkToken: null })
+        .where('targetId', '=', id)
+        .execute();
       command.publishAfterCommit({ type: 'credentialsRevoked', participantId: id });
     },
   );

@@ -1,6 +1,9 @@
 import type { Socket } from 'node:net';
 import type { WebSocket } from '@fastify/websocket';
-import type { AuthenticatedPrincipal } from '../../infrastructure/access/authentication';
+import {
+  getEffectiveLink,
+  type AuthenticatedPrincipal,
+} from '../../infrastructure/access/authentication';
 
 export interface Connection {
   socket: WebSocket;
@@ -28,7 +31,9 @@ export function sendFrameText({ socket, tcpSocket }: Connection, frameText: stri
 }
 
 function getOwnerId({ principal }: Connection): string {
-  return principal.type === 'session' ? principal.userId : principal.participantId;
+  return principal.type === 'session'
+    ? principal.userId
+    : getEffectiveLink(principal).participantId;
 }
 
 /** The open sockets of this process, by user id or, for a link, by participant id. */

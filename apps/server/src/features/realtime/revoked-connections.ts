@@ -1,10 +1,11 @@
 import { CREDENTIAL_REVOKED_CLOSE_CODE } from '@potluck/contract/socket';
 import { sql } from 'kysely';
+import { getEffectiveLink } from '../../infrastructure/access/authentication';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { Connection, ConnectionRegistry, Recipient } from './connection-registry';
 
 export function getCredential({ principal }: Connection): string {
-  return principal.type === 'session' ? principal.sessionId : principal.token;
+  return principal.type === 'session' ? principal.sessionId : getEffectiveLink(principal).token;
 }
 
 /** Closes the sockets of `recipients` whose session or link no longer exists. */

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { defineBatchedLookup } from '../../database/batching/batched-lookup';
 import type { Database } from '../../database/database';
-import type { AuthenticatedPrincipal } from './authentication';
+import { getEffectiveLink, type AuthenticatedPrincipal } from './authentication';
 
 interface ActorIdentity {
   principal: AuthenticatedPrincipal;
@@ -29,7 +29,7 @@ export const ACTOR_SQL = sql`lateral (
 export function getActorKey({ principal, eventId }: ActorIdentity): ActorKey {
   return principal.type === 'session'
     ? { eventId, userId: principal.userId }
-    : { eventId, linkToken: principal.token };
+    : { eventId, linkToken: getEffectiveLink(principal).token };
 }
 
 /** Defines a read of `columns` from the caller's `participant` row and its `event`. */

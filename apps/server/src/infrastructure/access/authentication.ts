@@ -3,6 +3,7 @@ import { SESSION_IDLE_LIFETIME_DAYS } from '@potluck/domain/limits';
 import type { LinkPrincipal, Principal, SessionPrincipal } from '@potluck/domain/principal';
 import { sql } from 'kysely';
 import { defineBatchedLookup } from '../../database/batching/batched-lookup';
+import type { Database } from '../../database/database';
 import { subtractDays } from '../durations';
 import type { ServerContext } from '../server-context';
 
@@ -14,6 +15,16 @@ export interface AuthenticatedLink extends LinkPrincipal {
   token: string;
   /** The token came from our own text, which proves access to the participant's number. */
   isSmsLink: boolean;
+  /**
+   * Set once a host has merged the participant into another, whose shared link this one then stands
+   * for. The principal stays the same, so the guest's devices keep their outboxes and idempotency keys.
+   */
+  mergeTarget?: { participantId: string; token: string };
+}
+
+/** Returns the id and a token of the `participant` row that `link` acts as. */
+export function getEffectiveLink(link: AuthenticatedLink) {
+  return link.mergeTarget ?? link;
 }
 
 /** A `Principal` with its credential. It is never sent to a client. */
@@ -76,13 +87,36 @@ export async function authenticateSession(
   return { type: 'session', ...claims };
 }
 
+async function authenticateMergedLink(
+  database: Database,
+  token: string,
+): Promise<AuthenticatedLink | null> {
+  const row = await database
+    .selectFrom('mergedParticipant')
+    .innerJoin('participant', 'participant.id', 'targetId')
+    .select(['mergedParticipant.id', 'targetId', 'eventId', 'sharedLinkToken'])
+    .where('linkToken', '=', token)
+    .executeTakeFirst();
+  // A removed participant has no tokens.
+  if (!row?.sharedLinkToken) return null;
+  const mergeTarget = { participantId: row.targetId, token: row.sharedLinkToken };
+  return {
+    type: 'link',
+    eventId: row.eventId,
+    participantId: row.id,
+    token,
+    isSmsLink: false,
+    mergeTarget,
+  };
+}
+
 export async function authenticateLink(
   { database }: ServerContext,
   token: string,
 ): Promise<AuthenticatedLink | null> {
   if (!LINK_TOKEN_PATTERN.test(token)) return null;
   const participant = await findLinkParticipant(database, { token });
-  if (!participant) return null;
+  if (!participant) return authenticateMergedLink(database, token);
   return {
     type: 'link',
     eventId: participant.eventId,

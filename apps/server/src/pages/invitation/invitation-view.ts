@@ -79,7 +79,7 @@ export async function loadInvitationView(
     getEventDetail(context, { principal: link, eventId: link.eventId }),
     findSmsRecipient(context, link),
   ]);
-  const guest = detail.participants.find(({ id }) => id === link.participantId);
+  const guest = detail.participants.find(({ id }) => id === detail.viewerParticipantId);
   if (!guest) throw createLinkNotFoundError();
   const now = context.clock.getNow();
   return {

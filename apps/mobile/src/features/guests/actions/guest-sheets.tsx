@@ -10,6 +10,7 @@ import { useModerationActions } from '../../moderation/use-moderation-actions';
 import { PartySheet } from '../../rsvp/party-sheet';
 import { RsvpButtons } from '../../rsvp/rsvp-buttons';
 import { useEventPermissions } from '../../session/reads/use-event-permissions';
+import { GuestMergeSheets } from '../duplicates/guest-merge-sheets';
 import { getGuestName } from '../guest-status';
 import { CorrectPhoneSheet } from './correct-phone-sheet';
 import { GuestClaimSheets } from './guest-claim-sheets';
@@ -71,6 +72,7 @@ export function GuestSheets({ detail, participant, isMenuOpen, onMenuClose }: Gu
         <PartySheet detail={detail} rsvp={rsvp} {...formProps} />
       )}
       <GuestClaimSheets detail={detail} isOpen={formType === 'claim'} {...formProps} />
+      <GuestMergeSheets detail={detail} isOpen={formType === 'merge'} {...formProps} />
       {formType === 'name' && <RenameGuestSheet eventId={eventId} {...formProps} />}
       {formType === 'phone' && <CorrectPhoneSheet eventId={eventId} {...formProps} />}
     </>

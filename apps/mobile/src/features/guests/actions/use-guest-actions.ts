@@ -1,8 +1,10 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
 import { canBecomeHost } from '@potluck/domain/host-handover';
 import { findClaim } from '@potluck/domain/item';
+import { planMerge } from '@potluck/domain/participant-merge';
 import Crown from 'lucide-react-native/icons/crown';
 import HandPlatter from 'lucide-react-native/icons/hand-platter';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Send from 'lucide-react-native/icons/send';
@@ -18,7 +20,7 @@ import { useGuestLinks } from './use-guest-links';
 import { useRemoveGuests } from './use-remove-guests';
 import { useSetRole } from './use-set-role';
 
-export type GuestFormType = 'party' | 'claim' | 'name' | 'phone';
+export type GuestFormType = 'party' | 'claim' | 'name' | 'phone' | 'merge';
 
 /** The actions that the viewer may perform on `participant`. */
 export function useGuestActions(
@@ -72,6 +74,16 @@ export function useGuestActions(
         label: phone ? 'Correct the number' : 'Add their number',
         icon: Phone,
         onPress: () => openForm('phone'),
+      },
+    // A number cannot be invited twice, so a duplicate involves a guest without one.
+    canManageGuest &&
+      detail.participants.some(
+        (other) => !(phone && other.phone) && planMerge(participant, other),
+      ) && {
+        label: 'Merge with another guest',
+        description: 'If they are listed twice',
+        icon: Merge,
+        onPress: () => openForm('merge'),
       },
     canManageRole &&
       role === 'guest' &&

@@ -1,0 +1,47 @@
+import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import { listClaimedItemNames } from '@potluck/domain/item';
+import { formatConjunction } from '@potluck/domain/menu/labels';
+import { orderByResponseTime } from '@potluck/domain/participant-merge';
+import { formatPartySize, RSVP_LABELS } from '@potluck/domain/participant-text';
+import { formatPhoneNumber } from '@potluck/domain/phone-number';
+import { getParty, isSingleAdult } from '../../rsvp/party-summary';
+
+function describeOrigin({ phone, contactName }: Participant): string {
+  if (phone) return formatPhoneNumber(phone);
+  return contactName ? 'Added by name' : 'Group link';
+}
+
+/** "Group link · Going · 2 adults" */
+export function describeMergeCandidate(participant: Participant): string {
+  const party = getParty(participant);
+  return [
+    describeOrigin(participant),
+    RSVP_LABELS[participant.rsvp],
+    !isSingleAdult(party) && formatPartySize(party),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function describeMergeResult(
+  { items }: EventDetail,
+  { source, target }: Record<'source' | 'target', Participant>,
+): string {
+  const { rsvp } = orderByResponseTime(source, target).later;
+  const itemNames = [
+    ...new Set([target, source].flatMap(({ id }) => listClaimedItemNames(items, id))),
+  ];
+  return [
+    'They become one guest, with the diets, sign-ups, messages and photos of both.',
+    rsvp !== 'pending' && `The latest answer, ${RSVP_LABELS[rsvp]}, stays.`,
+    rsvp === 'declined' &&
+      itemNames.length > 0 &&
+      `${formatConjunction(itemNames)} will be needed again.`,
+    source.phone
+      ? `${formatPhoneNumber(source.phone)} is taken off the list, and the link texted to it stops working.`
+      : 'Both of their links keep working.',
+    "This can't be undone.",
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
