@@ -19,16 +19,15 @@ test('downloadFile shares a cached file, and replaces it on the next download', 
   expect(await new File(fileUri).text()).toContain('/second');
 });
 
-test.each([
-  ['utf8', '\uFEFFZoë'],
-  ['utf16le', '\uFEFFZoë'],
-  ['latin1', 'Zoë'],
-])("pickTextFile reads %s with Expo's TextDecoder", async (encoding, text) => {
-  const file = new File(Paths.cache, `${encoding}.csv`);
+test("with Expo's TextDecoder, pickTextFile reads UTF-8 and refuses Latin-1", async () => {
+  const file = new File(Paths.cache, 'guests.csv');
   file.create();
-  file.write(new Uint8Array(Buffer.from(text, encoding)));
-  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'guests.csv', uri: file.uri }] });
-  expect(await pickTextFile()).toEqual({ name: 'guests.csv', text: 'Zoë' });
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri }] });
+
+  file.write(new Uint8Array(Buffer.from('\uFEFFZoë Lin')));
+  expect(await pickTextFile()).toBe('Zoë Lin');
+  file.write(new Uint8Array(Buffer.from('Zoë Lin', 'latin1')));
+  await expect(pickTextFile()).rejects.toThrow('Decoder error');
 });
 
 test('pickTextFile resolves to null when the user cancels', async () => {

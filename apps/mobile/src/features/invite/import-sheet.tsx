@@ -46,13 +46,13 @@ export function ImportSheet({ defaultRegion, onImport, onClose }: ImportSheetPro
 
   async function importFile() {
     try {
-      const file = await pickTextFile();
-      if (file) importText(file.text);
+      const fileText = await pickTextFile();
+      if (fileText !== null) importText(fileText);
     } catch (error) {
       setErrorMessage(
         error instanceof TextFileTooLargeError
           ? `Choose a file of at most ${MAX_TEXT_FILE_BYTES / 2 ** 20} MB.`
-          : "We couldn't open that file. Try another, or paste the list.",
+          : "We couldn't read that file. Save it as “CSV UTF-8”, or copy its cells and paste them here.",
       );
     }
   }
