@@ -64,8 +64,8 @@ test.each([
       // Detecting silence takes up to 4 s; the app's own timeout is 10 s.
       expect(response.durationMs).toBeLessThan(8000);
     }
-    const quickResponses = responses.filter(({ durationMs }) => durationMs < 1000);
-    expect(quickResponses.length).toBeGreaterThan(responses.length / 2);
+    const subsecondResponses = responses.filter(({ durationMs }) => durationMs < 1000);
+    expect(subsecondResponses.length).toBeGreaterThan(responses.length / 2);
     for (const { anonymous } of servers) expect(await anonymous.getOutcome('getHealth')).toBe('OK');
 
     // The device's server cannot hear of these writes.

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addLinkGuest, addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
+import { buildItemInput } from '@potluck/server/testing/test-items';
 import { createTestServer } from '@potluck/server/testing/test-server';
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { expect, test } from 'vitest';
 import { TestDevice, waitUntilPassing } from './test-device';
 
@@ -13,16 +14,16 @@ const RUN_TIMEOUT_MS = 60_000;
 const server = await createTestServer();
 
 function createWeightedChoice(weightsByValue) {
-  return fc.constantFrom(
+  return fastCheck.constantFrom(
     ...Object.entries(weightsByValue).flatMap(([value, weight]) => Array(weight).fill(value)),
   );
 }
 
-const scenarioArbitrary = fc.record({
-  steps: fc.array(
-    fc.record({
-      deviceIndex: fc.nat(DEVICE_COUNT - 1),
-      operand: fc.nat(59),
+const scenarioArbitrary = fastCheck.record({
+  steps: fastCheck.array(
+    fastCheck.record({
+      deviceIndex: fastCheck.nat(DEVICE_COUNT - 1),
+      operand: fastCheck.nat(59),
       actionName: createWeightedChoice({
         sendMessage: 5,
         setItemClaim: 5,
@@ -38,10 +39,10 @@ const scenarioArbitrary = fc.record({
     }),
     { minLength: 30, maxLength: 40 },
   ),
-  requestFaults: fc.infiniteStream(
+  requestFaults: fastCheck.infiniteStream(
     createWeightedChoice({ '': 14, dropRequest: 2, dropResponse: 3, unavailable: 1 }),
   ),
-  frameDrops: fc.infiniteStream(fc.constantFrom(false, false, false, true)),
+  frameDrops: fastCheck.infiniteStream(fastCheck.constantFrom(false, false, false, true)),
 });
 
 function selectItemId({ itemIds }, operand) {
@@ -89,10 +90,6 @@ const ACTIONS = {
     });
   },
 };
-
-function buildItemInput() {
-  return { id: randomUUID(), name: 'Pie', category: 'food', quantityNeeded: 3 };
-}
 
 function createKeyHeader() {
   return { 'idempotency-key': randomUUID() };
@@ -194,7 +191,7 @@ test(
   { timeout: RUN_COUNT * RUN_TIMEOUT_MS },
   // The seed fixes the steps and faults but not their interleaving, so shrinking would be unreliable.
   () =>
-    fc.assert(fc.asyncProperty(scenarioArbitrary, runScenario), {
+    fastCheck.assert(fastCheck.asyncProperty(scenarioArbitrary, runScenario), {
       seed: SEED,
       numRuns: RUN_COUNT,
       unbiased: true,

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sendTestMessage } from '@potluck/server/testing/test-chat';
 import { addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
+import { createTestItem } from '@potluck/server/testing/test-items';
+import { registerTestDevice } from '@potluck/server/testing/test-notifications';
 import { createTestServer } from '@potluck/server/testing/test-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { TestDevice, waitUntilPassing } from './test-device';
@@ -12,11 +14,7 @@ async function createFixture(deviceOptions = {}) {
   const testEvent = await createTestEvent(server);
   const { eventId, host } = testEvent;
   const guest = await addTestGuest(server, testEvent);
-  const itemId = randomUUID();
-  await host.callApi('createItem', {
-    eventId,
-    body: { id: itemId, name: 'Pie', category: 'food', quantityNeeded: 3 },
-  });
+  const itemId = await createTestItem(host, testEvent, { name: 'Pie' });
   const device = await new TestDevice(server, guest, eventId, deviceOptions).start();
   await waitUntilPassing(() => expect(device.getStoredText()).toContain('messageHistory'));
   return { eventId, host, guest, itemId, device };
@@ -58,9 +56,8 @@ test('three queued messages survive a restart and 48 hours offline, and arrive i
 test('a retry after a lost response leaves one message and one push', async () => {
   const fixture = await createFixture();
   const { device, host } = fixture;
-  const pushToken = `ExponentPushToken[${randomUUID()}]`;
   await server.runPendingJobs();
-  await host.callApi('registerPushDevice', { body: { token: pushToken, platform: 'ios' } });
+  const pushToken = await registerTestDevice(host);
 
   injectWriteFaults(device, ['dropResponse']);
   await device.sendMessage('Hello');

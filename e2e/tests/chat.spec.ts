@@ -1,11 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import { sendTestMessage } from '@potluck/server/testing/test-chat';
 import { addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
-
-function postMessage(author, { eventId }, body) {
-  return author.callApi('sendMessage', { eventId, body: { id: randomUUID(), body } });
-}
 
 test('two people chat, the host deletes a message, and declining ends access', async ({
   server,
@@ -24,7 +20,7 @@ test('two people chat, the host deletes a message, and declining ends access', a
   await composer.pressSequentially('<3');
   await composer.press('Enter');
   await expect(composer).toHaveValue('');
-  await postMessage(guest, testEvent, 'Recipe: https://example.com/pie or javascript:alert(1)');
+  await sendTestMessage(guest, testEvent, 'Recipe: https://example.com/pie or javascript:alert(1)');
 
   const chatTab = hostPage.getByRole('tab', { name: /Chat/ });
   await expect(chatTab).toContainText('2');
@@ -59,7 +55,7 @@ test('a long chat opens at its end and loads older pages without moving', async 
 }) => {
   const testEvent = await createTestEvent(server);
   for (let sequenceNumber = 1; sequenceNumber <= 120; sequenceNumber += 1) {
-    await postMessage(testEvent.host, testEvent, `Message ${sequenceNumber}.`);
+    await sendTestMessage(testEvent.host, testEvent, `Message ${sequenceNumber}.`);
   }
   const page = await openPage(
     await addTestGuest(server, testEvent),

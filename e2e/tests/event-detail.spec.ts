@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { addLinkGuest, addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
+import { createTestItem } from '@potluck/server/testing/test-items';
+import { registerTestDevice } from '@potluck/server/testing/test-notifications';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 
@@ -19,12 +20,8 @@ test('acceptance check 12: cancelling notifies the participants and disables RSV
   const { eventId, host } = testEvent;
   const guest = await addTestGuest(server, testEvent);
   const linkGuest = await addLinkGuest(server, testEvent);
-  const pushToken = `ExponentPushToken[${randomUUID()}]`;
-  await guest.callApi('registerPushDevice', { body: { token: pushToken, platform: 'ios' } });
-  await host.callApi('createItem', {
-    eventId,
-    body: { id: randomUUID(), name: 'Pies', category: 'food', quantityNeeded: 2 },
-  });
+  const pushToken = await registerTestDevice(guest);
+  await createTestItem(host, { eventId }, { quantityNeeded: 2 });
 
   const guestPage = await openPage(guest, `/events/${eventId}/items`);
   const claimButton = guestPage.getByRole('button', { name: "I'll bring" });

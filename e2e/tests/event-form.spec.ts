@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import {
   addLinkGuest,
   addTestGuest,
   createTestEvent,
   signInUser,
 } from '@potluck/server/testing/test-data';
+import { claimNewItem } from '@potluck/server/testing/test-items';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { clickButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
@@ -192,14 +192,7 @@ test('"Host again" copies the details, the list and the chosen guests', async ({
   const { eventId, host } = testEvent;
   const guest = await addTestGuest(server, testEvent);
   await addLinkGuest(server, testEvent);
-  const body = {
-    id: randomUUID(),
-    name: 'Pies',
-    category: 'food',
-    quantityNeeded: 2,
-    claimQuantity: 2,
-  };
-  await guest.callApi('createItem', { eventId, body });
+  await claimNewItem(guest, eventId, 'Pies', 2);
 
   const page = await openPage(host, `/events/${eventId}`);
   await clickButton(page, 'Event options');

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import {
   addLinkGuest,
   addTestGuest,
   createTestEvent,
   generatePhone,
 } from '@potluck/server/testing/test-data';
-import { buildItemInput } from '@potluck/server/testing/test-items';
+import { createTestItem } from '@potluck/server/testing/test-items';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { clickButtons } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
@@ -21,16 +20,11 @@ test('acceptance check 8: the claims of a guest who declines disappear from Item
   const testEvent = await createTestEvent(server);
   const { eventId, host } = testEvent;
   const guest = await addTestGuest(server, testEvent);
-  await guest.callApi('createItem', {
-    eventId,
-    body: {
-      id: randomUUID(),
-      name: 'Roast turkey',
-      category: 'food',
-      quantityNeeded: 1,
-      claimQuantity: 1,
-    },
-  });
+  await createTestItem(
+    guest,
+    { eventId },
+    { name: 'Roast turkey', quantityNeeded: 1, claimQuantity: 1 },
+  );
   const hostPage = await openPage(host, `/events/${eventId}/items`);
   await expect(hostPage.getByText('Noor is bringing it')).toBeVisible();
 
@@ -139,7 +133,7 @@ test('a host on a laptop enters a paper sheet from the keyboard, and merges a du
   const memberNames = Array.from({ length: 40 }, (_value, index) => `Member ${index + 10}`);
   const invitees = [...memberNames, 'Harold Whitfield'].map((contactName) => ({ contactName }));
   await host.callApi('createInvitations', { eventId, body: { invitees } });
-  await host.callApi('createItem', { eventId, body: buildItemInput() });
+  await createTestItem(host, { eventId });
   const { url: groupLinkUrl } = await host.callApi('enableGroupLink', { eventId });
   for (const displayName of ['whitfield, harold', 'Member 49', 'Harry']) {
     await fetch(groupLinkUrl, {

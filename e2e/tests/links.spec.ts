@@ -5,7 +5,7 @@ import {
   signInUser,
 } from '@potluck/server/testing/test-data';
 import { createTestImage } from '@potluck/server/testing/test-images';
-import { buildItemInput } from '@potluck/server/testing/test-items';
+import { createTestItem } from '@potluck/server/testing/test-items';
 import { listGuests } from '@potluck/server/testing/test-participants';
 import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
@@ -25,7 +25,7 @@ test('a guest answers in one tap, claims and adds items with JavaScript off', as
     locationText: 'The old village hall, '.repeat(9),
     description: 'Bring a dish to share.\n'.repeat(40),
   });
-  await testEvent.host.callApi('createItem', { ...testEvent, body: buildItemInput() });
+  await createTestItem(testEvent.host, testEvent);
   const linkUrl = await waitForSmsLink(server, (await addLinkGuest(server, testEvent)).phone);
   const page = await openPage(null, linkUrl, { javaScriptEnabled: false });
 
@@ -85,7 +85,7 @@ test('a link guest chats and uploads without sign-in, until the link is revoked'
 
   await host.callApi('revokePersonalLinks', { ...testEvent, participantId: guest.participantId });
   await expect(page.getByText('This link no longer works')).toBeVisible();
-  await page.goto(`/i/${guest.smsLinkToken}`);
+  expect((await page.goto(`/i/${guest.smsLinkToken}`)).status()).toBe(404);
 });
 
 test('two guests who share a browser each act as themselves, and in no other event', async ({
@@ -111,7 +111,7 @@ test('a visitor joins from the group link, signs in and is counted once', async 
   openPage,
 }) => {
   const testEvent = await createTestEvent(server);
-  await testEvent.host.callApi('createItem', { ...testEvent, body: buildItemInput() });
+  await createTestItem(testEvent.host, testEvent);
   const phone = generatePhone();
   await addLinkGuest(server, testEvent, { displayName: 'Samuel', phone });
   const hostPage = await openPage(testEvent.host, `/events/${testEvent.eventId}`, {

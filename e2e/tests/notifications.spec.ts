@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { NOTIFICATION_PAGE_SIZE } from '@potluck/contract/notifications';
+import { sendTestMessage } from '@potluck/server/testing/test-chat';
 import { addLinkGuest, addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
 import { claimNewItem } from '@potluck/server/testing/test-items';
 import { listNotifications } from '@potluck/server/testing/test-notifications';
@@ -92,10 +92,7 @@ test('Activity updates live, loads older rows, opens the right tab and clears it
     .toBe(true);
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await firstGuest.callApi('sendMessage', {
-    eventId,
-    body: { id: randomUUID(), body: 'Is there oven space?' },
-  });
+  await sendTestMessage(firstGuest, { eventId }, 'Is there oven space?');
   await expect.poll(() => listNotifications(host, 'chat-message')).toHaveLength(1);
   await page.getByRole('button', { name: 'Activity', exact: true }).click();
   await page.getByRole('button', { name: 'Mei wrote in the chat' }).click();

@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { sendTestMessage } from '@potluck/server/testing/test-chat';
 import { addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
+import { createTestItem } from '@potluck/server/testing/test-items';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 
@@ -7,11 +8,8 @@ async function createFixture(server) {
   const testEvent = await createTestEvent(server);
   const { eventId, host } = testEvent;
   const guest = await addTestGuest(server, testEvent);
-  await host.callApi('createItem', {
-    eventId,
-    body: { id: randomUUID(), name: 'Pies', category: 'food', quantityNeeded: 3 },
-  });
-  await host.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: 'Welcome!' } });
+  await createTestItem(host, { eventId });
+  await sendTestMessage(host, { eventId }, 'Welcome!');
   return { eventId, host, guest };
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sendTestMessage } from '@potluck/server/testing/test-chat';
 import { addTestGuest, createTestEvent, signInUser } from '@potluck/server/testing/test-data';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { clickButton } from '../support/buttons';
@@ -85,7 +86,7 @@ test('a host hands one event over and deletes the account with its content', asy
   const guest = await addTestGuest(server, testEvent, { displayName: 'Noor' });
   const secondEvent = await createTestEvent(server, { host, name: 'Pie Swap' });
   await addTestGuest(server, secondEvent, { user: guest, rsvp: 'pending' });
-  await host.callApi('sendMessage', { eventId, body: { id: randomUUID(), body: 'Welcome' } });
+  await sendTestMessage(host, { eventId }, 'Welcome');
   const page = await openPage(host, '/settings');
 
   await clickButton(page, 'Delete account');

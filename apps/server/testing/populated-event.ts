@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import { sendTestMessage } from './test-chat';
 import {
   addLinkGuest,
+  addTestCohost,
   addTestGuest,
   createLinkClient,
   createTestEvent,
@@ -8,6 +9,8 @@ import {
   signInUser,
 } from './test-data';
 import { createTestImage, createUploadForm, uploadTestPhoto } from './test-images';
+import { createTestItem } from './test-items';
+import { enableTestGroupLink } from './test-links';
 
 async function createCallers(server, testEvent) {
   const { host, eventId } = testEvent;
@@ -19,7 +22,7 @@ async function createCallers(server, testEvent) {
     declined: await addTestGuest(server, testEvent, { rsvp: 'declined' }),
     pending: await addTestGuest(server, testEvent, { rsvp: 'pending' }),
     going,
-    cohost: await addTestGuest(server, testEvent),
+    cohost: await addTestCohost(server, testEvent),
     host,
     link: await addLinkGuest(server, testEvent),
     otherEventLink: await addLinkGuest(server, await createTestEvent(server)),
@@ -29,11 +32,6 @@ async function createCallers(server, testEvent) {
   await host.callApi('removeParticipants', {
     eventId,
     body: { participantIds: [removed.participantId, removedLink.participantId] },
-  });
-  await host.callApi('setParticipantRole', {
-    eventId,
-    participantId: cohost.participantId,
-    body: { role: 'cohost' },
   });
   return { ...callers, cohostLink: await createLinkClient(server, cohost.participantId) };
 }
@@ -47,21 +45,18 @@ export async function createPopulatedEvent(server) {
   const { host, eventId } = testEvent;
   const callers = await createCallers(server, testEvent);
   const owner = await addTestGuest(server, testEvent, { displayName: 'Sam' });
-  const [itemId, messageId, signInPhone] = [randomUUID(), randomUUID(), generatePhone()];
+  const signInPhone = generatePhone();
   const image = await createTestImage();
 
   await owner.callApi('setRsvp', {
     eventId,
     body: { rsvp: 'going', dietaryNote: 'private dietary note' },
   });
-  await owner.callApi('createItem', {
-    eventId,
-    body: { id: itemId, name: 'Pies', category: 'food', quantityNeeded: 3 },
-  });
-  await owner.callApi('sendMessage', { eventId, body: { id: messageId, body: 'Hello' } });
+  const itemId = await createTestItem(owner, testEvent);
+  const { id: messageId } = await sendTestMessage(owner, testEvent);
   await server.anonymous.callApi('requestCode', { body: { phone: signInPhone } });
   const { profile } = await owner.callApi('uploadAvatar', { body: createUploadForm(image) });
-  const groupLinkToken = (await host.callApi('enableGroupLink', testEvent)).url.split('/').at(-1);
+  const groupLinkToken = await enableTestGroupLink(testEvent);
   const { invitationResults } = await host.callApi('createInvitations', {
     eventId,
     body: { invitees: [{ displayName: 'June' }] },

@@ -70,6 +70,16 @@ export async function addTestGuest(
   return applyRsvp({ ...guestUser, participantId }, testEvent.eventId, rsvp);
 }
 
+export async function addTestCohost(server, testEvent, options) {
+  const cohost = await addTestGuest(server, testEvent, options);
+  await testEvent.host.callApi('setParticipantRole', {
+    eventId: testEvent.eventId,
+    participantId: cohost.participantId,
+    body: { role: 'cohost' },
+  });
+  return cohost;
+}
+
 /** Returns a client that acts through the SMS link of an existing participant. */
 export async function createLinkClient(server, participantId) {
   const tokens = await server.database

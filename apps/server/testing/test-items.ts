@@ -5,27 +5,32 @@ export function buildItemInput(fields = {}) {
   return { id: randomUUID(), name: 'Pies', category: 'food', quantityNeeded: 3, ...fields };
 }
 
+/** Returns the id of the new item. */
+export async function createTestItem(client, { eventId }, fields = {}) {
+  const body = buildItemInput(fields);
+  await client.callApi('createItem', { eventId, body });
+  return body.id;
+}
+
 /** Creates an event with one guest who is going and one item that the host added. */
 export async function createItemScenario(server, itemFields = {}) {
   const testEvent = await createTestEvent(server);
   const { eventId, host } = testEvent;
-  const item = buildItemInput(itemFields);
-  await host.callApi('createItem', { eventId, body: item });
+  const itemId = await createTestItem(host, testEvent, itemFields);
   return {
     ...testEvent,
-    itemId: item.id,
+    itemId,
     guest: await addTestGuest(server, testEvent),
     listItems: async () => (await host.callApi('getEvent', { eventId })).items,
     setClaim: (client, body, participantId = 'me') =>
-      client.sendRequest('setItemClaim', { eventId, itemId: item.id, participantId, body }),
+      client.sendRequest('setItemClaim', { eventId, itemId, participantId, body }),
   };
 }
 
-export async function claimNewItem(guest, eventId, name, quantity = 1) {
-  const itemId = randomUUID();
-  await guest.callApi('createItem', {
-    eventId,
-    body: { id: itemId, name, category: 'food', quantityNeeded: quantity },
-  });
-  await guest.callApi('setItemClaim', { eventId, itemId, body: { quantity } });
+export function claimNewItem(guest, eventId, name, quantity = 1) {
+  return createTestItem(
+    guest,
+    { eventId },
+    { name, quantityNeeded: quantity, claimQuantity: quantity },
+  );
 }

@@ -22,7 +22,7 @@ function buildRequestFields({
   };
   const item = { id: randomUUID(), name: 'Cider', category: 'drink', quantityNeeded: 2 };
   const pushDevice = { token: 'ExponentPushToken[valid-request]', platform: 'ios' };
-  const heldLinks = { tokens: [nameOnlyGuest.sharedLinkToken] };
+  const linkTokensBody = { tokens: [nameOnlyGuest.sharedLinkToken] };
   return {
     requestCode: { body: { phone } },
     verifyCode: { body: { phone: signInPhone, code: signInCode } },
@@ -53,9 +53,9 @@ function buildRequestFields({
     mergeGuests: { participantId, body: { duplicateParticipantId: nameOnlyGuest.participantId } },
     getSharedLink: { participantId },
     revokePersonalLinks: { participantId },
-    listLinkableParticipants: { body: heldLinks },
+    listLinkableParticipants: { body: linkTokensBody },
     linkParticipantToAccount: {
-      body: { ...heldLinks, participantId: nameOnlyGuest.participantId },
+      body: { ...linkTokensBody, participantId: nameOnlyGuest.participantId },
     },
     transferLinkWrites: {
       body: { participantId: callers.host.participantId, idempotencyKeys: [randomUUID()] },

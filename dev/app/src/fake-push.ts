@@ -6,9 +6,6 @@ const TOKEN_KEY = 'fake-push-token';
 
 /** Grants the permission on request. As on a phone, the token outlives restarts and accounts. */
 export class FakePush implements PushAdapter {
-  private onOpen: ((data: unknown) => void) | undefined;
-  private launchData: unknown;
-
   constructor(private readonly storage: StorageAdapter) {}
 
   async getPermission(): Promise<PushPermission> {
@@ -29,21 +26,9 @@ export class FakePush implements PushAdapter {
     return { token, platform: 'ios' as const };
   }
 
-  subscribeToOpenedPushes(onOpen: (data: unknown) => void): () => void {
-    const { launchData } = this;
-    this.onOpen = onOpen;
-    this.launchData = undefined;
-    if (launchData) onOpen(launchData);
-    return () => {
-      this.onOpen = undefined;
-    };
+  subscribeToOpenedPushes(): () => void {
+    return () => {};
   }
 
   async dismissPushes(): Promise<void> {}
-
-  /** Simulates a tap on a push. Without a subscriber, it is the push that starts the app. */
-  openPush(data: unknown): void {
-    if (this.onOpen) this.onOpen(data);
-    else this.launchData = data;
-  }
 }

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { createSession } from '@potluck/server/features/auth/sessions';
+import { sendTestMessage } from '@potluck/server/testing/test-chat';
 import {
   addLinkGuest,
   addTestGuest,
@@ -10,6 +10,7 @@ import {
 } from '@potluck/server/testing/test-data';
 import { uploadTestPhoto } from '@potluck/server/testing/test-images';
 import { buildItemInput } from '@potluck/server/testing/test-items';
+import { enableTestGroupLink } from '@potluck/server/testing/test-links';
 
 /** No page has this element, unless user text was parsed as HTML. */
 export const INJECTED_TAG_NAME = 'kbd';
@@ -54,10 +55,7 @@ async function addGuestContent(guest, eventId) {
     itemId: item.id,
     body: { quantity: 1, dishName: buildUserText('dishName') },
   });
-  await guest.callApi('sendMessage', {
-    eventId,
-    body: { id: randomUUID(), body: buildUserText('messageBody') },
-  });
+  await sendTestMessage(guest, { eventId }, buildUserText('messageBody'));
   await uploadTestPhoto(guest, eventId);
 }
 
@@ -78,7 +76,6 @@ export async function createSweepScenario(server) {
   await createEvent(server, host);
   await server.setClockOffset(0);
 
-  const { url: groupLinkUrl } = await host.callApi('enableGroupLink', { eventId });
   return {
     users: {
       host,
@@ -87,6 +84,6 @@ export async function createSweepScenario(server) {
     },
     eventId,
     personalLinkToken: linkGuest.smsLinkToken,
-    groupLinkToken: groupLinkUrl.split('/').at(-1),
+    groupLinkToken: await enableTestGroupLink(testEvent),
   };
 }

@@ -67,7 +67,7 @@ export const joinWithNameSchema = joinWithAccountSchema.shape({
 export type JoinWithNameInput = InferType<typeof joinWithNameSchema>;
 
 /** A phone sends the personal links that it holds. A browser's are in its cookies. */
-const heldLinksSchema = object({
+const linkTokensSchema = object({
   tokens: createListSchema(linkTokenSchema.required(), MAX_LINK_TOKENS_PER_REQUEST),
 });
 
@@ -104,14 +104,14 @@ export const linkEndpoints = {
     method: 'POST',
     path: '/personal-links/linkable-participants',
     access: 'session',
-    bodySchema: heldLinksSchema,
+    bodySchema: linkTokensSchema,
     response: declareJsonResponse<{ participants: LinkableParticipant[] }>(),
   },
   linkParticipantToAccount: {
     method: 'POST',
     path: '/personal-links/account-links',
     access: 'session',
-    bodySchema: heldLinksSchema.shape({ participantId: idSchema.required() }),
+    bodySchema: linkTokensSchema.shape({ participantId: idSchema.required() }),
     response: declareJsonResponse<Versioned & { eventId: string }>(),
   },
   /** Succeeds only if the participant is the caller, who may then send the link's unsent writes. */

@@ -1,8 +1,5 @@
 import fastCheck from 'fast-check';
 import { expect, test } from 'vitest';
-import { suggestCoverTheme } from './cover-theme';
-import { buildDirectionsUrl, buildGoogleCalendarUrl } from './event-links';
-import { suggestRepeatStart, suggestStart } from './event-start-suggestion';
 import { convertToInstant, convertToLocalDateTime, isValidTimeZone } from './event-time';
 import {
   formatDayLabel,
@@ -97,61 +94,3 @@ test.each([
   expect(formatRelativeTime(instant, now, NEW_YORK)).toBe(expectedRelativeTime);
   expect(formatDayLabel(instant, now, NEW_YORK)).toBe(expectedDayLabel);
 });
-
-test('calendar and directions URLs keep user text inside its parameter', () => {
-  const event = {
-    ...THANKSGIVING,
-    name: 'Mac & cheese #1',
-    description: `<b>${'🥧'.repeat(1997)}`,
-    locationText: '1 Main St&x=1',
-  };
-  const calendarUrl = buildGoogleCalendarUrl(event);
-  expect(Object.fromEntries(new URL(calendarUrl).searchParams)).toMatchObject({
-    text: event.name,
-    location: event.locationText,
-    dates: '20271125T210000Z/20271126T000000Z',
-    details: expect.stringMatching(/^&lt;b>🥧/u),
-  });
-  expect(calendarUrl.length).toBeLessThan(8000);
-  const directionsUrl = new URL(buildDirectionsUrl(event.locationText));
-  expect(directionsUrl.searchParams.get('destination')).toBe(event.locationText);
-});
-
-test.each([
-  ['Friendsgiving', 'harvest'],
-  ['Saturday Supper', 'citrus'],
-  ['Pie Swap', 'gingham'],
-  ['Rooftop New Year', 'stringLights'],
-  ['Mei’s BIRTHDAY dinner', 'birthday'],
-  ['Memorial Day cookout', 'barbecue'],
-  ['Memorial lunch for June', 'plain'],
-  ['Team meeting', 'plain'],
-])('the name "%s" preselects the cover %s', (eventName, expectedTheme) => {
-  expect(suggestCoverTheme(eventName)).toBe(expectedTheme);
-});
-
-test.each([
-  ['Friendsgiving', '2027-06-01T12:00', '2027-06-05T18:00'],
-  ['Friendsgiving', '2027-06-05T12:00', '2027-06-12T18:00'],
-  ['Sunday Brunch', '2027-06-01T12:00', '2027-06-06T11:00'],
-  ['Drinks tonight', '2027-06-01T12:00', '2027-06-01T19:00'],
-])('"%s", created at %s, is proposed for %s', (eventName, localNow, expectedStart) => {
-  expect(suggestStart(eventName, localNow)).toBe(expectedStart);
-});
-
-test('a repeated event keeps its weekday and time, after both today and the original', () => {
-  expect(suggestRepeatStart('2027-05-06T18:30', '2027-06-01T12:00')).toBe('2027-06-03T18:30');
-  expect(suggestRepeatStart('2027-07-01T18:30', '2027-06-01T12:00')).toBe('2027-07-08T18:30');
-});
-
-test.each([
-  ['2027-01-09T18:00', '2027-01-10T12:00', '2027-02-13T18:00'],
-  ['2027-01-09T18:00', '2027-02-20T12:00', '2027-03-13T18:00'],
-  ['2027-01-23T18:00', '2027-01-01T12:00', '2027-02-27T18:00'],
-  ['2027-01-30T18:00', '2027-01-01T12:00', '2027-02-27T18:00'],
-])(
-  'a monthly event of %s, repeated on %s, starts at %s',
-  (previousStart, localNow, expectedStart) => {
-    expect(suggestRepeatStart(previousStart, localNow, 'Monthly hall potluck')).toBe(expectedStart);
-  },
-);

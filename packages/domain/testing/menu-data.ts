@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { ALLERGEN_DECLARATION_VALUES, ALLERGENS, DIETARY_NEEDS, DIETS } from '../src/dietary-needs';
 import { COURSES, ITEM_CATEGORIES } from '../src/item';
 
@@ -36,47 +36,50 @@ export function createItem({ claims = [], quantityNeeded = 1, ...fields } = {}) 
 }
 
 const PARTICIPANT_IDS = ['first', 'second', 'third', 'fourth'];
-const servingCountArbitrary = fc.option(fc.integer({ min: 1, max: 20 }));
+const servingCountArbitrary = fastCheck.option(fastCheck.integer({ min: 1, max: 20 }));
 
 function createParticipantArbitrary(id) {
-  return fc.record({
-    id: fc.constant(id),
-    rsvp: fc.constantFrom('going', 'going', 'maybe', 'pending', 'declined'),
-    adultCount: fc.integer({ min: 1, max: 10 }),
-    childCount: fc.nat(10),
+  return fastCheck.record({
+    id: fastCheck.constant(id),
+    rsvp: fastCheck.constantFrom('going', 'going', 'maybe', 'pending', 'declined'),
+    adultCount: fastCheck.integer({ min: 1, max: 10 }),
+    childCount: fastCheck.nat(10),
   });
 }
 
-const claimArbitrary = fc
+const claimArbitrary = fastCheck
   .record({
-    participantId: fc.constantFrom(...PARTICIPANT_IDS),
-    quantity: fc.integer({ min: 1, max: 2 }),
+    participantId: fastCheck.constantFrom(...PARTICIPANT_IDS),
+    quantity: fastCheck.integer({ min: 1, max: 2 }),
     servingCountPerUnit: servingCountArbitrary,
-    suitableDiets: fc.subarray([...DIETS]),
-    allergenDeclarations: fc.dictionary(
-      fc.constantFrom(...ALLERGENS),
-      fc.constantFrom(...ALLERGEN_DECLARATION_VALUES),
+    suitableDiets: fastCheck.subarray([...DIETS]),
+    allergenDeclarations: fastCheck.dictionary(
+      fastCheck.constantFrom(...ALLERGENS),
+      fastCheck.constantFrom(...ALLERGEN_DECLARATION_VALUES),
     ),
   })
   .map(createClaim);
 
-const itemArbitrary = fc
+const itemArbitrary = fastCheck
   .record({
-    group: fc.constantFrom(
+    group: fastCheck.constantFrom(
       ...COURSES.map((course) => ({ course })),
       ...ITEM_CATEGORIES.map((category) => ({ category })),
     ),
-    quantityNeeded: fc.integer({ min: 1, max: 5 }),
+    quantityNeeded: fastCheck.integer({ min: 1, max: 5 }),
     servingCountPerUnit: servingCountArbitrary,
-    claims: fc.uniqueArray(claimArbitrary, {
+    claims: fastCheck.uniqueArray(claimArbitrary, {
       selector: (claim) => claim.participantId,
       maxLength: 3,
     }),
   })
   .map(({ group, ...fields }) => createItem({ ...group, ...fields }));
 
-export const menuArbitrary = fc.record({
-  participants: fc.tuple(...PARTICIPANT_IDS.map(createParticipantArbitrary)),
-  items: fc.array(itemArbitrary),
-  dietaryNeedTotals: fc.dictionary(fc.constantFrom(...DIETARY_NEEDS), fc.nat(3)),
+export const menuArbitrary = fastCheck.record({
+  participants: fastCheck.tuple(...PARTICIPANT_IDS.map(createParticipantArbitrary)),
+  items: fastCheck.array(itemArbitrary),
+  dietaryNeedTotals: fastCheck.dictionary(
+    fastCheck.constantFrom(...DIETARY_NEEDS),
+    fastCheck.nat(3),
+  ),
 });

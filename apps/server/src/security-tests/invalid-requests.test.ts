@@ -55,9 +55,11 @@ afterEach(async () => {
 
 test('every body field refuses wrong types, absence, unstorable text, extremes and nesting', async () => {
   for (const [endpointName, field] of BODY_FIELDS) {
-    for (const jsonText of listInvalidJsonTexts(field)) {
-      await expectRefusal(endpointName, replaceBodyField(endpointName, field.path, jsonText), 400);
-    }
+    await Promise.all(
+      listInvalidJsonTexts(field).map((jsonText) =>
+        expectRefusal(endpointName, replaceBodyField(endpointName, field.path, jsonText), 400),
+      ),
+    );
   }
 });
 

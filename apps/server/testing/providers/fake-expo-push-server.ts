@@ -21,8 +21,8 @@ export async function startFakeExpoPushServer() {
   const tokenByTicketId = new Map();
 
   function createTicket(message) {
-    const isTooBig = Buffer.byteLength(JSON.stringify(message)) > 4096;
-    const error = isTooBig ? 'MessageTooBig' : state.ticketErrorByToken.get(message.to);
+    const exceedsSizeLimit = Buffer.byteLength(JSON.stringify(message)) > 4096;
+    const error = exceedsSizeLimit ? 'MessageTooBig' : state.ticketErrorByToken.get(message.to);
     if (error) return createErrorReceipt(message.to, error);
     const id = randomUUID();
     tokenByTicketId.set(id, message.to);

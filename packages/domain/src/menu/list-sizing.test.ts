@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createClaim, createItem, menuArbitrary, PROPERTY_OPTIONS } from '../../testing/menu-data';
 import { MAX_ITEM_QUANTITY } from '../limits';
@@ -87,9 +87,9 @@ describe('suggestQuantities', () => {
   });
 
   test('only increases quantities, and suggests nothing more once applied', () => {
-    const property = fc.property(
+    const property = fastCheck.property(
       menuArbitrary,
-      fc.integer({ min: 1, max: 400 }),
+      fastCheck.integer({ min: 1, max: 400 }),
       ({ items }, personCount) => {
         const suggestions = suggestQuantities(items, personCount);
         const resizedItems = items.map((item) => {
@@ -106,6 +106,6 @@ describe('suggestQuantities', () => {
         expect(suggestQuantities(resizedItems, personCount)).toEqual([]);
       },
     );
-    fc.assert(property, PROPERTY_OPTIONS);
+    fastCheck.assert(property, PROPERTY_OPTIONS);
   });
 });

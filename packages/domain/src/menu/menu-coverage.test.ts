@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createClaim, createItem, menuArbitrary, PROPERTY_OPTIONS } from '../../testing/menu-data';
 import { formatCourseCoverage, formatNeedCoverage, formatUndeclaredMains } from './coverage-text';
@@ -139,7 +139,7 @@ describe('needs', () => {
 
 describe('properties', () => {
   function assertProperty(checkMenu) {
-    fc.assert(fc.property(menuArbitrary, checkMenu), PROPERTY_OPTIONS);
+    fastCheck.assert(fastCheck.property(menuArbitrary, checkMenu), PROPERTY_OPTIONS);
   }
 
   function computeVerdicts(menu) {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import {
   addLinkGuest,
@@ -6,6 +5,7 @@ import {
   createTestEvent,
   signInUser,
 } from '../../../testing/test-data';
+import { buildItemInput } from '../../../testing/test-items';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
 import { findSerializedSnapshot } from './event-snapshot';
@@ -14,10 +14,7 @@ import { getEventSnapshot } from './event-snapshot-cache';
 const server = await createTestServer();
 
 function createItem({ host, eventId }) {
-  return host.callApi('createItem', {
-    eventId,
-    body: { id: randomUUID(), name: 'Pies', category: 'food', quantityNeeded: 3, claimQuantity: 1 },
-  });
+  return host.callApi('createItem', { eventId, body: buildItemInput({ claimQuantity: 1 }) });
 }
 
 async function findParticipant(viewer, testEvent, { participantId }) {

@@ -3,10 +3,12 @@ import { expect, test } from 'vitest';
 import { sendTestMessage } from '../../../testing/test-chat';
 import {
   addLinkGuest,
+  addTestCohost,
   addTestGuest,
   createTestEvent,
   signInUser,
 } from '../../../testing/test-data';
+import { createTestItem } from '../../../testing/test-items';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
 
@@ -31,15 +33,7 @@ async function listNotificationTypes(user) {
 }
 
 function createClaimedItem(user, eventId, name) {
-  const body = {
-    id: randomUUID(),
-    name,
-    category: 'food',
-    course: 'dessert',
-    quantityNeeded: 3,
-    claimQuantity: 2,
-  };
-  return user.callApi('createItem', { eventId, body });
+  return createTestItem(user, { eventId }, { name, course: 'dessert', claimQuantity: 2 });
 }
 
 test('a new event stores its instant in UTC, a cover for its name and its host as going', async () => {
@@ -152,12 +146,7 @@ test('six hours after its start an event is past, for the host and the guests wh
 test('the list leaves out an invitation from a blocked host or co-host', async () => {
   const ownEvent = await createTestEvent(server);
   const cohostedEvent = await createTestEvent(server);
-  const cohost = await addTestGuest(server, cohostedEvent, { user: ownEvent.host });
-  await cohostedEvent.host.callApi('setParticipantRole', {
-    eventId: cohostedEvent.eventId,
-    participantId: cohost.participantId,
-    body: { role: 'cohost' },
-  });
+  const cohost = await addTestCohost(server, cohostedEvent, { user: ownEvent.host });
   const user = await signInUser(server);
   await server.database
     .insertInto('block')

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addLinkGuest, addTestGuest, createTestEvent } from '../../../testing/test-data';
+import { claimNewItem } from '../../../testing/test-items';
 import { createTestServer } from '../../../testing/test-server';
 
 const server = await createTestServer();
@@ -21,16 +21,7 @@ test('moving the start by a day keeps 5 RSVPs and 4 claims', async () => {
   const testEvent = await createTestEvent(server, { startsAt: '2027-06-05T20:00Z' });
   const { eventId, host } = testEvent;
   const guests = await addLinkGuests(testEvent, ['going', 'going', 'going', 'maybe', 'declined']);
-  for (const guest of guests.slice(0, 4)) {
-    const body = {
-      id: randomUUID(),
-      name: 'Pie',
-      category: 'food',
-      quantityNeeded: 1,
-      claimQuantity: 1,
-    };
-    await guest.callApi('createItem', { eventId, body });
-  }
+  for (const guest of guests.slice(0, 4)) await claimNewItem(guest, eventId, 'Pie');
   const initialDetail = await host.callApi('getEvent', { eventId });
   await host.callApi('updateEvent', { eventId, body: { startsAt: '2027-06-06T20:00Z' } });
 

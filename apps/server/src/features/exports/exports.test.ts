@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { addTestGuest } from '../../../testing/test-data';
-import { buildItemInput, createItemScenario } from '../../../testing/test-items';
+import { createItemScenario, createTestItem } from '../../../testing/test-items';
 import { createTestServer } from '../../../testing/test-server';
 import { serializeCsv } from './serialize-csv';
 
@@ -96,10 +96,11 @@ describe('printable pages', () => {
   test('dish cards show the cook, the declarations and the unknown allergens', async () => {
     const { eventId, host, readFile, setClaim } = await createReportScenario();
     await setClaim(host, { quantity: 1 });
-    await host.callApi('createItem', {
-      eventId,
-      body: buildItemInput({ name: 'Chairs', category: 'supplies', claimQuantity: 1 }),
-    });
+    await createTestItem(
+      host,
+      { eventId },
+      { name: 'Chairs', category: 'supplies', claimQuantity: 1 },
+    );
     const html = await readFile('getDishCards');
 
     expect(html.match(/<article/g)).toHaveLength(2);

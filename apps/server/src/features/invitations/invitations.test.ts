@@ -8,6 +8,7 @@ import {
   generatePhone,
   signInUser,
 } from '../../../testing/test-data';
+import { createTestItem } from '../../../testing/test-items';
 import { listParticipants } from '../../../testing/test-participants';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
@@ -137,16 +138,11 @@ describe('removal', () => {
     const testEvent = await createTestEvent(server);
     const { eventId, host } = testEvent;
     const guests = [await addTestGuest(server, testEvent), await addLinkGuest(server, testEvent)];
-    await guests[0].callApi('createItem', {
-      eventId,
-      body: {
-        id: randomUUID(),
-        name: 'Pie',
-        category: 'food',
-        quantityNeeded: 1,
-        claimQuantity: 1,
-      },
-    });
+    await createTestItem(
+      guests[0],
+      { eventId },
+      { name: 'Pie', quantityNeeded: 1, claimQuantity: 1 },
+    );
     const linkSocket = await openTestSocket(server, guests[1], `?eventId=${eventId}`);
 
     await host.callApi('removeParticipants', {
@@ -314,10 +310,8 @@ test('the numbers of invitees without an account are erased 180 days after the e
     return guests.flatMap(({ phone }) => phone ?? []).sort();
   }
   const expiry = dayjs('2027-06-02T06:00:00Z').add(180 * 24, 'hour');
-  expect(await listPhonesAt(expiry.subtract(1, 'second'))).toEqual([
-    accountGuest.phone,
-    linkGuest.phone,
-    removedGuest.phone,
-  ]);
+  expect(await listPhonesAt(expiry.subtract(1, 'second'))).toEqual(
+    [accountGuest.phone, linkGuest.phone, removedGuest.phone].sort(),
+  );
   expect(await listPhonesAt(expiry)).toEqual([accountGuest.phone]);
 });

@@ -143,13 +143,17 @@ describe('editing', () => {
 });
 
 test('ids of another event are refused and change nothing', async () => {
-  const own = await createItemScenario(server);
-  const foreign = await createItemScenario(server);
-  const initialItems = await foreign.listItems();
-  const params = { eventId: own.eventId, itemId: foreign.itemId };
-  const foreignItem = buildItemInput({ id: foreign.itemId, quantityNeeded: 9, claimQuantity: 1 });
+  const ownScenario = await createItemScenario(server);
+  const foreignScenario = await createItemScenario(server);
+  const initialItems = await foreignScenario.listItems();
+  const params = { eventId: ownScenario.eventId, itemId: foreignScenario.itemId };
+  const foreignItem = buildItemInput({
+    id: foreignScenario.itemId,
+    quantityNeeded: 9,
+    claimQuantity: 1,
+  });
 
-  expect(await own.host.getOutcome('createItem', { ...params, body: foreignItem })).toBe(
+  expect(await ownScenario.host.getOutcome('createItem', { ...params, body: foreignItem })).toBe(
     'ID_CONFLICT',
   );
   for (const [endpointName, body] of [
@@ -159,9 +163,13 @@ test('ids of another event are refused and change nothing', async () => {
     ['setItemClaim', { quantity: 1 }],
     ['setItemClaim', { quantity: 0 }],
   ]) {
-    expect(await own.host.getOutcome(endpointName, { ...params, body })).toBe('NOT_FOUND');
+    expect(await ownScenario.host.getOutcome(endpointName, { ...params, body })).toBe('NOT_FOUND');
   }
-  const response = await own.setClaim(own.host, { quantity: 1 }, foreign.guest.participantId);
+  const response = await ownScenario.setClaim(
+    ownScenario.host,
+    { quantity: 1 },
+    foreignScenario.guest.participantId,
+  );
   expect(response.body.code).toBe('NOT_FOUND');
-  expect(await foreign.listItems()).toEqual(initialItems);
+  expect(await foreignScenario.listItems()).toEqual(initialItems);
 });

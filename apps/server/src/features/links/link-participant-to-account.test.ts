@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { sendTestMessage } from '../../../testing/test-chat';
 import {
@@ -8,6 +7,7 @@ import {
   signInUser,
 } from '../../../testing/test-data';
 import { uploadTestPhoto } from '../../../testing/test-images';
+import { createTestItem } from '../../../testing/test-items';
 import { joinByName } from '../../../testing/test-links';
 import { listGuests } from '../../../testing/test-participants';
 import { createTestServer } from '../../../testing/test-server';
@@ -27,19 +27,15 @@ async function listLinkableNames(user, tokens) {
 
 /** Adds an item with a claim of 2 out of 5, a message and a photo. Returns the item's id. */
 async function addContributions(guest, { eventId }) {
-  const id = randomUUID();
-  await guest.callApi('createItem', {
-    eventId,
-    body: { id, name: 'Pies', category: 'food', quantityNeeded: 5 },
-  });
+  const itemId = await createTestItem(guest, { eventId }, { quantityNeeded: 5 });
   await guest.callApi('setItemClaim', {
     eventId,
-    itemId: id,
+    itemId,
     body: { quantity: 2, dishName: 'Pecan pie' },
   });
   await sendTestMessage(guest, { eventId }, 'Hello');
   await uploadTestPhoto(guest, eventId);
-  return id;
+  return itemId;
 }
 
 async function expectOwnContributions(user, testEvent, quantity) {

@@ -3,7 +3,7 @@ import { MAX_PARTICIPANTS_PER_EVENT } from '@potluck/domain/limits';
 import { expect, test } from 'vitest';
 import {
   addLinkGuest,
-  addTestGuest,
+  addTestCohost,
   createTestEvent,
   signInUser,
 } from '../../../testing/test-data';
@@ -53,12 +53,7 @@ test('a host sees only the shared link, and revoking ends both links and their s
 test("a co-host cannot obtain the host's link", async () => {
   const testEvent = await createTestEvent(server);
   const { host, eventId } = testEvent;
-  const cohost = await addTestGuest(server, testEvent);
-  await host.callApi('setParticipantRole', {
-    eventId,
-    participantId: cohost.participantId,
-    body: { role: 'cohost' },
-  });
+  const cohost = await addTestCohost(server, testEvent);
   expect(
     await cohost.getOutcome('getSharedLink', { eventId, participantId: host.participantId }),
   ).toBe('FORBIDDEN');

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { sendTestMessage } from '../../../testing/test-chat';
 import {
   addLinkGuest,
+  addTestCohost,
   addTestGuest,
   createTestEvent,
   generatePhone,
@@ -123,12 +124,7 @@ describe('RSVPs', () => {
     const testEvent = await createTestEvent(server);
     const { eventId, host } = testEvent;
     const guest = await addTestGuest(server, testEvent);
-    const cohost = await addTestGuest(server, testEvent, { displayName: 'Sam' });
-    await host.callApi('setParticipantRole', {
-      eventId,
-      participantId: cohost.participantId,
-      body: { role: 'cohost' },
-    });
+    const cohost = await addTestCohost(server, testEvent, { displayName: 'Sam' });
     await claimNewItem(guest, eventId, 'Pies', 2);
     const token = await registerTestDevice(cohost);
     await guest.callApi('setRsvp', { eventId, body: { rsvp: 'declined' } });

@@ -12,13 +12,14 @@ import {
   signInUser,
 } from '../../../testing/test-data';
 import { createTestImage, createUploadForm, uploadTestPhoto } from '../../../testing/test-images';
+import { createTestItem } from '../../../testing/test-items';
 import { enableTestGroupLink, joinByName } from '../../../testing/test-links';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
 
 const server = await createTestServer();
 
-/** Searches every column of every table, the job queue's schema included. */
+/** Searches every column of every table. */
 async function listTablesContaining(text) {
   const tableNames = [];
   for (const { schema, name } of await server.database.introspection.getTables()) {
@@ -58,24 +59,24 @@ test('a display name has 1 to 40 characters after trimming', async () => {
 });
 
 test('a new name appears only in the events in which the account has acted', async () => {
-  const [answeredEvent, pendingEvent] = [
+  const [respondedEvent, pendingEvent] = [
     await createTestEvent(server),
     await createTestEvent(server),
   ];
-  const user = await addTestGuest(server, answeredEvent, { displayName: 'Noor' });
+  const user = await addTestGuest(server, respondedEvent, { displayName: 'Noor' });
   await addTestGuest(server, pendingEvent, { user, rsvp: 'pending' });
-  expect(await listDisplayNames(answeredEvent)).toEqual(['Alex', 'Noor']);
+  expect(await listDisplayNames(respondedEvent)).toEqual(['Alex', 'Noor']);
 
-  const answeredSocket = await openTestSocket(server, answeredEvent.host);
+  const respondedSocket = await openTestSocket(server, respondedEvent.host);
   const pendingSocket = await openTestSocket(server, pendingEvent.host);
   const isProfileFrame = (frame) => frame.changedResourceTypes?.includes('photos');
 
   await user.callApi('updateProfile', { body: { displayName: 'Noor Haddad' } });
 
-  await answeredSocket.waitForFrame(isProfileFrame);
+  await respondedSocket.waitForFrame(isProfileFrame);
   await pendingSocket.flushFrames();
   expect(pendingSocket.frames.filter(isProfileFrame)).toEqual([]);
-  expect(await listDisplayNames(answeredEvent)).toEqual(['Alex', 'Noor Haddad']);
+  expect(await listDisplayNames(respondedEvent)).toEqual(['Alex', 'Noor Haddad']);
   expect(await listDisplayNames(pendingEvent)).toEqual(['Alex', 'Noor']);
 });
 
@@ -102,16 +103,12 @@ test('deletion erases the name and the number, and a new sign-up restores nothin
   const { eventId, host } = testEvent;
   const { participantId } = await addTestGuest(server, testEvent, { user });
   const linkClient = await createLinkClient(server, participantId);
-  const itemId = randomUUID();
   await user.callApi('setRsvp', {
     eventId,
     headers: { 'idempotency-key': randomUUID() },
     body: { rsvp: 'going', dietaryNeedCounts: { vegan: 1 }, dietaryNote: 'Zephyrine avoids kiwi' },
   });
-  await user.callApi('createItem', {
-    eventId,
-    body: { id: itemId, name: 'Pies', category: 'food', quantityNeeded: 2 },
-  });
+  const itemId = await createTestItem(user, testEvent, { quantityNeeded: 2 });
   await user.callApi('setItemClaim', { eventId, itemId, body: { quantity: 2 } });
   await addContent(user, eventId);
   await user.callApi('createReport', {

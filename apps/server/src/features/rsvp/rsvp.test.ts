@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { computeHeadcount } from '@potluck/domain/headcount';
 import { describe, expect, test } from 'vitest';
 import {
@@ -7,6 +6,7 @@ import {
   createLinkClient,
   createTestEvent,
 } from '../../../testing/test-data';
+import { createTestItem } from '../../../testing/test-items';
 import { createTestServer } from '../../../testing/test-server';
 
 const server = await createTestServer();
@@ -41,16 +41,11 @@ describe('setRsvp', () => {
 
   test('only a decline releases claims, and it tells the host which', async () => {
     const { eventId, host, guest, setRsvp, getDetail } = await createRsvpFixture();
-    await guest.callApi('createItem', {
-      eventId,
-      body: {
-        id: randomUUID(),
-        name: 'Stuffing',
-        category: 'food',
-        quantityNeeded: 1,
-        claimQuantity: 1,
-      },
-    });
+    await createTestItem(
+      guest,
+      { eventId },
+      { name: 'Stuffing', quantityNeeded: 1, claimQuantity: 1 },
+    );
     const claimCounts = [];
     for (const rsvp of ['going', 'maybe', 'declined', 'going']) {
       await setRsvp(guest, { rsvp });

@@ -34,42 +34,44 @@ test('simultaneous commands on ten events take as many statements as one command
 });
 
 test('a refused or repeated command changes nothing and does not affect the others of its batch', async () => {
-  const [refusing, repeating, busy] = await createTestEvents(3);
-  const declinedGuest = await addTestGuest(server, refusing, { rsvp: 'declined' });
-  await postMessage(repeating.host, repeating, { idempotencyKey: 'used' });
-  const initialVersions = await Promise.all([refusing, repeating].map(getEventVersion));
+  const [refusalEvent, replayEvent, contendedEvent] = await createTestEvents(3);
+  const declinedGuest = await addTestGuest(server, refusalEvent, { rsvp: 'declined' });
+  await postMessage(replayEvent.host, replayEvent, { idempotencyKey: 'used' });
+  const initialVersions = await Promise.all([refusalEvent, replayEvent].map(getEventVersion));
 
   expect(
     await Promise.all([
-      postMessage(declinedGuest, refusing),
-      postMessage(repeating.host, repeating, { idempotencyKey: 'used' }),
-      postMessage(busy.host, busy),
-      postMessage(declinedGuest, busy),
-      postMessage(busy.host, busy),
-      postMessage(busy.host, { eventId: randomUUID() }),
+      postMessage(declinedGuest, refusalEvent),
+      postMessage(replayEvent.host, replayEvent, { idempotencyKey: 'used' }),
+      postMessage(contendedEvent.host, contendedEvent),
+      postMessage(declinedGuest, contendedEvent),
+      postMessage(contendedEvent.host, contendedEvent),
+      postMessage(contendedEvent.host, { eventId: randomUUID() }),
     ]),
   ).toEqual(['PARTICIPANT_DECLINED', 1, 1, 'EVENT_NOT_FOUND', 2, 'EVENT_NOT_FOUND']);
-  expect(await Promise.all([refusing, repeating].map(getEventVersion))).toEqual(initialVersions);
+  expect(await Promise.all([refusalEvent, replayEvent].map(getEventVersion))).toEqual(
+    initialVersions,
+  );
 });
 
 test('a constraint violation fails only the command that caused it', async () => {
-  const [first, second, third] = await createTestEvents(3);
+  const [firstEvent, secondEvent, thirdEvent] = await createTestEvents(3);
   const id = randomUUID();
   const [firstResult, secondResult, thirdResult] = await Promise.all([
-    postMessage(first.host, first, { id }),
-    postMessage(second.host, second, { id }),
-    postMessage(third.host, third),
+    postMessage(firstEvent.host, firstEvent, { id }),
+    postMessage(secondEvent.host, secondEvent, { id }),
+    postMessage(thirdEvent.host, thirdEvent),
   ]);
   expect([firstResult, secondResult].filter((result) => result === 1)).toHaveLength(1);
   expect(thirdResult).toBe(1);
 });
 
 test('a locked event delays no other event of its batch', async () => {
-  const [locked, free] = await createTestEvents(2);
+  const [lockedEvent, unlockedEvent] = await createTestEvents(2);
   const { lockedResult } = await server.database.runInTransaction(async (transaction) => {
-    await sql`select from event where id = ${locked.eventId} for update`.execute(transaction);
-    const pendingResult = postMessage(locked.host, locked);
-    expect(await postMessage(free.host, free)).toBe(1);
+    await sql`select from event where id = ${lockedEvent.eventId} for update`.execute(transaction);
+    const pendingResult = postMessage(lockedEvent.host, lockedEvent);
+    expect(await postMessage(unlockedEvent.host, unlockedEvent)).toBe(1);
     return { lockedResult: pendingResult };
   });
   expect(await lockedResult).toBe(1);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fastCheck from 'fast-check';
 import { expect, test } from 'vitest';
 import { addLinkGuest, createTestEvent } from '../../../testing/test-data';
+import { createTestItem } from '../../../testing/test-items';
 import { submitForm } from '../../../testing/test-links';
 import { listGuests } from '../../../testing/test-participants';
 import { createTestServer } from '../../../testing/test-server';
@@ -12,10 +13,9 @@ const server = await createTestServer();
 async function createInvitation() {
   const testEvent = await createTestEvent(server);
   const guest = await addLinkGuest(server, testEvent, { rsvp: 'going' });
-  const itemId = randomUUID();
-  await testEvent.host.callApi('createItem', {
-    ...testEvent,
-    body: { id: itemId, name: 'Pies', category: 'food', course: 'dessert', quantityNeeded: 2 },
+  const itemId = await createTestItem(testEvent.host, testEvent, {
+    course: 'dessert',
+    quantityNeeded: 2,
   });
   const pagePath = `/i/${guest.smsLinkToken}`;
   return {

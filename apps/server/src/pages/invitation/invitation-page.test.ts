@@ -3,6 +3,7 @@ import { COVER_THEMES } from '@potluck/domain/cover-theme';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { addLinkGuest, createTestEvent } from '../../../testing/test-data';
+import { createTestItem } from '../../../testing/test-items';
 import { enableTestGroupLink } from '../../../testing/test-links';
 import { listGuests } from '../../../testing/test-participants';
 import { createTestServer, TEST_PUBLIC_URL } from '../../../testing/test-server';
@@ -21,10 +22,7 @@ function fetchPage({ smsLinkToken }, headers = {}) {
 }
 
 function createClaimedItem(guest, { eventId }, name) {
-  return guest.callApi('createItem', {
-    eventId,
-    body: { id: randomUUID(), name, category: 'food', quantityNeeded: 2, claimQuantity: 1 },
-  });
+  return createTestItem(guest, { eventId }, { name, quantityNeeded: 2, claimQuantity: 1 });
 }
 
 test('without food on the list, the form for dietary needs appears only on request', async () => {

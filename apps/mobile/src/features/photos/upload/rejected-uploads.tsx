@@ -1,8 +1,8 @@
 import { getErrorResponseMessage } from '@potluck/contract/error-wording';
+import { groupByKey } from '@potluck/domain/group-by-key';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { Banner } from '../../../ui/feedback/banner';
 import { formatFileNames } from './format-file-names';
-import type { PhotoUpload } from './photo-outbox';
 import { usePhotoOutbox } from './use-photo-outbox';
 
 const MISSING_FILE_MESSAGE = 'The app closed or ran out of space too soon. Please choose again.';
@@ -10,15 +10,12 @@ const MISSING_FILE_MESSAGE = 'The app closed or ran out of space too soon. Pleas
 /** One banner per cause, for `eventId` or every event. It names its files and stays until dismissed. */
 export function RejectedUploads({ eventId }: { eventId?: string }) {
   const { outbox, uploads } = usePhotoOutbox();
-  const uploadsByMessage = new Map<string, PhotoUpload[]>();
-  for (const upload of uploads) {
-    if ((eventId && upload.eventId !== eventId) || !upload.error) continue;
-    const message =
-      upload.error.code === 'NOT_FOUND'
-        ? MISSING_FILE_MESSAGE
-        : getErrorResponseMessage(upload.error);
-    uploadsByMessage.set(message, [...(uploadsByMessage.get(message) ?? []), upload]);
-  }
+  const rejections = uploads.flatMap(({ error, ...upload }) =>
+    error && (!eventId || upload.eventId === eventId) ? { ...upload, error } : [],
+  );
+  const uploadsByMessage = groupByKey(rejections, ({ error }) =>
+    error.code === 'NOT_FOUND' ? MISSING_FILE_MESSAGE : getErrorResponseMessage(error),
+  );
 
   return [...uploadsByMessage].map(([message, rejectedUploads]) => (
     <Banner

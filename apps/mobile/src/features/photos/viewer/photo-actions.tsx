@@ -28,7 +28,7 @@ function SavePhotoButton({ photo }: { photo: Photo }) {
     permissionTitle: 'Saving photos is off',
     failureMessage: "Couldn't save the photo. Please try again.",
   });
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: () =>
       images.saveImage({
         ...buildSource(photo.url),
@@ -42,9 +42,9 @@ function SavePhotoButton({ photo }: { photo: Photo }) {
     <IconButton
       icon={Download}
       label="Save photo"
-      isDisabled={saving.isPending}
+      isDisabled={saveMutation.isPending}
       onPress={
-        isOnline ? saving.mutate : () => showToast(NO_CONNECTION_MESSAGE, { tone: 'danger' })
+        isOnline ? saveMutation.mutate : () => showToast(NO_CONNECTION_MESSAGE, { tone: 'danger' })
       }
     />
   );

@@ -137,10 +137,10 @@ test('Activity shows neither a deleted message nor, after a decline, the chat', 
   expect(await listNotifications(guest, 'chat-message')).toEqual([]);
 });
 
-test('the mark of an event stays while a writer holds its lock, and the fan-out does not wait', async () => {
+test('the chat_burst row of an event stays while a writer holds its lock, and the fan-out does not wait', async () => {
   const testEvent = await createTestEvent(server);
   const guest = await addRecipient(testEvent);
-  const listMarks = () => server.database.selectFrom('chatBurst').selectAll().execute();
+  const listChatBursts = () => server.database.selectFrom('chatBurst').selectAll().execute();
   await sendMessage(testEvent, 'Committed');
 
   await runTransaction(server.context, async (scope) => {
@@ -148,7 +148,7 @@ test('the mark of an event stays while a writer holds its lock, and the fan-out 
     await server.runPendingJobs();
   });
   expect(guest.listPushBodies()).toEqual(['Alex: Committed']);
-  expect(await listMarks()).toEqual([{ eventId: testEvent.eventId, firstSequenceNumber: 2 }]);
+  expect(await listChatBursts()).toEqual([{ eventId: testEvent.eventId, firstSequenceNumber: 2 }]);
   await server.runPendingJobs();
-  expect(await listMarks()).toEqual([]);
+  expect(await listChatBursts()).toEqual([]);
 });

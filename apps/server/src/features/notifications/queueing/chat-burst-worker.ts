@@ -104,8 +104,8 @@ function fanOutBatch(context: ServerContext, eventIds: string[]): Promise<void> 
 export const chatBurstWorker: QueueWorker = {
   name: 'fan-out-chat-bursts',
   async processBatch(context) {
-    const marks = await context.database.selectFrom('chatBurst').select('eventId').execute();
-    const eventIds = marks.map(({ eventId }) => eventId);
+    const bursts = await context.database.selectFrom('chatBurst').select('eventId').execute();
+    const eventIds = bursts.map(({ eventId }) => eventId);
     while (eventIds.length > 0) await fanOutBatch(context, eventIds.splice(0, BATCH_SIZE));
     // A busy chat is marked again at once. Waiting for the next poll bounds its fan-out rate.
     return 0;
