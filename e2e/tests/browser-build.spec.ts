@@ -1,6 +1,8 @@
 import { signInUser } from '@potluck/server/testing/test-data';
 import { expect, test } from '../support/fixtures';
 
+const DEFERRED_CHUNK_PATTERN = /deferred-modules/;
+
 test('serves the app at every route, hashed files as immutable, and errors under /api', async ({
   request,
 }) => {
@@ -18,19 +20,18 @@ test('serves the app at every route, hashed files as immutable, and errors under
   }
 });
 
-test('preloads other screens, and recovers from a screen that cannot be loaded', async ({
+test('shows Events without the deferred chunk, and recovers when a screen needs it', async ({
   server,
   openPage,
 }) => {
   const page = await openPage(await signInUser(server), '/api/health');
-  await page.route(/memories-screen/, (route) => route.abort());
-  const preloadResponse = page.waitForResponse(/settings-screen/);
+  await page.route(DEFERRED_CHUNK_PATTERN, (route) => route.abort());
+  const failedPreload = page.waitForEvent('requestfailed', (request) =>
+    DEFERRED_CHUNK_PATTERN.test(request.url()),
+  );
   await page.goto('/');
-  await (await preloadResponse).finished();
-
-  await page.route(/settings-screen/, (route) => route.abort());
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await failedPreload;
+  await expect(page.getByText('No events yet')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Memories' }).click();
   await expect(page.getByText('Something went wrong')).toBeVisible();
@@ -38,6 +39,18 @@ test('preloads other screens, and recovers from a screen that cannot be loaded',
   await page.getByRole('button', { name: 'Try again' }).click();
   // The failure can precede the change of URL, and the reload then opens Events.
   await page.getByRole('tab', { name: 'Memories' }).click();
-  await page.getByRole('tab', { name: 'Memories' }).click();
   await expect(page.getByRole('heading', { name: 'Memories', exact: true })).toBeVisible();
+});
+
+test('sign-in keeps a number that was typed without the deferred chunk', async ({ openPage }) => {
+  const page = await openPage(null, '/api/health');
+  await page.route(DEFERRED_CHUNK_PATTERN, (route) => route.abort());
+  await page.goto('/');
+  await page.getByRole('textbox', { name: 'Phone number' }).fill('2025550187');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByText('No connection, try again')).toBeVisible();
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByText('We sent a code to +1 202 555 0187.')).toBeVisible();
 });

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '../features/app-shell/lazy-screens';
+export { SignInScreen as default } from '../features/auth/sign-in-screen';

@@ -1,1 +1,1 @@
-export { MainTabs as default } from '../../features/app-shell/lazy-screens';
+export { MainTabs as default } from '../../features/navigation/main-tabs';

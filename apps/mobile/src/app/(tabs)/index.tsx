@@ -1,1 +1,1 @@
-export { EventsScreen as default } from '../../features/app-shell/lazy-screens';
+export { EventsScreen as default } from '../../features/events/events-screen';

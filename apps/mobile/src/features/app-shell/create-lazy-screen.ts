@@ -1,48 +1,35 @@
+import { useIsFocused } from 'expo-router';
 import { createElement, useEffect, useState, type ComponentType } from 'react';
-import { Platform } from 'react-native';
-import { ObservableValue } from '../../sync/observable-value';
-import { useObservableValue } from '../session/use-observable-value';
+import { loadDeferredChunk, useDeferredChunk, type ModuleLoaders } from './deferred-chunk';
 import { LoadingIndicator } from './loading-screen';
 
-/** Leaves the network and the main thread to the screen that has just loaded. */
-const PRELOAD_DELAY_MS = 750;
-
-const preloadQueue = new Set<() => Promise<void>>();
-let preloadTimer: ReturnType<typeof setTimeout> | undefined;
-
-/** One chunk at a time keeps each task short. A failed chunk is requested again by its screen. */
-async function preloadScreens(): Promise<void> {
-  for (const loadScreen of preloadQueue) await loadScreen().catch(() => {});
-}
-
-/** A phone has every screen in its one bundle. */
-function schedulePreload(): void {
-  if (Platform.OS !== 'web') return;
-  clearTimeout(preloadTimer);
-  preloadTimer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+/** A screen in the background requests nothing, so that a failure cannot replace the open one. */
+function PendingScreen() {
+  const isFocused = useIsFocused();
+  const [loadError, setLoadError] = useState<unknown>();
+  useEffect(() => {
+    if (!isFocused) return;
+    let isCancelled = false;
+    loadDeferredChunk().catch((error: unknown) => {
+      if (!isCancelled) setLoadError(error);
+    });
+    return () => {
+      isCancelled = true;
+    };
+  }, [isFocused]);
+  if (loadError) throw loadError;
+  return createElement(LoadingIndicator);
 }
 
 /**
  * `React.lazy` suspends on its first render even when the module is loaded, and React then keeps
- * the fallback for at least 300 ms. This component renders a loaded module at once.
+ * the fallback for at least 300 ms. This component renders at once if the chunk has loaded.
  */
-export function createLazyScreen<ExportName extends string>(
-  importModule: () => Promise<Record<NoInfer<ExportName>, ComponentType>>,
-  exportName: ExportName,
+export function createLazyScreen(
+  loadScreen: (loaders: ModuleLoaders) => ComponentType,
 ): ComponentType {
-  const loadedScreen = new ObservableValue<ComponentType | null>(null);
-
-  async function loadScreen(): Promise<void> {
-    preloadQueue.delete(loadScreen);
-    loadedScreen.setValue((await importModule())[exportName]);
-  }
-  preloadQueue.add(loadScreen);
-
   return function LazyScreen() {
-    const screenComponent = useObservableValue(loadedScreen);
-    const [loadError, setLoadError] = useState<unknown>();
-    useEffect(() => void loadScreen().then(schedulePreload, setLoadError), []);
-    if (loadError) throw loadError;
-    return createElement(screenComponent ?? LoadingIndicator);
+    const loaders = useDeferredChunk();
+    return createElement(loaders ? loadScreen(loaders) : PendingScreen);
   };
 }

@@ -1,72 +1,42 @@
-// Each import is a chunk of the browser build. Chunks are preloaded in this order.
 import { createLazyScreen } from './create-lazy-screen';
 
-export const MainTabs = createLazyScreen(() => import('../navigation/main-tabs'), 'MainTabs');
-export const EventsScreen = createLazyScreen(
-  () => import('../events/events-screen'),
-  'EventsScreen',
-);
 export const EventTabsLayout = createLazyScreen(
-  () => import('../event-detail/event-tabs-layout'),
-  'EventTabsLayout',
+  (loaders) => loaders.eventTabsLayout().EventTabsLayout,
 );
-export const GuestsScreen = createLazyScreen(
-  () => import('../guests/guests-screen'),
-  'GuestsScreen',
-);
-export const ItemsScreen = createLazyScreen(() => import('../items/items-screen'), 'ItemsScreen');
-export const ChatScreen = createLazyScreen(() => import('../chat/chat-screen'), 'ChatScreen');
-export const PhotosScreen = createLazyScreen(
-  () => import('../photos/photos-screen'),
-  'PhotosScreen',
-);
+export const GuestsScreen = createLazyScreen((loaders) => loaders.guestsScreen().GuestsScreen);
+export const ItemsScreen = createLazyScreen((loaders) => loaders.itemsScreen().ItemsScreen);
+export const ChatScreen = createLazyScreen((loaders) => loaders.chatScreen().ChatScreen);
+export const PhotosScreen = createLazyScreen((loaders) => loaders.photosScreen().PhotosScreen);
 export const MemoriesScreen = createLazyScreen(
-  () => import('../memories/memories-screen'),
-  'MemoriesScreen',
+  (loaders) => loaders.memoriesScreen().MemoriesScreen,
 );
 export const SettingsScreen = createLazyScreen(
-  () => import('../settings/settings-screen'),
-  'SettingsScreen',
-);
-export const SignInScreen = createLazyScreen(
-  () => import('../auth/sign-in-screen'),
-  'SignInScreen',
+  (loaders) => loaders.settingsScreen().SettingsScreen,
 );
 export const CreateEventScreen = createLazyScreen(
-  () => import('../event-form/event-form-screens'),
-  'CreateEventScreen',
+  (loaders) => loaders.eventFormScreens().CreateEventScreen,
 );
 export const EditEventScreen = createLazyScreen(
-  () => import('../event-form/event-form-screens'),
-  'EditEventScreen',
+  (loaders) => loaders.eventFormScreens().EditEventScreen,
 );
 export const CopyEventScreen = createLazyScreen(
-  () => import('../event-form/event-form-screens'),
-  'CopyEventScreen',
+  (loaders) => loaders.eventFormScreens().CopyEventScreen,
 );
-export const InviteScreen = createLazyScreen(
-  () => import('../invite/invite-screen'),
-  'InviteScreen',
-);
-export const JoinScreen = createLazyScreen(() => import('../links/join-screen'), 'JoinScreen');
+export const InviteScreen = createLazyScreen((loaders) => loaders.inviteScreen().InviteScreen);
+export const JoinScreen = createLazyScreen((loaders) => loaders.joinScreen().JoinScreen);
 export const PersonalLinkScreen = createLazyScreen(
-  () => import('../links/personal-link-screen'),
-  'PersonalLinkScreen',
+  (loaders) => loaders.personalLinkScreen().PersonalLinkScreen,
 );
-export const ShareScreen = createLazyScreen(() => import('../links/share-screen'), 'ShareScreen');
+export const ShareScreen = createLazyScreen((loaders) => loaders.shareScreen().ShareScreen);
 export const BlockedPeopleScreen = createLazyScreen(
-  () => import('../moderation/blocked-people-screen'),
-  'BlockedPeopleScreen',
+  (loaders) => loaders.blockedPeopleScreen().BlockedPeopleScreen,
 );
 export const ActivityScreen = createLazyScreen(
-  () => import('../notifications/activity-screen'),
-  'ActivityScreen',
+  (loaders) => loaders.activityScreen().ActivityScreen,
 );
 export const ProfileSetupScreen = createLazyScreen(
-  () => import('../profile/profile-setup-screen'),
-  'ProfileSetupScreen',
+  (loaders) => loaders.profileSetupScreen().ProfileSetupScreen,
 );
 export const DeleteAccountScreen = createLazyScreen(
-  () => import('../settings/delete-account-screen'),
-  'DeleteAccountScreen',
+  (loaders) => loaders.deleteAccountScreen().DeleteAccountScreen,
 );

@@ -1,72 +1,66 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { requestCodeSchema } from '@potluck/contract/auth';
 import { SIGN_IN_CODE_LENGTH } from '@potluck/domain/limits';
-import { normalizePhoneNumber } from '@potluck/domain/phone-number';
-import { isPhoneRegion, parsePartialPhoneNumber } from '@potluck/domain/phone-regions';
 import { SPACING } from '@potluck/theme/tokens';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useForm, useWatch } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
-import { USER_MESSAGE_ERROR_TYPE } from '../../ui/forms/field-error-message';
 import { FormScreen } from '../../ui/forms/form-screen';
-import { FormTextField } from '../../ui/forms/form-text-field';
+import { TextField } from '../../ui/forms/text-field';
+import { useDeferredChunk } from '../app-shell/deferred-chunk';
 import { useOpenPrivacyPage } from '../profile/use-open-privacy-page';
-import { getDeviceRegion } from './countries';
-import { CountryPicker } from './country-picker';
+import { NO_CONNECTION_MESSAGE } from '../session/errors/error-messages';
 import { INVALID_PHONE_MESSAGES } from './invalid-phone-messages';
 import type { CodeRequest } from './use-code-request';
 import { useCountdown } from './use-countdown';
+import type { usePhoneInput } from './use-phone-input';
 import { WelcomeHeader } from './welcome-header';
 
-export function usePhoneForm() {
-  return useForm({
-    resolver: yupResolver(requestCodeSchema),
-    defaultValues: { phone: '', defaultRegion: getDeviceRegion() },
-  });
-}
+/** The width of `CountryPicker` with a one-digit calling code. */
+const COUNTRY_PLACEHOLDER_WIDTH = 82;
 
 interface PhoneStepProps {
-  form: ReturnType<typeof usePhoneForm>;
+  phoneInput: ReturnType<typeof usePhoneInput>;
   codeRequest: CodeRequest;
   /** The number that the latest code went to. */
   previousPhone: string | null;
   onCodeSent: (phone: string) => void;
 }
 
-export function PhoneStep({ form, codeRequest, previousPhone, onCodeSent }: PhoneStepProps) {
-  const { control, handleSubmit, setError, setValue, clearErrors } = form;
-  const { phone: phoneText = '', defaultRegion = '' } = useWatch({ control });
-  const region = isPhoneRegion(defaultRegion) ? defaultRegion : getDeviceRegion();
-  const phoneResult = normalizePhoneNumber(phoneText, region);
-  const resendCountdown = useCountdown(
-    phoneResult.isValid ? codeRequest.resendTimeByPhone[phoneResult.phone] : undefined,
-  );
-  const hasRecentCode =
-    resendCountdown !== null && phoneResult.isValid && phoneResult.phone === previousPhone;
+export function PhoneStep({ phoneInput, codeRequest, previousPhone, onCodeSent }: PhoneStepProps) {
+  const dependencies = useDeferredChunk()?.signInDependencies();
+  const inputRef = useRef<TextInput>(null);
+  const [inputError, setInputError] = useState<string | null>(null);
+  const [isParsing, setIsParsing] = useState(false);
+  const phone = phoneInput.result?.isValid ? phoneInput.result.phone : null;
+  const resendCountdown = useCountdown(phone ? codeRequest.resendTimeByPhone[phone] : undefined);
+  const hasRecentCode = resendCountdown !== null && phone === previousPhone;
   const countdown = hasRecentCode ? null : resendCountdown;
+  const isSubmitting = isParsing || codeRequest.isPending;
   const submitLabel = hasRecentCode ? 'Enter code' : 'Send code';
   const openPrivacyPage = useOpenPrivacyPage();
   // A guest who came from an event's link can go back to it without signing in.
   const { returnTo } = useLocalSearchParams();
 
-  function handleTextChange(text: string) {
+  function clearErrors() {
+    setInputError(null);
     codeRequest.clearError();
-    // Formatting any other edit would move the cursor, or restore a deleted bracket.
-    const isDigitAppended = text.slice(0, -1) === phoneText && /^[+\d ()-]*\d$/.test(text);
-    if (isDigitAppended) setValue('phone', parsePartialPhoneNumber(text, region).formattedText);
   }
 
-  const submitPhone = handleSubmit(async () => {
-    if (countdown || codeRequest.isPending) return;
-    if (!phoneResult.isValid) {
-      const message = INVALID_PHONE_MESSAGES[phoneResult.reason];
-      setError('phone', { type: USER_MESSAGE_ERROR_TYPE, message }, { shouldFocus: true });
-    } else if (hasRecentCode || (await codeRequest.requestCode(phoneResult.phone))) {
-      onCodeSent(phoneResult.phone);
+  async function submitPhone() {
+    if (countdown || isSubmitting) return;
+    setInputError(null);
+    setIsParsing(true);
+    const result = await phoneInput.loadResult().catch(() => null);
+    setIsParsing(false);
+    if (!result?.isValid) {
+      setInputError(result ? INVALID_PHONE_MESSAGES[result.reason] : NO_CONNECTION_MESSAGE);
+      inputRef.current?.focus();
+    } else if (hasRecentCode || (await codeRequest.requestCode(result.phone))) {
+      onCodeSent(result.phone);
     }
-  });
+  }
 
   return (
     <FormScreen
@@ -84,33 +78,38 @@ export function PhoneStep({ form, codeRequest, previousPhone, onCodeSent }: Phon
         <Button
           label={countdown ? `Send code in ${countdown}` : submitLabel}
           isDisabled={countdown !== null}
-          isLoading={codeRequest.isPending}
+          isLoading={isSubmitting}
           onPress={submitPhone}
         />
       }
     >
       <WelcomeHeader />
-      <FormTextField
-        control={control}
-        name="phone"
+      <TextField
+        ref={inputRef}
+        value={phoneInput.text}
         label="Phone number"
         hint={`We'll text you a ${SIGN_IN_CODE_LENGTH}-digit code. No password needed.`}
-        errorMessages={{ required: INVALID_PHONE_MESSAGES.empty }}
-        error={codeRequest.errorMessage}
+        error={inputError ?? codeRequest.errorMessage}
         inputMode="tel"
         autoComplete="tel"
         enterKeyHint="send"
-        onChangeText={handleTextChange}
-        onSubmitEditing={() => submitPhone()}
+        onChangeText={(text) => {
+          phoneInput.changeText(text);
+          clearErrors();
+        }}
+        onSubmitEditing={submitPhone}
         leading={
-          <CountryPicker
-            region={parsePartialPhoneNumber(phoneText, region).region}
-            onChange={(selectedRegion) => {
-              setValue('defaultRegion', selectedRegion);
-              clearErrors();
-              codeRequest.clearError();
-            }}
-          />
+          dependencies && phoneInput.region ? (
+            <dependencies.CountryPicker
+              region={phoneInput.region}
+              onChange={(region) => {
+                phoneInput.selectRegion(region);
+                clearErrors();
+              }}
+            />
+          ) : (
+            <View style={{ width: COUNTRY_PLACEHOLDER_WIDTH }} />
+          )
         }
       />
       <Button

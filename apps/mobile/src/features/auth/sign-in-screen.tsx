@@ -1,11 +1,13 @@
 import { useState } from 'react';
-import { CodeStep } from './code-step';
-import { PhoneStep, usePhoneForm } from './phone-step';
+import { useDeferredChunk } from '../app-shell/deferred-chunk';
+import { PhoneStep } from './phone-step';
 import { useCodeRequest } from './use-code-request';
+import { usePhoneInput } from './use-phone-input';
 
 export function SignInScreen() {
-  // The form and the resend timers outlive the steps, so that going back keeps them.
-  const phoneForm = usePhoneForm();
+  const dependencies = useDeferredChunk()?.signInDependencies();
+  // The number and the resend timers outlive the steps, so that going back keeps them.
+  const phoneInput = usePhoneInput();
   const codeRequest = useCodeRequest();
   const [phone, setPhone] = useState<string | null>(null);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
@@ -20,11 +22,11 @@ export function SignInScreen() {
     setIsEnteringCode(false);
   }
 
-  return phone && isEnteringCode ? (
-    <CodeStep phone={phone} codeRequest={codeRequest} onBack={showPhoneStep} />
+  return dependencies && phone && isEnteringCode ? (
+    <dependencies.CodeStep phone={phone} codeRequest={codeRequest} onBack={showPhoneStep} />
   ) : (
     <PhoneStep
-      form={phoneForm}
+      phoneInput={phoneInput}
       codeRequest={codeRequest}
       previousPhone={phone}
       onCodeSent={showCodeStep}

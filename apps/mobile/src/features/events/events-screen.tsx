@@ -1,13 +1,12 @@
 import { SPACING } from '@potluck/theme/tokens';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/controls/icon-button';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen, ScreenScrollView } from '../../ui/layout/screen';
 import { ScreenHeader } from '../../ui/layout/screen-header';
 import { SectionHeading } from '../../ui/layout/section-heading';
-import { VirtualList } from '../../ui/layout/virtual-list';
 import { RecentMemoryBanner } from '../memories/recent-memory-banner';
 import { ActivityButton } from '../notifications/activity-button';
 import { UploadStatus } from '../photos/upload/upload-status';
@@ -65,12 +64,11 @@ export function EventsScreen() {
               />
             </ScreenScrollView>
           ) : (
-            <VirtualList
+            // FlashList would add 20 kB to the browser's first screen.
+            <FlatList
               data={buildEventListRows(events, now)}
               keyExtractor={(row) => row.key}
-              getItemType={(row) => row.type}
               renderItem={renderRow}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={styles.list}
             />
           )

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { ObservableValue } from '../../sync/observable-value';
+import { useObservableValue } from '../session/use-observable-value';
+import type { MODULE_LOADERS } from './deferred-modules';
+
+export type ModuleLoaders = typeof MODULE_LOADERS;
+
+/** Leaves the main thread to input and rendering between the evaluation of two modules. */
+const EVALUATION_INTERVAL_MS = 20;
+
+const moduleLoaders = new ObservableValue<ModuleLoaders | null>(null);
+
+async function evaluateModules(loaders: ModuleLoaders): Promise<void> {
+  for (const loadModule of Object.values(loaders)) {
+    await new Promise((resolve) => setTimeout(resolve, EVALUATION_INTERVAL_MS));
+    loadModule();
+  }
+}
+
+/** Rejects if a browser cannot fetch the chunk. The next call requests it again. */
+export async function loadDeferredChunk(): Promise<ModuleLoaders> {
+  const { MODULE_LOADERS: loaders } = await import('./deferred-modules');
+  if (Platform.OS === 'web' && !moduleLoaders.getValue()) void evaluateModules(loaders);
+  moduleLoaders.setValue(loaders);
+  return loaders;
+}
+
+/** Returns `null` until the chunk has loaded, and does not request it. */
+export function useDeferredChunk(): ModuleLoaders | null {
+  return useObservableValue(moduleLoaders);
+}
+
+/** Requests the chunk `delayMs` after mounting. Whatever needs the chunk reports a failure. */
+export function useDeferredChunkPreload(delayMs: number): void {
+  useEffect(() => {
+    const timer = setTimeout(() => loadDeferredChunk().catch(() => {}), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+}
