@@ -227,3 +227,19 @@ test('a chat that was read offline stays read after a restart, and then on the s
     expect((await guest.callApi('getEvent', { eventId })).viewer.unreadMessageCount).toBe(0),
   );
 });
+
+test('a message that was queued during the event arrives after its end', async () => {
+  const fixture = await createFixture();
+  const { device } = fixture;
+  device.network.disconnect();
+  server.clock.advanceTime({ days: 7, hours: 1 });
+  vi.setSystemTime(server.clock.getNow());
+  const storageWrite = device.sendMessage('By the oak');
+  vi.useRealTimers();
+  await storageWrite;
+
+  server.clock.advanceTime({ days: 1 });
+  device.network.clearFaults();
+  await waitUntilSent(device);
+  expect(await listMessageBodies(fixture)).toEqual(['By the oak']);
+});

@@ -7,6 +7,7 @@ import {
   createQueryIntegerSchema,
   createTextSchema,
   idSchema,
+  instantSchema,
 } from './fields';
 
 export const DEFAULT_MESSAGE_PAGE_SIZE = 50;
@@ -52,7 +53,12 @@ export const messageBodySchema = createTextSchema(MAX_TEXT_LENGTH.messageBody, {
   isMultiline: true,
 }).required();
 
-export const sendMessageSchema = object({ id: idSchema.required(), body: messageBodySchema });
+export const sendMessageSchema = object({
+  id: idSchema.required(),
+  body: messageBodySchema,
+  /** A message written before the event's end is accepted for `MAX_MESSAGE_DELAY_DAYS` after it. */
+  writtenAt: instantSchema,
+});
 export type SendMessageInput = InferType<typeof sendMessageSchema>;
 
 export interface SendMessageResponse extends Versioned {

@@ -19,6 +19,8 @@ export const MAX_ITEM_QUANTITY = 99;
 export const MAX_SERVING_COUNT_PER_UNIT = 500;
 export const MAX_PEOPLE_PER_RSVP = 20;
 
+export const MAX_MESSAGE_DELAY_DAYS = 7;
+
 export const MAX_REMINDERS_PER_PARTICIPANT = 3;
 export const REMINDER_INTERVAL_HOURS = 12;
 

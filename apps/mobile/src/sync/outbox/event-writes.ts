@@ -30,10 +30,18 @@ export function isMessageEntry({ write }: EventOutboxEntry): boolean {
   return write.endpointName === 'sendMessage';
 }
 
+function buildRequest({ write, createdAt }: EventOutboxEntry) {
+  if (write.endpointName !== 'sendMessage') return write.request;
+  return { ...write.request, body: { ...write.request.body, writtenAt: createdAt } };
+}
+
 /** RSVPs, items, claims and messages share a queue, because an RSVP decides whether the rest may follow. */
 export const eventWriteOutbox: OutboxDefinition<EventWrite> = {
   name: 'writes',
   changedResourceTypes: ({ endpointName }) => CHANGED_RESOURCE_TYPES[endpointName],
-  sendEntry: ({ id, write }, apiClient) =>
-    apiClient.callEndpoint(write.endpointName, { ...write.request, idempotencyKey: id }),
+  sendEntry: (entry, apiClient) =>
+    apiClient.callEndpoint(entry.write.endpointName, {
+      ...buildRequest(entry),
+      idempotencyKey: entry.id,
+    }),
 };

@@ -193,3 +193,20 @@ test('after the LISTEN connection recovers, clients are made to reconnect and de
   await sendTestMessage(testEvent.host, testEvent, 'Back again');
   expect((await waitForFrame(isMessageFrame)).message.body).toBe('Back again');
 });
+
+test('after the end, only a message that was written before it is accepted, for seven days', async () => {
+  const endsAt = '2027-06-08T15:00:00Z';
+  const { host, eventId } = await createTestEvent(server, { endsAt });
+  const sendMessage = (writtenAt) =>
+    host.getOutcome('sendMessage', {
+      eventId,
+      body: { id: randomUUID(), body: 'Hello', writtenAt },
+    });
+
+  server.clock.setTime('2027-06-15T14:59:59Z');
+  expect(await sendMessage('2027-06-08T14:59:59Z')).toBe('OK');
+  expect(await sendMessage(endsAt)).toBe('EVENT_ENDED');
+  expect(await sendMessage(undefined)).toBe('EVENT_ENDED');
+  server.clock.advanceTime({ seconds: 1 });
+  expect(await sendMessage('2027-06-08T14:59:59Z')).toBe('EVENT_ENDED');
+});

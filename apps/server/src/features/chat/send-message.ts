@@ -1,11 +1,13 @@
 import type { SendMessageInput, SendMessageResponse } from '@potluck/contract/chat';
 import { ApiError } from '@potluck/contract/errors';
+import { MAX_MESSAGE_DELAY_DAYS } from '@potluck/domain/limits';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { defineBatchedLookup } from '../../database/batching/batched-lookup';
 import { defineBatchedStatement } from '../../database/batching/batched-statement';
 import type { Tables } from '../../database/database';
-import type { EventCaller } from '../../infrastructure/access/event-access';
+import { requirePermission, type EventCaller } from '../../infrastructure/access/event-access';
+import { subtractDays } from '../../infrastructure/durations';
 import {
   runEventCommand,
   type EventCommand,
@@ -43,6 +45,13 @@ function createIdConflictError(id: string): ApiError {
   return new ApiError('ID_CONFLICT', `message id ${id} is in use`);
 }
 
+/** `writtenAt` comes from the sender's clock, so it counts only within the permitted delay. */
+function clampWriteTime({ writtenAt }: SendMessageInput, now: Date): Date {
+  if (!writtenAt) return now;
+  const earliestTime = subtractDays(now, MAX_MESSAGE_DELAY_DAYS).getTime();
+  return new Date(Math.min(Math.max(Date.parse(writtenAt), earliestTime), now.getTime()));
+}
+
 /** Returns the sequence number of the new message. */
 function insertMessage(command: EventCommand, { id, body }: SendMessageInput): number {
   const { transaction, event, actor, subject, now } = command;
@@ -72,8 +81,10 @@ export async function sendMessage(
   const response = await runEventCommand(
     context,
     caller,
-    { action: 'sendMessage', changedResourceTypes: [], canShareTransaction: true },
+    { action: 'viewChat', changedResourceTypes: [], canShareTransaction: true },
     async (command) => {
+      const { subject, event, now } = command;
+      requirePermission('sendMessage', { subject, event, now: clampWriteTime(input, now) });
       const { id } = input;
       const stored = await findMessage(command.transaction, { id });
       if (stored && stored.authorId !== command.actor.id) throw createIdConflictError(id);
