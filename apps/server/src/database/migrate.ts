@@ -8,6 +8,7 @@ import { photosMigration } from './migrations/0005-photos';
 import { notificationsMigration } from './migrations/0006-notifications';
 import { moderationMigration } from './migrations/0007-moderation';
 import { mergedParticipantsMigration } from './migrations/0008-merged-participants';
+import { acceptedDeliveriesMigration } from './migrations/0009-accepted-deliveries';
 
 function createMigration(statements: string): Migration {
   return {
@@ -27,6 +28,7 @@ const migrations = {
   '0006-notifications': createMigration(notificationsMigration),
   '0007-moderation': createMigration(moderationMigration),
   '0008-merged-participants': createMigration(mergedParticipantsMigration),
+  '0009-accepted-deliveries': createMigration(acceptedDeliveriesMigration),
 };
 
 /** Kysely holds an advisory lock meanwhile, so several processes may start at once. */

@@ -55,6 +55,8 @@ export interface NotificationTables {
     nextAttemptAt: Date;
     leasedUntil: Date | null;
     attemptCount: Generated<number>;
+    /** The provider has accepted the current attempt, whose result is not recorded yet. */
+    isAccepted: Generated<boolean>;
     /** `null` while the notification is queued. */
     outcome: DeliveryOutcome | null;
   };

@@ -47,7 +47,7 @@ async function processDeliveryBatch(
   const results: AttemptResult[] = [];
   const sendableDeliveries: Delivery[] = [];
   for (const delivery of deliveries) {
-    const status = getUnsentOutcome(delivery, now);
+    const status = delivery.isAccepted ? 'sent' : getUnsentOutcome(delivery, now);
     if (status) results.push({ delivery, status });
     else sendableDeliveries.push(delivery);
   }
@@ -61,7 +61,7 @@ async function processDeliveryBatch(
   try {
     const sendResults = await sendDeliveries(context, sendableDeliveries);
     results.push(...sendResults.map((result) => applyDeliveryTimeout(result, now)));
-    // An unrecorded batch is sent again, so a lock timeout or a lost connection gets a second try.
+    // An unrecorded batch waits for its lease, so a lock timeout or a lost connection gets a second try.
     await recordResults(context, results).catch(() => recordResults(context, results));
   } finally {
     clearInterval(renewalTimer);

@@ -209,6 +209,50 @@ describe('several processes', () => {
     expect(listSmsBodies(guest)).toHaveLength(1);
   });
 
+  /** The first call of `sender[methodName]` and the worker stall until the lease has been taken over. */
+  async function interruptBatch(worker, sender, methodName, acceptedCount) {
+    let finishSend;
+    const pendingSend = new Promise((resolve) => (finishSend = resolve));
+    const sendSpy = vi.spyOn(sender, methodName).mockReturnValueOnce(pendingSend);
+    onTestFinished(() => sendSpy.mockRestore());
+    const stalledBatch = worker.processBatch(server.context);
+    const acceptedQuery = server.database
+      .selectFrom('notification')
+      .select('id')
+      .where('isAccepted', '=', true);
+    await vi.waitUntil(async () => (await acceptedQuery.execute()).length === acceptedCount, {
+      timeout: 60_000,
+    });
+    await deliverAfter({ seconds: LEASE_SECONDS });
+    finishSend([]);
+    await stalledBatch;
+  }
+
+  test('a takeover sends only the SMS that the provider had not accepted', async () => {
+    await server.runPendingJobs();
+    const testEvent = await createTestEvent(server);
+    const guests = [await addLinkGuest(server, testEvent), await addLinkGuest(server, testEvent)];
+    await interruptBatch(smsWorker, smsSender, 'sendSms', 1);
+    for (const guest of guests) {
+      expect(listSmsBodies(guest)).toHaveLength(1);
+      expect((await getGuestRow(testEvent, guest)).deliveryStatus).toBe('sent');
+    }
+  });
+
+  test('a takeover sends only the push request that had no response', async () => {
+    await server.runPendingJobs();
+    const { testEvent, guest } = await inviteUserWithDevices(0);
+    const token = await registerTestDevice(testEvent.host);
+    for (let index = 0; index < 101; index += 1) {
+      await guest.callApi('setRsvp', {
+        eventId: testEvent.eventId,
+        body: { rsvp: index % 2 ? 'maybe' : 'going' },
+      });
+    }
+    await interruptBatch(pushWorker, pushSender, 'sendPushMessages', 1);
+    expect(listPushBodies(server, token)).toHaveLength(101);
+  });
+
   test('a hanging SMS provider delays neither writes to the event nor pushes', async () => {
     const testEvent = await createTestEvent(server);
     const token = await registerTestDevice(testEvent.host);

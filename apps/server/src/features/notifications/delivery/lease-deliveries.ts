@@ -22,6 +22,7 @@ export interface Delivery {
   content: NotificationContent;
   createdAt: Date;
   attemptCount: number;
+  isAccepted: boolean;
   smsQuota: SmsQuota | null;
   isSmsCounted: boolean;
   hostId: string;
@@ -75,7 +76,7 @@ export async function leaseDeliveries(
     )
     select notification.id, event.id as event_id, ${NOTIFICATION_CONTENT_SQL} as content,
       deleted_event is not null as is_event_deleted,
-      notification.created_at, attempt_count, sms_quota, is_sms_counted,
+      notification.created_at, attempt_count, is_accepted, sms_quota, is_sms_counted,
       coalesce(event.host_id, actor_id) as host_id, event.ends_at,
       coalesce(recipient.phone, profile.phone, notification.phone) as phone, recipient.sms_link_token,
       array(select token from push_device where user_id = profile.id) as push_tokens,

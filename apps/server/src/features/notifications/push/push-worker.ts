@@ -9,12 +9,15 @@ import type {
 import type { ServerContext } from '../../../infrastructure/server-context';
 import { defineDeliveryWorker } from '../delivery/delivery-worker';
 import type { Delivery } from '../delivery/lease-deliveries';
+import { markNotificationsAccepted } from '../delivery/mark-accepted';
 import type { AttemptResult, AttemptStatus } from '../delivery/record-results';
 import { deletePushDevices } from './push-devices';
 import { storePushTickets, type AcceptedPush } from './push-receipts';
 
 /** While the push service is unavailable, a notification that may go by SMS waits this long. */
 export const SMS_FALLBACK_DELAY_MINUTES = 15;
+/** The push service accepts this many messages in one request. */
+const DELIVERIES_PER_REQUEST = 100;
 
 const CHANNEL_IDS: Record<NotificationType, PushChannelId> = {
   'invitation-received': 'events',
@@ -50,7 +53,7 @@ function getAttemptStatus(delivery: Delivery, tickets: PushTicket[], now: Date):
   return isRetryable && ageMinutes < SMS_FALLBACK_DELAY_MINUTES ? 'retry' : 'fallBackToSms';
 }
 
-async function sendPushDeliveries(
+async function sendPushRequest(
   context: ServerContext,
   deliveries: Delivery[],
 ): Promise<AttemptResult[]> {
@@ -77,9 +80,27 @@ async function sendPushDeliveries(
   }
 
   for (const reason of failureReasons) context.logger.warn({ reason }, 'push failed');
-  await deletePushDevices(context.database, unregisteredTokens);
+  // Without its ticket, a push that fails later would not fall back to SMS.
   await storePushTickets(context, acceptedPushes);
+  await markNotificationsAccepted(
+    context,
+    acceptedPushes.map(({ notificationId }) => notificationId),
+  );
+  await deletePushDevices(context.database, unregisteredTokens);
   return results;
+}
+
+async function sendPushDeliveries(
+  context: ServerContext,
+  deliveries: Delivery[],
+): Promise<AttemptResult[]> {
+  const requests = [];
+  for (let index = 0; index < deliveries.length; index += DELIVERIES_PER_REQUEST) {
+    requests.push(
+      sendPushRequest(context, deliveries.slice(index, index + DELIVERIES_PER_REQUEST)),
+    );
+  }
+  return (await Promise.all(requests)).flat();
 }
 
 export const pushWorker = defineDeliveryWorker({

@@ -63,7 +63,7 @@ async function upsertChatNotifications(
       id = default, actor_id = excluded.actor_id, created_at = excluded.created_at,
       message_sequence_number = excluded.message_sequence_number, is_read = false,
       next_attempt_at = excluded.next_attempt_at, leased_until = null, attempt_count = 0,
-      outcome = excluded.outcome
+      is_accepted = false, outcome = excluded.outcome
   `.execute(transaction);
 }
 

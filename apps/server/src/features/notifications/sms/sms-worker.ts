@@ -10,6 +10,7 @@ import { isSmsRegionAllowed } from '../../../infrastructure/config/config';
 import type { ServerContext } from '../../../infrastructure/server-context';
 import { defineDeliveryWorker } from '../delivery/delivery-worker';
 import type { Delivery } from '../delivery/lease-deliveries';
+import { markNotificationAccepted } from '../delivery/mark-accepted';
 import type { AttemptResult, AttemptStatus } from '../delivery/record-results';
 import { buildStatusCallbackUrl } from './sms-callback-route';
 import { isSmsOptedOut, setSmsOptOut } from './sms-opt-out';
@@ -64,10 +65,12 @@ async function sendSmsDeliveries(
     preparedDeliveries.push({ delivery, prepared: await prepareSmsMessage(context, delivery) });
   }
   return Promise.all(
-    preparedDeliveries.map(async ({ delivery, prepared }) => ({
-      delivery,
-      status: typeof prepared === 'string' ? prepared : await sendSmsMessage(context, prepared),
-    })),
+    preparedDeliveries.map(async ({ delivery, prepared }) => {
+      const status =
+        typeof prepared === 'string' ? prepared : await sendSmsMessage(context, prepared);
+      if (status === 'sent') await markNotificationAccepted(context, delivery.id);
+      return { delivery, status };
+    }),
   );
 }
 
