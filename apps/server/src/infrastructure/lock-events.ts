@@ -9,8 +9,8 @@ function buildLockQuery(eventIds: readonly string[]) {
 
 /**
  * Locks events for a write that has no calling participant or that spans events, advances their
- * versions and publishes the change after commit. Id order prevents deadlocks, so call it once
- * per transaction and before any other lock. Events that no longer exist are left out.
+ * versions and publishes the change after commit. Id order prevents deadlocks, so a transaction
+ * locks all of its events at once and before any other lock. Deleted events are left out.
  */
 export async function lockEvents(
   scope: TransactionScope,
@@ -22,7 +22,9 @@ export async function lockEvents(
     with locked as materialized (${buildLockQuery(eventIds)})
     update event set version = version + 1 from locked where event.id = locked.id returning event.*
   `.execute(scope.transaction);
-  publishEventChanges(scope, events, changedResourceTypes);
+  for (const { id: eventId, version: eventVersion } of events) {
+    scope.publishAfterCommit({ type: 'eventChanged', eventId, eventVersion, changedResourceTypes });
+  }
   return events;
 }
 
@@ -35,14 +37,4 @@ export async function lockEventsWithoutVersioning(
   eventIds: readonly string[],
 ): Promise<void> {
   await buildLockQuery(eventIds).execute(transaction);
-}
-
-export function publishEventChanges(
-  scope: TransactionScope,
-  events: EventRow[],
-  changedResourceTypes: ResourceType[],
-): void {
-  for (const { id: eventId, version: eventVersion } of events) {
-    scope.publishAfterCommit({ type: 'eventChanged', eventId, eventVersion, changedResourceTypes });
-  }
 }

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { getSecondsUntil, SECONDS_PER_DAY, SECONDS_PER_HOUR } from './durations';
 import { computeKeyedHash } from './keyed-hash';
 import type { TransactionScope } from './run-transaction';
+import type { ServerContext } from './server-context';
 
 /** A fixed window that opens at its first use, counted in PostgreSQL across all processes. */
 export interface RateLimit {
@@ -27,20 +28,39 @@ export function createRateLimitError(
   });
 }
 
+function getCounterKey({ config }: ServerContext, { limitName, subject }: RateLimit): string {
+  return `${limitName}:${computeKeyedHash(config, subject)}`;
+}
+
+/** Returns those of `rateLimits` that have no use left. It neither locks nor charges a counter. */
+export async function findReachedLimits(
+  context: ServerContext,
+  rateLimits: RateLimit[],
+): Promise<Set<RateLimit>> {
+  const keys = rateLimits.map((rateLimit) => getCounterKey(context, rateLimit));
+  const { rows } = await sql<{ count: number | null }>`
+    select count from unnest(${keys}::text[]) with ordinality as input (key, index)
+    left join rate_limit_counter as counter on counter.key = input.key and expires_at > ${context.clock.getNow()}
+    order by index
+  `.execute(context.database);
+  return new Set(rateLimits.filter(({ limit }, index) => (rows[index]?.count ?? 0) >= limit));
+}
+
 /**
  * Throws `RATE_LIMITED` unless one more use fits, and adds `cost` to the counter. A `cost` of 0
  * only checks. The counter stays locked until the transaction ends, and a rollback refunds it.
  */
 export async function consumeRateLimit(
   { context, transaction, now }: TransactionScope,
-  { limitName, subject, limit, windowSeconds }: RateLimit,
+  rateLimit: RateLimit,
   cost: 0 | 1 = 1,
 ): Promise<void> {
+  const { limitName, limit, windowSeconds } = rateLimit;
   const isExpired = sql`rate_limit_counter.expires_at <= ${now}`;
   const counter = await transaction
     .insertInto('rateLimitCounter')
     .values({
-      key: `${limitName}:${computeKeyedHash(context.config, subject)}`,
+      key: getCounterKey(context, rateLimit),
       count: cost,
       expiresAt: dayjs(now).add(windowSeconds, 'second').toDate(),
     })

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database';
-import { lockEvents } from '../../infrastructure/lock-events';
+import { lockEventsWithoutVersioning } from '../../infrastructure/lock-events';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 
@@ -54,11 +54,10 @@ export async function linkInvitations(
     .where(isUnlinkedInvitation)
     .execute();
   if (invitations.length === 0) return;
-  // No resource type changes: other participants must not learn that the number has an account.
-  await lockEvents(
+  // Other participants must not learn that the number has an account.
+  await lockEventsWithoutVersioning(
     scope,
     invitations.map(({ eventId }) => eventId),
-    [],
   );
   await scope.transaction
     .updateTable('participant')

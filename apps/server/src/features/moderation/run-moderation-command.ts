@@ -1,7 +1,7 @@
 import type { EventAction } from '@potluck/domain/permissions';
 import type { ParticipantRow } from '../../database/tables/events';
 import { requireEventAccess, type EventCaller } from '../../infrastructure/access/event-access';
-import { lockEvents } from '../../infrastructure/lock-events';
+import { lockEventsWithoutVersioning } from '../../infrastructure/lock-events';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 
@@ -16,7 +16,7 @@ export function runModerationCommand(
   runOperation: (scope: TransactionScope, actor: ParticipantRow) => Promise<void>,
 ): Promise<void> {
   return runTransaction(context, async (scope) => {
-    await lockEvents(scope, [caller.eventId], []);
+    await lockEventsWithoutVersioning(scope, [caller.eventId]);
     const transactionContext = { ...context, database: scope.transaction };
     const { actor } = await requireEventAccess(transactionContext, caller, action);
     await runOperation(scope, actor);

@@ -1,5 +1,5 @@
 import type { DeleteProfileInput } from '@potluck/contract/profile';
-import { publishEventChanges } from '../../infrastructure/lock-events';
+import { lockEvents } from '../../infrastructure/lock-events';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { deleteLockedEvents } from '../events/delete-event';
 import { anonymizeModerationRecords } from '../moderation/anonymize-moderation-records';
@@ -19,9 +19,11 @@ async function deleteLockedAccount(
   scope: AccountScope,
   { shouldDeleteContent }: DeleteProfileInput,
 ): Promise<void> {
-  const { transaction, profile, participants, events } = scope;
+  const { transaction, profile, participants } = scope;
   const userId = profile.id;
   const participantIds = participants.map(({ id }) => id);
+  const eventIds = participants.map(({ eventId }) => eventId);
+  const events = await lockEvents(scope, eventIds, ['participants', 'items', 'messages', 'photos']);
   await deleteLockedEvents(
     scope,
     events.filter(({ hostId }) => hostId === userId),
@@ -36,6 +38,5 @@ async function deleteLockedAccount(
     .execute();
   // Sessions, push devices, blocks and the avatar's files go with the profile.
   await transaction.deleteFrom('profile').where('id', '=', userId).execute();
-  publishEventChanges(scope, events, ['participants', 'items', 'messages', 'photos']);
   scope.publishAfterCommit({ type: 'credentialsRevoked', userId });
 }

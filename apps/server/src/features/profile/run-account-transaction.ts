@@ -1,7 +1,7 @@
 import type { Profile } from '@potluck/contract/profile';
 import type { Transaction } from '../../database/database';
-import type { EventRow, ParticipantRow } from '../../database/tables/events';
-import { lockEvents } from '../../infrastructure/lock-events';
+import type { ParticipantRow } from '../../database/tables/events';
+import { lockEventsWithoutVersioning } from '../../infrastructure/lock-events';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getProfile, lockProfile } from './get-profile';
@@ -10,8 +10,6 @@ export interface AccountScope extends TransactionScope {
   profile: Profile;
   /** The account's rows in all events, removed ones included. */
   participants: Pick<ParticipantRow, 'id' | 'eventId'>[];
-  /** Their events, whose versions have advanced. The operation publishes what it changes. */
-  events: EventRow[];
 }
 
 function listParticipants(transaction: Transaction, { id: userId, phone }: Profile) {
@@ -28,17 +26,20 @@ async function lockAccount(scope: TransactionScope, userId: string): Promise<Acc
   const profile = await getProfile(transaction, userId);
   const initialParticipants = await listParticipants(transaction, profile);
   const eventIds = new Set(initialParticipants.map(({ eventId }) => eventId));
-  const events = await lockEvents(scope, [...eventIds], []);
+  await lockEventsWithoutVersioning(scope, [...eventIds]);
 
   // The row lock blocks new references to the profile, so the second list is final.
   await lockProfile(transaction, userId, 'update');
   const participants = await listParticipants(transaction, profile);
   return participants.every(({ eventId }) => eventIds.has(eventId))
-    ? { ...scope, profile, participants, events }
+    ? { ...scope, profile, participants }
     : null;
 }
 
-/** Runs `runOperation` with the account's profile and all of its events locked. */
+/**
+ * Runs `runOperation` with the account's profile and all of its events locked. The operation calls
+ * `lockEvents` for the events that it changes, which advances their versions.
+ */
 export async function runAccountTransaction<Result>(
   context: ServerContext,
   userId: string,

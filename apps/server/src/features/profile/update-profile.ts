@@ -1,6 +1,6 @@
 import type { Profile, UpdateProfileInput } from '@potluck/contract/profile';
 import type { Database } from '../../database/database';
-import { publishEventChanges } from '../../infrastructure/lock-events';
+import { lockEvents } from '../../infrastructure/lock-events';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getProfile } from './get-profile';
 import { runAccountTransaction, type AccountScope } from './run-account-transaction';
@@ -33,7 +33,7 @@ export async function applyVisibleChanges(
   scope: AccountScope,
   changes: ProfileChanges,
 ): Promise<Profile> {
-  const { transaction, profile, events } = scope;
+  const { transaction, profile } = scope;
   const participants = await transaction
     .updateTable('participant')
     .set({ displayName: changes.displayName, avatarId: changes.avatarId })
@@ -41,8 +41,7 @@ export async function applyVisibleChanges(
     .where('hasAccountActed', '=', true)
     .returning('eventId')
     .execute();
-  const changedEventIds = new Set(participants.map(({ eventId }) => eventId));
-  const changedEvents = events.filter(({ id }) => changedEventIds.has(id));
-  publishEventChanges(scope, changedEvents, ['participants', 'messages', 'photos']);
+  const changedEventIds = participants.map(({ eventId }) => eventId);
+  await lockEvents(scope, changedEventIds, ['participants', 'messages', 'photos']);
   return storeProfileChanges(transaction, profile.id, changes);
 }

@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import type { DeliveryChannel, DeliveryOutcome } from '../../../database/tables/notifications';
 import type { QueueWorker } from '../../../infrastructure/job-runner';
 import type { ServerContext } from '../../../infrastructure/server-context';
+import { applySmsRefusals } from '../sms/apply-sms-refusals';
 import { extendLeases, LEASE_SECONDS, leaseDeliveries, type Delivery } from './lease-deliveries';
 import { recordResults, type AttemptResult } from './record-results';
 
@@ -61,8 +62,10 @@ async function processDeliveryBatch(
   try {
     const sendResults = await sendDeliveries(context, sendableDeliveries);
     results.push(...sendResults.map((result) => applyDeliveryTimeout(result, now)));
+    const recordBatch = async () =>
+      recordResults(context, await applySmsRefusals(context, results));
     // An unrecorded batch waits for its lease, so a lock timeout or a lost connection gets a second try.
-    await recordResults(context, results).catch(() => recordResults(context, results));
+    await recordBatch().catch(recordBatch);
   } finally {
     clearInterval(renewalTimer);
   }

@@ -1,3 +1,4 @@
+import { MAX_REMINDERS_PER_PARTICIPANT, REMINDER_INTERVAL_HOURS } from '@potluck/domain/limits';
 import type { NotificationContent } from '@potluck/domain/notification';
 import dayjs from 'dayjs';
 import { sql } from 'kysely';
@@ -21,6 +22,7 @@ export interface Delivery {
   isEventDeleted: boolean;
   content: NotificationContent;
   createdAt: Date;
+  channel: DeliveryChannel;
   attemptCount: number;
   isAccepted: boolean;
   smsQuota: SmsQuota | null;
@@ -44,6 +46,14 @@ const IS_TOGGLED_OFF_SQL = sql<boolean>`(
     when type in ('invite-reminder', 'event-reminder') then is_reminder_notification_enabled
   end is false
 )`;
+
+/** A push that `applySmsRefusals` reports as refused is refunded, yet its recipient's limits hold. */
+const IS_EXCESS_REMINDER_SQL = sql<boolean>`(type = 'invite-reminder' and channel = 'push' and (
+  select count(*) >= ${sql.lit(MAX_REMINDERS_PER_PARTICIPANT)}
+    or max(earlier.created_at) + ${sql.lit(REMINDER_INTERVAL_HOURS)} * interval '1 hour' > notification.created_at
+  from notification as earlier
+  where participant_id = recipient.id and type = 'invite-reminder' and channel = 'push' and outcome <> 'skipped'
+) is true)`;
 
 const IS_OBSOLETE_SQL = sql<boolean>`((
   ${IS_WITHDRAWN_SQL} or ${IS_MESSAGE_READ_SQL}
@@ -76,11 +86,12 @@ export async function leaseDeliveries(
     )
     select notification.id, event.id as event_id, ${NOTIFICATION_CONTENT_SQL} as content,
       deleted_event is not null as is_event_deleted,
-      notification.created_at, attempt_count, is_accepted, sms_quota, is_sms_counted,
+      notification.created_at, channel, attempt_count, is_accepted, sms_quota, is_sms_counted,
       coalesce(event.host_id, actor_id) as host_id, event.ends_at,
       coalesce(recipient.phone, profile.phone, notification.phone) as phone, recipient.sms_link_token,
       array(select token from push_device where user_id = profile.id) as push_tokens,
-      ${IS_TOGGLED_OFF_SQL} or ${IS_BLOCKED_SQL} as is_suppressed, ${IS_OBSOLETE_SQL} as is_obsolete
+      ${IS_TOGGLED_OFF_SQL} or ${IS_BLOCKED_SQL} or ${IS_EXCESS_REMINDER_SQL} as is_suppressed,
+      ${IS_OBSOLETE_SQL} as is_obsolete
     from leased as notification
     ${NOTIFICATION_JOINS_SQL}
     left join profile on profile.id = coalesce(recipient.user_id, notification.user_id)

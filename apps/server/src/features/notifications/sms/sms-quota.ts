@@ -1,9 +1,24 @@
 import { ApiError } from '@potluck/contract/errors';
 import { SECONDS_PER_DAY } from '../../../infrastructure/durations';
-import { consumeRateLimit } from '../../../infrastructure/rate-limit';
+import { consumeRateLimit, type RateLimit } from '../../../infrastructure/rate-limit';
 import { runTransaction } from '../../../infrastructure/run-transaction';
 import type { ServerContext } from '../../../infrastructure/server-context';
 import type { Delivery } from '../delivery/lease-deliveries';
+
+/** The limits that an SMS for `delivery` would be charged to. */
+export function listSmsRateLimits(
+  context: ServerContext,
+  { hostId, smsQuota, isSmsCounted }: Delivery,
+  phone: string,
+): RateLimit[] {
+  if (isSmsCounted || smsQuota === 'exempt') return [];
+  const { eventSmsPerNumberPerDay, eventSmsPerHostPerDay, eventSmsPerDay } = context.config.limits;
+  return [
+    { limitName: `${smsQuota}PerNumberPerDay`, subject: phone, limit: eventSmsPerNumberPerDay },
+    { limitName: `${smsQuota}PerHostPerDay`, subject: hostId, limit: eventSmsPerHostPerDay },
+    { limitName: `${smsQuota}PerDay`, subject: 'all', limit: eventSmsPerDay },
+  ].map((dailyLimit) => ({ ...dailyLimit, windowSeconds: SECONDS_PER_DAY }));
+}
 
 /**
  * Charges one SMS to the daily limits, once per notification however often it is attempted.
@@ -11,16 +26,12 @@ import type { Delivery } from '../delivery/lease-deliveries';
  */
 export async function consumeSmsQuota(
   context: ServerContext,
-  { id, hostId, smsQuota, isSmsCounted }: Delivery,
+  delivery: Delivery,
   phone: string,
 ): Promise<boolean> {
-  if (isSmsCounted || smsQuota === 'exempt') return true;
-  const { eventSmsPerNumberPerDay, eventSmsPerHostPerDay, eventSmsPerDay } = context.config.limits;
-  const dailyLimits = [
-    { limitName: `${smsQuota}PerNumberPerDay`, subject: phone, limit: eventSmsPerNumberPerDay },
-    { limitName: `${smsQuota}PerHostPerDay`, subject: hostId, limit: eventSmsPerHostPerDay },
-    { limitName: `${smsQuota}PerDay`, subject: 'all', limit: eventSmsPerDay },
-  ];
+  const { id } = delivery;
+  const rateLimits = listSmsRateLimits(context, delivery, phone);
+  if (rateLimits.length === 0) return true;
   try {
     await runTransaction(context, async (scope) => {
       await scope.transaction
@@ -28,9 +39,7 @@ export async function consumeSmsQuota(
         .set({ isSmsCounted: true })
         .where('id', '=', id)
         .execute();
-      for (const dailyLimit of dailyLimits) {
-        await consumeRateLimit(scope, { ...dailyLimit, windowSeconds: SECONDS_PER_DAY });
-      }
+      for (const rateLimit of rateLimits) await consumeRateLimit(scope, rateLimit);
     });
     return true;
   } catch (error) {
