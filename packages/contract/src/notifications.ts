@@ -1,4 +1,4 @@
-import type { NotificationContent } from '@potluck/domain/notification';
+import { hasReleasedClaims, type NotificationContent } from '@potluck/domain/notification';
 import { object, type InferType } from 'yup';
 import { declareJsonResponse, type EndpointTable } from './endpoint';
 import { createEnumSchema, createStringSchema, createTextSchema } from './fields';
@@ -15,7 +15,17 @@ export type Notification = NotificationContent & {
 };
 
 /** The data of a push, from which the app chooses the screen to open. */
-export type PushData = Pick<Notification, 'type' | 'eventId' | 'isEventDeleted'>;
+export type PushData = Pick<Notification, 'type' | 'eventId' | 'isEventDeleted'> & {
+  hasReleasedClaims?: true;
+};
+
+export function buildPushData(
+  notification: NotificationContent & Pick<Notification, 'eventId' | 'isEventDeleted'>,
+): PushData {
+  const { type, eventId, isEventDeleted } = notification;
+  const data = { type, eventId, isEventDeleted };
+  return hasReleasedClaims(notification) ? { ...data, hasReleasedClaims: true } : data;
+}
 
 /** Android notification channels. The app creates them and the server addresses them. */
 export type PushChannelId = 'events' | 'rsvps' | 'chat' | 'reminders';

@@ -34,6 +34,11 @@ export type NotificationContent = NotificationDetails & {
   actorName: string | null;
 };
 
+/** A guest has declined, and what they were bringing is needed again. */
+export function hasReleasedClaims(details: NotificationDetails): boolean {
+  return details.type === 'rsvp-received' && details.releasedClaims.length > 0;
+}
+
 /** The types that go by SMS to a recipient without a working push device. */
 const SMS_NOTIFICATION_TYPES = [
   'invitation-received',

@@ -1,4 +1,4 @@
-import type { Notification } from '@potluck/contract/notifications';
+import { buildPushData, type Notification } from '@potluck/contract/notifications';
 import { formatTime } from '@potluck/domain/event-time-format';
 import type { NotificationType } from '@potluck/domain/notification';
 import { buildNotificationText } from '@potluck/domain/notification-text';
@@ -57,7 +57,11 @@ export function ActivityRow({
       trailing={
         isNew && <View accessible role="img" aria-label="New" style={styles.newIndicator} />
       }
-      onPress={isEventDeleted ? undefined : () => router.push(getNotificationPath(notification))}
+      onPress={
+        isEventDeleted
+          ? undefined
+          : () => router.push(getNotificationPath(buildPushData(notification)))
+      }
       style={styles.row}
     >
       {detailLines.map((line) => (

@@ -14,8 +14,14 @@ const TAB_NAMES: Record<NotificationType, string> = {
   'chat-message': 'chat',
 };
 
-export function getNotificationPath({ type, eventId, isEventDeleted }: PushData): string {
-  return isEventDeleted ? ACTIVITY_PATH : `/events/${eventId}/${TAB_NAMES[type]}`;
+export function getNotificationPath({
+  type,
+  eventId,
+  isEventDeleted,
+  hasReleasedClaims,
+}: PushData): string {
+  const tabName = hasReleasedClaims ? 'items' : TAB_NAMES[type];
+  return isEventDeleted ? ACTIVITY_PATH : `/events/${eventId}/${tabName}`;
 }
 
 /** A newer server may send a type that this release does not know. */

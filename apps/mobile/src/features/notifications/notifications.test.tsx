@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -98,6 +99,34 @@ test('a tapped push opens its tab, from a cold start and while the app runs', as
   act(() => handleResponse(createResponse('unknown', { type: 'newer-type', eventId })));
   fireEvent.press(await screen.findByText('Noor is going'));
   await screen.findByRole('tab', { name: /^Guests/, selected: true });
+});
+
+test('the decline of a guest with a claim opens Items, and closes what was open', async () => {
+  const testEvent = await createTestEvent(server);
+  const { eventId, host } = testEvent;
+  const guest = await addTestGuest(server, testEvent);
+  const item = { id: randomUUID(), name: 'Stuffing', category: 'food', quantityNeeded: 1 };
+  await host.callApi('createItem', { eventId, body: item });
+  await guest.callApi('setItemClaim', { eventId, itemId: item.id, body: { quantity: 1 } });
+  await guest.callApi('setRsvp', { eventId, body: { rsvp: 'declined' } });
+  renderAppWithPush(host, '/activity');
+  fireEvent.press(await screen.findByText(/Stuffing/));
+  await screen.findByRole('tab', { name: /^Items/, selected: true });
+
+  const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  const data = { type: 'rsvp-received', eventId };
+  fireEvent.press(screen.getByLabelText('Event options'));
+  await screen.findByText('Cancel event');
+  act(() => handleResponse(createResponse('going', data)));
+  await screen.findByRole('tab', { name: /^Guests/, selected: true });
+  expect(screen.queryByText('Cancel event', { includeHiddenElements: true })).toBeNull();
+
+  fireEvent.press(screen.getByLabelText('Event options'));
+  fireEvent.press(await screen.findByText('Cancel event'));
+  await screen.findByText(/^Cancel .*\?$/);
+  act(() => handleResponse(createResponse('declined', { ...data, hasReleasedClaims: true })));
+  await screen.findByRole('tab', { name: /^Items/, selected: true });
+  expect(screen.queryByText(/^Cancel .*\?$/)).toBeNull();
 });
 
 test('a signed-out device shows no pushes of the previous account', async () => {

@@ -6,6 +6,7 @@ import { createThemedStyles } from '../theme';
 import { EntranceView } from './entrance-view';
 import { ModalWindow } from './modal-window';
 import type { Confirmation } from './overlay-context';
+import { useCloseOnNavigation } from './use-close-on-navigation';
 
 export function ConfirmDialog({
   title,
@@ -16,6 +17,8 @@ export function ConfirmDialog({
   resolve,
 }: Confirmation) {
   const styles = useStyles();
+  // Over another screen it would seem to be about that one. Other questions may span a redirect.
+  useCloseOnNavigation(() => isDestructive && resolve(false));
   return (
     <ModalWindow label={title} onClose={() => resolve(false)}>
       <View style={styles.container}>

@@ -2,12 +2,14 @@ import { useContext, useEffect, useId } from 'react';
 import { ModalWindow, type ModalWindowProps } from './modal-window';
 import { OverlayStateContext, useOverlayCommands } from './overlay-context';
 import { OverlayOutlet } from './overlay-outlet';
+import { useCloseOnNavigation } from './use-close-on-navigation';
 
 /** A full-window modal, open while mounted, that shows confirmations and toasts above its content. */
 export function ModalLayer({ children, ...windowProps }: ModalWindowProps) {
   const layerId = useId();
   const { registerLayer } = useOverlayCommands();
   useEffect(() => registerLayer(layerId), [registerLayer, layerId]);
+  useCloseOnNavigation(windowProps.onClose);
   const { layerIds, confirmation } = useContext(OverlayStateContext);
   const isCovered = Boolean(confirmation) || layerIds.slice(0, -1).includes(layerId);
 

@@ -133,6 +133,7 @@ describe('RSVPs', () => {
     expect(listPushBodies(server, token)).toEqual([
       'Noor is not going. No longer bringing Pies (2).',
     ]);
+    expect(server.pushSender.listPushMessages(token)[0].data.hasReleasedClaims).toBe(true);
     expect((await listNotifications(host))[0].releasedClaims).toEqual([
       { itemName: 'Pies', quantity: 2 },
     ]);

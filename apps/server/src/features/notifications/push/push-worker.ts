@@ -1,4 +1,4 @@
-import type { PushChannelId } from '@potluck/contract/notifications';
+import { buildPushData, type PushChannelId } from '@potluck/contract/notifications';
 import type { NotificationType } from '@potluck/domain/notification';
 import { buildPushBody } from '@potluck/domain/notification-text';
 import dayjs from 'dayjs';
@@ -38,7 +38,7 @@ function buildPushMessage(
     title: content.eventName,
     body: buildPushBody(content),
     channelId: CHANNEL_IDS[content.type],
-    data: { type: content.type, eventId, isEventDeleted },
+    data: buildPushData({ ...content, eventId, isEventDeleted }),
   };
 }
 
