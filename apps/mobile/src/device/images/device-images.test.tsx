@@ -38,7 +38,7 @@ jest.mock('expo-file-system', () => {
 });
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
@@ -88,11 +88,17 @@ test('uploads a file that cannot be decoded as it is', async () => {
   expect(context.release).toHaveBeenCalled();
 });
 
-test('leaves a PNG to the server, which flattens it on white', async () => {
-  const context = mockManipulator(jest.fn());
+test('compresses a PNG as WebP, which keeps its transparency', async () => {
+  const saveAsync = async ({ format }) => ({ uri: `cache/compressed.${format}` });
+  const context = mockManipulator(async () => ({
+    width: 4096,
+    height: 2048,
+    release() {},
+    saveAsync,
+  }));
   await deviceImages.uploadStoredImage('file-png', UPLOAD_REQUEST);
-  expect(mockFileOperations).toEqual([['upload', 'document/uploads/file-png', 'PUT', 'file']]);
-  expect(context.renderAsync).not.toHaveBeenCalled();
+  expect(context.resize).toHaveBeenCalledWith({ width: 2048, height: 1024 });
+  expect(mockFileOperations[0]).toEqual(['upload', 'cache/compressed.webp', 'PUT', 'file']);
 });
 
 test('reports a refused camera permission', async () => {

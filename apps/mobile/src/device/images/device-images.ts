@@ -6,7 +6,7 @@ import { downloadToCache } from '../files/download-to-cache';
 import {
   computeUploadSize,
   ImagePermissionError,
-  UPLOAD_JPEG_QUALITY,
+  UPLOAD_IMAGE_QUALITY,
   type ImageAdapter,
   type PickedImage,
 } from './image-adapter';
@@ -27,7 +27,7 @@ function convertAsset(asset: ImagePicker.ImagePickerAsset): PickedImage {
   };
 }
 
-/** PNG and WebP. The manipulator has no background colour, so transparent pixels would turn black. */
+/** PNG and WebP. */
 function canHaveAlphaChannel(file: File): boolean {
   const handle = file.open();
   try {
@@ -37,8 +37,9 @@ function canHaveAlphaChannel(file: File): boolean {
   }
 }
 
-async function compressImage(file: File): Promise<File | null> {
-  if (canHaveAlphaChannel(file)) return null;
+async function compressImage(file: File): Promise<File> {
+  // JPEG would turn transparent pixels black. WebP keeps them for the server to flatten on white.
+  const format = canHaveAlphaChannel(file) ? SaveFormat.WEBP : SaveFormat.JPEG;
   const context = ImageManipulator.manipulate(file.uri);
   // A decoded bitmap is invisible to the garbage collector, so a batch needs explicit releases.
   const nativeObjects: { release(): void }[] = [context];
@@ -47,10 +48,7 @@ async function compressImage(file: File): Promise<File | null> {
     nativeObjects.push(originalImage);
     const resizedImage = await context.resize(computeUploadSize(originalImage)).renderAsync();
     nativeObjects.push(resizedImage);
-    const { uri } = await resizedImage.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: UPLOAD_JPEG_QUALITY,
-    });
+    const { uri } = await resizedImage.saveAsync({ format, compress: UPLOAD_IMAGE_QUALITY });
     return new File(uri);
   } finally {
     for (const nativeObject of nativeObjects) nativeObject.release();

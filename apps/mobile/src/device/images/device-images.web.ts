@@ -3,7 +3,7 @@ import { downloadFile } from '../files/download-file';
 import { pickBrowserFiles } from '../files/pick-browser-files';
 import {
   computeUploadSize,
-  UPLOAD_JPEG_QUALITY,
+  UPLOAD_IMAGE_QUALITY,
   type ImageAdapter,
   type ImageUploadRequest,
   type ImageUploadResponse,
@@ -33,7 +33,7 @@ async function compressImage(file: Blob, options?: ImageBitmapOptions): Promise<
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  return context.canvas.convertToBlob({ type: 'image/jpeg', quality: UPLOAD_JPEG_QUALITY });
+  return context.canvas.convertToBlob({ type: 'image/jpeg', quality: UPLOAD_IMAGE_QUALITY });
 }
 
 /** Uses `XMLHttpRequest` because `fetch` reports no upload progress. */

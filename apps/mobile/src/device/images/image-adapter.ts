@@ -1,7 +1,7 @@
 import { MAX_PHOTO_EDGE_PIXELS } from '@potluck/domain/limits';
 import type { RemoteFile } from '../files/remote-file';
 
-export const UPLOAD_JPEG_QUALITY = 0.85;
+export const UPLOAD_IMAGE_QUALITY = 0.85;
 
 export type ImageOrigin = 'library' | 'camera';
 
