@@ -95,8 +95,10 @@ test.each([
   },
 );
 
-test('shows transparent pixels as white', async () => {
-  const { full } = await storeImage(await createSmallImage().ensureAlpha(0).png().toBuffer());
+test.each(['png', 'webp'])('shows transparent %s pixels as white', async (format) => {
+  const { full } = await storeImage(
+    await createSmallImage().ensureAlpha(0).toFormat(format).toBuffer(),
+  );
   await expectPixelColor(full, [255, 255, 255]);
 });
 
