@@ -175,21 +175,27 @@ test('a signed-in user keeps the invitation of a guest who was added by name', a
   expect(await listGuests(testEvent)).toMatchObject([{ displayName: 'June Park' }]);
 });
 
-test("a link guest's queued message, photo and draft follow them into their account", async ({ server, openPage }) => {
+test("a link guest's queued message, photo and draft follow them into their account", async ({
+  server,
+  openPage,
+}) => {
   const testEvent = await createTestEvent(server);
   const { host, eventId } = testEvent;
   const { smsLinkToken, phone } = await addLinkGuest(server, testEvent, { rsvp: 'going' });
   const page = await openPage(null, `/i/${smsLinkToken}/photos`);
   await page.route(/\/(messages|photos)$/, (route) => {
     const request = route.request();
-    const isLinkWrite = request.method() === 'POST' && request.headers()['x-expected-principal'].startsWith('link:');
+    const isLinkWrite =
+      request.method() === 'POST' && request.headers()['x-expected-principal'].startsWith('link:');
     const json = { code: 'SERVICE_UNAVAILABLE', message: 'injected fault', details: {} };
     return isLinkWrite ? route.fulfill({ status: 503, json }) : route.fallback();
   });
   await getButton(page, 'Add photos').click();
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose from library').click();
-  await (await fileChooser).setFiles({ name: 'pie.jpg', mimeType: 'image/jpeg', buffer: await createTestImage() });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'pie.jpg', mimeType: 'image/jpeg', buffer: await createTestImage() });
   await page.getByRole('tab', { name: 'Chat' }).click();
   const composer = page.getByRole('textbox', { name: 'Message' });
   await composer.fill('On my way');
@@ -208,6 +214,10 @@ test("a link guest's queued message, photo and draft follow them into their acco
 
   await page.getByRole('tab', { name: 'Chat' }).click();
   await expect(composer).toHaveValue('Half a sentence');
-  await expect.poll(() => host.callApi('listMessages', { eventId })).toMatchObject({ messages: [{ body: 'On my way', authorName: 'Iris Lee' }] });
-  await expect.poll(() => host.callApi('listPhotos', { eventId })).toMatchObject({ photos: [{ uploaderName: 'Iris Lee' }] });
+  await expect
+    .poll(() => host.callApi('listMessages', { eventId }))
+    .toMatchObject({ messages: [{ body: 'On my way', authorName: 'Iris Lee' }] });
+  await expect
+    .poll(() => host.callApi('listPhotos', { eventId }))
+    .toMatchObject({ photos: [{ uploaderName: 'Iris Lee' }] });
 });

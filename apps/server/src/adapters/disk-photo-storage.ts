@@ -7,8 +7,12 @@ export class DiskPhotoStorage implements PhotoStorage {
 
   async writeFile(key: string, content: Buffer): Promise<void> {
     const filePath = path.join(this.directory, key);
-    await mkdir(path.dirname(filePath), { recursive: true, mode: 0o750 });
-    await writeFile(filePath, content, { flush: true });
+    async function writeContent() {
+      await mkdir(path.dirname(filePath), { recursive: true, mode: 0o750 });
+      await writeFile(filePath, content, { flush: true });
+    }
+    // `deleteFile` may remove the empty directory between the two calls.
+    await writeContent().catch(writeContent);
   }
 
   readFile(key: string): Promise<Buffer | null> {

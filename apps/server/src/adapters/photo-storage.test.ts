@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { testPhotoStorageContract } from '../../testing/photo-storage-contract';
 import { startFakeHttpProvider } from '../../testing/providers/fake-http-provider';
@@ -12,6 +13,18 @@ afterAll(() => rm(directory, { recursive: true }));
 const diskStorage = await createPhotoStorage({ PHOTO_DIRECTORY: path.join(directory, 'photos') });
 
 describe('DiskPhotoStorage', () => testPhotoStorageContract(diskStorage));
+
+test("a write succeeds while its directory's last file is being deleted", async () => {
+  const content = Buffer.from('image');
+  for (let index = 0; index < 30; index += 1) {
+    await diskStorage.writeFile('contended/old.jpg', content);
+    const deletion = diskStorage.deleteFile('contended/old.jpg');
+    for (let tickIndex = 0; tickIndex < index; tickIndex += 1) await setImmediate();
+    await Promise.all([deletion, diskStorage.writeFile('contended/new.jpg', content)]);
+    expect(await diskStorage.readFile('contended/new.jpg')).toEqual(content);
+    await diskStorage.deleteFile('contended/new.jpg');
+  }
+});
 
 async function createFailingS3Storage(fault, timeoutMs = 60_000) {
   const provider = Object.assign(await startFakeHttpProvider(), { fault });
