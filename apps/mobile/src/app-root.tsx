@@ -1,5 +1,8 @@
 import { ExpoRoot } from 'expo-router';
 import { DeviceAdaptersContext, type DeviceAdapters } from './device/device-adapters';
+import { preloadChunkForInitialUrl } from './features/app-shell/deferred-chunk';
+
+preloadChunkForInitialUrl();
 
 const routeContext = require.context('./app');
 

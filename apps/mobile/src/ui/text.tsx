@@ -6,9 +6,8 @@ import {
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
+import { HEADING_FONT_STYLE } from './heading-font';
 import { createThemedStyles, useTheme } from './theme';
-
-export const HEADING_FONT_FAMILY = 'Fraunces_600SemiBold';
 
 const variantStyles = StyleSheet.create({
   display: { fontSize: FONT_SIZES.display, lineHeight: 36, letterSpacing: -0.3 },
@@ -23,7 +22,7 @@ const variantStyles = StyleSheet.create({
 });
 
 const fontStyles = StyleSheet.create({
-  heading: { fontFamily: HEADING_FONT_FAMILY },
+  heading: HEADING_FONT_STYLE,
   fallback: { fontFamily: Platform.OS === 'ios' ? 'Georgia' : 'serif', fontWeight: '600' },
 });
 

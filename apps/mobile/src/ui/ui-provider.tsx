@@ -1,11 +1,9 @@
-import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { COLOR_PALETTES } from '@potluck/theme/tokens';
-import { useFonts } from 'expo-font';
 import { useMemo, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
+import { useHeadingFont } from './heading-font';
 import { KeyboardProvider } from './layout/keyboard';
 import { OverlayProvider } from './overlay/overlay-provider';
-import { HEADING_FONT_FAMILY } from './text';
 import { ThemeContext, type Theme } from './theme';
 import { ReducedMotionContext, useReducedMotionSetting } from './use-reduced-motion';
 
@@ -13,7 +11,7 @@ export function UiProvider({ children }: PropsWithChildren) {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const isMotionReduced = useReducedMotionSetting();
   // Headings use the system serif until the font has loaded, so the first paint does not wait.
-  const [isHeadingFontLoaded] = useFonts({ [HEADING_FONT_FAMILY]: Fraunces_600SemiBold });
+  const isHeadingFontLoaded = useHeadingFont();
   const theme = useMemo<Theme>(
     () => ({ colorScheme, colors: COLOR_PALETTES[colorScheme], isHeadingFontLoaded }),
     [colorScheme, isHeadingFontLoaded],

@@ -9,6 +9,8 @@ export type ModuleLoaders = typeof MODULE_LOADERS;
 /** Leaves the main thread to input and rendering between the evaluation of two modules. */
 const EVALUATION_INTERVAL_MS = 20;
 
+const ENTRY_CHUNK_PATHS = ['/', '/sign-in'];
+
 const moduleLoaders = new ObservableValue<ModuleLoaders | null>(null);
 
 async function evaluateModules(loaders: ModuleLoaders): Promise<void> {
@@ -31,10 +33,22 @@ export function useDeferredChunk(): ModuleLoaders | null {
   return useObservableValue(moduleLoaders);
 }
 
-/** Requests the chunk `delayMs` after mounting. Whatever needs the chunk reports a failure. */
+/** Ignores a failure, which the screen that needs the chunk reports. */
+function preloadDeferredChunk(): void {
+  loadDeferredChunk().catch(() => {});
+}
+
+/** Requests the chunk `delayMs` after mounting. */
 export function useDeferredChunkPreload(delayMs: number): void {
   useEffect(() => {
-    const timer = setTimeout(() => loadDeferredChunk().catch(() => {}), delayMs);
+    const timer = setTimeout(preloadDeferredChunk, delayMs);
     return () => clearTimeout(timer);
   }, [delayMs]);
+}
+
+/** For a URL that needs the chunk, overlaps its download with the app's start. */
+export function preloadChunkForInitialUrl(): void {
+  if (Platform.OS === 'web' && !ENTRY_CHUNK_PATHS.includes(window.location.pathname)) {
+    preloadDeferredChunk();
+  }
 }
