@@ -38,11 +38,17 @@ function preloadDeferredChunk(): void {
   loadDeferredChunk().catch(() => {});
 }
 
-/** Requests the chunk `delayMs` after mounting. */
+/** Requests the chunk `delayMs` after the component's first frame. */
 export function useDeferredChunkPreload(delayMs: number): void {
   useEffect(() => {
-    const timer = setTimeout(preloadDeferredChunk, delayMs);
-    return () => clearTimeout(timer);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frameId = requestAnimationFrame(() => {
+      timer = setTimeout(preloadDeferredChunk, delayMs);
+    });
+    return () => {
+      cancelAnimationFrame(frameId);
+      clearTimeout(timer);
+    };
   }, [delayMs]);
 }
 

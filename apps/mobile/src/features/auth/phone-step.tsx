@@ -3,9 +3,10 @@ import { SPACING } from '@potluck/theme/tokens';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useRef, useState } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Skeleton } from '../../ui/feedback/skeleton';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useDeferredChunk } from '../app-shell/deferred-chunk';
@@ -17,8 +18,8 @@ import { useCountdown } from './use-countdown';
 import type { usePhoneInput } from './use-phone-input';
 import { WelcomeHeader } from './welcome-header';
 
-/** The width of `CountryPicker` with a one-digit calling code. */
-const COUNTRY_PLACEHOLDER_WIDTH = 82;
+/** As wide as `CountryPicker` with a one-digit calling code, so that typed text does not move. */
+const COUNTRY_PLACEHOLDER_STYLE = { width: 66, marginRight: SPACING.lg };
 
 interface PhoneStepProps {
   phoneInput: ReturnType<typeof usePhoneInput>;
@@ -108,7 +109,7 @@ export function PhoneStep({ phoneInput, codeRequest, previousPhone, onCodeSent }
               }}
             />
           ) : (
-            <View style={{ width: COUNTRY_PLACEHOLDER_WIDTH }} />
+            <Skeleton style={COUNTRY_PLACEHOLDER_STYLE} />
           )
         }
       />
