@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { isMessageFrame, sendTestMessage } from '../../../testing/test-chat';
 import {
@@ -7,7 +8,7 @@ import {
   signInUser,
 } from '../../../testing/test-data';
 import { createItemScenario } from '../../../testing/test-items';
-import { joinByName } from '../../../testing/test-links';
+import { enableTestGroupLink, joinByName } from '../../../testing/test-links';
 import { getGuestRow, listGuests } from '../../../testing/test-participants';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
@@ -152,4 +153,24 @@ test('the host, two accounts, one row twice and a guest of another event are ref
   );
   expect(await mergeGuests(testEvent, visitor, visitor)).toBe('MERGE_REFUSED');
   expect(await mergeGuests(testEvent, visitor, stranger)).toBe('NOT_FOUND');
+});
+
+test('an account that a copied event invited keeps its invitation when merged into a visitor', async () => {
+  const { host, eventId: sourceEventId } = await createTestEvent(server);
+  const user = await signInUser(server);
+  const token = await enableTestGroupLink({ host, eventId: sourceEventId });
+  await user.callApi('joinEventWithAccount', { body: { token, rsvp: 'going' } });
+  const { event, viewerParticipantId } = await user.callApi('getEvent', { eventId: sourceEventId });
+  const testEvent = { host, eventId: randomUUID() };
+  await host.callApi('copyEvent', {
+    eventId: sourceEventId,
+    body: { ...event, id: testEvent.eventId, participantIds: [viewerParticipantId] },
+  });
+  const [{ id: participantId }] = await listGuests(testEvent);
+  const visitor = await joinByName(server, testEvent);
+
+  expect(await mergeGuests(testEvent, visitor, { participantId })).toBe('OK');
+  expect((await user.callApi('getEvent', testEvent)).viewerParticipantId).toBe(
+    visitor.participantId,
+  );
 });

@@ -43,9 +43,12 @@ export function mergeGuests(
       }
       const { source, target } = mergePlan;
       await mergeParticipants(command, { source, target, shouldKeepLink: true });
+      // A copied event invites an account without its number. A row with a number has that owner.
+      const userId =
+        target.phone || source.phone ? target.userId : (target.userId ?? source.userId);
       await transaction
         .updateTable('participant')
-        .set({ displayName: selectDisplayName(source, target) })
+        .set({ userId, displayName: selectDisplayName(source, target) })
         .where('id', '=', target.id)
         .execute();
       return { participantId: target.id };

@@ -23,6 +23,12 @@ test.each([
     [buildInvitee('Mary Lee'), buildInvitee('Mary Fox'), buildVisitor('Mary')],
     [],
   ],
+  [
+    'an initial',
+    [buildInvitee('Mary Lee'), buildInvitee('Mary Moore'), buildVisitor('Mary M.')],
+    [[1, 2]],
+  ],
+  ['a couple', [buildInvitee('Ann Ruiz'), buildVisitor('Ann & Bill Ruiz')], [[0, 1]]],
   ['another family name', [buildInvitee('Mary Lee'), buildVisitor('Mary Fox')], []],
   ['two invitees', [buildInvitee('Mary Lee'), buildInvitee('Mary Lee')], []],
   ['a visitor who joined twice', [buildVisitor('Sam'), buildVisitor('Sam')], [[0, 1]]],

@@ -22,9 +22,24 @@ function listNameWords(participant: Participant): string[] {
   return [...new Set(normalizeSearchText(getGuestName(participant)).match(/[^ ,.]+/g))];
 }
 
+function isSubset(words: string[], otherWords: string[]): boolean {
+  return words.every((word) => otherWords.includes(word));
+}
+
+/** "Ann", "Ann R." and "Ann and Bill Ruiz" are all compatible with a listed "Ann Ruiz". */
+function areNamesCompatible(typedWords: string[], listedWords: string[]): boolean {
+  const initials = listedWords
+    .filter((word) => !typedWords.includes(word))
+    .map((word) => word.charAt(0));
+  return (
+    isSubset(typedWords, [...listedWords, ...initials]) ||
+    (listedWords.length > 1 && isSubset(listedWords, typedWords))
+  );
+}
+
 /**
  * Pairs each guest who came by the group link with a guest of the same name, in any word order,
- * or else with the only invited guest whose name contains theirs.
+ * or else with the only invited guest whose name is compatible.
  */
 export function findDuplicatePairs(participants: Participant[]): GuestPair[] {
   const visitors = participants.filter(hasJoinedByGroupLink);
@@ -40,12 +55,11 @@ export function findDuplicatePairs(participants: Participant[]): GuestPair[] {
   for (const visitor of visitors) {
     const visitorWords = listNameWords(visitor);
     const matches = (entriesByWord.get(visitorWords[0] ?? '') ?? []).filter(
-      ({ guest, words }) =>
-        planMerge(guest, visitor) && visitorWords.every((word) => words.includes(word)),
+      ({ guest, words }) => planMerge(guest, visitor) && areNamesCompatible(visitorWords, words),
     );
     const invitedMatches = matches.filter(({ guest }) => !hasJoinedByGroupLink(guest));
     const match =
-      matches.find(({ words }) => words.length === visitorWords.length) ??
+      matches.find(({ words }) => isSubset(words, visitorWords) && isSubset(visitorWords, words)) ??
       (invitedMatches.length === 1 ? invitedMatches[0] : undefined);
     if (!match) continue;
     const pair: GuestPair = [match.guest, visitor];
