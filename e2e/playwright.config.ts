@@ -4,6 +4,24 @@ import { findChromiumPath } from './support/find-chromium-path';
 
 const MAX_WORKER_COUNT = 4;
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each context would load the address bar's popups, which takes as much CPU as loading the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium reads only the last `--disable-features`, so these repeat Playwright's defaults.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'tests',
   globalSetup: './support/global-setup.ts',
@@ -23,7 +41,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromiumPath(),
-      args: ['--disable-gpu', '--disable-quic'],
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
+      ],
     },
   },
 });

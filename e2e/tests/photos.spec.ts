@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { MAX_IMAGE_BYTES } from '@potluck/domain/limits';
 import { addTestGuest, createTestEvent, signInUser } from '@potluck/server/testing/test-data';
 import {
@@ -15,12 +15,15 @@ async function chooseFiles(page, contentsByName, buttonName = 'Add photos') {
   await page.getByRole('button', { name: buttonName }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose from library' }).click();
-  const files = Object.entries(contentsByName).map(([name, buffer]) => ({
-    name,
-    buffer,
-    mimeType: 'application/octet-stream',
-  }));
-  await (await fileChooser).setFiles(files);
+  // Playwright takes seconds to transfer a large buffer, whereas Chromium reads a path itself.
+  const filePaths = await Promise.all(
+    Object.entries(contentsByName).map(async ([fileName, content]) => {
+      const filePath = test.info().outputPath(fileName);
+      await writeFile(filePath, content);
+      return filePath;
+    }),
+  );
+  await (await fileChooser).setFiles(filePaths);
 }
 
 async function downloadWithButton(page, buttonName) {
