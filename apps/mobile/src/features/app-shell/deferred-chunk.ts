@@ -6,6 +6,8 @@ import type { MODULE_LOADERS } from './deferred-modules';
 
 export type ModuleLoaders = typeof MODULE_LOADERS;
 
+/** A frame is painted after its animation frame callbacks. */
+const PRELOAD_DELAY_MS = 50;
 /** Leaves the main thread to input and rendering between the evaluation of two modules. */
 const EVALUATION_INTERVAL_MS = 20;
 
@@ -38,18 +40,19 @@ function preloadDeferredChunk(): void {
   loadDeferredChunk().catch(() => {});
 }
 
-/** Requests the chunk `delayMs` after the component's first frame. */
-export function useDeferredChunkPreload(delayMs: number): void {
+/** Requests the chunk once the screen's content is painted, so that it does not delay that content. */
+export function useDeferredChunkPreload(hasContent = true): void {
   useEffect(() => {
+    if (!hasContent) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const frameId = requestAnimationFrame(() => {
-      timer = setTimeout(preloadDeferredChunk, delayMs);
+      timer = setTimeout(preloadDeferredChunk, PRELOAD_DELAY_MS);
     });
     return () => {
       cancelAnimationFrame(frameId);
       clearTimeout(timer);
     };
-  }, [delayMs]);
+  }, [hasContent]);
 }
 
 /** For a URL that needs the chunk, overlaps its download with the app's start. */

@@ -11,12 +11,8 @@ import { SyncClientProvider } from '../session/sync-client-context';
 import { SyncRuntimeProvider } from '../session/sync-runtime-context';
 import { useIsOnline } from '../session/use-is-online';
 import { useSession } from '../session/use-session';
-import { useDeferredChunkPreload } from './deferred-chunk';
 import { GuardedStack } from './guarded-stack';
 import { useImageCacheErasure } from './use-image-cache-erasure';
-
-/** Leaves the network and the main thread to the first screen and its data. */
-const PRELOAD_DELAY_MS = 750;
 
 /** Work that continues for the signed-in account whichever screen is open. */
 function AccountServices() {
@@ -54,7 +50,6 @@ function RootNavigator() {
 }
 
 export function RootLayout() {
-  useDeferredChunkPreload(PRELOAD_DELAY_MS);
   return (
     <UiProvider>
       <SyncRuntimeProvider>

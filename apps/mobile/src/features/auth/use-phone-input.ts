@@ -7,12 +7,9 @@ import {
   type ModuleLoaders,
 } from '../app-shell/deferred-chunk';
 
-/** Lets the field be painted first. */
-const PRELOAD_DELAY_MS = 50;
-
 /** The number being typed. `region` and `result` are `null` until the deferred chunk has loaded. */
 export function usePhoneInput() {
-  useDeferredChunkPreload(PRELOAD_DELAY_MS);
+  useDeferredChunkPreload();
   const loaders = useDeferredChunk();
   const [text, setText] = useState('');
   const [selectedRegion, selectRegion] = useState<PhoneRegion>();

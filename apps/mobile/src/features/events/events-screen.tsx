@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen, ScreenScrollView } from '../../ui/layout/screen';
 import { ScreenHeader } from '../../ui/layout/screen-header';
 import { SectionHeading } from '../../ui/layout/section-heading';
+import { useDeferredChunkPreload } from '../app-shell/deferred-chunk';
 import { RecentMemoryBanner } from '../memories/recent-memory-banner';
 import { ActivityButton } from '../notifications/activity-button';
 import { UploadStatus } from '../photos/upload/upload-status';
@@ -36,6 +37,7 @@ function renderRow({ item: row }: { item: EventListRow }) {
 
 export function EventsScreen() {
   const query = useEventList('upcoming');
+  useDeferredChunkPreload(query.data !== undefined);
   const now = useNow();
   const actions = (
     <>
