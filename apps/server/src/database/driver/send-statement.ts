@@ -1,6 +1,5 @@
 import type { CompiledQuery } from 'kysely';
 import type pg from 'pg';
-import { zipRecord } from './zip-record';
 
 const MAX_PREPARED_STATEMENT_COUNT = 500;
 const MAX_PREPARED_PARAMETER_COUNT = 32;
@@ -30,6 +29,13 @@ function getPropertyName({ name }: pg.FieldDef): string {
     propertyNames.set(name, propertyName);
   }
   return propertyName;
+}
+
+/** Pairs `keys` with `values` by index. */
+function zipRecord<Fields>(keys: string[], values: unknown[]): Fields {
+  const record: Record<string, unknown> = {};
+  keys.forEach((key, index) => (record[key] = values[index]));
+  return record as Fields;
 }
 
 /** Statements run in the order of the calls. The keys of the rows are in camel case. */

@@ -110,7 +110,7 @@ test('the query count does not depend on the number of guests or items', async (
   expect(queryCounts[1]).toBe(queryCounts[0]);
 });
 
-test('simultaneous reads of a changed event share one load', async () => {
+test('simultaneous reads of a changed event share one load and one parsed snapshot', async () => {
   const testEvent = await createTestEvent(server);
   const { database } = server;
   await testEvent.host.callApi('getEvent', testEvent);
@@ -121,9 +121,7 @@ test('simultaneous reads of a changed event share one load', async () => {
     const snapshots = await Promise.all(
       Array.from({ length: 120 }, () => getEventSnapshot(database, testEvent.eventId, revision)),
     );
-    expect(new Set(snapshots.map((snapshot) => snapshot.eventVersion))).toEqual(
-      new Set([eventVersion]),
-    );
+    expect([...new Set(snapshots)]).toMatchObject([{ eventVersion }]);
   });
   expect(queryCount).toBe(1);
 });

@@ -10,30 +10,40 @@ interface CacheEntry {
   content: Buffer;
 }
 
-// Every guest refetches after a change, and `fetch` lets them share one load.
-const entriesByEventId = new LRUCache<string, CacheEntry, PooledDatabase>({
+const entriesByEventId = new LRUCache<string, CacheEntry>({
   maxSize: MAX_CACHED_BYTES,
   sizeCalculation: ({ content }) => content.length,
-  ignoreFetchAbort: true,
-  async fetchMethod(eventId, _staleEntry, { context: database }) {
-    const row = await findSerializedSnapshot(database, { eventId });
-    return row && { revision: row.revision, content: Buffer.from(row.json) };
-  },
 });
+
+// Every guest refetches after a change. They resume together, so they share the parsed result too:
+// 1,000 copies of a 1,000-guest event would fill the heap.
+const runningLoads = new Map<string, Promise<EventSnapshot | undefined>>();
+
+async function loadSnapshot(database: PooledDatabase, eventId: string) {
+  const row = await findSerializedSnapshot(database, { eventId });
+  if (!row) return undefined;
+  entriesByEventId.set(eventId, { revision: row.revision, content: Buffer.from(row.json) });
+  return parseEventSnapshot(row.json);
+}
 
 /**
  * Every write to a snapshot's data advances the event's version, and the caller has just read
  * `revision` and its own membership from the database. The result is therefore never stale, and
- * it holds nothing that is particular to a viewer.
+ * it holds nothing that is particular to a viewer. Callers must not modify it.
  */
 export async function getEventSnapshot(
   database: PooledDatabase,
   eventId: string,
   revision: string,
 ): Promise<EventSnapshot | undefined> {
-  // This waits for a running load, so the one that the second call joins began after `revision`.
-  let entry = await entriesByEventId.fetch(eventId, { context: database });
-  if (entry?.revision !== revision)
-    entry = await entriesByEventId.fetch(eventId, { context: database, forceRefresh: true });
-  return entry && parseEventSnapshot(entry.content.toString());
+  const entry = entriesByEventId.get(eventId);
+  if (entry?.revision === revision) return parseEventSnapshot(entry.content.toString());
+
+  // A load with this key began after `revision` was committed.
+  const loadKey = `${eventId}:${revision}`;
+  const runningLoad =
+    runningLoads.get(loadKey) ??
+    loadSnapshot(database, eventId).finally(() => runningLoads.delete(loadKey));
+  runningLoads.set(loadKey, runningLoad);
+  return runningLoad;
 }

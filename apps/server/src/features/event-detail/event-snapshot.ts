@@ -9,7 +9,11 @@ import { buildParticipantAvatarUrl } from '@potluck/contract/photos';
 import { sql } from 'kysely';
 import { defineBatchedLookup } from '../../database/batching/batched-lookup';
 import { formatInstantSql } from '../../database/expressions/format-instant';
-import { defineJsonTuple, type JsonTuple } from '../../database/expressions/json-tuple';
+import {
+  defineJsonColumns,
+  mapRows,
+  type JsonColumns,
+} from '../../database/expressions/json-columns';
 
 export interface SnapshotParticipant {
   publicFields: PublicParticipantFields;
@@ -28,11 +32,11 @@ export interface EventSnapshot {
 /** A version number can recur after a restore from backup; the writing transaction's id does not. */
 export const EVENT_REVISION_SQL = sql`event.version || ':' || event.xmin`;
 
-const PUBLIC_TUPLE = defineJsonTuple<PublicParticipantFields>({
+const PUBLIC_COLUMNS = defineJsonColumns<PublicParticipantFields>({
   id: 'id',
   role: 'role',
   displayName: 'display_name',
-  // `parseParticipant` turns the id into a URL.
+  // `parseParticipants` turns the id into a URL.
   avatarUrl: 'avatar_id',
   rsvp: 'rsvp',
   respondedAt: formatInstantSql('responded_at'),
@@ -41,14 +45,14 @@ const PUBLIC_TUPLE = defineJsonTuple<PublicParticipantFields>({
   childCount: 'child_count',
 });
 
-const PERSONAL_TUPLE = defineJsonTuple<PersonalParticipantFields>({
+const PERSONAL_COLUMNS = defineJsonColumns<PersonalParticipantFields>({
   phone: 'phone',
   dietaryNeedCounts: 'dietary_need_counts',
   dietaryNote: 'dietary_note',
   confirmedScheduleRevision: 'confirmed_schedule_revision',
 });
 
-const HOST_ONLY_TUPLE = defineJsonTuple<HostOnlyParticipantFields>({
+const HOST_ONLY_COLUMNS = defineJsonColumns<HostOnlyParticipantFields>({
   contactName: 'contact_name',
   deliveryStatus: 'delivery_status',
   lastRemindedAt: formatInstantSql('last_reminded_at'),
@@ -56,19 +60,20 @@ const HOST_ONLY_TUPLE = defineJsonTuple<HostOnlyParticipantFields>({
   hasAccountActed: 'has_account_acted',
 });
 
-const ITEM_TUPLE = defineJsonTuple<Omit<Item, 'claims'>>({
+const ITEM_COLUMNS = defineJsonColumns<Omit<Item, 'claims'>>({
   id: 'id',
   name: 'item.name',
   category: 'category',
   quantityNeeded: 'quantity_needed',
-  remainingQuantity: sql`quantity_needed - coalesce(claimed_quantity, 0)`,
+  // `parseItems` subtracts the claims.
+  remainingQuantity: 'quantity_needed',
   course: 'course',
   unit: 'unit',
   servingCountPerUnit: 'serving_count_per_unit',
   createdByParticipantId: 'created_by',
 });
 
-const CLAIM_TUPLE = defineJsonTuple<ItemClaim>({
+const CLAIM_COLUMNS = defineJsonColumns<ItemClaim>({
   participantId: 'participant_id',
   quantity: 'quantity',
   dishName: 'dish_name',
@@ -78,24 +83,26 @@ const CLAIM_TUPLE = defineJsonTuple<ItemClaim>({
   isEnteredByHost: 'is_entered_by_host',
 });
 
-type ParticipantTuples = [JsonTuple, JsonTuple, JsonTuple];
-type ItemTuples = [item: JsonTuple, claims: JsonTuple[]];
+type ParticipantColumns = [public: JsonColumns, personal: JsonColumns, hostOnly: JsonColumns];
+type ItemColumns = [items: JsonColumns, claims: [itemIds: string[] | null, fields: JsonColumns]];
 
 const PARTICIPANTS_SQL = sql`
-  select coalesce(json_agg(
-    json_build_array(${PUBLIC_TUPLE.expression}, ${PERSONAL_TUPLE.expression}, ${HOST_ONLY_TUPLE.expression})
-    order by role <> 'host', created_at, id), '[]')
-  from participant where event_id = event.id and removed_at is null`;
+  select json_build_array(${PUBLIC_COLUMNS.expression}, ${PERSONAL_COLUMNS.expression}, ${HOST_ONLY_COLUMNS.expression})
+  from (
+    select * from participant where event_id = event.id and removed_at is null
+    order by role <> 'host', created_at, id
+  ) as participant`;
 
 const ITEMS_SQL = sql`
-  select coalesce(json_agg(
-    json_build_array(${ITEM_TUPLE.expression}, coalesce(claims, '[]')) order by sort_index), '[]')
-  from item cross join lateral (
-    select sum(quantity) as claimed_quantity,
-      json_agg(${CLAIM_TUPLE.expression} order by item_claim.created_at, participant_id) as claims
-    from item_claim where item_id = item.id
-  ) as claim_summary
-  where event_id = event.id`;
+  select json_build_array(item_columns, (
+    select json_build_array(json_agg(item_id), ${CLAIM_COLUMNS.expression})
+    from (
+      select * from item_claim where item_id = any(item_ids) order by created_at, participant_id
+    ) as item_claim))
+  from (
+    select array_agg(id) as item_ids, ${ITEM_COLUMNS.expression} as item_columns
+    from (select * from item where event_id = event.id order by sort_index) as item
+  ) as item_summary`;
 
 /** One statement reads everything, so the parts agree with `eventVersion`. */
 export const findSerializedSnapshot = defineBatchedLookup<
@@ -122,36 +129,47 @@ export const findSerializedSnapshot = defineBatchedLookup<
     where id = input.event_id`,
 );
 
-function parseParticipant(
+function parseParticipants(
   eventId: string,
-  [publicTuple, personalTuple, hostOnlyTuple]: ParticipantTuples,
-): SnapshotParticipant {
-  const publicFields = PUBLIC_TUPLE.parseTuple(publicTuple);
-  publicFields.avatarUrl = buildParticipantAvatarUrl(eventId, publicFields.avatarUrl);
-  return {
-    publicFields,
-    personalFields: PERSONAL_TUPLE.parseTuple(personalTuple),
-    hostOnlyFields: HOST_ONLY_TUPLE.parseTuple(hostOnlyTuple),
-  };
+  [publicColumns, personalColumns, hostOnlyColumns]: ParticipantColumns,
+): SnapshotParticipant[] {
+  return mapRows(publicColumns, (rowIndex) => {
+    const publicFields = PUBLIC_COLUMNS.parseRecord(publicColumns, rowIndex);
+    publicFields.avatarUrl = buildParticipantAvatarUrl(eventId, publicFields.avatarUrl);
+    return {
+      publicFields,
+      personalFields: PERSONAL_COLUMNS.parseRecord(personalColumns, rowIndex),
+      hostOnlyFields: HOST_ONLY_COLUMNS.parseRecord(hostOnlyColumns, rowIndex),
+    };
+  });
 }
 
-function parseItem([itemTuple, claimTuples]: ItemTuples): Item {
-  return Object.assign(ITEM_TUPLE.parseTuple(itemTuple), {
-    claims: claimTuples.map(CLAIM_TUPLE.parseTuple),
+function parseItems([itemColumns, [claimedItemIds, claimColumns]]: ItemColumns): Item[] {
+  const items = mapRows<Item>(itemColumns, (rowIndex) =>
+    Object.assign(ITEM_COLUMNS.parseRecord(itemColumns, rowIndex), { claims: [] }),
+  );
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  claimedItemIds?.forEach((itemId, rowIndex) => {
+    const item = itemsById.get(itemId);
+    if (!item) throw new Error(`claimed item ${itemId} is not in the snapshot`);
+    const claim = CLAIM_COLUMNS.parseRecord(claimColumns, rowIndex);
+    item.claims.push(claim);
+    item.remainingQuantity -= claim.quantity;
   });
+  return items;
 }
 
 export function parseEventSnapshot(json: string): EventSnapshot {
   const [eventVersion, event, participants, items]: [
     number,
     EventHeader,
-    ParticipantTuples[],
-    ItemTuples[],
+    ParticipantColumns,
+    ItemColumns,
   ] = JSON.parse(json);
   return {
     eventVersion,
     event,
-    participants: participants.map((tuples) => parseParticipant(event.id, tuples)),
-    items: items.map(parseItem),
+    participants: parseParticipants(event.id, participants),
+    items: parseItems(items),
   };
 }

@@ -9,12 +9,20 @@ interface PageFormProps {
   /** The id of the element that the next page scrolls to. */
   scrollTargetId?: string;
   hiddenFields?: Partial<Record<string, string | number>>;
-  children: ComponentChildren;
+  /** A form without children is submitted by buttons that name its `id`. */
+  children?: ComponentChildren;
+  id?: string;
 }
 
-export function PageForm({ formName, scrollTargetId = '', hiddenFields, children }: PageFormProps) {
+export function PageForm({
+  formName,
+  scrollTargetId = '',
+  hiddenFields,
+  children,
+  id,
+}: PageFormProps) {
   return (
-    <form method="post" action={`?#${scrollTargetId}`}>
+    <form id={id} method="post" action={`?#${scrollTargetId}`} hidden={!children}>
       <HiddenFields fields={{ form: formName, ...hiddenFields }} />
       {children}
     </form>

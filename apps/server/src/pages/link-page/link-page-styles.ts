@@ -44,7 +44,9 @@ const LAYOUT_CSS = `
   footer { display: grid; gap: 16px; justify-items: center; padding: 16px 0; text-align: center }
 `;
 
+// Without the first rule, Chromium lays out each closed form in a pass of its own before painting.
 const FORM_CSS = `
+  [hidden], details:not([open]) > form { display: none }
   fieldset { display: grid; grid-template-columns: 1fr 1fr; gap: 8px 12px; padding: 0; border: 0 }
   label, legend { display: grid; gap: 4px; padding: 0; font-size: .875rem; font-weight: 600 }
   legend { margin-bottom: 4px }

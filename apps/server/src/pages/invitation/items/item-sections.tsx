@@ -1,4 +1,5 @@
 import type { Item } from '@potluck/contract/items';
+import type { DietaryNeed } from '@potluck/domain/dietary-needs';
 import { findClaim, hasFood } from '@potluck/domain/item';
 import { createTagsForNeed } from '@potluck/domain/menu/dish-tags';
 import { findRequestedNeed } from '@potluck/domain/menu/requested-need';
@@ -35,20 +36,42 @@ function ItemRows({ view, items, renderRow }: ItemRowsProps) {
   );
 }
 
+function getClaimFormId(need: DietaryNeed | undefined): string {
+  return need ? `claim-${need}` : 'claim';
+}
+
+/**
+ * The rows share one form, and one more for each requested need, whose tags it submits. A form per
+ * row would double the rows' markup.
+ */
+function ClaimForms({ items }: { items: Item[] }) {
+  return (
+    <>
+      {[...new Set(items.map(findRequestedNeed))].map((need) => (
+        <PageForm
+          id={getClaimFormId(need)}
+          formName="claim"
+          scrollTargetId="items"
+          hiddenFields={{ quantity: 1, ...formatDishTagFields(createTagsForNeed(need)) }}
+        />
+      ))}
+    </>
+  );
+}
+
 function OpenItemRow({ view, item }: ViewProps & { item: Item }) {
-  const tagFields = formatDishTagFields(createTagsForNeed(findRequestedNeed(item)));
   return (
     <div class="row">
       <ItemSummary view={view} item={item} />
-      <PageForm
-        formName="claim"
-        scrollTargetId="items"
-        hiddenFields={{ itemId: item.id, quantity: 1, ...tagFields }}
+      <button
+        class="tonal"
+        form={getClaimFormId(findRequestedNeed(item))}
+        name="itemId"
+        value={item.id}
+        aria-label={`I'll bring ${item.name}`}
       >
-        <button class="tonal" aria-label={`I'll bring ${item.name}`}>
-          I'll bring
-        </button>
-      </PageForm>
+        I'll bring
+      </button>
     </div>
   );
 }
@@ -76,6 +99,7 @@ export function ItemSections({ view }: ViewProps) {
           </div>
         </>
       )}
+      <ClaimForms items={openItems} />
       {openItems.length > 0 && <h2>Still needed</h2>}
       {hasFood(openItems) && <AllergyNotice view={view} />}
       <div class="card list">

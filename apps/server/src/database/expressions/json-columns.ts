@@ -1,0 +1,30 @@
+import { sql, type RawBuilder } from 'kysely';
+
+/** One array per field, with one element per row. An aggregate of no rows is `null`. */
+export type JsonColumns = (unknown[] | null)[];
+
+/**
+ * Defines records that PostgreSQL aggregates column by column. It then resolves each type once
+ * instead of once per value, and repeats no key. `columns` gives each field's column name or
+ * expression.
+ */
+export function defineJsonColumns<Fields>(
+  columns: Record<keyof Fields, string | RawBuilder<unknown>>,
+) {
+  const keys = Object.keys(columns);
+  const aggregates = Object.values(columns).map(
+    (column) => sql`json_agg(${typeof column === 'string' ? sql.ref(column) : column})`,
+  );
+  return {
+    expression: sql`json_build_array(${sql.join(aggregates)})`,
+    parseRecord(values: JsonColumns, rowIndex: number): Fields {
+      const record: Record<string, unknown> = {};
+      keys.forEach((key, columnIndex) => (record[key] = values[columnIndex]?.[rowIndex]));
+      return record as Fields;
+    },
+  };
+}
+
+export function mapRows<Row>([firstColumn]: JsonColumns, parseRow: (rowIndex: number) => Row) {
+  return firstColumn?.map((_value, rowIndex) => parseRow(rowIndex)) ?? [];
+}
