@@ -8,6 +8,8 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
+  'p-limit',
+  'yocto-queue',
   'uqr',
 ];
 

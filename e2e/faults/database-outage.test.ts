@@ -68,7 +68,7 @@ test.each([
     expect(subsecondResponses.length).toBeGreaterThan(responses.length / 2);
     for (const { anonymous } of servers) expect(await anonymous.getOutcome('getHealth')).toBe('OK');
 
-    // The device's server cannot hear of these writes.
+    // The device's server receives no NOTIFY for these writes.
     await restoreDatabaseAccess(serverA);
     await host.callApi('sendMessage', buildMessageRequest(eventId, 'Missed'));
     await host.callApi('setItemClaim', { eventId, itemId, body: { quantity: 3 } });

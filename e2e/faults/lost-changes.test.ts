@@ -54,7 +54,7 @@ test('a guest removed on A while the LISTEN connection of B is down gets no cont
   expect([...guestSocket.frames, ...reconnectedSocket.frames].filter(isMessageFrame)).toEqual([]);
 });
 
-test('B sends a removed guest no message even if it never hears of the removal', async () => {
+test('B sends a removed guest no message even if it never receives the NOTIFY of the removal', async () => {
   const { serverA, serverB, eventId, host, guest, guestSocket } = await createScenario();
   const hostSocket = await openTestSocket(serverB, host);
   const notifyLoss = serverA.databaseProxy.injectFaultOnText('silence', 'accessEnded');

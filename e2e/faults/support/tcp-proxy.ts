@@ -3,7 +3,7 @@ import { connect, createServer } from 'node:net';
 
 /**
  * Relays loopback connections to `target`. A `reset` fault closes both sides of a connection. A
- * `silence` fault drops its data for good, and tells neither side when the other one closes.
+ * `silence` fault drops its data permanently, and does not relay the closing of either side.
  */
 export async function startTcpProxy(target) {
   const connections = new Set();

@@ -1,3 +1,5 @@
+import { truncateText } from './truncate-text';
+
 const MAX_BASE_NAME_LENGTH = 50;
 const DEFAULT_BASE_NAME = 'Potluck';
 // Control characters, direction overrides, and what Windows or a URL parser treats as syntax.
@@ -5,9 +7,9 @@ const UNSAFE_CHARACTER_PATTERN = /[\p{Cc}\u202A-\u202E\u2066-\u2069<>:"/\\|?*#%\
 
 /** Builds a name that every file system and ZIP extractor reads as one plain file. */
 export function buildFileName(text: string, extension: string): string {
-  const baseName = Array.from(text.replace(UNSAFE_CHARACTER_PATTERN, ' '))
-    .slice(0, MAX_BASE_NAME_LENGTH)
-    .join('')
-    .replace(/^[. ]+|[. ]+$/g, '');
+  const baseName = truncateText(
+    text.replace(UNSAFE_CHARACTER_PATTERN, ' '),
+    MAX_BASE_NAME_LENGTH,
+  ).replace(/^[. ]+|[. ]+$/g, '');
   return `${baseName || DEFAULT_BASE_NAME}.${extension}`;
 }

@@ -1,5 +1,6 @@
 import { isSameInstant } from './event-schedule';
 import { formatEventTimeRange, type EventTime } from './event-time-format';
+import { formatNameWithQuantity } from './menu/item-text';
 import { formatConjunction } from './menu/labels';
 import type { NotificationContent, NotifiedClaim, ScheduleChange } from './notification';
 import { FORMER_MEMBER_NAME, type RsvpChoice } from './participant';
@@ -16,7 +17,7 @@ const RSVP_PHRASES: Record<RsvpChoice, string> = {
 export function formatClaimList(claims: NotifiedClaim[]): string {
   const labels = claims
     .slice(0, MAX_LISTED_CLAIM_COUNT)
-    .map(({ itemName, quantity }) => (quantity > 1 ? `${itemName} (${quantity})` : itemName));
+    .map(({ itemName, quantity }) => formatNameWithQuantity(itemName, quantity));
   const omittedCount = claims.length - labels.length;
   return formatConjunction(omittedCount > 0 ? [...labels, `${omittedCount} more`] : labels);
 }

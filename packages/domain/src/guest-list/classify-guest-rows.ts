@@ -1,7 +1,8 @@
 import { MAX_TEXT_LENGTH } from '../limits';
 import { normalizePhoneNumber, type InvalidPhoneReason } from '../phone-number';
+import { truncateText } from '../truncate-text';
 import type { GuestListRow } from './guest-list-row';
-import { inferGivenName, truncateName } from './guest-name';
+import { inferGivenName } from './guest-name';
 
 export type SkipReason =
   | InvalidPhoneReason
@@ -44,8 +45,8 @@ export function createInviteeDraft(
   return {
     key: phone ?? contactName.toLowerCase(),
     phone,
-    contactName: truncateName(contactName, MAX_TEXT_LENGTH.contactName),
-    displayName: truncateName(displayName, MAX_TEXT_LENGTH.displayName),
+    contactName: truncateText(contactName, MAX_TEXT_LENGTH.contactName),
+    displayName: truncateText(displayName, MAX_TEXT_LENGTH.displayName),
   };
 }
 

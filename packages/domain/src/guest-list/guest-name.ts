@@ -3,11 +3,6 @@ const TITLE_PATTERN =
 const HOUSEHOLD_PATTERN = /^the | (&|and) | family$/i;
 const NAME_SUFFIX_PATTERN = /, ?(jr|sr|ii|iii|iv|md|phd|esq)\.?$/i;
 
-/** `maxLength` counts code points, so an emoji is never cut in half. */
-export function truncateName(name: string, maxLength: number): string {
-  return Array.from(name.trim()).slice(0, maxLength).join('').trim();
-}
-
 /** Guesses the given name in `Noor Haddad` or `Haddad, Noor`. Titles and household names stay. */
 export function inferGivenName(fullName: string): string {
   const [firstPart = '', secondPart] = fullName.replace(NAME_SUFFIX_PATTERN, '').split(',');

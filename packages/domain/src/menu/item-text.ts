@@ -32,7 +32,7 @@ export function formatRemainingQuantity({
 }
 
 /** "Roast turkey", "Pecan pie (2)", "Cider (4 bottles)" */
-export function formatNameWithQuantity(name: string, quantity: number, unit: string): string {
+export function formatNameWithQuantity(name: string, quantity: number, unit = ''): string {
   return quantity > 1 || unit ? `${name} (${formatQuantity(quantity, unit)})` : name;
 }
 

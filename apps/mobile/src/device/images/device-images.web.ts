@@ -1,4 +1,5 @@
 import { createStore, del, get, set } from 'idb-keyval';
+import pLimit from 'p-limit';
 import { downloadFile } from '../files/download-file';
 import { pickBrowserFiles } from '../files/pick-browser-files';
 import {
@@ -14,7 +15,8 @@ import {
 
 const PREVIEW_WIDTH_PIXELS = 320;
 const imageStore = createStore('potluck-uploads', 'images');
-let lastPreviewTask: Promise<unknown> = Promise.resolve();
+// Decoding one original at a time bounds memory when a screen of them appears.
+const limitPreviewWork = pLimit(1);
 
 async function readStoredImage(fileId: string): Promise<Blob> {
   const content = await get<ArrayBuffer>(fileId, imageStore);
@@ -79,12 +81,10 @@ export const deviceImages: ImageAdapter = {
   hasStoredImage: async (fileId) => (await get(fileId, imageStore)) !== undefined,
 
   async createPreview(fileId) {
-    // Decoding one original at a time bounds memory when a screen of them appears.
-    const previewTask = lastPreviewTask.then(async () =>
+    const preview = await limitPreviewWork(async () =>
       compressImage(await readStoredImage(fileId), { resizeWidth: PREVIEW_WIDTH_PIXELS }),
     );
-    lastPreviewTask = previewTask.catch(() => undefined);
-    const uri = URL.createObjectURL(await previewTask);
+    const uri = URL.createObjectURL(preview);
     return { uri, releaseUri: () => URL.revokeObjectURL(uri) };
   },
 

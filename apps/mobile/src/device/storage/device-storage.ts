@@ -1,14 +1,9 @@
 import { Storage } from 'expo-sqlite/kv-store';
+import pLimit from 'p-limit';
 import type { StorageAdapter } from './storage-adapter';
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** An update opens a second SQLite connection, which fails when another write overlaps it. */
-function runSerially<Result>(runOperation: () => Promise<Result>): Promise<Result> {
-  const operation = lastOperation.then(runOperation, runOperation);
-  lastOperation = operation;
-  return operation;
-}
+// An update opens a second SQLite connection, which fails when another write overlaps it.
+const runSerially = pLimit(1);
 
 // The query cache is one entry, and Android's AsyncStorage holds only about 2 MB per entry.
 export const deviceStorage: StorageAdapter = {

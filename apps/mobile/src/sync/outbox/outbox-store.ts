@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import { ObservableValue } from '../observable-value';
 import type { PrincipalStorage } from '../principal-storage';
 import type { OutboxEntry } from './outbox-entry';
@@ -14,7 +15,7 @@ export class OutboxStore<Write> {
   readonly entries = new ObservableValue<OutboxEntry<Write>[]>([]);
   storedEntries: OutboxEntry<Write>[] = [];
   private readonly unsavedTransforms = new Set<EntryTransform<Write>>();
-  private lastOperation: Promise<void> = Promise.resolve();
+  private readonly limitConcurrency = pLimit(1);
 
   constructor(
     private readonly storage: PrincipalStorage,
@@ -45,10 +46,7 @@ export class OutboxStore<Write> {
   }
 
   private runSerially(runOperation: () => Promise<void>): Promise<void> {
-    this.lastOperation = this.lastOperation
-      .then(runOperation, runOperation)
-      .finally(() => this.publishEntries());
-    return this.lastOperation;
+    return this.limitConcurrency(() => runOperation().finally(() => this.publishEntries()));
   }
 
   private publishEntries(): void {

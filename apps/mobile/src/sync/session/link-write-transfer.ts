@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { ObservableValue } from '../observable-value';
 import { listStoredLinkParticipantIds, PrincipalStorage } from '../principal-storage';
 import type { SyncClient } from '../sync-client';
@@ -10,7 +11,7 @@ import { importUnsentData, listPossiblySentEntryIds, loadUnsentData } from './un
 export class LinkWriteTransfer {
   /** Advances after each transfer, which may have changed the account's drafts. */
   readonly transferCount = new ObservableValue(0);
-  private lastRun: Promise<void> = Promise.resolve();
+  private readonly runSerially = pLimit(1);
 
   constructor(
     private readonly environment: SyncEnvironment,
@@ -23,8 +24,7 @@ export class LinkWriteTransfer {
 
   /** Never rejects. After a refusal or a failure, a link keeps its data until the next call. */
   transferWrites(): Promise<void> {
-    this.lastRun = this.lastRun.then(() => this.transferAllLinks()).catch(() => {});
-    return this.lastRun;
+    return this.runSerially(() => this.transferAllLinks()).catch(() => {});
   }
 
   private async transferAllLinks(): Promise<void> {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@potluck/contract/errors';
 import type { InvitationResult } from '@potluck/contract/invitations';
-import { truncateName } from '@potluck/domain/guest-list/guest-name';
 import { MAX_PARTICIPANTS_PER_EVENT, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { DEFAULT_GUEST_NAME } from '@potluck/domain/participant';
+import { truncateText } from '@potluck/domain/truncate-text';
 import { sql } from 'kysely';
 import { generatePersonalLinkTokens } from '../../infrastructure/access/link-token';
 import type { EventCommand } from '../../infrastructure/event-command/run-event-command';
@@ -31,7 +31,7 @@ export function requireParticipantCapacity(participantCount: number): void {
 
 function buildParticipant({ phone, contactName, displayName }: NormalizedInvitee, userId?: string) {
   // `contactName` is private to hosts, unless it is all that identifies the guest.
-  const fallbackName = phone ? '' : truncateName(contactName ?? '', MAX_TEXT_LENGTH.displayName);
+  const fallbackName = phone ? '' : truncateText(contactName ?? '', MAX_TEXT_LENGTH.displayName);
   return {
     id: randomUUID(),
     userId,

@@ -2,6 +2,7 @@ import { countPeople } from '@potluck/domain/headcount';
 import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { orderByResponseTime } from '@potluck/domain/participant-merge';
 import { mergeParty } from '@potluck/domain/party';
+import { truncateText } from '@potluck/domain/truncate-text';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database';
 import type { ParticipantRow } from '../../database/tables/events';
@@ -11,9 +12,7 @@ import type { EventCommand } from '../../infrastructure/event-command/run-event-
 /** Either note may name an allergy, so neither replaces the other. */
 function mergeDietaryNotes(earlierNote: string, laterNote: string): string {
   const notes = laterNote.includes(earlierNote) ? [laterNote] : [laterNote, earlierNote];
-  return Array.from(notes.filter(Boolean).join('; '))
-    .slice(0, MAX_TEXT_LENGTH.dietaryNote)
-    .join('');
+  return truncateText(notes.filter(Boolean).join('; '), MAX_TEXT_LENGTH.dietaryNote);
 }
 
 /** The later RSVP wins. A party size or dietary need that only the earlier row states is kept. */

@@ -28,7 +28,7 @@ export function updateProfile(
     : runAccountTransaction(context, userId, (scope) => applyVisibleChanges(scope, changes));
 }
 
-/** `changes` has a name or an avatar. Only the events that the account has acted in hear of it. */
+/** `changes` has a name or an avatar. It is published only to events in which the account has acted. */
 export async function applyVisibleChanges(
   scope: AccountScope,
   changes: ProfileChanges,

@@ -32,7 +32,7 @@ const BLOCKER_USER_IDS_SQL = sql<string[]>`array(
 
 /**
  * Reads the messages together with current membership and credentials. A revocation on another
- * process therefore holds even if this process has not heard of it.
+ * process therefore holds even if this process has not received its change.
  */
 export async function deliverMessages(
   { database, clock }: ServerContext,

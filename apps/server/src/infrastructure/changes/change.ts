@@ -10,7 +10,7 @@ interface ParticipantChange {
   userId: string | null;
 }
 
-/** What one server process tells all of them after a commit. It holds ids, never content. */
+/** What one server process publishes to all of them after a commit. It holds ids, never content. */
 export type Change =
   | EventChangedFrame
   | { type: 'messageAdded'; eventId: string; sequenceNumber: number }

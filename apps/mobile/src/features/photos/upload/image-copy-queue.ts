@@ -1,13 +1,13 @@
+import pLimit from 'p-limit';
 import type { PickedImage } from '../../../device/images/image-adapter';
 
 const copyTasksByFileId = new Map<string, Promise<void>>();
-let lastCopyTask: Promise<void> = Promise.resolve();
+const runSerially = pLimit(1);
 
 /** Copies run one at a time, which bounds memory. A failure shows later, as a missing stored image. */
 export function scheduleImageCopy(fileId: string, { storeFile }: PickedImage): void {
   const finishTask = () => void copyTasksByFileId.delete(fileId);
-  lastCopyTask = lastCopyTask.then(() => storeFile(fileId)).then(finishTask, finishTask);
-  copyTasksByFileId.set(fileId, lastCopyTask);
+  copyTasksByFileId.set(fileId, runSerially(storeFile, fileId).then(finishTask, finishTask));
 }
 
 export async function waitForImageCopy(fileId: string): Promise<void> {

@@ -8,7 +8,7 @@ import { applySmsRefusals } from '../sms/apply-sms-refusals';
 import { extendLeases, LEASE_SECONDS, leaseDeliveries, type Delivery } from './lease-deliveries';
 import { recordResults, type AttemptResult } from './record-results';
 
-/** A delivery that is still failing at this age fails for good. */
+/** A delivery that is still failing at this age fails permanently. */
 export const DELIVERY_TIMEOUT_HOURS = 6;
 const LEASE_RENEWAL_INTERVAL_MS = (LEASE_SECONDS * 1000) / 4;
 

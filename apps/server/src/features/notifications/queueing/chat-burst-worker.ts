@@ -68,8 +68,8 @@ async function upsertChatNotifications(
 }
 
 /**
- * A writer that finds a mark leaves it unchanged, so a mark may be deleted only while no writer
- * holds the event's lock and no message has followed. Every other mark advances.
+ * A writer leaves an existing `chat_burst` row unchanged, so it may be deleted only while no writer
+ * holds the event's lock and no message has followed. Every other row advances.
  */
 async function advanceBursts({ transaction }: TransactionScope, bursts: ChatBurst[]) {
   await sql`
@@ -107,7 +107,7 @@ export const chatBurstWorker: QueueWorker = {
     const bursts = await context.database.selectFrom('chatBurst').select('eventId').execute();
     const eventIds = bursts.map(({ eventId }) => eventId);
     while (eventIds.length > 0) await fanOutBatch(context, eventIds.splice(0, BATCH_SIZE));
-    // A busy chat is marked again at once. Waiting for the next poll bounds its fan-out rate.
+    // An active chat gets a new row at once. Waiting for the next poll bounds its fan-out rate.
     return 0;
   },
 };

@@ -7,7 +7,7 @@ const CHAT_BURST_INSERT = defineBatchedStatement<{ eventId: string; sequenceNumb
   sql`insert into chat_burst (event_id, first_sequence_number) table input on conflict do nothing`,
 );
 
-/** Marks the event for `chatBurstWorker`, and writes nothing while a mark exists. */
+/** Queues the event for `chatBurstWorker`, unless it already has a `chat_burst` row. */
 export function notifyChatMessage(
   { transaction, event }: EventCommand,
   sequenceNumber: number,
