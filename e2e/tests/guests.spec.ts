@@ -48,13 +48,12 @@ test('a party and its needs reach the host live, and are offered for the next ev
   const guestPage = await openPage(guest, `/events/${testEvent.eventId}/guests`);
 
   await guestPage.getByRole('radio', { name: 'Going', exact: true }).click();
-  await clickButtons(
-    guestPage,
-    'Bringing anyone?',
-    'Increase Adults',
-    'Increase Children',
-    'Add a diet or an allergy',
-  );
+  await clickButtons(guestPage, 'Bringing anyone?', 'Increase Adults', 'Increase Children');
+  await expect(guestPage.getByRole('dialog')).not.toContainText(/diet|allerg/i);
+  await clickButtons(guestPage, 'Save');
+
+  await createTestItem(testEvent.host, testEvent);
+  await clickButtons(guestPage, 'You: 2 adults, 1 child · Any allergies?');
   await guestPage.getByRole('checkbox', { name: 'Vegan' }).click();
   await guestPage.getByRole('checkbox', { name: 'Peanuts' }).click();
   await guestPage.getByRole('textbox', { name: 'Note for the host' }).fill('Mia carries an EpiPen');

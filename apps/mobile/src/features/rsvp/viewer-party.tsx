@@ -23,7 +23,10 @@ export function ViewerParty({ detail }: { detail: EventDetailView }) {
     return null;
   const isEmphasized = isUnanswered && role === 'guest';
   const prompt = isNeededByMenu ? 'Add your family, diets or allergies' : 'Bringing anyone?';
-  const summary = `${formatPartySize(party)}${hasDietaryDetails(party) ? ' · Dietary needs' : ''}`;
+  // A guest who answered before the host listed any food has not seen the dietary fields.
+  const dietaryPrompt = hasFood(detail.items) ? ' · Any allergies?' : '';
+  const summary =
+    formatPartySize(party) + (hasDietaryDetails(party) ? ' · Dietary needs' : dietaryPrompt);
 
   return (
     <>
