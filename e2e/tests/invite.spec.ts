@@ -59,8 +59,15 @@ test('only the chosen ones of 5,000 contacts leave the device', async ({ server,
   await expect(contactRows.first()).toBeVisible();
   expect(await contactRows.count()).toBeLessThan(50);
 
+  const searchField = page.getByRole('textbox', { name: 'Search contacts' });
+  await searchField.fill('ortiz');
+  await expect(contactRows.first()).toContainText('Ortiz');
+  expect(await contactRows.count()).toBeLessThan(15);
+  await contactRows.last().focus();
+  await expect.poll(() => contactRows.count()).toBeGreaterThan(15);
+
   async function findContact(searchText) {
-    await page.getByRole('textbox', { name: 'Search contacts' }).fill(searchText);
+    await searchField.fill(searchText);
     await expect(contactRows).toHaveCount(1);
     return contactRows;
   }

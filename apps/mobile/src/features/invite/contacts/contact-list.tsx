@@ -9,12 +9,18 @@ import { EmptyState } from '../../../ui/feedback/empty-state';
 import { SearchField } from '../../../ui/forms/search-field';
 import { CardSegment, getSegmentPosition } from '../../../ui/layout/card';
 import { KEYBOARD_DISMISS_MODE } from '../../../ui/layout/keyboard';
+import { useDrawDistance } from '../../../ui/layout/use-draw-distance';
 import { VirtualList } from '../../../ui/layout/virtual-list';
 import { ActionSheet } from '../../../ui/overlay/action-sheet';
 import type { InviteeSelection } from '../use-invitee-selection';
 import { searchContacts, type IndexedContact } from './contact-index';
 import { resolveContactPhones, selectContactPhone } from './contact-phones';
 import { ContactRow } from './contact-row';
+
+/** A keystroke renders every mounted row. This leaves one below the viewport, for the Tab key. */
+const TYPING_DRAW_DISTANCE = 40;
+/** Pooled rows render too. These are enough to take the space of the hidden header. */
+const MAX_POOLED_ROW_COUNT = 3;
 
 interface ContactListProps {
   contacts: IndexedContact[];
@@ -32,6 +38,8 @@ export function ContactList({
 }: ContactListProps) {
   const listRef = useRef<FlashListRef<IndexedContact>>(null);
   const [searchText, setSearchText] = useState('');
+  const [isTyping, setIsTyping] = useState(false);
+  const drawDistance = useDrawDistance();
   const [multiPhoneContact, setMultiPhoneContact] = useState<DeviceContact | null>(null);
   const matchingContacts = useMemo(
     () => searchContacts(contacts, searchText),
@@ -40,6 +48,7 @@ export function ContactList({
 
   function changeSearchText(nextText: string) {
     setSearchText(nextText);
+    setIsTyping(true);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -55,6 +64,7 @@ export function ContactList({
           label="Search contacts"
           value={searchText}
           onChangeText={changeSearchText}
+          onFocus={() => setIsTyping(true)}
           containerStyle={styles.search}
         />
       )}
@@ -62,6 +72,11 @@ export function ContactList({
         ref={listRef}
         data={matchingContacts}
         keyExtractor={({ id }) => id}
+        drawDistance={isTyping ? TYPING_DRAW_DISTANCE : drawDistance}
+        maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
+        onScroll={({ nativeEvent }) => {
+          if (nativeEvent.contentOffset.y > 0) setIsTyping(false);
+        }}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,5 @@
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
+import { memo } from 'react';
 import type { DeviceContact } from '../../../device/contacts/contacts-adapter';
 import { CheckboxIndicator } from '../../../ui/forms/checkbox';
 import { Avatar } from '../../../ui/images/avatar';
@@ -14,7 +15,11 @@ interface ContactRowProps {
   onPhoneChoiceRequest: (contact: DeviceContact) => void;
 }
 
-export function ContactRow({ contact, selection, onPhoneChoiceRequest }: ContactRowProps) {
+export const ContactRow = memo(function ContactRow({
+  contact,
+  selection,
+  onPhoneChoiceRequest,
+}: ContactRowProps) {
   const { phoneOptions, skipReason } = resolveContactPhones(contact, selection);
   const phones = phoneOptions.map(({ phone }) => phone);
   const selectedPhone = phones.find((phone) => selection.invitees.some(({ key }) => key === phone));
@@ -42,4 +47,4 @@ export function ContactRow({ contact, selection, onPhoneChoiceRequest }: Contact
       onPress={toggleContact}
     />
   );
-}
+});
