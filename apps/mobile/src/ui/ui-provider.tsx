@@ -5,9 +5,11 @@ import { useHeadingFont } from './heading-font';
 import { KeyboardProvider } from './layout/keyboard';
 import { OverlayProvider } from './overlay/overlay-provider';
 import { ThemeContext, type Theme } from './theme';
+import { useFocusRecovery } from './use-focus-recovery';
 import { ReducedMotionContext, useReducedMotionSetting } from './use-reduced-motion';
 
 export function UiProvider({ children }: PropsWithChildren) {
+  useFocusRecovery();
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const isMotionReduced = useReducedMotionSetting();
   // Headings use the system serif until the font has loaded, so the first paint does not wait.
