@@ -4,6 +4,12 @@ import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { getItemRow } from '../support/items-tab';
 
+async function deleteItem(page, itemName) {
+  await getItemRow(page, itemName).press('Enter');
+  await getButton(page, 'Delete item').press('Enter');
+  await getButton(page, 'Delete').press('Enter');
+}
+
 test('the nearest control takes the focus of a removed element', async ({ server, openPage }) => {
   const testEvent = await createTestEvent(server, { name: 'Harvest supper' });
   const { eventId } = testEvent;
@@ -21,10 +27,19 @@ test('the nearest control takes the focus of a removed element', async ({ server
       await createTestItem(guest, testEvent, { name });
     await page.keyboard.press('Enter');
     await page.getByRole('tab', { name: 'Items' }).press('Enter');
-    await getItemRow(page, 'Bread').press('Enter');
-    await getButton(page, 'Delete item').press('Enter');
-    await getButton(page, 'Delete').press('Enter');
+    await deleteItem(page, 'Bread');
     await expect(getItemRow(page, 'Cheese')).toBeFocused();
+  });
+
+  await test.step('deleted rows whose cells a long list recycles', async () => {
+    const itemIds = [];
+    for (let index = 0; index < 40; index += 1)
+      itemIds.push(await createTestItem(guest, testEvent, { name: `Dish ${index + 10}` }));
+    await page.reload();
+    await deleteItem(page, 'Cheese');
+    await expect(getItemRow(page, 'Dish 10')).toBeFocused();
+    await testEvent.host.callApi('deleteItem', { eventId, itemId: itemIds[0] });
+    await expect(getItemRow(page, 'Dish 11')).toBeFocused();
   });
 
   await test.step('a dismissed banner in a sheet', async () => {

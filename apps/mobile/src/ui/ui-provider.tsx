@@ -1,11 +1,11 @@
 import { COLOR_PALETTES } from '@potluck/theme/tokens';
 import { useMemo, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
+import { useFocusRecovery } from './focus/use-focus-recovery';
 import { useHeadingFont } from './heading-font';
 import { KeyboardProvider } from './layout/keyboard';
 import { OverlayProvider } from './overlay/overlay-provider';
 import { ThemeContext, type Theme } from './theme';
-import { useFocusRecovery } from './use-focus-recovery';
 import { ReducedMotionContext, useReducedMotionSetting } from './use-reduced-motion';
 
 export function UiProvider({ children }: PropsWithChildren) {

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useEffect, useId, useLayoutEffect } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useRowFocusRecovery } from '../focus/use-row-focus-recovery';
 
 const cellIndexes = new WeakMap<Element, number>();
 
@@ -44,5 +45,6 @@ function SortedCell({ index, ...viewProps }: ViewProps & { index: number }) {
  * readers follow the document, so this list keeps its cells in the order of their indexes.
  */
 export function VirtualList<Row>(props: FlashListProps<Row>) {
-  return <FlashList CellRendererComponent={SortedCell} {...props} />;
+  const recordFocusedRow = useRowFocusRecovery(props, cellIndexes);
+  return <FlashList CellRendererComponent={SortedCell} onFocus={recordFocusedRow} {...props} />;
 }

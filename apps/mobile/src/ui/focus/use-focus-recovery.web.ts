@@ -1,30 +1,10 @@
 import { useEffect } from 'react';
-
-const DIALOG_SELECTOR = '[aria-modal]';
-/** Excludes text fields, whose focus opens a touch screen's keyboard. */
-const CONTROL_SELECTOR = 'button, a[href], [role][tabindex="0"]:not([role=none])';
-
-interface FocusPosition {
-  /** The dialog or screen that a recovered focus must stay in. */
-  scope: Element;
-  /** Starts before the focused element. The browser moves it to where a removed ancestor was. */
-  range: Range;
-}
-
-function tryFocus(control: HTMLElement): boolean {
-  if (!control.closest('[aria-hidden=true]')) control.focus({ preventScroll: true });
-  return document.activeElement === control;
-}
-
-/** Searches outwards from `range`, in each ancestor first forwards and then backwards. */
-function focusNearestControl({ scope, range }: FocusPosition): void {
-  let ancestor: Node | null = range.startContainer;
-  for (; ancestor instanceof Element && scope.contains(ancestor); ancestor = ancestor.parentNode) {
-    const controls = [...ancestor.querySelectorAll<HTMLElement>(CONTROL_SELECTOR)];
-    const followingControls = controls.filter((control) => range.comparePoint(control, 0) > 0);
-    if (followingControls.some(tryFocus) || controls.reverse().some(tryFocus)) return;
-  }
-}
+import {
+  createFocusPosition,
+  DIALOG_SELECTOR,
+  focusNearestControl,
+  type FocusPosition,
+} from './focus-nearest-control';
 
 function startFocusRecovery(): () => void {
   /** The last position on the screen, then the last one in each dialog above it. */
@@ -49,11 +29,9 @@ function startFocusRecovery(): () => void {
     if (!element || isFocusLost()) return;
     focusedElement = element;
     const dialog = element.closest(DIALOG_SELECTOR);
-    const range = new Range();
-    range.setStartBefore(element);
     positions = [
       ...positions.filter(({ scope }) => dialog && scope !== dialog && scope.isConnected),
-      { scope: dialog ?? element.closest('[role=main]') ?? document.body, range },
+      createFocusPosition(element),
     ];
     // Observing the whole subtree would create a record for every mutation of every render.
     observer.disconnect();
