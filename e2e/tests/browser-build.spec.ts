@@ -1,5 +1,6 @@
 import { signInUser } from '@potluck/server/testing/test-data';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 const DEFERRED_CHUNK_PATTERN = /deferred-modules/;
 
@@ -31,10 +32,10 @@ test('shows Events without the deferred chunk, and recovers when a screen needs 
   );
   await page.goto('/');
   await failedPreload;
-  await expect(page.getByText('No events yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No events yet')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Memories' }).click();
-  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).click();
   // The failure can precede the change of URL, and the reload then opens Events.
@@ -48,9 +49,9 @@ test('sign-in keeps a number that was typed without the deferred chunk', async (
   await page.goto('/');
   await page.getByRole('textbox', { name: 'Phone number' }).fill('2025550187');
   await page.getByRole('button', { name: 'Send code' }).click();
-  await expect(page.getByText('No connection, try again')).toBeVisible();
+  await expect(getVisibleText(page, 'No connection, try again')).toBeVisible();
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Send code' }).click();
-  await expect(page.getByText('We sent a code to +1 202 555 0187.')).toBeVisible();
+  await expect(getVisibleText(page, 'We sent a code to +1 202 555 0187.')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { sendTestMessage } from '@potluck/server/testing/test-chat';
 import { addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 test('two people chat, the host deletes a message, and declining ends access', async ({
   server,
@@ -36,7 +37,7 @@ test('two people chat, the host deletes a message, and declining ends access', a
   await firstMessage.click();
   await hostPage.getByRole('button', { name: 'Delete message' }).click();
   await hostPage.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect(guestPage.getByText('Message deleted')).toBeVisible();
+  await expect(getVisibleText(guestPage, 'Message deleted')).toBeVisible();
 
   await hostPage.getByRole('button', { name: 'Event options' }).click();
   await hostPage.getByRole('button', { name: 'Mute chat' }).click();
@@ -45,7 +46,7 @@ test('two people chat, the host deletes a message, and declining ends access', a
     .toBe(true);
 
   await guest.callApi('setRsvp', { eventId, body: { rsvp: 'declined' } });
-  await expect(guestPage.getByText('You are no longer in this chat')).toBeVisible();
+  await expect(getVisibleText(guestPage, 'You are no longer in this chat')).toBeVisible();
   await expect(composer).toBeHidden();
 });
 

@@ -4,11 +4,12 @@ import { createTestItem } from '@potluck/server/testing/test-items';
 import { registerTestDevice } from '@potluck/server/testing/test-notifications';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 async function confirmMenuAction(page, name) {
   await page.getByRole('button', { name: 'Event options' }).click();
   await page.getByRole('button', { name, exact: true }).click();
-  await expect(page.getByText("You can't undo this.")).toBeVisible();
+  await expect(getVisibleText(page, "You can't undo this.")).toBeVisible();
   await page.getByRole('button', { name, exact: true }).click();
 }
 
@@ -33,7 +34,9 @@ test('acceptance check 12: cancelling notifies the participants and disables RSV
   await hostPage.getByRole('button', { name: 'Saturday Supper' }).click();
   await confirmMenuAction(hostPage, 'Cancel event');
 
-  await expect(guestPage.getByText('This event was cancelled', { exact: true })).toBeVisible();
+  await expect(
+    getVisibleText(guestPage, 'This event was cancelled', { exact: true }),
+  ).toBeVisible();
   await expect(claimButton).toBeDisabled();
   await expect(declineButton).toBeDisabled();
   await expectNoAxeViolations(guestPage);
@@ -49,8 +52,8 @@ test('acceptance check 12: cancelling notifies the participants and disables RSV
     .toContainEqual(expect.stringContaining('cancelled'));
 
   await confirmMenuAction(hostPage, 'Delete');
-  await expect(hostPage.getByText('No events yet')).toBeVisible();
-  await expect(guestPage.getByText('This event was deleted')).toBeVisible();
+  await expect(getVisibleText(hostPage, 'No events yet')).toBeVisible();
+  await expect(getVisibleText(guestPage, 'This event was deleted')).toBeVisible();
 });
 
 test('the header collapses on scroll, stays so across tabs, and offers a calendar file', async ({
@@ -61,8 +64,8 @@ test('the header collapses on scroll, stays so across tabs, and offers a calenda
     description: 'Bring a chair.\nPark on Elm Street.\nSee example.com/menu',
   });
   const page = await openPage(host, `/events/${eventId}/items`);
-  const hostLine = page.getByText('Hosted by Alex');
-  await expect(page.getByText('Nothing in the pot yet')).toBeVisible();
+  const hostLine = getVisibleText(page, 'Hosted by Alex');
+  await expect(getVisibleText(page, 'Nothing in the pot yet')).toBeVisible();
   await expect(page.getByRole('link', { name: 'example.com/menu' })).toHaveAttribute(
     'href',
     'https://example.com/menu',

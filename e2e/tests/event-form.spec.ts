@@ -8,6 +8,7 @@ import { claimNewItem } from '@potluck/server/testing/test-items';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { clickButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 // Far enough ahead to be in the future on any date. US clocks go forward on 8 March 2099.
 const FUTURE_YEAR = 2099;
@@ -22,7 +23,7 @@ async function fillUpToTimeStep(page, eventName) {
   await clickButton(page, 'Next');
   await page.getByLabel('Location').fill('22 Birch Street');
   await page.keyboard.press('Enter');
-  await expect(page.getByText('Step 3 of 4')).toBeVisible();
+  await expect(getVisibleText(page, 'Step 3 of 4')).toBeVisible();
   return page.getByLabel('Start', { exact: true });
 }
 
@@ -40,7 +41,7 @@ test('acceptance check 2: a draft resumes at step 3 after a force-quit', async (
 
   const page = await firstPage.context().newPage();
   await page.goto('/');
-  await expect(page.getByText('Step 3 of 4')).toBeVisible();
+  await expect(getVisibleText(page, 'Step 3 of 4')).toBeVisible();
   await expect(page.getByLabel('Start', { exact: true })).toHaveValue(`${FUTURE_YEAR}-11-26T16:00`);
   await clickButton(page, 'What');
   await expect(page.getByRole('radio', { name: 'Harvest' })).toBeChecked();
@@ -63,7 +64,7 @@ test('acceptance check 2: a draft resumes at step 3 after a force-quit', async (
   });
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Hosting' })).toBeVisible();
-  await expect(page.getByText('Draft')).toBeHidden();
+  await expect(getVisibleText(page, 'Draft')).toBeHidden();
   await expectNoAxeViolations(page);
 });
 
@@ -82,7 +83,7 @@ test('acceptance check 3: a start in the past is refused and nothing is saved', 
   await startInput.fill('2020-01-01T18:00');
   await clickButton(page, 'Next');
   await expect(page.getByRole('alert')).toHaveText('Start must be in the future');
-  await expect(page.getByText('Step 3 of 4')).toBeVisible();
+  await expect(getVisibleText(page, 'Step 3 of 4')).toBeVisible();
   expect(await listEvents(host)).toEqual([]);
 });
 
@@ -96,7 +97,7 @@ test('five invitations go out twelve taps after the Events tab', async ({ server
   await page.keyboard.type('Friday drinks');
   for (const stepNumber of [2, 3, 4]) {
     await clickButton(page, 'Next');
-    await expect(page.getByText(`Step ${stepNumber} of 4`)).toBeVisible();
+    await expect(getVisibleText(page, `Step ${stepNumber} of 4`)).toBeVisible();
   }
   await clickButton(page, 'Save');
   for (const name of ['Noor Haddad', 'Mei Lin', 'Iris Novak', 'Theo Park', 'José García']) {
@@ -105,8 +106,8 @@ test('five invitations go out twelve taps after the Events tab', async ({ server
   await page.getByRole('button', { name: 'Review and send' }).click();
   await clickButton(page, 'Send');
 
-  await expect(page.getByText(/^Fri, .* 7:00 PM/).filter({ visible: true })).toBeVisible();
-  await expect(page.getByText('5 Pending')).toBeVisible();
+  await expect(getVisibleText(page, /^Fri, .* 7:00 PM/).filter({ visible: true })).toBeVisible();
+  await expect(getVisibleText(page, '5 Pending')).toBeVisible();
 });
 
 test('saving again after a lost response gives one event with the latest values', async ({
@@ -132,7 +133,7 @@ test('saving again after a lost response gives one event with the latest values'
   await clickButton(page, 'Time zone: New York');
   await page.getByLabel('Search by city or country').fill('amsterdam');
   await page.keyboard.press('Enter');
-  await expect(page.getByText('Friday 1:00 PM your time')).toBeVisible();
+  await expect(getVisibleText(page, 'Friday 1:00 PM your time')).toBeVisible();
   await clickButton(page, 'Next');
   await clickButton(page, 'Save');
   await expect(page).toHaveURL(/\/invite$/);
@@ -153,8 +154,8 @@ test('moving the start keeps the duration, and a guest confirms the change', asy
   const guest = await addTestGuest(server, testEvent);
   await addLinkGuest(server, testEvent, { displayName: 'June', rsvp: 'going' });
   const guestPage = await openPage(guest, eventPath, { timezoneId: 'Asia/Tokyo' });
-  await expect(guestPage.getByText('4:00 PM – 8:30 PM EST')).toBeVisible();
-  await expect(guestPage.getByText('Friday 6:00 AM your time')).toBeVisible();
+  await expect(getVisibleText(guestPage, '4:00 PM – 8:30 PM EST')).toBeVisible();
+  await expect(getVisibleText(guestPage, 'Friday 6:00 AM your time')).toBeVisible();
 
   const hostPage = await openPage(testEvent.host, eventPath);
   await clickButton(hostPage, 'Event options');
@@ -165,21 +166,21 @@ test('moving the start keeps the duration, and a guest confirms the change', asy
   await expect(hostPage.getByLabel('End', { exact: true })).toHaveValue(
     `${FUTURE_YEAR}-11-27T18:30`,
   );
-  await expect(hostPage.getByText('Guests will be told about the new time.')).toBeVisible();
+  await expect(getVisibleText(hostPage, 'Guests will be told about the new time.')).toBeVisible();
   await clickButton(hostPage, 'Save');
   await clickButton(hostPage, 'See who');
   await expect(hostPage.getByRole('dialog')).toContainText('Noor');
   await hostPage.getByRole('button', { name: 'I told them: June' }).click();
-  const unconfirmedBanner = hostPage.getByText('confirmed the change');
+  const unconfirmedBanner = getVisibleText(hostPage, 'confirmed the change');
   await expect(unconfirmedBanner).toHaveText("1 guest hasn't confirmed the change");
 
   await expect(
-    guestPage.getByText(/Now: Fri, Nov 27.*2:00 PM.*Was: Thu, Nov 26.*4:00 PM/s),
+    getVisibleText(guestPage, /Now: Fri, Nov 27.*2:00 PM.*Was: Thu, Nov 26.*4:00 PM/s),
   ).toBeVisible();
   await expectNoAxeViolations(guestPage);
   await guestPage.context().setOffline(true);
   await clickButton(guestPage, 'Got it');
-  await expect(guestPage.getByText('The time changed')).toBeHidden();
+  await expect(getVisibleText(guestPage, 'The time changed')).toBeHidden();
   await guestPage.context().setOffline(false);
   await expect(unconfirmedBanner).toBeHidden();
 });
@@ -201,7 +202,9 @@ test('"Host again" copies the details, the list and the chosen guests', async ({
   await page.getByRole('button', { name: 'Choose guests' }).click();
   await page.getByRole('checkbox', { name: 'Noor' }).click();
   await clickButton(page, 'Done');
-  await expect(page.getByText(/You're invited to Saturday Supper on .* by Alex/)).toBeVisible();
+  await expect(
+    getVisibleText(page, /You're invited to Saturday Supper on .* by Alex/),
+  ).toBeVisible();
   await clickButton(page, 'Save');
   await expect(page).toHaveURL(/\/guests$/);
 

@@ -3,6 +3,7 @@ import { createTestItem } from '@potluck/server/testing/test-items';
 import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { getItemRow } from '../support/items-tab';
+import { getVisibleText } from '../support/visible-text';
 
 async function deleteItem(page, itemName) {
   await getItemRow(page, itemName).press('Enter');
@@ -18,7 +19,7 @@ test('the nearest control takes the focus of a removed element', async ({ server
 
   await test.step('an answered invitation', async () => {
     await getButton(page, 'Accept').press('Enter');
-    await expect(page.getByText('invited you')).toBeHidden();
+    await expect(getVisibleText(page, 'invited you')).toBeHidden();
     await expect(page.getByRole('button', { name: 'Harvest supper' })).toBeFocused();
   });
 

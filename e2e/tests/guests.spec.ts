@@ -8,6 +8,7 @@ import { createTestItem } from '@potluck/server/testing/test-items';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { clickButtons } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 function getGuestRow(page, guestName) {
   return page.getByRole('button', { name: new RegExp(`^${guestName}`) });
@@ -26,15 +27,17 @@ test('acceptance check 8: the claims of a guest who declines disappear from Item
     { name: 'Roast turkey', quantityNeeded: 1, claimQuantity: 1 },
   );
   const hostPage = await openPage(host, `/events/${eventId}/items`);
-  await expect(hostPage.getByText('Noor is bringing it')).toBeVisible();
+  await expect(getVisibleText(hostPage, 'Noor is bringing it')).toBeVisible();
 
   const guestPage = await openPage(guest, `/events/${eventId}/guests`);
   await guestPage.getByRole('radio', { name: 'Not going' }).click();
-  await expect(guestPage.getByText("You're bringing Roast turkey. Decline anyway?")).toBeVisible();
+  await expect(
+    getVisibleText(guestPage, "You're bringing Roast turkey. Decline anyway?"),
+  ).toBeVisible();
   await clickButtons(guestPage, 'Decline');
 
-  await expect(hostPage.getByText('Noor is bringing it')).toBeHidden();
-  await expect(hostPage.getByText('1 left')).toBeVisible();
+  await expect(getVisibleText(hostPage, 'Noor is bringing it')).toBeHidden();
+  await expect(getVisibleText(hostPage, '1 left')).toBeVisible();
   await expect(guestPage.getByRole('radio', { name: 'Not going' })).toBeChecked();
 });
 
@@ -61,7 +64,7 @@ test('a party and its needs reach the host live, and are offered for the next ev
   await clickButtons(guestPage, 'Increase Vegan', 'Save');
 
   await expect(hostPage.getByRole('heading', { name: '4 people going' })).toBeVisible();
-  await expect(hostPage.getByText('2 vegans · 1 peanut allergy')).toBeVisible();
+  await expect(getVisibleText(hostPage, '2 vegans · 1 peanut allergy')).toBeVisible();
   await expect(getGuestRow(hostPage, 'Noor')).toContainText(
     /2 adults, 1 child.*Vegan × 2.*Peanuts.*EpiPen/,
   );
@@ -71,7 +74,7 @@ test('a party and its needs reach the host live, and are offered for the next ev
   await addTestGuest(server, nextEvent, { user: guest });
   await guestPage.goto(`/events/${nextEvent.eventId}/guests`);
   await clickButtons(guestPage, 'Bringing anyone?', 'Use again', 'Save');
-  await expect(guestPage.getByText('2 vegans · 1 peanut allergy')).toBeVisible();
+  await expect(getVisibleText(guestPage, '2 vegans · 1 peanut allergy')).toBeVisible();
 });
 
 test('a host sends a link, corrects a number, answers for a guest, removes guests and appoints a co-host', async ({
@@ -91,7 +94,7 @@ test('a host sends a link, corrects a number, answers for a guest, removes guest
 
   await expect(getGuestRow(page, 'Theo')).toContainText('Text failed');
   await clickButtons(page, 'Send link to Theo (contact)');
-  await expect(page.getByText('Link for Theo (contact) copied')).toBeVisible();
+  await expect(getVisibleText(page, 'Link for Theo (contact) copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
     `/i/${theo.sharedLinkToken}`,
   );
@@ -108,7 +111,7 @@ test('a host sends a link, corrects a number, answers for a guest, removes guest
   await page.getByRole('radio', { name: 'Going', exact: true }).click();
   await expectNoAxeViolations(page);
   await clickButtons(page, 'Revoke links', 'Revoke');
-  await expect(page.getByText('Links revoked')).toBeVisible();
+  await expect(getVisibleText(page, 'Links revoked')).toBeVisible();
   await expect(iris.callApi('getEvent', { eventId })).rejects.toThrow('UNAUTHENTICATED');
   await expect(getGuestRow(page, 'Iris')).toContainText('You answered for them');
 
@@ -154,7 +157,7 @@ test('a host on a laptop enters a paper sheet from the keyboard, and merges a du
     await page.mouse.move(20, 400);
     await page.mouse.wheel(0, 2000);
     await expect(getGuestRow(page, 'Member 12')).toBeHidden();
-    const renderedNames = await page.getByText(/^Member \d+$/).allTextContents();
+    const renderedNames = await getVisibleText(page, /^Member \d+$/).allTextContents();
     expect(renderedNames).toEqual(renderedNames.toSorted());
   });
 
@@ -178,13 +181,13 @@ test('a host on a laptop enters a paper sheet from the keyboard, and merges a du
   });
 
   await test.step('a suggested duplicate is merged or dismissed, and another is picked', async () => {
-    await expect(page.getByText('2 guests may be listed twice')).toBeVisible();
+    await expect(getVisibleText(page, '2 guests may be listed twice')).toBeVisible();
     await clickButtons(page, 'Review');
     await expectNoAxeViolations(page);
     await clickButtons(page, 'Merge');
-    await expect(page.getByText('Member 49 may be listed twice')).toBeVisible();
+    await expect(getVisibleText(page, 'Member 49 may be listed twice')).toBeVisible();
     await clickButtons(page, 'Review', "They're different people");
-    await expect(page.getByText('may be listed twice')).toBeHidden();
+    await expect(getVisibleText(page, 'may be listed twice')).toBeHidden();
 
     await searchField.fill('Harry');
     await pressKeys('Enter');
@@ -199,14 +202,14 @@ test('a host on a laptop enters a paper sheet from the keyboard, and merges a du
     await searchField.fill('Whitfield, Harold');
     await getGuestRow(page, 'Harold').press('Enter');
     await clickButtons(page, 'Remove from event', 'Remove', 'Replace link');
-    await expect(page.getByText('Group link replaced')).toBeVisible();
+    await expect(getVisibleText(page, 'Group link replaced')).toBeVisible();
     expect((await fetch(groupLinkUrl)).status).toBe(404);
   });
 
   await test.step('"Host again" leaves out the guest whom nothing can reach', async () => {
     await clickButtons(page, 'Event options', 'Host again', 'Next');
-    await expect(page.getByText('1 guest used the group link')).toBeVisible();
+    await expect(getVisibleText(page, '1 guest used the group link')).toBeVisible();
     await page.getByRole('button', { name: 'Choose guests' }).click();
-    await expect(page.getByText('0 of 41 chosen')).toBeVisible();
+    await expect(getVisibleText(page, '0 of 41 chosen')).toBeVisible();
   });
 });

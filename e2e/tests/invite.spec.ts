@@ -2,6 +2,7 @@ import { addLinkGuest, createTestEvent } from '@potluck/server/testing/test-data
 import { listGuests } from '@potluck/server/testing/test-participants';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 async function openInviteScreen(openPage, { eventId, host }, contactsOptions) {
   const page = await openPage(host, '/api/health');
@@ -29,7 +30,7 @@ test('acceptance check 4: without contacts permission, a typed number becomes a 
   const phoneField = page.getByRole('textbox', { name: 'Phone number' });
   await phoneField.fill('555-0171');
   await phoneField.press('Enter');
-  await expect(page.getByText('Too short. Include the area code.')).toBeVisible();
+  await expect(getVisibleText(page, 'Too short. Include the area code.')).toBeVisible();
   await expectNoAxeViolations(page);
   await page.reload();
   await expect(phoneField).toHaveValue('555-0171');
@@ -42,7 +43,7 @@ test('acceptance check 4: without contacts permission, a typed number becomes a 
   await expect(page.getByRole('dialog').getByText('No connection, try again')).toBeVisible();
   await sendButton.click();
 
-  await expect(page.getByText('1 Pending')).toBeVisible();
+  await expect(getVisibleText(page, '1 Pending')).toBeVisible();
   expect(await listGuestSummaries(testEvent)).toEqual([['Guest', '+12025550171', 'pending']]);
   await expect.poll(() => server.listSmsMessages('+12025550171')).toHaveLength(1);
 
@@ -80,8 +81,10 @@ test('only the chosen ones of 5,000 contacts leave the device', async ({ server,
 
   await page.reload();
   await page.getByRole('button', { name: 'Review and send' }).click();
-  await expect(page.getByText(/You're invited to Saturday Supper on .* by Alex/)).toBeVisible();
-  await expect(page.getByText('+1 503 555 0102')).toBeVisible();
+  await expect(
+    getVisibleText(page, /You're invited to Saturday Supper on .* by Alex/),
+  ).toBeVisible();
+  await expect(getVisibleText(page, '+1 503 555 0102')).toBeVisible();
   await page.getByRole('textbox', { name: 'Name that guests see for Sam Ortiz' }).fill('Sammy');
   await expectNoAxeViolations(page);
   const invitationRequest = page.waitForRequest('**/invitations');
@@ -91,7 +94,7 @@ test('only the chosen ones of 5,000 contacts leave the device', async ({ server,
     { phone: '+12025550106', contactName: 'José García', displayName: 'José' },
     { phone: '+15035550102', contactName: 'Sam Ortiz', displayName: 'Sammy' },
   ]);
-  await expect(page.getByText('3 Pending')).toBeVisible();
+  await expect(getVisibleText(page, '3 Pending')).toBeVisible();
 });
 
 test('a host imports a pasted list and a CSV file, and fixes a skipped row', async ({
@@ -135,7 +138,7 @@ test('a host imports a pasted list and a CSV file, and fixes a skipped row', asy
   await expect(preview.getByText('4 guests · 1 without a number · 1 skipped')).toBeVisible();
   await preview.getByRole('button', { name: 'Send', exact: true }).click();
 
-  await expect(page.getByText('4 Pending')).toBeVisible();
+  await expect(getVisibleText(page, '4 Pending')).toBeVisible();
   expect(await listGuestSummaries(testEvent)).toEqual([
     ['Grandma June', null, 'pending'],
     ['Noor', '+12025550172', 'pending'],

@@ -4,6 +4,7 @@ import { expectNoAxeViolations } from '../support/accessibility';
 import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { getItemRow, openClaimSheet } from '../support/items-tab';
+import { getVisibleText } from '../support/visible-text';
 
 test('acceptance check 7: of two simultaneous claims of 2 on a quantity of 2, one succeeds and the other sees "0 left"', async ({
   server,
@@ -31,7 +32,7 @@ test('acceptance check 7: of two simultaneous claims of 2 on a quantity of 2, on
   const [{ claims }] = await listItems();
   const [acceptedPage, rejectedPage] =
     claims[0].participantId === host.participantId ? pages : pages.toReversed();
-  await expect(rejectedPage.getByText('Someone just took that — 0 left')).toBeVisible();
+  await expect(getVisibleText(rejectedPage, 'Someone just took that — 0 left')).toBeVisible();
   await expect(getItemRow(rejectedPage, 'Pies')).toContainText('Covered');
   await expect(getItemRow(acceptedPage, 'Pies')).toHaveAccessibleName("Pies You're bringing 2");
   expect((await listItems())[0].claims).toHaveLength(1);
@@ -59,7 +60,7 @@ test('participants add, claim, reduce, release, edit and delete items, and see e
     await getButton(sheet, 'Increase Quantity').click();
     await getButton(sheet, "I'll bring it").click();
     await expect(hostCiderRow).toHaveAccessibleName('Cider 1 of 3 bottles left Noor: 2 bottles');
-    await expect(hostPage.getByText(/Is there enough|dish cards/)).toBeHidden();
+    await expect(getVisibleText(hostPage, /Is there enough|dish cards/)).toBeHidden();
 
     await openClaimSheet(guestPage, 'Cider', 'Change');
     await getButton(sheet, 'Decrease Quantity').click();
@@ -75,7 +76,7 @@ test('participants add, claim, reduce, release, edit and delete items, and see e
   await test.step('add and claim in one step', async () => {
     await getButton(guestPage, 'Add item').click();
     await getButton(guestPage, 'Add to the pot').click();
-    await expect(guestPage.getByText('Give the item a name')).toBeVisible();
+    await expect(getVisibleText(guestPage, 'Give the item a name')).toBeVisible();
     await expectNoAxeViolations(guestPage);
     await guestPage.getByRole('radio', { name: 'Supplies' }).click();
     await guestPage.getByRole('checkbox', { name: "I'm bringing this" }).click();

@@ -9,6 +9,7 @@ import { createTestItem } from '@potluck/server/testing/test-items';
 import { listGuests } from '@potluck/server/testing/test-participants';
 import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 async function waitForSmsLink(server, phone) {
   await expect.poll(() => server.listSmsMessages(phone)).toHaveLength(1);
@@ -32,13 +33,13 @@ test('a guest answers in one tap, claims and adds items with JavaScript off', as
   await expect(getButton(page, 'Going')).toBeInViewport({ ratio: 1 });
   await getButton(page, 'Going').click();
   await expect(page.getByRole('heading', { name: "You're going" })).toBeVisible();
-  await page.getByText('Your name', { exact: true }).click();
+  await getVisibleText(page, 'Your name', { exact: true }).click();
   await page.getByLabel('Name that other guests see').fill('Iris Novak');
   await page.keyboard.press('Enter');
   await page.waitForURL(/saved=name/);
   await getButton(page, "I'll bring Pies").click();
   await expect(getButton(page, 'Release Pies')).toBeInViewport();
-  await page.getByText('Add something else').click();
+  await getVisibleText(page, 'Add something else').click();
   await page.getByLabel('Item', { exact: true }).fill('Mac & cheese');
   await getButton(page, 'Add item').click();
   await expect(getButton(page, 'Release Mac & cheese')).toBeVisible();
@@ -49,10 +50,12 @@ test('a guest answers in one tap, claims and adds items with JavaScript off', as
   await getButton(secondPage, 'Release Pies').click();
   await expect(getButton(secondPage, "I'll bring Pies")).toBeVisible();
   await getButton(secondPage, 'Not going').click();
-  await expect(secondPage.getByText("You're bringing Mac & cheese. Decline anyway?")).toBeVisible();
+  await expect(
+    getVisibleText(secondPage, "You're bringing Mac & cheese. Decline anyway?"),
+  ).toBeVisible();
   await getButton(secondPage, 'Decline').click();
   await expect(secondPage.getByRole('heading', { name: "You're not going" })).toBeVisible();
-  await expect(secondPage.getByText('Pies')).toBeHidden();
+  await expect(getVisibleText(secondPage, 'Pies')).toBeHidden();
   const { items } = await testEvent.host.callApi('getEvent', testEvent);
   expect(items).toMatchObject([{ claims: [] }, { claims: [] }]);
 });
@@ -65,7 +68,7 @@ test('a link guest chats and uploads without sign-in, until the link is revoked'
   const { host } = testEvent;
   const guest = await addLinkGuest(server, testEvent, { rsvp: 'going' });
   const page = await openPage(null, `/i/${guest.smsLinkToken}`, { timezoneId: 'Asia/Tokyo' });
-  await expect(page.getByText(/day.* your time/)).toBeVisible();
+  await expect(getVisibleText(page, /day.* your time/)).toBeVisible();
 
   await page.getByRole('link', { name: 'Chat' }).click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Is there oven space?');
@@ -84,7 +87,7 @@ test('a link guest chats and uploads without sign-in, until the link is revoked'
   await expect(page.getByLabel('Photo by Iris')).toBeVisible();
 
   await host.callApi('revokePersonalLinks', { ...testEvent, participantId: guest.participantId });
-  await expect(page.getByText('This link no longer works')).toBeVisible();
+  await expect(getVisibleText(page, 'This link no longer works')).toBeVisible();
   expect((await page.goto(`/i/${guest.smsLinkToken}`)).status()).toBe(404);
 });
 
@@ -98,7 +101,7 @@ test('two guests who share a browser each act as themselves, and in no other eve
     const { smsLinkToken } = await addLinkGuest(server, testEvent, { displayName });
     await page.goto(`/i/${smsLinkToken}`);
     await page.getByRole('link', { name: 'Photos' }).click();
-    await expect(page.getByText(`You're here as ${displayName}`)).toBeVisible();
+    await expect(getVisibleText(page, `You're here as ${displayName}`)).toBeVisible();
   }
 
   const otherEvent = await createTestEvent(server, { host: testEvent.host });
@@ -121,7 +124,7 @@ test('a visitor joins from the group link, signs in and is counted once', async 
   await getButton(hostPage, 'Turn on group link').click();
   await expect(hostPage.getByRole('img', { name: 'QR code' })).toBeVisible();
   await hostPage.getByRole('button', { name: "Share what's still needed" }).click();
-  await expect(hostPage.getByText('Copied.').first()).toBeVisible();
+  await expect(getVisibleText(hostPage, 'Copied.').first()).toBeVisible();
   const sharedText = await hostPage.evaluate(() => navigator.clipboard.readText());
   expect(sharedText).toContain('Pies (3)');
   const [groupLinkUrl] = sharedText.match(/http\S+/);
@@ -150,7 +153,7 @@ test('a visitor joins from the group link, signs in and is counted once', async 
 
   await getButton(hostPage, 'Replace the link').click();
   await getButton(hostPage, 'Replace link').click();
-  await expect(hostPage.getByText(groupLinkUrl)).toBeHidden();
+  await expect(getVisibleText(hostPage, groupLinkUrl)).toBeHidden();
   await page.goto(groupLinkUrl);
   await expect(page.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
 });
@@ -170,7 +173,7 @@ test('a signed-in user keeps the invitation of a guest who was added by name', a
 
   await getButton(page, 'Keep it').click();
   await getButton(page, "Yes, that's me").click();
-  await expect(page.getByText("You're here as June")).toBeHidden();
+  await expect(getVisibleText(page, "You're here as June")).toBeHidden();
   await expect(page.getByRole('tab', { name: 'Photos' })).toBeVisible();
   expect(await listGuests(testEvent)).toMatchObject([{ displayName: 'June Park' }]);
 });

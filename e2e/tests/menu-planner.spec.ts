@@ -4,6 +4,7 @@ import { expectNoAxeViolations } from '../support/accessibility';
 import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { getItemRow, openClaimSheet, scrollToLocator } from '../support/items-tab';
+import { getVisibleText } from '../support/visible-text';
 
 /** With the host, 17 adults and 7 children are going. */
 async function createThanksgiving(server) {
@@ -58,13 +59,13 @@ test('a Thanksgiving for 24 with a peanut allergy and two vegans, from template 
     await hostPage.getByRole('textbox', { name: 'Name' }).fill('Smoked turkey');
     await expectNoAxeViolations(hostPage);
     await getButton(hostPage, 'Add 10 items').click();
-    await expect(hostPage.getByText('Is there enough for 24?')).toBeVisible();
+    await expect(getVisibleText(hostPage, 'Is there enough for 24?')).toBeVisible();
   });
 
   await test.step('the host adds a vegan main in one tap, and a link guest claims it', async () => {
-    await expect(hostPage.getByText('2 vegans, no vegan main yet')).toBeVisible();
+    await expect(getVisibleText(hostPage, '2 vegans, no vegan main yet')).toBeVisible();
     await getButton(hostPage, 'Add a vegan main').click();
-    await expect(hostPage.getByText('On the list, waiting for a cook')).toBeVisible();
+    await expect(getVisibleText(hostPage, 'On the list, waiting for a cook')).toBeVisible();
     await expect.poll(listItems).toHaveLength(11);
 
     const linkPage = await openPage(null, `/i/${linkGuest.smsLinkToken}`, {
@@ -74,7 +75,7 @@ test('a Thanksgiving for 24 with a peanut allergy and two vegans, from template 
     await linkPage.getByRole('link', { name: 'Edit amount and details of A vegan main' }).click();
     await linkPage.getByLabel('What are you bringing? (optional)').fill('Lentil loaf');
     await getButton(linkPage, 'Save details').click();
-    await expect(hostPage.getByText('2 vegans: Lentil loaf, marked vegan')).toBeVisible();
+    await expect(getVisibleText(hostPage, '2 vegans: Lentil loaf, marked vegan')).toBeVisible();
   });
 
   await test.step('an app guest sees the allergy and declares two dishes', async () => {
@@ -101,17 +102,17 @@ test('a Thanksgiving for 24 with a peanut allergy and two vegans, from template 
     await expect(hostPage.getByRole('progressbar', { name: 'Desserts for 16' })).toBeVisible();
     await expect(hostPage.getByRole('progressbar', { name: 'Enough mains' })).toBeVisible();
     await expect(
-      hostPage.getByText('1 peanut allergy: Smoked turkey, marked made without peanuts'),
+      getVisibleText(hostPage, '1 peanut allergy: Smoked turkey, marked made without peanuts'),
     ).toBeVisible();
-    await expect(hostPage.getByText('Not counting maybes: 2 more people')).toBeVisible();
+    await expect(getVisibleText(hostPage, 'Not counting maybes: 2 more people')).toBeVisible();
   });
 
   await test.step('the headcount outgrows the list, and one tap raises the quantities', async () => {
     await maybeGuest.callApi('setRsvp', { eventId, body: { rsvp: 'going' } });
-    await expect(hostPage.getByText('Pies 3 → 4')).toBeVisible();
+    await expect(getVisibleText(hostPage, 'Pies 3 → 4')).toBeVisible();
     await expectNoAxeViolations(hostPage);
     await getButton(hostPage, 'Update quantities').click();
-    await expect(hostPage.getByText('The list is short for 26')).toBeHidden();
+    await expect(getVisibleText(hostPage, 'The list is short for 26')).toBeHidden();
     const items = await listItems();
     expect(items.find(({ name }) => name === 'Pies')).toMatchObject({
       quantityNeeded: 4,

@@ -5,6 +5,7 @@ import { claimNewItem } from '@potluck/server/testing/test-items';
 import { listNotifications } from '@potluck/server/testing/test-notifications';
 import { getGuestRow } from '@potluck/server/testing/test-participants';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 test('acceptance check 5: an invitee signs in and accepts the pinned invitation, and the host is notified', async ({
   server,
@@ -14,7 +15,7 @@ test('acceptance check 5: an invitee signs in and accepts the pinned invitation,
   const { eventId, host } = testEvent;
   const { phone } = await addLinkGuest(server, testEvent);
   const hostPage = await openPage(host, '/activity');
-  await expect(hostPage.getByText('Nothing yet')).toBeVisible();
+  await expect(getVisibleText(hostPage, 'Nothing yet')).toBeVisible();
   const hostRegistration = hostPage.waitForResponse('**/api/push-devices');
   await hostPage.getByRole('button', { name: 'Turn on notifications' }).click();
   const { token } = (await hostRegistration).request().postDataJSON();
@@ -29,10 +30,10 @@ test('acceptance check 5: an invitee signs in and accepts the pinned invitation,
     .fill(await server.findLatestSignInCode(phone));
   await guestPage.getByLabel('Your name').fill('Iris Novak');
   await guestPage.keyboard.press('Enter');
-  await expect(guestPage.getByText('Alex invited you')).toBeVisible();
+  await expect(getVisibleText(guestPage, 'Alex invited you')).toBeVisible();
   const guestRegistration = guestPage.waitForResponse('**/api/push-devices');
-  await guestPage.getByText('Accept', { exact: true }).click();
-  await expect(guestPage.getByText('Going', { exact: true })).toBeVisible();
+  await getVisibleText(guestPage, 'Accept', { exact: true }).click();
+  await expect(getVisibleText(guestPage, 'Going', { exact: true })).toBeVisible();
   await guestRegistration;
 
   await expect
@@ -55,12 +56,12 @@ test('acceptance check 6: a second "Remind pending" within 12 hours reports "Alr
   const page = await openPage(testEvent.host, `/events/${testEvent.eventId}/guests`);
 
   await page.getByRole('button', { name: 'Remind pending' }).click();
-  await expect(page.getByText(/Reminded (just now|\d+ min ago)/)).toBeVisible();
+  await expect(getVisibleText(page, /Reminded (just now|\d+ min ago)/)).toBeVisible();
   await expect.poll(countReminders).toBe(1);
 
   await advanceTime({ hours: 11 });
   await page.getByRole('button', { name: 'Remind pending' }).click();
-  await expect(page.getByText('Already reminded')).toBeVisible();
+  await expect(getVisibleText(page, 'Already reminded')).toBeVisible();
   await server.runPendingJobs();
   expect(await countReminders()).toBe(1);
 });
@@ -87,7 +88,7 @@ test('Activity updates live, loads older rows, opens the right tab and clears it
   await expect
     .poll(async () => {
       await page.mouse.wheel(0, 10_000);
-      return page.getByText('Mei is going').isVisible();
+      return getVisibleText(page, 'Mei is going').isVisible();
     })
     .toBe(true);
   await page.getByRole('button', { name: 'Back' }).click();
@@ -112,7 +113,7 @@ test('a notification toggle is stored on the server and stops the text', async (
 
   await page.context().setOffline(true);
   await page.getByRole('switch', { name: 'Reminders' }).click();
-  await expect(page.getByText('No connection, try again')).toBeVisible();
+  await expect(getVisibleText(page, 'No connection, try again')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Reminders' })).not.toBeChecked();
 
   await testEvent.host.callApi('sendReminders', { eventId: testEvent.eventId, body: {} });

@@ -3,6 +3,7 @@ import { addTestGuest, createTestEvent } from '@potluck/server/testing/test-data
 import { createTestItem } from '@potluck/server/testing/test-items';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 async function createFixture(server) {
   const testEvent = await createTestEvent(server);
@@ -43,21 +44,21 @@ test('acceptance check 9: a message sent offline is greyed, and delivered after 
   const { eventId, host, guest } = await createFixture(server);
   const hostPage = await openPage(host, `/events/${eventId}/chat`);
   const guestPage = await openPage(guest, `/events/${eventId}/chat`);
-  await expect(guestPage.getByText('Welcome!', { exact: true })).toBeVisible();
+  await expect(getVisibleText(guestPage, 'Welcome!', { exact: true })).toBeVisible();
 
   await guestPage.context().setOffline(true);
-  await expect(guestPage.getByText('Waiting for connection')).toBeVisible();
+  await expect(getVisibleText(guestPage, 'Waiting for connection')).toBeVisible();
   await sendMessage(guestPage, 'Please bring the chairs!');
-  const ownMessage = guestPage.getByText('Please bring the chairs!');
-  const waitingLabel = guestPage.getByText('Waiting to send');
+  const ownMessage = getVisibleText(guestPage, 'Please bring the chairs!');
+  const waitingLabel = getVisibleText(guestPage, 'Waiting to send');
   const mutedColor = await waitingLabel.evaluate((label) => getComputedStyle(label).color);
   await expect(ownMessage).toHaveCSS('color', mutedColor);
   await expectNoAxeViolations(guestPage);
 
   await guestPage.context().setOffline(false);
-  await expect(hostPage.getByText('Please bring the chairs!', { exact: true })).toBeVisible();
+  await expect(getVisibleText(hostPage, 'Please bring the chairs!', { exact: true })).toBeVisible();
   await expect(ownMessage).not.toHaveCSS('color', mutedColor);
-  await expect(guestPage.getByText('Waiting for connection')).toBeHidden();
+  await expect(getVisibleText(guestPage, 'Waiting for connection')).toBeHidden();
 });
 
 test('reopens offline days later with an unvisited event, and explains a rejected claim', async ({
@@ -68,7 +69,7 @@ test('reopens offline days later with an unvisited event, and explains a rejecte
   const { eventId, host, guest } = await createFixture(server);
   const firstPage = await openPage(guest, '/', { serviceWorkers: 'allow' });
   const context = firstPage.context();
-  await expect(firstPage.getByText('Saturday Supper')).toBeVisible();
+  await expect(getVisibleText(firstPage, 'Saturday Supper')).toBeVisible();
   await firstPage.waitForFunction(() => navigator.serviceWorker.controller);
   await waitUntilStored(firstPage, 'Welcome!');
   await firstPage.close();
@@ -77,14 +78,14 @@ test('reopens offline days later with an unvisited event, and explains a rejecte
   await advanceTime({ days: 3 });
   const page = await context.newPage();
   await page.goto('/');
-  await expect(page.getByText("You're offline")).toBeVisible();
-  await page.getByText('Saturday Supper').click();
+  await expect(getVisibleText(page, "You're offline")).toBeVisible();
+  await getVisibleText(page, 'Saturday Supper').click();
   await page.getByRole('tab', { name: 'Guests' }).click();
-  await expect(page.getByText('2 people going')).toBeVisible();
+  await expect(getVisibleText(page, '2 people going')).toBeVisible();
   await page.getByRole('radio', { name: 'Maybe' }).click();
-  await expect(page.getByText('Your answer will be sent')).toBeVisible();
+  await expect(getVisibleText(page, 'Your answer will be sent')).toBeVisible();
   await page.getByRole('tab', { name: 'Chat' }).click();
-  await expect(page.getByText('Welcome!', { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, 'Welcome!', { exact: true })).toBeVisible();
 
   await page.getByRole('tab', { name: 'Items' }).click();
   await page.getByRole('button', { name: "I'll bring Pies" }).click();
@@ -95,14 +96,14 @@ test('reopens offline days later with an unvisited event, and explains a rejecte
   await page.getByRole('dialog').getByRole('button', { name: "I'll bring" }).click();
   await waitUntilStored(page, 'Pecan pie');
   await page.reload();
-  await expect(page.getByText('Not confirmed yet')).toBeVisible();
+  await expect(getVisibleText(page, 'Not confirmed yet')).toBeVisible();
 
   await host.callApi('cancelEvent', { eventId });
   await context.setOffline(false);
   const rejection = page.getByRole('alert').filter({ hasText: "Bringing Pies didn't go through" });
   await expect(rejection).toContainText('This event was cancelled.');
   await expect(rejection).toContainText('Pecan pie');
-  await expect(page.getByText('Not confirmed yet')).toBeHidden();
+  await expect(getVisibleText(page, 'Not confirmed yet')).toBeHidden();
   await expectNoAxeViolations(page);
   await rejection.getByRole('button', { name: 'Dismiss' }).click();
   await expect(rejection).toBeHidden();
@@ -121,12 +122,12 @@ test('two tabs share one outbox, and signing out in one clears both', async ({
   const secondTab = await context.newPage();
   await secondTab.goto(`/events/${eventId}/chat`);
   for (const tab of [firstTab, secondTab])
-    await expect(tab.getByText('Welcome!', { exact: true })).toBeVisible();
+    await expect(getVisibleText(tab, 'Welcome!', { exact: true })).toBeVisible();
 
   await context.setOffline(true);
   await sendMessage(firstTab, 'From the first tab');
   await sendMessage(secondTab, 'From the second tab');
-  await expect(firstTab.getByText('From the second tab')).toBeVisible();
+  await expect(getVisibleText(firstTab, 'From the second tab')).toBeVisible();
   await context.setOffline(false);
   const expectedBodies = ['Welcome!', 'From the first tab', 'From the second tab'];
   await expect.poll(listMessageBodies).toEqual(expectedBodies);
@@ -136,10 +137,10 @@ test('two tabs share one outbox, and signing out in one clears both', async ({
   await sendMessage(secondTab, 'Never sent');
   await firstTab.goto('/settings');
   await firstTab.getByRole('button', { name: 'Sign out', exact: true }).click();
-  await expect(firstTab.getByText("1 change hasn't been sent yet")).toBeVisible();
+  await expect(getVisibleText(firstTab, "1 change hasn't been sent yet")).toBeVisible();
   await firstTab.getByRole('button', { name: 'Sign out anyway' }).click();
   await expect(firstTab).toHaveURL('/sign-in');
-  await expect(secondTab.getByText('Never sent')).toHaveCount(0);
+  await expect(getVisibleText(secondTab, 'Never sent')).toHaveCount(0);
   await expect.poll(() => readStoredText(firstTab)).toBe(guest.userId);
 
   await context.setOffline(false);

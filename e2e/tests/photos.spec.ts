@@ -10,6 +10,7 @@ import {
 } from '@potluck/server/testing/test-images';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 async function chooseFiles(page, contentsByName, buttonName = 'Add photos') {
   await page.getByRole('button', { name: buttonName }).click();
@@ -52,7 +53,7 @@ test("acceptance check 10: a 12 MB photo is stored at 2048 px and appears in eve
     `/events/${eventId}/photos`,
   );
   const hostPage = await openPage(host, `/events/${eventId}/photos`);
-  await expect(hostPage.getByText('No photos yet')).toBeVisible();
+  await expect(getVisibleText(hostPage, 'No photos yet')).toBeVisible();
   await expect(hostPage.getByRole('tab', { name: /^Photos/ })).toContainText('Beta');
 
   const original = await createNoiseImage(4032, 3024)
@@ -84,20 +85,20 @@ test('acceptance check 11: an event moves to Memories with its photos while the 
   await host.callApi('cancelEvent', { eventId: cancelledEvent.eventId });
   await uploadTestPhoto(host, eventId);
   const page = await openPage(host, '/memories', { shouldControlTimers: true });
-  await expect(page.getByText('No memories yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No memories yet')).toBeVisible();
   await page.getByRole('tab', { name: 'Events' }).click();
-  await expect(page.getByText('Lakeside Cookout')).toBeVisible();
+  await expect(getVisibleText(page, 'Lakeside Cookout')).toBeVisible();
 
   await advanceTime({ hours: 7, minutes: 1 });
-  await expect(page.getByText('No events yet')).toBeVisible();
-  await expect(page.getByText('Your last gathering is now in Memories.')).toBeVisible();
+  await expect(getVisibleText(page, 'No events yet')).toBeVisible();
+  await expect(getVisibleText(page, 'Your last gathering is now in Memories.')).toBeVisible();
   await page.route('**/full.jpg', (route) => route.abort(), { times: 1 });
   await page.getByRole('tab', { name: 'Memories' }).click();
   const card = page.getByRole('button', { name: /Lakeside Cookout/ });
   await expect(card).toContainText('1 photo');
   await expectImageToLoad(card.locator('img[src$="full.jpg"]'));
   await expect(page.getByRole('heading', { name: /^\d{4}$/ })).toBeVisible();
-  await expect(page.getByText('Rained Out')).toBeHidden();
+  await expect(getVisibleText(page, 'Rained Out')).toBeHidden();
 
   await card.click();
   await chooseFiles(page, { 'late.jpg': await createTestImage({ background: 'teal' }) });
@@ -111,7 +112,7 @@ test('a batch waits for a connection, survives a force-quit and names each refus
   const { eventId, host } = await createTestEvent(server);
   const firstPage = await openPage(host, `/events/${eventId}/photos`);
   const context = firstPage.context();
-  await expect(firstPage.getByText('No photos yet')).toBeVisible();
+  await expect(getVisibleText(firstPage, 'No photos yet')).toBeVisible();
   await context.setOffline(true);
   // The force-quit comes while the last file is being copied to the app's storage.
   const lastCopyStart = firstPage.evaluate(
@@ -134,7 +135,9 @@ test('a batch waits for a connection, survives a force-quit and names each refus
     'IMG_0002.HEIC': await readHeicImage(),
     'uncopied.jpg': image,
   });
-  await expect(firstPage.getByText("7 photos will upload when you're back online.")).toBeVisible();
+  await expect(
+    getVisibleText(firstPage, "7 photos will upload when you're back online."),
+  ).toBeVisible();
   await expect(firstPage.getByRole('progressbar', { name: 'Uploading cake.jpg' })).toBeVisible();
   await expectNoAxeViolations(firstPage);
   await lastCopyStart;
@@ -146,7 +149,7 @@ test('a batch waits for a connection, survives a force-quit and names each refus
   await expect
     .poll(async () => (await host.callApi('listPhotos', { eventId })).photos)
     .toHaveLength(2);
-  await expect(page.getByText("Couldn't add uncopied.jpg")).toBeAttached();
+  await expect(getVisibleText(page, "Couldn't add uncopied.jpg")).toBeAttached();
   await page.goto(`/events/${eventId}/photos`);
   await expect(page.getByRole('alert')).toHaveText([
     /notes\.jpg.*isn't a JPEG/,
@@ -170,7 +173,7 @@ test('a hanging upload does not block chat and can be stopped', async ({ server,
     'first.jpg': await createTestImage(),
     'second.jpg': await createTestImage(),
   });
-  await expect(page.getByText('Uploading 1 of 2')).toBeVisible();
+  await expect(getVisibleText(page, 'Uploading 1 of 2')).toBeVisible();
 
   await page.getByRole('tab', { name: /^Chat/ }).click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Photos are on their way');
@@ -182,7 +185,7 @@ test('a hanging upload does not block chat and can be stopped', async ({ server,
   await page.getByRole('tab', { name: /^Photos/ }).click();
   await page.getByRole('button', { name: 'Stop' }).click();
   await page.getByRole('button', { name: 'Stop uploading' }).click();
-  await expect(page.getByText('No photos yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No photos yet')).toBeVisible();
 });
 
 test('the viewer pages, zooms, saves and deletes, and the album downloads as a ZIP', async ({

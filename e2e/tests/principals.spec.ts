@@ -2,6 +2,7 @@ import { getLinkCookieName } from '@potluck/server/infrastructure/http/credentia
 import { addLinkGuest, createTestEvent } from '@potluck/server/testing/test-data';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 test("a browser acts as its cookie's link guest, and says so when the link is revoked", async ({
   server,
@@ -43,13 +44,13 @@ test('a session that is revoked elsewhere leads to sign-in, which remembers the 
 }) => {
   const { eventId, host } = await createTestEvent(server);
   const page = await openPage(host);
-  await page.getByText('Saturday Supper').click();
+  await getVisibleText(page, 'Saturday Supper').click();
   await page.getByRole('tab', { name: 'Items' }).click();
-  await expect(page.getByText('Nothing in the pot yet')).toBeVisible();
+  await expect(getVisibleText(page, 'Nothing in the pot yet')).toBeVisible();
 
   await host.callApi('signOutEverywhere');
   await expect(page).toHaveURL(
     `/sign-in?returnTo=${encodeURIComponent(`/events/${eventId}/items`)}`,
   );
-  await expect(page.getByText('Saturday Supper')).toHaveCount(0);
+  await expect(getVisibleText(page, 'Saturday Supper')).toHaveCount(0);
 });

@@ -6,6 +6,7 @@ import { ROOT_DIRECTORY } from '../support/paths';
 import { listHorizontalOverflows } from '../support/sweep/horizontal-overflow';
 import { APP_ROUTE_ENTRIES, SERVER_PAGE_ENTRIES } from '../support/sweep/sweep-entries';
 import { createSweepScenario, INJECTED_TAG_NAME } from '../support/sweep/sweep-scenario';
+import { getVisibleText } from '../support/visible-text';
 
 // Tall enough for virtualized lists to render every row.
 const VIEWPORT = { width: 320, height: 1600 };
@@ -57,10 +58,12 @@ for (const { groupName, entries, colorSchemes } of SWEEP_GROUPS) {
         const url = entry.path.replace(/:(\w+)/, (_match, name) => scenario[name]);
         await (isClientNavigation ? navigateInApp(page, url) : page.goto(url));
 
-        await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+        await expect(
+          getVisibleText(page, expectedText).filter({ visible: true }).first(),
+        ).toBeVisible();
         await expect(page.locator(INJECTED_TAG_NAME)).toHaveCount(0);
         await expect.poll(() => page.evaluate(listHorizontalOverflows)).toEqual([]);
-        for (const sentence of await page.getByText('invited you').all())
+        for (const sentence of await getVisibleText(page, 'invited you').all())
           await expect(sentence).toHaveCSS('direction', 'ltr');
         for (const colorScheme of colorSchemes) {
           await page.emulateMedia({ colorScheme });

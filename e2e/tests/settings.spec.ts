@@ -4,6 +4,7 @@ import { addTestGuest, createTestEvent, signInUser } from '@potluck/server/testi
 import { expectNoAxeViolations } from '../support/accessibility';
 import { clickButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 test('a user edits the profile by keyboard, reads the privacy page and signs out everywhere', async ({
   server,
@@ -14,7 +15,7 @@ test('a user edits the profile by keyboard, reads the privacy page and signs out
   const { supportEmail } = await user.callApi('getServiceInfo');
   const page = await openPage(user);
   await page.getByRole('tab', { name: 'Settings' }).press('Space');
-  await expect(page.getByText(supportEmail)).toBeVisible();
+  await expect(getVisibleText(page, supportEmail)).toBeVisible();
 
   const editButton = page.getByRole('button', { name: 'Edit profile' });
   await editButton.press('Enter');
@@ -27,7 +28,7 @@ test('a user edits the profile by keyboard, reads the privacy page and signs out
   await page.keyboard.press('Escape');
   await page.getByLabel('Your name').press('Enter');
   await expect(editButton).toBeFocused();
-  await expect(page.getByText('Alex Rivera')).toBeVisible();
+  await expect(getVisibleText(page, 'Alex Rivera')).toBeVisible();
 
   const [privacyPage] = await Promise.all([
     page.context().waitForEvent('page'),
@@ -52,14 +53,14 @@ test('a guest reports a message, blocks its author and undoes the block in Setti
   const messageId = randomUUID();
   await author.callApi('sendMessage', { eventId, body: { id: messageId, body: 'Buy my knives' } });
   const page = await openPage(await addTestGuest(server, testEvent), `/events/${eventId}/chat`);
-  const messageText = page.getByText('Buy my knives', { exact: true });
+  const messageText = getVisibleText(page, 'Buy my knives', { exact: true });
 
   await messageText.click();
   await clickButton(page, 'Report message');
   await page.getByLabel("What's wrong?").fill('Advertising');
   await expectNoAxeViolations(page);
   await clickButton(page, 'Send report');
-  await expect(page.getByText('Report sent')).toBeVisible();
+  await expect(getVisibleText(page, 'Report sent')).toBeVisible();
   expect(
     await server.database.selectFrom('report').selectAll().where('eventId', '=', eventId).execute(),
   ).toMatchObject([{ targetId: messageId, reason: 'Advertising' }]);
@@ -70,9 +71,9 @@ test('a guest reports a message, blocks its author and undoes the block in Setti
   await expect(messageText).toBeHidden();
 
   await page.goto('/settings/blocked');
-  await expect(page.getByText('Blocked just now')).toBeVisible();
+  await expect(getVisibleText(page, 'Blocked just now')).toBeVisible();
   await clickButton(page, 'Unblock Sam');
-  await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
+  await expect(getVisibleText(page, "You haven't blocked anyone")).toBeVisible();
   await page.goto(`/events/${eventId}/chat`);
   await expect(messageText).toBeVisible();
 });
@@ -91,7 +92,7 @@ test('a host hands one event over and deletes the account with its content', asy
 
   await clickButton(page, 'Delete account');
   await clickButton(page, 'Hand over Pie Swap');
-  await expect(page.getByText('Nobody can take over yet')).toBeVisible();
+  await expect(getVisibleText(page, 'Nobody can take over yet')).toBeVisible();
   await clickButton(page, 'Close');
   await clickButton(page, 'Hand over Friendsgiving');
   await clickButton(page, 'Noor');

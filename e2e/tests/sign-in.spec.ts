@@ -2,6 +2,7 @@ import { createSession } from '@potluck/server/features/auth/sessions';
 import { addTestGuest, createTestEvent, generatePhone } from '@potluck/server/testing/test-data';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 async function submitPhone(page, phone) {
   await page.getByLabel('Phone number').fill(phone);
@@ -35,7 +36,7 @@ test('acceptance check 1: a new user signs in, saves a name and sees an empty Ev
   await page.getByLabel('Your name').fill('Noor Haddad');
   await page.getByRole('button', { name: 'Continue' }).click();
 
-  await expect(page.getByText('No events yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No events yet')).toBeVisible();
   await page.reload();
   await expect(page.getByRole('button', { name: 'Create' })).toBeVisible();
 });

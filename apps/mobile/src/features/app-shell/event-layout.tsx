@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type PropsWithChildren } from 'react';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
+import { StackNavigator } from '../navigation/stack-navigator';
 import { PhotoUploadResumer } from '../photos/upload/photo-upload-resumer';
 import { QueryStateView } from '../session/reads/query-state-view';
 import { SyncClientProvider, useSyncClient } from '../session/sync-client-context';
@@ -53,9 +54,7 @@ function EventPrincipalGuard({ eventId }: { eventId: string }) {
     return (
       <SyncClientProvider syncClient={syncClient}>
         <EventDetailProvider eventId={eventId}>
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="(tabs)" />
-          </Stack>
+          <StackNavigator initialRouteName="(tabs)" />
         </EventDetailProvider>
         <PhotoUploadResumer />
       </SyncClientProvider>

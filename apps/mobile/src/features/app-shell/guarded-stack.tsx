@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { StackNavigator } from '../navigation/stack-navigator';
 import { RouteGuard } from './route-guard';
 
 /**
@@ -9,8 +9,7 @@ const NESTED_STACK_ROUTE_NAME = 'events';
 
 export function GuardedStack() {
   return (
-    <Stack
-      screenOptions={{ headerShown: false }}
+    <StackNavigator
       screenLayout={({ route, children }) =>
         route.name === NESTED_STACK_ROUTE_NAME ? (
           children

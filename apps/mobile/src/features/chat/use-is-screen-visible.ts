@@ -5,7 +5,6 @@ import { AppState } from 'react-native';
 /** True while the screen is focused and the app is in the foreground. */
 export function useIsScreenVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
-  // `useIsFocused` is always false below `Navigator.Slot`, where the event's tabs render.
   useFocusEffect(
     useCallback(() => {
       const updateVisibility = () => setIsVisible(AppState.currentState !== 'background');

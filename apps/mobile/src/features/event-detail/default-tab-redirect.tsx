@@ -1,13 +1,15 @@
 import { getEventPhase } from '@potluck/domain/event-phase';
-import { Redirect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useTabSelection } from '../navigation/tab-navigator';
 import { useEventDetail } from '../session/reads/use-event-detail';
-import { useEventId } from '../session/reads/use-event-id';
 import { useNow } from '../session/use-now';
 
 export function DefaultTabRedirect() {
-  const eventId = useEventId();
+  const { selectTab } = useTabSelection();
   const event = useEventDetail().data?.event;
   const now = useNow();
-  const isPast = event && getEventPhase(event, now) === 'past';
-  return <Redirect href={`/events/${eventId}/${isPast ? 'photos' : 'guests'}`} />;
+  const tabName = event && getEventPhase(event, now) === 'past' ? 'photos' : 'guests';
+  useFocusEffect(useCallback(() => selectTab(tabName), [selectTab, tabName]));
+  return null;
 }

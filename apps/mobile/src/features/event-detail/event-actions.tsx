@@ -4,13 +4,10 @@ import Share from 'lucide-react-native/icons/share';
 import { IconButton } from '../../ui/controls/icon-button';
 import { useEventId } from '../session/reads/use-event-id';
 import { useEventPermissions } from '../session/reads/use-event-permissions';
+import { useEventHeader } from './event-header-context';
 
-interface EventActionsProps {
-  variant: 'plain' | 'secondary';
-  onOpenMenu: () => void;
-}
-
-export function EventActions({ variant, onOpenMenu }: EventActionsProps) {
+export function EventActions({ variant }: { variant: 'plain' | 'secondary' }) {
+  const { openMenu } = useEventHeader();
   const eventId = useEventId();
   const { isPermitted } = useEventPermissions();
   return (
@@ -23,7 +20,7 @@ export function EventActions({ variant, onOpenMenu }: EventActionsProps) {
           onPress={() => router.push(`/events/${eventId}/share`)}
         />
       )}
-      <IconButton icon={Ellipsis} label="Event options" variant={variant} onPress={onOpenMenu} />
+      <IconButton icon={Ellipsis} label="Event options" variant={variant} onPress={openMenu} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { splitTextLinks } from '@potluck/domain/text-links';
 import { MIN_TOUCH_TARGET } from '@potluck/theme/tokens';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../ui/controls/touchable';
 import { LinkedText } from '../../ui/linked-text';
@@ -11,8 +10,17 @@ const PREVIEW_LINE_COUNT = 2;
 const MAX_UNTRUNCATED_LINE_COUNT = 4;
 const MAX_UNTRUNCATED_LENGTH = 180;
 
-export function EventDescription({ description }: { description: string }) {
-  const [isExpanded, setIsExpanded] = useState(false);
+interface EventDescriptionProps {
+  description: string;
+  isExpanded: boolean;
+  onExpandedChange(isExpanded: boolean): void;
+}
+
+export function EventDescription({
+  description,
+  isExpanded,
+  onExpandedChange,
+}: EventDescriptionProps) {
   if (!description) return null;
   const isLong =
     description.length > MAX_UNTRUNCATED_LENGTH ||
@@ -30,7 +38,7 @@ export function EventDescription({ description }: { description: string }) {
       {isLong && (
         <Touchable
           aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => onExpandedChange(!isExpanded)}
           style={styles.toggle}
         >
           <Text variant="captionStrong" color="accent">

@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -16,22 +15,20 @@ import { LinkGuestBanner } from '../links/link-guest-banner';
 import { ViewerRsvp } from '../rsvp/viewer-rsvp';
 import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { useNow } from '../session/use-now';
+import { EventActions } from './event-actions';
 import { EventDescription } from './event-description';
 import { EventFacts } from './event-facts';
+import { useEventHeader } from './event-header-context';
 import { leaveEvent } from './leave-event';
 import { ScheduleChangeBanner } from './schedule-change-banner';
 import { UnconfirmedGuestsBanner } from './unconfirmed-guests-banner';
 
 const MAX_LARGE_TITLE_LENGTH = 40;
 
-interface EventOverviewProps {
-  detail: EventDetailView;
-  actions: ReactNode;
-  /** The pinned title bar then has the heading and the buttons. */
-  isTitlePinned: boolean;
-}
-
-export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewProps) {
+export function EventOverview({ detail }: { detail: EventDetailView }) {
+  const { headerState, isDescriptionExpanded, setIsDescriptionExpanded } = useEventHeader();
+  // The pinned title bar then has the heading and the buttons.
+  const isTitlePinned = headerState !== 'expanded';
   const { event } = detail;
   const phase = getEventPhase(event, useNow());
   const { isPermitted } = useEventPermissions();
@@ -53,10 +50,10 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
             icon={ChevronLeft}
             label="Back"
             variant="secondary"
-            onPress={() => leaveEvent(detail.viewer)}
+            onPress={() => leaveEvent(detail.viewer.principalType)}
             style={styles.backButton}
           />
-          {actions}
+          <EventActions variant="secondary" />
         </View>
       )}
       <View style={styles.content}>
@@ -83,7 +80,11 @@ export function EventOverview({ detail, actions, isTitlePinned }: EventOverviewP
             <UnconfirmedGuestsBanner detail={detail} />
           </>
         )}
-        <EventDescription description={event.description} />
+        <EventDescription
+          description={event.description}
+          isExpanded={isDescriptionExpanded}
+          onExpandedChange={setIsDescriptionExpanded}
+        />
         <ViewerRsvp detail={detail} />
         {!isPermitted('viewGuestsAndItems') && (
           <Text variant="caption" color="textMuted" align="center">

@@ -1,11 +1,13 @@
 import { SPACING } from '@potluck/theme/tokens';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { use, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useRoute } from 'expo-router';
+import { useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDrawDistance } from '../../ui/layout/use-draw-distance';
 import { VirtualList } from '../../ui/layout/virtual-list';
-import { EventTabContext } from './event-tab-context';
+import { useEventHeader } from './event-header-context';
+import { ScrollingHeader } from './scrolling-header';
 
 /** Keeps the last row clear of a floating action button. */
 const BOTTOM_PADDING = 96;
@@ -26,24 +28,21 @@ export function EventTabList<Row>({
   horizontalPadding = SPACING.lg,
   ...listProps
 }: EventTabListProps<Row>) {
-  const context = use(EventTabContext);
-  if (!context) throw new Error('EventTabList must be rendered inside EventTabsLayout');
-  const { header, minContentHeight, getInitialScrollOffset, attachList, setScrollOffset } = context;
+  const { name: tabName } = useRoute();
+  const { minContentHeight, pinnedHeight, attachList, setScrollOffset } = useEventHeader();
   const insets = useSafeAreaInsets();
   const drawDistance = useDrawDistance();
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [contentOffset] = useState(() => ({ x: 0, y: getInitialScrollOffset() }));
+  // The event's header is drawn first, and the tab's content in the next frame.
+  const hasPainted = useDeferredValue(true, false);
 
   // A browser then scrolls a row that receives the keyboard focus clear of the pinned header.
-  const scrollStyle: object =
-    Platform.OS === 'web' ? { scrollPaddingTop: context.pinnedHeight } : {};
+  const scrollStyle: object = Platform.OS === 'web' ? { scrollPaddingTop: pinnedHeight } : {};
 
-  useLayoutEffect(() => {
-    if (!listRef.current) return undefined;
-    // Browsers ignore `contentOffset`.
-    listRef.current.scrollToOffset({ offset: contentOffset.y, animated: false });
-    return attachList(listRef.current);
-  }, [attachList, contentOffset]);
+  useLayoutEffect(
+    () => (listRef.current ? attachList(tabName, listRef.current) : undefined),
+    [attachList, tabName],
+  );
 
   return (
     <VirtualList
@@ -53,22 +52,23 @@ export function EventTabList<Row>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       {...listProps}
-      contentOffset={contentOffset}
+      data={hasPainted ? listProps.data : []}
+      ListFooterComponent={hasPainted ? listProps.ListFooterComponent : null}
       contentContainerStyle={{
         minHeight: minContentHeight,
         paddingHorizontal: horizontalPadding,
         paddingBottom: insets.bottom + BOTTOM_PADDING,
       }}
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => setScrollOffset(tabName, nativeEvent.contentOffset.y)}
       // The wrapper keeps an empty state from centring itself in `minContentHeight`.
-      ListEmptyComponent={<View>{emptyState}</View>}
+      ListEmptyComponent={<View>{hasPainted && emptyState}</View>}
       ListHeaderComponent={
         <>
           <View style={{ marginHorizontal: -horizontalPadding, marginBottom: SPACING.lg }}>
-            {header}
+            <ScrollingHeader tabName={tabName} />
           </View>
-          {listHeader}
+          {hasPainted && listHeader}
         </>
       }
     />

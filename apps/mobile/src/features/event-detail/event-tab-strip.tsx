@@ -1,67 +1,80 @@
 import { SPACING } from '@potluck/theme/tokens';
-import { Platform, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { Touchable } from '../../ui/controls/touchable';
 import { CountBadge } from '../../ui/feedback/badge';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
+import { ConnectionBanner } from '../session/connection-banner';
+import { useEventDetail } from '../session/reads/use-event-detail';
+import { useEventId } from '../session/reads/use-event-id';
+import { RejectedWrites } from '../session/writes/rejected-writes';
+import { useEventHeader } from './event-header-context';
 
 const TAB_LABELS = { guests: 'Guests', items: 'Items', chat: 'Chat', photos: 'Photos' };
 
-interface EventTabStripProps {
-  activeTab: string | undefined;
-  unreadMessageCount: number;
-  shouldRestoreFocus: boolean;
-  onSelect: (tabName: string) => void;
+interface EventTabProps {
+  tabName: string;
+  label: string;
+  isSelected: boolean;
+  unreadCount: number;
+  onPress(tabName: string): void;
 }
 
-/** The strip remounts inside each tab's list, and a browser then drops the keyboard focus. */
-function restoreFocus(strip: View | null): void {
-  if (
-    Platform.OS === 'web' &&
-    strip instanceof HTMLElement &&
-    document.activeElement === document.body
-  ) {
-    strip.querySelector<HTMLElement>('[aria-selected=true]')?.focus({ preventScroll: true });
-  }
-}
-
-export function EventTabStrip({
-  activeTab,
-  unreadMessageCount,
-  shouldRestoreFocus,
-  onSelect,
-}: EventTabStripProps) {
+const EventTab = memo(function EventTab({
+  tabName,
+  label,
+  isSelected,
+  unreadCount,
+  onPress,
+}: EventTabProps) {
   const styles = useStyles();
   return (
-    <View ref={shouldRestoreFocus ? restoreFocus : undefined} role="tablist" style={styles.strip}>
-      {Object.entries(TAB_LABELS).map(([tabName, label]) => {
-        const isActive = tabName === activeTab;
-        return (
-          <Touchable
-            key={tabName}
-            role="tab"
-            aria-selected={isActive}
-            feedback="highlight"
-            onPress={() => onSelect(tabName)}
-            style={[styles.tab, isActive && styles.activeTab]}
-          >
-            <Text variant="bodyStrong" color={isActive ? 'text' : 'textMuted'}>
-              {label}
-            </Text>
-            {tabName === 'chat' && !isActive && (
-              <CountBadge count={unreadMessageCount} label={`${unreadMessageCount} unread`} />
-            )}
-            {tabName === 'photos' && (
-              <Text variant="small" color="textMuted">
-                Beta
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
-    </View>
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      feedback="highlight"
+      onPress={() => onPress(tabName)}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Text variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'}>
+        {label}
+      </Text>
+      <CountBadge count={unreadCount} label={`${unreadCount} unread`} />
+      {tabName === 'photos' && (
+        <Text variant="small" color="textMuted">
+          Beta
+        </Text>
+      )}
+    </Touchable>
   );
-}
+});
+
+/** The tabs, and below them the banners that every tab shows. */
+export const EventTabStrip = memo(function EventTabStrip({ selectedTab }: { selectedTab: string }) {
+  const styles = useStyles();
+  const { selectTab, expandHeader } = useEventHeader();
+  const unreadCount = useEventDetail().data?.viewer.unreadMessageCount ?? 0;
+  const isChat = selectedTab === 'chat';
+  return (
+    <>
+      <View role="tablist" style={styles.strip}>
+        {Object.entries(TAB_LABELS).map(([tabName, label]) => (
+          <EventTab
+            key={tabName}
+            tabName={tabName}
+            label={label}
+            isSelected={tabName === selectedTab}
+            unreadCount={tabName === 'chat' && !isChat ? unreadCount : 0}
+            onPress={tabName === selectedTab ? expandHeader : selectTab}
+          />
+        ))}
+      </View>
+      <ConnectionBanner message={isChat ? 'Waiting for connection' : undefined} />
+      <RejectedWrites eventId={useEventId()} />
+    </>
+  );
+});
 
 const useStyles = createThemedStyles((colors) => ({
   strip: {
@@ -83,5 +96,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
     outlineOffset: -3,
   },
-  activeTab: { borderColor: colors.accent },
+  selectedTab: { borderColor: colors.accent },
 }));

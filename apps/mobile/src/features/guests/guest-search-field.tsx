@@ -1,6 +1,5 @@
-import { use } from 'react';
 import { SearchField } from '../../ui/forms/search-field';
-import { EventTabContext } from '../event-detail/event-tab-context';
+import { useEventHeader } from '../event-detail/event-header-context';
 
 interface GuestSearchFieldProps {
   value: string;
@@ -10,7 +9,7 @@ interface GuestSearchFieldProps {
 
 /** Typing collapses the event's header, which would otherwise push the results off the screen. */
 export function GuestSearchField({ value, onChange, onSubmit }: GuestSearchFieldProps) {
-  const tabContext = use(EventTabContext);
+  const { collapseHeader } = useEventHeader();
   return (
     <SearchField
       label="Search guests"
@@ -18,7 +17,7 @@ export function GuestSearchField({ value, onChange, onSubmit }: GuestSearchField
       selectTextOnFocus
       onChangeText={(searchText) => {
         onChange(searchText);
-        tabContext?.collapseHeader();
+        collapseHeader('guests');
       }}
       onSubmitEditing={onSubmit}
     />

@@ -1,13 +1,15 @@
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@potluck/theme/tokens';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Images from 'lucide-react-native/icons/images';
 import Settings from 'lucide-react-native/icons/settings';
+import { memo } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Touchable } from '../../ui/controls/touchable';
-import { Icon } from '../../ui/images/icon';
+import { Icon, type IconComponent } from '../../ui/images/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
+import { useTabSelection } from './tab-navigator';
 
 const TABS = [
   { routeName: 'index', label: 'Events', icon: CalendarDays },
@@ -15,7 +17,43 @@ const TABS = [
   { routeName: 'settings', label: 'Settings', icon: Settings },
 ];
 
-export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface MainTabProps {
+  routeName: string;
+  label: string;
+  icon: IconComponent;
+  isSelected: boolean;
+  onSelect(routeName: string): void;
+}
+
+const MainTab = memo(function MainTab({
+  routeName,
+  label,
+  icon,
+  isSelected,
+  onSelect,
+}: MainTabProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'textMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(routeName)}
+      style={styles.tab}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon icon={icon} size={22} color={color} />
+      </View>
+      <Text variant="smallStrong" color={color} maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function MainTabBar() {
+  const { activeTab, selectTab } = useTabSelection();
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   return (
     <View
@@ -24,26 +62,14 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ routeName, label, icon }) => {
-          const isSelected = state.routes[state.index]?.name === routeName;
-          const color = isSelected ? 'accent' : 'textMuted';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
-              style={styles.tab}
-            >
-              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-                <Icon icon={icon} size={22} color={color} />
-              </View>
-              <Text variant="smallStrong" color={color} maxFontSizeMultiplier={1.5}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <MainTab
+            key={tab.routeName}
+            {...tab}
+            isSelected={tab.routeName === activeTab}
+            onSelect={selectTab}
+          />
+        ))}
       </View>
     </View>
   );

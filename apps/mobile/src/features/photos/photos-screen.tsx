@@ -1,6 +1,7 @@
 import type { Photo } from '@potluck/contract/photos';
 import { SPACING } from '@potluck/theme/tokens';
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +30,8 @@ const NO_PHOTOS: Photo[] = [];
 export function PhotosScreen() {
   const eventId = useEventId();
   const { isPermitted } = useEventPermissions();
-  const query = useQuery(buildAlbumQuery(useApiClient(), eventId));
+  // The tab is mounted while hidden, when the album would only spend the user's data.
+  const query = useQuery({ ...buildAlbumQuery(useApiClient(), eventId), enabled: useIsFocused() });
   const { photos = NO_PHOTOS, eventVersion = 0 } = query.data ?? {};
   const { uploads } = usePhotoOutbox();
   const addPhotos = useAddPhotos(eventId);

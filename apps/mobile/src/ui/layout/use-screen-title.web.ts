@@ -1,12 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-function isRendered(element: Element): boolean {
-  return element.getClientRects().length > 0;
+function isVisible(element: Element): boolean {
+  return !element.closest('[aria-hidden=true]');
 }
 
 function focusHeading(): void {
-  const heading = [...document.querySelectorAll('h1')].find(isRendered);
+  const heading = [...document.querySelectorAll('h1')].find(isVisible);
   if (!heading) return;
   heading.tabIndex = -1;
   heading.style.outline = 'none';
@@ -20,7 +20,7 @@ export function useScreenTitle(title: string): void {
       const previousTitle = document.title;
       document.title = `${title} · Potluck`;
       const { activeElement, body } = document;
-      const hasFocus = activeElement && activeElement !== body && isRendered(activeElement);
+      const hasFocus = activeElement && activeElement !== body && isVisible(activeElement);
       if (document.title !== previousTitle && !hasFocus) focusHeading();
     }, [title]),
   );

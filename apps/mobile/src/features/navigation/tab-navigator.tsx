@@ -1,0 +1,64 @@
+import { Navigator, TabRouter } from 'expo-router';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+
+interface TabSelection {
+  activeTab: string;
+  selectTab(tabName: string): void;
+}
+
+const TabSelectionContext = createContext<TabSelection | null>(null);
+
+export function useTabSelection(): TabSelection {
+  const selection = useContext(TabSelectionContext);
+  if (!selection) throw new Error('useTabSelection requires a TabNavigator');
+  return selection;
+}
+
+/** A navigation renders every navigator above it, so the route follows once the tab is drawn. */
+function TabSelectionProvider({ children }: PropsWithChildren) {
+  const { state, navigation } = Navigator.useContext();
+  const [pendingTab, setPendingTab] = useState<string | null>(null);
+  const drawnTab = useDeferredValue(pendingTab);
+
+  useEffect(() => {
+    if (!drawnTab) return;
+    navigation.dispatch({ type: 'JUMP_TO', payload: { name: drawnTab } });
+    setPendingTab((tabName) => (tabName === drawnTab ? null : tabName));
+  }, [navigation, drawnTab]);
+
+  const activeTab = pendingTab ?? state.routeNames[state.index] ?? '';
+  const selection = useMemo(() => ({ activeTab, selectTab: setPendingTab }), [activeTab]);
+  return <TabSelectionContext value={selection}>{children}</TabSelectionContext>;
+}
+
+/** Holds no state, because `NavigationContent` may render only together with its navigator. */
+function NavigatorContent({ children }: PropsWithChildren) {
+  const { NavigationContent } = Navigator.useContext();
+  return (
+    <NavigationContent>
+      <TabSelectionProvider>{children}</TabSelectionProvider>
+    </NavigationContent>
+  );
+}
+
+interface TabNavigatorProps extends PropsWithChildren {
+  /** Where Back leads: to the first tab, or out of the navigator. */
+  backBehavior: 'firstRoute' | 'none';
+}
+
+/** Makes tabs of the layout's routes. `children` draw the tab bar and `TabScenes`. */
+export function TabNavigator({ backBehavior, children }: TabNavigatorProps) {
+  return (
+    <Navigator router={TabRouter} routerOptions={{ backBehavior }}>
+      <NavigatorContent>{children}</NavigatorContent>
+    </Navigator>
+  );
+}
