@@ -1,26 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromiumPath } from './support/find-chromium-path';
+import { getChromiumOptions } from './support/chromium-options';
 
 const MAX_WORKER_COUNT = 4;
-
-const DISABLED_CHROMIUM_FEATURES = [
-  // Each context would load the address bar's popups, which takes as much CPU as loading the app.
-  'WebUIOmniboxPopup',
-  'WebUIOmniboxAimPopup',
-  // Chromium reads only the last `--disable-features`, so these repeat Playwright's defaults.
-  'AimEnabled',
-  'AvoidCorsURLLoaderRestartOnRedirect',
-  'AvoidUnnecessaryBeforeUnloadCheckSync',
-  'DestroyProfileOnBrowserClose',
-  'HttpsUpgrades',
-  'LensOverlay',
-  'MediaRouter',
-  'NetworkTimeServiceQuerying',
-  'OptimizationHints',
-  'PaintHolding',
-  'PreconnectToSearch',
-];
 
 export default defineConfig({
   testDir: 'tests',
@@ -39,13 +21,6 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromiumPath(),
-      args: [
-        '--disable-gpu',
-        '--disable-quic',
-        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
-      ],
-    },
+    launchOptions: getChromiumOptions(),
   },
 });
