@@ -39,9 +39,12 @@ async function executeAdminStatements(...statements: string[]): Promise<void> {
 }
 
 /** Creates the database unless it exists, and returns its URL. */
-export async function ensureDatabase(databaseName: string): Promise<string> {
+export async function ensureDatabase(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<string> {
   await executeAdminStatements(
-    `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
+    `create database ${pg.escapeIdentifier(databaseName)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
   );
   const databaseUrl = new URL(getServerUrl());
   databaseUrl.pathname = databaseName;
@@ -53,10 +56,10 @@ export interface TemporaryDatabase {
   dropDatabase(): Promise<void>;
 }
 
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
   const databaseName = `potluck_temporary_${randomBytes(8).toString('hex')}`;
   return {
-    databaseUrl: await ensureDatabase(databaseName),
+    databaseUrl: await ensureDatabase(databaseName, templateName),
     // `with (force)` is refused while autovacuum is connected; a plain drop stops that worker itself.
     dropDatabase: () =>
       executeAdminStatements(
