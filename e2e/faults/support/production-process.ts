@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { expect } from 'vitest';
+import packageJson from '../../../package.json' with { type: 'json' };
 import { ROOT_DIRECTORY } from '../../support/paths';
 import { waitUntilPassing } from '../../sync/test-device';
 
@@ -15,7 +16,8 @@ export class ProductionProcess {
 
   /** Resolves when the server is ready. A write past `maxFileKibibytes` fails, as on a full disk. */
   async start({ maxFileKibibytes = 'unlimited' } = {}) {
-    const command = `ulimit -f ${maxFileKibibytes} && exec "$0" apps/server/dist/main.js`;
+    const startCommand = packageJson.scripts.start.replace(/^node/, '"$0"');
+    const command = `ulimit -f ${maxFileKibibytes} && exec ${startCommand}`;
     this.childProcess = spawn('bash', ['-c', command, process.execPath], {
       cwd: ROOT_DIRECTORY,
       env: { PATH: process.env.PATH, ...this.environment },

@@ -1,4 +1,4 @@
-import pluralize from 'pluralize';
+import { formatCount } from './count-text';
 import type { PartySize } from './headcount';
 import type { Rsvp } from './participant';
 
@@ -11,14 +11,14 @@ export const RSVP_LABELS: Record<Rsvp, string> = {
 
 /** "1 person", "24 people" */
 export function formatPersonCount(personCount: number): string {
-  return pluralize('person', personCount, true);
+  return formatCount(personCount, 'person', 'people');
 }
 
 /** "2 adults, 3 children". A count of zero is left out. */
 export function formatPartySize({ adultCount, childCount }: PartySize, separator = ', '): string {
   return [
-    adultCount > 0 && pluralize('adult', adultCount, true),
-    childCount > 0 && pluralize('child', childCount, true),
+    adultCount > 0 && formatCount(adultCount, 'adult'),
+    childCount > 0 && formatCount(childCount, 'child', 'children'),
   ]
     .filter(Boolean)
     .join(separator);
@@ -26,5 +26,5 @@ export function formatPartySize({ adultCount, childCount }: PartySize, separator
 
 /** "1 guest", "3 guests" */
 export function formatGuestCount(guestCount: number): string {
-  return pluralize('guest', guestCount, true);
+  return formatCount(guestCount, 'guest');
 }

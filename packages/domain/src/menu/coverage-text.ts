@@ -1,4 +1,4 @@
-import pluralize from 'pluralize';
+import { formatCount } from '../count-text';
 import { ALLERGENS, isDiet, type DietaryNeedCounts } from '../dietary-needs';
 import {
   COURSE_PLURAL_LABELS,
@@ -67,6 +67,6 @@ export function formatTentativeCoverage({ maybeCount, courses }: MenuCoverage): 
       ({ course, tentativeServingCount }) =>
         `${COURSE_PLURAL_LABELS[course].toLowerCase()} for ${tentativeServingCount}`,
     );
-  if (maybeCount > 0) phrases.unshift(`${maybeCount} more ${pluralize('person', maybeCount)}`);
+  if (maybeCount > 0) phrases.unshift(formatCount(maybeCount, 'more person', 'more people'));
   return phrases.length > 0 ? `Not counting maybes: ${formatConjunction(phrases)}` : null;
 }

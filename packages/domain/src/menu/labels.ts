@@ -1,4 +1,4 @@
-import pluralize from 'pluralize';
+import { formatCount } from '../count-text';
 import {
   DIETARY_NEEDS,
   isDiet,
@@ -70,9 +70,9 @@ export function formatNeedCount(need: DietaryNeed, personCount: number): string 
   if (need === 'halal' || need === 'kosher') {
     return `${personCount} ${personCount === 1 ? 'person eats' : 'people eat'} ${need}`;
   }
-  if (isDiet(need)) return pluralize(need, personCount, true);
-  const allergenName = pluralize.singular(formatAllergens([need]));
-  return `${personCount} ${allergenName} ${pluralize('allergy', personCount)}`;
+  if (isDiet(need)) return formatCount(personCount, need);
+  const allergenName = formatAllergens([need]).replace(/s$/, '');
+  return formatCount(personCount, `${allergenName} allergy`, `${allergenName} allergies`);
 }
 
 /** One `formatNeedCount` phrase for each of `needs` that somebody has. */

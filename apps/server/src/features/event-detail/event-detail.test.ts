@@ -9,7 +9,7 @@ import { buildItemInput } from '../../../testing/test-items';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
 import { findSerializedSnapshot } from './event-snapshot';
-import { getEventSnapshot } from './event-snapshot-cache';
+import { getSnapshotReader } from './event-snapshot-cache';
 
 const server = await createTestServer();
 
@@ -118,10 +118,12 @@ test('simultaneous reads of a changed event share one load and one parsed snapsh
   const { revision } = await findSerializedSnapshot(database, { eventId: testEvent.eventId });
 
   const queryCount = await server.countQueries(async () => {
-    const snapshots = await Promise.all(
-      Array.from({ length: 120 }, () => getEventSnapshot(database, testEvent.eventId, revision)),
+    const readers = await Promise.all(
+      Array.from({ length: 120 }, () => getSnapshotReader(database, testEvent.eventId, revision)),
     );
-    expect([...new Set(snapshots)]).toMatchObject([{ eventVersion }]);
+    expect([...new Set(readers.map((readSnapshot) => readSnapshot()))]).toMatchObject([
+      { eventVersion },
+    ]);
   });
   expect(queryCount).toBe(1);
 });

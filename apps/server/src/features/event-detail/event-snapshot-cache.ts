@@ -10,6 +10,8 @@ interface CacheEntry {
   content: Buffer;
 }
 
+export type SnapshotReader = () => EventSnapshot;
+
 const entriesByEventId = new LRUCache<string, CacheEntry>({
   maxSize: MAX_CACHED_BYTES,
   sizeCalculation: ({ content }) => content.length,
@@ -17,13 +19,14 @@ const entriesByEventId = new LRUCache<string, CacheEntry>({
 
 // Every guest refetches after a change. They resume together, so they share the parsed result too:
 // 1,000 copies of a 1,000-guest event would fill the heap.
-const runningLoads = new Map<string, Promise<EventSnapshot | undefined>>();
+const runningLoads = new Map<string, Promise<SnapshotReader | undefined>>();
 
 async function loadSnapshot(database: PooledDatabase, eventId: string) {
   const row = await findSerializedSnapshot(database, { eventId });
   if (!row) return undefined;
   entriesByEventId.set(eventId, { revision: row.revision, content: Buffer.from(row.json) });
-  return parseEventSnapshot(row.json);
+  const snapshot = parseEventSnapshot(row.json);
+  return () => snapshot;
 }
 
 /**
@@ -31,13 +34,13 @@ async function loadSnapshot(database: PooledDatabase, eventId: string) {
  * `revision` and its own membership from the database. The result is therefore never stale, and
  * it holds nothing that is particular to a viewer. Callers must not modify it.
  */
-export async function getEventSnapshot(
+export async function getSnapshotReader(
   database: PooledDatabase,
   eventId: string,
   revision: string,
-): Promise<EventSnapshot | undefined> {
+): Promise<SnapshotReader | undefined> {
   const entry = entriesByEventId.get(eventId);
-  if (entry?.revision === revision) return parseEventSnapshot(entry.content.toString());
+  if (entry?.revision === revision) return () => parseEventSnapshot(entry.content.toString());
 
   // A load with this key began after `revision` was committed.
   const loadKey = `${eventId}:${revision}`;

@@ -83,7 +83,7 @@ const CLAIM_COLUMNS = defineJsonColumns<ItemClaim>({
   isEnteredByHost: 'is_entered_by_host',
 });
 
-type ParticipantColumns = [public: JsonColumns, personal: JsonColumns, hostOnly: JsonColumns];
+type ParticipantColumns = [JsonColumns, JsonColumns, JsonColumns];
 type ItemColumns = [items: JsonColumns, claims: [itemIds: string[] | null, fields: JsonColumns]];
 
 const PARTICIPANTS_SQL = sql`

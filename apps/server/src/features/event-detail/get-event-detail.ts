@@ -10,15 +10,17 @@ import {
 } from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildUnreadMessageCountSql } from '../chat/unread-message-count';
-import { EVENT_REVISION_SQL, type SnapshotParticipant } from './event-snapshot';
-import { getEventSnapshot } from './event-snapshot-cache';
+import { EVENT_REVISION_SQL, type EventSnapshot, type SnapshotParticipant } from './event-snapshot';
+import { getSnapshotReader } from './event-snapshot-cache';
 
-const findViewer = defineActorLookup<{
+interface ViewerRow {
   id: string;
   isChatMuted: boolean;
   unreadMessageCount: number;
   revision: string;
-}>(
+}
+
+const findViewer = defineActorLookup<ViewerRow>(
   sql`participant.id, is_chat_muted, ${buildUnreadMessageCountSql(sql`input.user_id`)} as unread_message_count, ${EVENT_REVISION_SQL} as revision`,
 );
 
@@ -34,21 +36,21 @@ function sumDietaryNeeds(participants: SnapshotParticipant[]): DietaryNeedCounts
   return totals;
 }
 
-export async function getEventDetail(
-  { database, clock }: ServerContext,
+function buildEventDetail(
+  snapshot: EventSnapshot,
+  actor: ViewerRow,
   caller: EventCaller,
-): Promise<EventDetail> {
-  const actor = await findViewer(database, caller);
-  const snapshot = actor && (await getEventSnapshot(database, caller.eventId, actor.revision));
+  now: Date,
+): EventDetail {
   // Role and RSVP come from the snapshot, so the permissions match the data that they filter.
-  const viewer = snapshot?.participants.find(({ publicFields }) => publicFields.id === actor?.id);
-  if (!actor || !snapshot || !viewer) throw createEventNotFoundError(caller.eventId);
+  const viewer = snapshot.participants.find(({ publicFields }) => publicFields.id === actor.id);
+  if (!viewer) throw createEventNotFoundError(caller.eventId);
 
   const subject = getPermissionSubject(
     { ...viewer.publicFields, ...viewer.hostOnlyFields },
     caller.principal,
   );
-  const permissionInput = { subject, event: snapshot.event, now: clock.getNow() };
+  const permissionInput = { subject, event: snapshot.event, now };
   const canViewContent = isPermitted('viewGuestsAndItems', permissionInput);
   const canViewPrivateData = isPermitted('viewPrivateGuestData', permissionInput);
   // Hosts pass a shared link on, and a merge gives one to a visitor who only typed the guest's name.
@@ -78,4 +80,26 @@ export async function getEventDetail(
     items: canViewContent ? snapshot.items : [],
     dietaryNeedTotals: canViewContent ? sumDietaryNeeds(snapshot.participants) : {},
   };
+}
+
+/**
+ * Does the I/O of `getEventDetail`, and returns a function that builds its result. Under load the
+ * promises of a slow request reach V8's old generation, and whatever they resolve to follows them.
+ */
+export async function prepareEventDetail(
+  { database, clock }: ServerContext,
+  caller: EventCaller,
+): Promise<() => EventDetail> {
+  const actor = await findViewer(database, caller);
+  const readSnapshot = actor && (await getSnapshotReader(database, caller.eventId, actor.revision));
+  if (!actor || !readSnapshot) throw createEventNotFoundError(caller.eventId);
+  return () => buildEventDetail(readSnapshot(), actor, caller, clock.getNow());
+}
+
+export async function getEventDetail(
+  context: ServerContext,
+  caller: EventCaller,
+): Promise<EventDetail> {
+  const buildDetail = await prepareEventDetail(context, caller);
+  return buildDetail();
 }

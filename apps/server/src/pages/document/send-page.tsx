@@ -59,5 +59,5 @@ export function sendPage(
     .header('content-security-policy', contentSecurityPolicy)
     .header('cache-control', 'no-store')
     .header('x-robots-tag', 'noindex')
-    .send(`<!doctype html>${html}`);
+    .send(Buffer.from(`<!doctype html>${html}`));
 }

@@ -5,7 +5,8 @@ import { MAX_PEOPLE_PER_RSVP } from '@potluck/domain/limits';
 import { DIETARY_NEED_LABELS, formatNeedCounts } from '@potluck/domain/menu/labels';
 import { DEFAULT_GUEST_NAME } from '@potluck/domain/participant';
 import { formatPartySize } from '@potluck/domain/participant-text';
-import { CheckboxField, NumberField, TextField } from '../link-page/form-controls';
+import { memoizeMarkup } from '../document/memoize-markup';
+import { CheckboxField, NumberField, TextField, type FieldValue } from '../link-page/form-controls';
 import { findFormFailure, type InvitationView, type ViewProps } from './invitation-view';
 import { CollapsibleForm } from './page-form';
 
@@ -45,6 +46,25 @@ function formatDietarySummary({
   return [...formatNeedCounts(dietaryNeedCounts), dietaryNote].filter(Boolean).join(', ');
 }
 
+const PartySizeFields = memoizeMarkup((values: Record<'adultCount' | 'childCount', FieldValue>) => (
+  <fieldset>
+    <NumberField
+      label="Adults"
+      name="adultCount"
+      value={values.adultCount}
+      min={0}
+      max={MAX_PEOPLE_PER_RSVP}
+    />
+    <NumberField
+      label="Children"
+      name="childCount"
+      value={values.childCount}
+      min={0}
+      max={MAX_PEOPLE_PER_RSVP}
+    />
+  </fieldset>
+));
+
 function PartySizeForm({ view }: ViewProps) {
   const { guest } = view;
   const values = findFormFailure(view, 'partySize')?.fields ?? guest;
@@ -57,22 +77,7 @@ function PartySizeForm({ view }: ViewProps) {
       submitLabel="Save numbers"
       hiddenFields={{ rsvp: guest.rsvp }}
     >
-      <fieldset>
-        <NumberField
-          label="Adults"
-          name="adultCount"
-          value={values.adultCount}
-          min={0}
-          max={MAX_PEOPLE_PER_RSVP}
-        />
-        <NumberField
-          label="Children"
-          name="childCount"
-          value={values.childCount}
-          min={0}
-          max={MAX_PEOPLE_PER_RSVP}
-        />
-      </fieldset>
+      <PartySizeFields adultCount={values.adultCount} childCount={values.childCount} />
       {!hasDietaryNeedsForm(view) && (
         <p class="links">
           <a href="?view=diet#dietaryNeeds">Add a diet or an allergy</a>
@@ -81,6 +86,27 @@ function PartySizeForm({ view }: ViewProps) {
     </CollapsibleForm>
   );
 }
+
+interface NeedFieldsProps {
+  legend: string;
+  needs: readonly DietaryNeed[];
+  needCounts: FieldValue[];
+  personCount: number;
+}
+
+const NeedFields = memoizeMarkup(({ legend, needs, needCounts, personCount }: NeedFieldsProps) => (
+  <fieldset>
+    <legend>{personCount === 1 ? legend : `${legend}: how many of you?`}</legend>
+    {needs.map((need, index) => {
+      const fieldProps = { label: DIETARY_NEED_LABELS[need], name: need, value: needCounts[index] };
+      return personCount === 1 ? (
+        <CheckboxField {...fieldProps} />
+      ) : (
+        <NumberField {...fieldProps} min={0} max={personCount} />
+      );
+    })}
+  </fieldset>
+));
 
 function DietaryNeedsForm({ view }: ViewProps) {
   const { rsvp, dietaryNeedCounts = {}, dietaryNote } = view.guest;
@@ -91,18 +117,9 @@ function DietaryNeedsForm({ view }: ViewProps) {
   const personCount = countPeople(view.guest);
 
   function renderNeedFields(legend: string, needs: readonly DietaryNeed[]) {
+    const needCounts = needs.map((need) => values[need]);
     return (
-      <fieldset>
-        <legend>{personCount === 1 ? legend : `${legend}: how many of you?`}</legend>
-        {needs.map((need) => {
-          const fieldProps = { label: DIETARY_NEED_LABELS[need], name: need, value: values[need] };
-          return personCount === 1 ? (
-            <CheckboxField {...fieldProps} />
-          ) : (
-            <NumberField {...fieldProps} min={0} max={personCount} />
-          );
-        })}
-      </fieldset>
+      <NeedFields legend={legend} needs={needs} needCounts={needCounts} personCount={personCount} />
     );
   }
 

@@ -5,6 +5,16 @@ import { getAvatarColor, getAvatarInitial } from '@potluck/theme/avatar';
 
 const MAX_AVATAR_COUNT = 3;
 const MAX_LISTED_NAME_COUNT = 40;
+// Right-to-left scripts and bidirectional controls begin at U+0590.
+const BIDIRECTIONAL_TEXT_PATTERN = /[\u0590-\uffff]/;
+
+/** Isolates the names only if one could reorder its neighbours, since that takes an element each. */
+function joinNames(names: string[]) {
+  const text = names.join(', ');
+  return BIDIRECTIONAL_TEXT_PATTERN.test(text)
+    ? names.map((name, index) => [index > 0 && ', ', <bdi>{name}</bdi>])
+    : text;
+}
 
 function GuestNames({ label, participants }: { label: string; participants: Participant[] }) {
   if (participants.length === 0) return null;
@@ -12,7 +22,7 @@ function GuestNames({ label, participants }: { label: string; participants: Part
   const unlistedCount = participants.length - names.length;
   return (
     <p>
-      <b>{label}:</b> {names.map((name, index) => [index > 0 && ', ', <bdi>{name}</bdi>])}
+      <b>{label}:</b> {joinNames(names)}
       {unlistedCount > 0 && ` and ${unlistedCount} more`}
     </p>
   );

@@ -41,6 +41,14 @@ test('without food on the list, the form for dietary needs appears only on reque
   expect((await fetchPage(guest)).body).toContain('1 peanut allergy');
 });
 
+test('a right-to-left name is isolated in the list of guests', async () => {
+  const testEvent = await createTestEvent(server);
+  const viewer = await addLinkGuest(server, testEvent);
+  const guest = await addLinkGuest(server, testEvent, { rsvp: 'going' });
+  await guest.callApi('renameParticipant', { ...testEvent, body: { displayName: 'نور' } });
+  expect((await fetchPage(viewer)).body).toContain('</bdi>, <bdi>نور</bdi>');
+});
+
 test('HEAD and GET on the link and on every link in its page change nothing', async () => {
   const testEvent = await createTestEvent(server);
   const guest = await addLinkGuest(server, testEvent);

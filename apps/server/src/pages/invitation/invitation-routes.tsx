@@ -10,7 +10,7 @@ import { createFormFailure, type FormFailure } from '../link-page/form-submissio
 import { sendLinkPage } from '../link-page/send-link-page';
 import { submitInvitationForm } from './invitation-forms';
 import { InvitationPage } from './invitation-page';
-import { loadInvitationView, type InvitationRoute } from './invitation-view';
+import { prepareInvitationView, type InvitationRoute } from './invitation-view';
 
 export function registerInvitationRoutes(app: FastifyInstance, context: ServerContext): void {
   async function sendInvitationPage(
@@ -19,7 +19,8 @@ export function registerInvitationRoutes(app: FastifyInstance, context: ServerCo
     link: AuthenticatedLink,
     failure?: FormFailure,
   ) {
-    const view = await loadInvitationView(context, request, link, failure);
+    const buildView = await prepareInvitationView(context, request, link, failure);
+    const view = buildView();
     return sendLinkPage(reply, view, <InvitationPage view={view} />);
   }
 

@@ -4,7 +4,7 @@ import { buildPersonalLinkUrl } from '@potluck/contract/links';
 import { findClaim } from '@potluck/domain/item';
 import { isPermitted, type EventAction } from '@potluck/domain/permissions';
 import type { FastifyRequest } from 'fastify';
-import { getEventDetail } from '../../features/event-detail/get-event-detail';
+import { prepareEventDetail } from '../../features/event-detail/get-event-detail';
 import { createLinkNotFoundError } from '../../features/links/link-errors';
 import { findSmsRecipient } from '../../features/links/link-sms-opt-out';
 import type { AuthenticatedLink } from '../../infrastructure/access/authentication';
@@ -69,33 +69,37 @@ export function findFormFailure(
   return failure?.fields.form === formName && isInlineFailure(failure) ? failure : undefined;
 }
 
-export async function loadInvitationView(
+/** Returns a function that builds the view, for the same reason as `prepareEventDetail`. */
+export async function prepareInvitationView(
   context: ServerContext,
   request: FastifyRequest<InvitationRoute>,
   link: AuthenticatedLink,
   failure?: FormFailure,
-): Promise<InvitationView> {
-  const [detail, smsRecipient] = await Promise.all([
-    getEventDetail(context, { principal: link, eventId: link.eventId }),
+): Promise<() => InvitationView> {
+  const [buildDetail, smsRecipient] = await Promise.all([
+    prepareEventDetail(context, { principal: link, eventId: link.eventId }),
     findSmsRecipient(context, link),
   ]);
-  const guest = detail.participants.find(({ id }) => id === detail.viewerParticipantId);
-  if (!guest) throw createLinkNotFoundError();
-  const now = context.clock.getNow();
-  return {
-    ...detail,
-    guest,
-    claimedItems: detail.items.flatMap((item) => {
-      const claim = findClaim(item, guest.id);
-      return claim ? { item, claim } : [];
-    }),
-    pageUrl: buildPersonalLinkUrl(context.config.publicUrl, link.token),
-    pagePath: buildPersonalLinkUrl('', link.token),
-    query: request.query,
-    ...createTimeView(request, detail.event, now),
-    failure,
-    isSmsOptedOut: smsRecipient?.isOptedOut,
-    isPermitted: (action) =>
-      isPermitted(action, { subject: detail.viewer, event: detail.event, now }),
+  return () => {
+    const detail = buildDetail();
+    const guest = detail.participants.find(({ id }) => id === detail.viewerParticipantId);
+    if (!guest) throw createLinkNotFoundError();
+    const now = context.clock.getNow();
+    return {
+      guest,
+      ...detail,
+      claimedItems: detail.items.flatMap((item) => {
+        const claim = findClaim(item, guest.id);
+        return claim ? { item, claim } : [];
+      }),
+      pageUrl: buildPersonalLinkUrl(context.config.publicUrl, link.token),
+      pagePath: buildPersonalLinkUrl('', link.token),
+      query: request.query,
+      ...createTimeView(request, detail.event, now),
+      failure,
+      isSmsOptedOut: smsRecipient?.isOptedOut,
+      isPermitted: (action) =>
+        isPermitted(action, { subject: detail.viewer, event: detail.event, now }),
+    };
   };
 }

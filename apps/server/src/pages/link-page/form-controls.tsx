@@ -1,7 +1,9 @@
+export type FieldValue = string | number | null | undefined;
+
 interface FieldProps {
   label: string;
   name: string;
-  value?: string | number | null;
+  value?: FieldValue;
 }
 
 export function TextField({

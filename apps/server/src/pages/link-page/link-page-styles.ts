@@ -15,7 +15,7 @@ const LAYOUT_CSS = `
     .cover { margin: 24px 16px 0; border-radius: ${RADII.card}px; overflow: hidden }
   }
   .icon { width: 20px; height: 20px; flex: none; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round }
-  header, section, form { display: grid; gap: 12px }
+  header, section, form, .fields { display: grid; gap: 12px }
   h2 { font: inherit; font-weight: 600 }
   .card h2 { font: 600 1.25rem/1.2 ui-serif, Georgia, serif }
   b { font-weight: 600 }

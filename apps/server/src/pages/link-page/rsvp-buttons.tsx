@@ -1,5 +1,6 @@
 import { RSVP_CHOICES, type Rsvp, type RsvpChoice } from '@potluck/domain/participant';
 import { RSVP_LABELS } from '@potluck/domain/participant-text';
+import { memoizeMarkup } from '../document/memoize-markup';
 
 const SELECTED_CLASS_NAMES: Record<RsvpChoice, string> = {
   going: 'success',
@@ -15,14 +16,8 @@ function getClassName(choice: RsvpChoice, rsvp: Rsvp): string | undefined {
   return rsvp === 'pending' && choice === 'going' ? 'primary' : undefined;
 }
 
-export function RsvpButtons({
-  rsvp,
-  shouldConfirmDecline,
-}: {
-  rsvp: Rsvp;
-  shouldConfirmDecline?: boolean;
-}) {
-  return (
+export const RsvpButtons = memoizeMarkup(
+  ({ rsvp, shouldConfirmDecline }: { rsvp: Rsvp; shouldConfirmDecline?: boolean }) => (
     <div class="columns">
       {RSVP_CHOICES.map((choice) => (
         <button
@@ -36,5 +31,5 @@ export function RsvpButtons({
         </button>
       ))}
     </div>
-  );
-}
+  ),
+);
