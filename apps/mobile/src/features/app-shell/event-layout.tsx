@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useState, type PropsWithChildren } from 'react';
+import { useState } from 'react';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { StackNavigator } from '../navigation/stack-navigator';
@@ -9,8 +9,7 @@ import { PhotoUploadResumer } from '../photos/upload/photo-upload-resumer';
 import { QueryStateView } from '../session/reads/query-state-view';
 import { SyncClientProvider, useSyncClient } from '../session/sync-client-context';
 import { useSyncRuntime } from '../session/sync-runtime-context';
-import { EventDetailContext } from '../session/reads/use-event-detail';
-import { useEventDetailQuery } from '../session/reads/use-event-detail-query';
+import { EventDetailProvider } from '../session/reads/event-detail-provider';
 import { EventIdContext } from '../session/reads/use-event-id';
 import { useObservableValue } from '../session/use-observable-value';
 import { AuthRedirect } from './auth-redirect';
@@ -28,10 +27,6 @@ function RevokedLinkScreen() {
       />
     </Screen>
   );
-}
-
-function EventDetailProvider({ eventId, children }: PropsWithChildren<{ eventId: string }>) {
-  return <EventDetailContext value={useEventDetailQuery(eventId)}>{children}</EventDetailContext>;
 }
 
 /** Acts as the account if it takes part in the event, and otherwise as the device's personal link. */

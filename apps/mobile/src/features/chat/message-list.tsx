@@ -21,7 +21,7 @@ import type { useChatMessages } from '../session/reads/use-chat-messages';
 import { getMessagePosition } from './message-position';
 import { MessageRow, QueuedMessageRow } from './message-row';
 
-type ListedMessage = ChatMessage | QueuedMessage;
+type ListedMessage = ChatMessage | (QueuedMessage & { isLast: boolean });
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
@@ -47,7 +47,13 @@ export function MessageList({
   const listRef = useRef<FlashListRef<ListedMessage>>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const rows = useMemo(
-    () => [...messages, ...chat.queuedMessages],
+    () => [
+      ...messages,
+      ...chat.queuedMessages.map((message, index, { length }) => ({
+        ...message,
+        isLast: index === length - 1,
+      })),
+    ],
     [messages, chat.queuedMessages],
   );
 
@@ -70,29 +76,32 @@ export function MessageList({
     if (contentOffset.y <= 0 && !chat.olderMessagesError) chat.loadOlderMessages();
   }
 
-  function renderRow({ item: message, index }: ListRenderItemInfo<ListedMessage>) {
-    if (!('sequenceNumber' in message))
+  const renderRow = useCallback(
+    ({ item: message, index }: ListRenderItemInfo<ListedMessage>) => {
+      if (!('sequenceNumber' in message)) {
+        const isFirstOfGroup =
+          index === messages.length && messages.at(-1)?.authorParticipantId !== viewerParticipantId;
+        return (
+          <QueuedMessageRow
+            message={message}
+            isFirstOfGroup={isFirstOfGroup}
+            isLast={message.isLast}
+          />
+        );
+      }
+      // Until its predecessor has loaded, the oldest row has no caption that could vanish and move it.
+      const previousMessage = messages[index - 1] ?? (chat.hasOlderMessages ? message : undefined);
       return (
-        <QueuedMessageRow
+        <MessageRow
           message={message}
-          isFirstOfGroup={
-            index === messages.length &&
-            messages.at(-1)?.authorParticipantId !== viewerParticipantId
-          }
-          isLast={index === rows.length - 1}
+          isOwn={message.authorParticipantId === viewerParticipantId}
+          onOpenOptions={onOpenOptions}
+          {...getMessagePosition(previousMessage, message, messages[index + 1])}
         />
       );
-    // Until its predecessor has loaded, the oldest row has no caption that could vanish and move it.
-    const previousMessage = messages[index - 1] ?? (chat.hasOlderMessages ? message : undefined);
-    return (
-      <MessageRow
-        message={message}
-        isOwn={message.authorParticipantId === viewerParticipantId}
-        onOpenOptions={onOpenOptions}
-        {...getMessagePosition(previousMessage, message, messages[index + 1])}
-      />
-    );
-  }
+    },
+    [messages, viewerParticipantId, chat.hasOlderMessages, onOpenOptions],
+  );
 
   return (
     <View role="log" aria-label="Messages" aria-live="off" style={styles.container}>

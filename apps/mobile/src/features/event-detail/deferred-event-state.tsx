@@ -1,5 +1,5 @@
-import { useDeferredValue, type PropsWithChildren } from 'react';
-import { EventDetailContext, useEventDetail } from '../session/reads/use-event-detail';
+import { useContext, useDeferredValue, type PropsWithChildren } from 'react';
+import { LatestEventDetailContext, useEventDetail } from '../session/reads/use-event-detail';
 import { EventHeaderContext, useEventHeader } from './event-header-context';
 
 /** While `children` are hidden, a change reaches them after the visible content has drawn it. */
@@ -7,13 +7,13 @@ export function DeferredEventState({
   isHidden,
   children,
 }: PropsWithChildren<{ isHidden: boolean }>) {
-  const query = useEventDetail();
+  const detail = useContext(LatestEventDetailContext);
+  const deferredDetail = useEventDetail().data;
   const header = useEventHeader();
-  const deferredQuery = useDeferredValue(query);
   const deferredHeader = useDeferredValue(header);
   return (
-    <EventDetailContext value={isHidden ? deferredQuery : query}>
+    <LatestEventDetailContext value={isHidden ? deferredDetail : detail}>
       <EventHeaderContext value={isHidden ? deferredHeader : header}>{children}</EventHeaderContext>
-    </EventDetailContext>
+    </LatestEventDetailContext>
   );
 }

@@ -1,7 +1,7 @@
 import { groupItems } from '@potluck/domain/menu/item-groups';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import type { EventDetailView, ItemView } from '../../sync/outbox/views';
 import { Button } from '../../ui/controls/button';
@@ -9,10 +9,12 @@ import { FloatingActionButton } from '../../ui/controls/floating-action-button';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { CardSegment, getSegmentPosition, type SegmentPosition } from '../../ui/layout/card';
 import { SectionHeading } from '../../ui/layout/section-heading';
+import { useStableRows } from '../../ui/layout/use-stable-rows';
 import { Text } from '../../ui/text';
 import { EventTabList } from '../event-detail/event-tab-list';
 import { CoverageCard } from '../menu/coverage-card';
 import { HostTools } from '../menu/host-tools';
+import { useLatestEventDetail } from '../session/reads/use-event-detail';
 import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { ItemRow } from './item-row';
 import type { OpenItemSheet } from './item-sheet-state';
@@ -45,9 +47,10 @@ interface ItemListProps {
 }
 
 export const ItemList = memo(function ItemList({ detail, onOpenSheet }: ItemListProps) {
-  const { event, items, participants, viewerParticipantId } = detail;
+  const { event, participants, viewerParticipantId } = detail;
+  const { items } = useLatestEventDetail(detail);
   const { isPermitted } = useEventPermissions();
-  const rows = useMemo(() => buildRows(items), [items]);
+  const rows = useStableRows(useMemo(() => buildRows(items), [items]));
   const participantsById = useMemo(
     () => new Map(participants.map((participant) => [participant.id, participant])),
     [participants],
@@ -55,6 +58,7 @@ export const ItemList = memo(function ItemList({ detail, onOpenSheet }: ItemList
   const canContribute = isPermitted('contributeItems');
   const canManage = isPermitted('manageItems');
   const lockedButtonState = event.status === 'cancelled' ? 'disabled' : 'hidden';
+  const claimButtonState = canContribute ? 'enabled' : lockedButtonState;
   const addAction = {
     label: 'Add item',
     icon: Plus,
@@ -65,13 +69,41 @@ export const ItemList = memo(function ItemList({ detail, onOpenSheet }: ItemList
     onOpenSheet({ type: 'template' });
   }
 
+  const renderRow = useCallback(
+    ({ item: row }: { item: ItemListRow }) =>
+      row.type === 'heading' ? (
+        <SectionHeading
+          title={row.label}
+          trailing={
+            row.isUncounted && (
+              <Text variant="small" color="textMuted">
+                Not counted until it has a course
+              </Text>
+            )
+          }
+        />
+      ) : (
+        <CardSegment position={row.position}>
+          <ItemRow
+            item={row.item}
+            participantsById={participantsById}
+            viewerParticipantId={viewerParticipantId}
+            claimButtonState={claimButtonState}
+            onOpenSheet={onOpenSheet}
+          />
+        </CardSegment>
+      ),
+    [participantsById, viewerParticipantId, claimButtonState, onOpenSheet],
+  );
+  const coverageCard = useMemo(() => <CoverageCard detail={detail} />, [detail]);
+
   return (
     <>
       <EventTabList
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        ListHeaderComponent={canContribute && <CoverageCard detail={detail} />}
+        ListHeaderComponent={canContribute && coverageCard}
         ListEmptyComponent={
           <View>
             <EmptyState
@@ -95,30 +127,7 @@ export const ItemList = memo(function ItemList({ detail, onOpenSheet }: ItemList
             <HostTools detail={detail} onOpenTemplates={openTemplates} />
           ) : null
         }
-        renderItem={({ item: row }) =>
-          row.type === 'heading' ? (
-            <SectionHeading
-              title={row.label}
-              trailing={
-                row.isUncounted && (
-                  <Text variant="small" color="textMuted">
-                    Not counted until it has a course
-                  </Text>
-                )
-              }
-            />
-          ) : (
-            <CardSegment position={row.position}>
-              <ItemRow
-                item={row.item}
-                participantsById={participantsById}
-                viewerParticipantId={viewerParticipantId}
-                claimButtonState={canContribute ? 'enabled' : lockedButtonState}
-                onOpenSheet={onOpenSheet}
-              />
-            </CardSegment>
-          )
-        }
+        renderItem={renderRow}
       />
       {canContribute && items.length > 0 && <FloatingActionButton {...addAction} />}
     </>

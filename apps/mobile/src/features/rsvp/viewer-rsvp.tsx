@@ -3,19 +3,18 @@ import { SPACING } from '@potluck/theme/tokens';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { Text } from '../../ui/text';
+import { useLatestEventDetail } from '../session/reads/use-event-detail';
 import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { useIsOnline } from '../session/use-is-online';
 import { RsvpButtons } from './rsvp-buttons';
 
 /** The viewer's RSVP in the event header. The host, who always goes, gets nothing. */
 export function ViewerRsvp({ detail }: { detail: EventDetailView }) {
-  const { event, items, viewer, viewerParticipantId } = detail;
+  const { event, items, participants, viewer, viewerParticipantId } = useLatestEventDetail(detail);
   const denial = useEventPermissions().checkPermission('setOwnRsvp');
   const isOnline = useIsOnline();
   if (viewer.role === 'host' || denial === 'EVENT_ENDED') return null;
-  const isUnconfirmed = detail.participants.find(
-    ({ id }) => id === viewerParticipantId,
-  )?.isUnconfirmed;
+  const isUnconfirmed = participants.find(({ id }) => id === viewerParticipantId)?.isUnconfirmed;
 
   return (
     <View style={styles.container}>

@@ -6,6 +6,7 @@ import {
   formatQuantity,
   formatRemainingQuantity,
 } from '@potluck/domain/menu/item-text';
+import { useState } from 'react';
 import { Button } from '../../../ui/controls/button';
 import { FieldError } from '../../../ui/forms/field';
 import { Sheet } from '../../../ui/overlay/sheet';
@@ -31,6 +32,7 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
     item,
     claimant.id,
   );
+  const [isSaving, setIsSaving] = useState(false);
   const claim = findClaim(item, claimant.id);
   const isViewer = claimant.id === detail.viewerParticipantId;
   const newClaimLabel = isViewer ? "I'll bring it" : `Sign up ${claimant.displayName}`;
@@ -41,7 +43,10 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
       itemId: item.id,
       participantId: isViewer ? 'me' : claimant.id,
     };
+    // The sheet leaves at once, and returns with its values if the device cannot store the claim.
+    setIsSaving(true);
     if (await enqueueWrite('setItemClaim', { params, body })) onClose();
+    else setIsSaving(false);
   }
 
   const submitClaim = form.handleSubmit(async (body) => {
@@ -65,6 +70,7 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
 
   return (
     <Sheet
+      isOpen={!isSaving}
       title={item.name}
       subtitle={
         isViewer

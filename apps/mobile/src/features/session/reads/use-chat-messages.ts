@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { getFirstSequenceNumber } from '../../../sync/cache/message-history';
+import { isMessageEntry } from '../../../sync/outbox/event-writes';
 import { listQueuedMessages } from '../../../sync/outbox/list-queued-messages';
 import { useSyncClient } from '../sync-client-context';
 import { useOutboxEntries } from '../writes/use-outbox-entries';
@@ -10,7 +11,7 @@ export function useChatMessages(eventId: string) {
   const messageCache = useSyncClient().cache.messages;
   const { data: history, error, refetch } = useQuery(messageCache.buildHistoryQuery(eventId));
   const olderPage = useMutation({ mutationFn: () => messageCache.loadOlderMessages(eventId) });
-  const entries = useOutboxEntries((entry) => entry.eventId === eventId);
+  const entries = useOutboxEntries((entry) => entry.eventId === eventId && isMessageEntry(entry));
   const queuedMessages = useMemo(() => listQueuedMessages(history, entries), [history, entries]);
   const hasOlderMessages = history !== undefined && getFirstSequenceNumber(history) > 1;
 

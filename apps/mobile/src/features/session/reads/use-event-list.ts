@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { selectPastEvents, selectUpcomingEvents } from '../../../sync/cache/select-events';
 import { applyToEventSummary } from '../../../sync/outbox/apply-to-event-summary';
 import { isMessageEntry } from '../../../sync/outbox/event-writes';
@@ -28,9 +28,11 @@ export function useEventList(
   const entries = useOutboxEntries(
     (entry) => !isMessageEntry(entry) && Boolean(events?.some(({ id }) => id === entry.eventId)),
   );
+  // Most writes are made while an event covers the list.
+  const deferredEntries = useDeferredValue(entries);
   const data = useMemo(
-    () => events?.map((summary) => applyToEventSummary(summary, entries)),
-    [events, entries],
+    () => events?.map((summary) => applyToEventSummary(summary, deferredEntries)),
+    [events, deferredEntries],
   );
   return { data, error, refetch };
 }
