@@ -1,7 +1,9 @@
 import { SPACING } from '@potluck/theme/tokens';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import type { EventSummaryView } from '../../sync/outbox/views';
 import { IconButton } from '../../ui/controls/icon-button';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen, ScreenScrollView } from '../../ui/layout/screen';
@@ -12,6 +14,7 @@ import { RecentMemoryBanner } from '../memories/recent-memory-banner';
 import { ActivityButton } from '../notifications/activity-button';
 import { UploadStatus } from '../photos/upload/upload-status';
 import { ConnectionBanner } from '../session/connection-banner';
+import type { QueryState } from '../session/reads/query-state';
 import { QueryStateView } from '../session/reads/query-state-view';
 import { RejectedWrites } from '../session/writes/rejected-writes';
 import { useEventList } from '../session/reads/use-event-list';
@@ -35,8 +38,7 @@ function renderRow({ item: row }: { item: EventListRow }) {
   );
 }
 
-export function EventsScreen() {
-  const query = useEventList('upcoming');
+const EventsView = memo(function EventsView({ query }: { query: QueryState<EventSummaryView[]> }) {
   useDeferredChunkPreload(query.data !== undefined);
   const now = useNow();
   const actions = (
@@ -78,6 +80,11 @@ export function EventsScreen() {
       </QueryStateView>
     </Screen>
   );
+});
+
+/** Renders nothing itself, because every write to an open event renders it before the next frame. */
+export function EventsScreen() {
+  return <EventsView query={useEventList('upcoming')} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import type { EventSummary } from '@potluck/contract/events';
 import { formatDate } from '@potluck/domain/event-time-format';
 import { router } from 'expo-router';
-import { Touchable, type TouchableProps } from '../../ui/controls/touchable';
+import { Touchable } from '../../ui/controls/touchable';
+import type { TouchableProps } from '../../ui/controls/touchable-props';
 
 export function formatMemoryDate({ startsAt, timeZone }: EventSummary): string {
   return formatDate(startsAt, { timeZone });

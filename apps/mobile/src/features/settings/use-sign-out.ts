@@ -1,7 +1,7 @@
 import { useConfirm } from '../../ui/overlay/use-confirm';
 import { useErrorToast } from '../session/errors/use-error-toast';
+import { useSyncClient } from '../session/sync-client-context';
 import { useSession } from '../session/use-session';
-import { useUnsentWriteCount } from '../session/writes/use-unsent-write-count';
 
 const CONFIRMATIONS = {
   signOut: {
@@ -23,12 +23,13 @@ function formatUnsentWriteWarning(unsentWriteCount: number): string {
 /** Returns a function that asks for confirmation and then signs out. */
 export function useSignOut(): (method: keyof typeof CONFIRMATIONS) => Promise<void> {
   const session = useSession();
-  const unsentWriteCount = useUnsentWriteCount();
+  const { outboxes } = useSyncClient();
   const requestConfirmation = useConfirm();
   const showError = useErrorToast();
 
   return async (method) => {
     const { title, message } = CONFIRMATIONS[method];
+    const unsentWriteCount = outboxes.pendingEntryCount.getValue();
     const hasUnsentWrites = unsentWriteCount > 0;
     const isConfirmed = await requestConfirmation({
       title,

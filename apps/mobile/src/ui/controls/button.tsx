@@ -9,7 +9,8 @@ import {
   getDisabledFillStyle,
   type ButtonVariant,
 } from './button-variants';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable-props';
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'feedback'> {
   label: string;

@@ -2,7 +2,8 @@ import { MIN_TOUCH_TARGET, RADII, SPACING } from '@potluck/theme/tokens';
 import { Icon, type IconComponent } from '../images/icon';
 import { Text } from '../text';
 import { createThemedStyles } from '../theme';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable-props';
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   label: string;

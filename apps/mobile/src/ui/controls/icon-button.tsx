@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../images/icon';
 import { useTheme } from '../theme';
 import { BUTTON_VARIANTS, getButtonFillStyle, type ButtonVariant } from './button-variants';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable-props';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children' | 'feedback'> {
   icon: IconComponent;

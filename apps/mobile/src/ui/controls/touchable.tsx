@@ -1,21 +1,11 @@
-import type { KeyboardEvent } from 'react';
-import {
-  Platform,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable } from 'react-native';
 import { createThemedStyles } from '../theme';
-import { moveRadioFocus } from './move-radio-focus';
-
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'onPress'> {
-  onPress?: () => void;
-  /** `highlight` tints the background, which suits rows; `opacity` suits filled shapes. */
-  feedback?: 'opacity' | 'highlight';
-  isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
-}
+import {
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+  PRESSED_SCALE,
+  type TouchableProps,
+} from './touchable-props';
 
 /** The base of every control: it has a role, a pressed state and a disabled state. */
 export function Touchable({
@@ -26,38 +16,20 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps) {
-  function handleKeyDown(event: KeyboardEvent<HTMLElement>) {
-    moveRadioFocus(event);
-    // react-native-web activates only buttons with the space bar.
-    if (event.key !== ' ' || isDisabled) return;
-    event.preventDefault();
-    onPress?.();
-  }
-  const keyboardProps: object =
-    Platform.OS === 'web' && role !== 'button' ? { onKeyDown: handleKeyDown } : {};
   const styles = useStyles();
-
   return (
     <Pressable
       role={role}
       disabled={isDisabled}
       onPress={onPress && (() => onPress())}
-      style={({ hovered, pressed }) => [
-        isDisabled && styles.disabled,
-        style,
-        hovered && styles[`${feedback}Hover`],
-        pressed && styles[feedback],
-      ]}
-      {...keyboardProps}
+      style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && styles[feedback]]}
       {...pressableProps}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  opacity: { opacity: 0.75, transform: [{ scale: 0.98 }] },
+  opacity: { opacity: PRESSED_OPACITY, transform: [{ scale: PRESSED_SCALE }] },
   highlight: { backgroundColor: colors.surfaceMuted },
-  opacityHover: { filter: 'brightness(0.97)' },
-  highlightHover: { backgroundColor: `${colors.surfaceMuted}80` },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -2,7 +2,8 @@ import { SPACING, type ColorName } from '@potluck/theme/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Touchable, type TouchableProps } from '../controls/touchable';
+import { Touchable } from '../controls/touchable';
+import type { TouchableProps } from '../controls/touchable-props';
 import { Icon, type IconComponent } from '../images/icon';
 import { Text } from '../text';
 

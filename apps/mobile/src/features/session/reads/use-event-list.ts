@@ -34,5 +34,5 @@ export function useEventList(
     () => events?.map((summary) => applyToEventSummary(summary, deferredEntries)),
     [events, deferredEntries],
   );
-  return { data, error, refetch };
+  return useMemo(() => ({ data, error, refetch }), [data, error, refetch]);
 }
