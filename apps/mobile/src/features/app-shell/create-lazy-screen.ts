@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { createElement, useEffect, useState, type ComponentType } from 'react';
+import { createElement, memo, useEffect, useState, type ComponentType } from 'react';
 import { loadDeferredChunk, useDeferredChunk, type ModuleLoaders } from './deferred-chunk';
 import { LoadingIndicator } from './loading-screen';
 
@@ -28,8 +28,9 @@ function PendingScreen() {
 export function createLazyScreen(
   loadScreen: (loaders: ModuleLoaders) => ComponentType,
 ): ComponentType {
-  return function LazyScreen() {
+  // The router renders a route again whenever it navigates to it.
+  return memo(function LazyScreen() {
     const loaders = useDeferredChunk();
     return createElement(loaders ? loadScreen(loaders) : PendingScreen);
-  };
+  });
 }

@@ -1,11 +1,11 @@
 import { Navigator } from 'expo-router';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Scene } from './scene';
 import { useTabSelection } from './tab-navigator';
 
-/** Leaves the main thread and the network to the first tab and its opening animation. */
-const PRELOAD_DELAY_MS = 400;
+/** Leaves the main thread to the first tab and, on a phone, to its opening animation. */
+const PRELOAD_DELAY_MS = Platform.OS === 'web' ? 100 : 400;
 
 /** Lists the tabs that have been active, then adds `preloadedTabs` one by one in the background. */
 function useMountedTabs(activeTab: string, preloadedTabs: readonly string[]): string[] {
