@@ -5,4 +5,7 @@ export const mergedParticipantsMigration = `
     link_token text unique
   );
   create index on merged_participant (target_id);
+
+  -- A merge joins two notes.
+  alter table participant alter column dietary_note type text;
 `;

@@ -53,8 +53,8 @@ function buildEventDetail(
   const permissionInput = { subject, event: snapshot.event, now };
   const canViewContent = isPermitted('viewGuestsAndItems', permissionInput);
   const canViewPrivateData = isPermitted('viewPrivateGuestData', permissionInput);
-  // Hosts pass a shared link on, and a merge gives one to a visitor who only typed the guest's name.
-  const isSharedLink = caller.principal.type === 'link' && !caller.principal.isSmsLink;
+  // The holder of a merged link may be a group-link visitor who only typed the guest's name.
+  const isMergedLink = caller.principal.type === 'link' && Boolean(caller.principal.mergeTarget);
 
   function selectVisibleFields(participant: SnapshotParticipant): Participant {
     const { publicFields, personalFields, hostOnlyFields } = participant;
@@ -63,7 +63,7 @@ function buildEventDetail(
     return {
       ...publicFields,
       ...personalFields,
-      phone: isSharedLink ? null : personalFields.phone,
+      phone: isMergedLink ? null : personalFields.phone,
     };
   }
 

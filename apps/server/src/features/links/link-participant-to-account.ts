@@ -18,7 +18,7 @@ import { mergeParticipants } from './merge-participants';
 import { requirePersonalLink } from './personal-links';
 
 function selectParticipantsByToken(database: Database, tokens: string[]) {
-  return database.selectFrom('participant').where(sql<boolean>`(
+  return database.selectFrom('participant').where(sql<boolean>`removed_at is null and (
     shared_link_token = any(${tokens}) or sms_link_token = any(${tokens})
     or participant.id = any(array(select target_id from merged_participant where link_token = any(${tokens})))
   )`);

@@ -54,6 +54,30 @@ test('an invitee who also joined by the group link becomes one guest with the da
   ]);
 });
 
+test('a merge keeps two full notes, and the need counts of the whole party', async () => {
+  const testEvent = await createTestEvent(server);
+  const { eventId } = testEvent;
+  const [earlierNote, laterNote] = ['EpiPen', 'No pork'].map((note) => note.padStart(200, '.'));
+  const setParty = (guest, party) =>
+    guest.callApi('setRsvp', { eventId, body: { rsvp: 'going', ...party } });
+  const invitee = await addLinkGuest(server, testEvent);
+  await setParty(invitee, {
+    adultCount: 3,
+    dietaryNeedCounts: { vegan: 3 },
+    dietaryNote: earlierNote,
+  });
+  server.clock.advanceTime({ minutes: 1 });
+  const visitor = await joinByName(server, testEvent);
+  await setParty(visitor, { dietaryNeedCounts: { vegan: 1, halal: 1 }, dietaryNote: laterNote });
+
+  await mergeGuests(testEvent, invitee, visitor);
+  await setParty(invitee, { childCount: 1 });
+  expect(await getGuestRow(testEvent, invitee)).toMatchObject({
+    dietaryNeedCounts: { vegan: 3, halal: 1 },
+    dietaryNote: `${laterNote}; ${earlierNote}`,
+  });
+});
+
 test("the visitor's link keeps its principal, page and socket, and never shows the number", async () => {
   const testEvent = await createTestEvent(server);
   const { eventId, host } = testEvent;
@@ -77,6 +101,12 @@ test("the visitor's link keeps its principal, page and socket, and never shows t
   ]);
   for (const privateValue of [invitee.phone.slice(2), invitee.smsLinkToken, '(contact)'])
     expect(visibleText).not.toContain(privateValue);
+
+  const { participants } = await invitee.callApi('getEvent', {
+    eventId,
+    headers: { authorization: `Link ${invitee.sharedLinkToken}` },
+  });
+  expect(participants.map(({ phone }) => phone)).toContain(invitee.phone);
 });
 
 test.each(['revokePersonalLinks', 'removeParticipant'])(
@@ -107,6 +137,18 @@ test('a merged link can bring a guest without a number into an account', async (
     body: { participantId, tokens: [visitors[1].linkToken] },
   });
   expect((await user.callApi('getEvent', testEvent)).viewerParticipantId).toBe(participantId);
+});
+
+test('the merged link of a removed guest offers nobody to an account', async () => {
+  const testEvent = await createTestEvent(server);
+  const { eventId, host } = testEvent;
+  const visitors = [await joinByName(server, testEvent), await joinByName(server, testEvent)];
+  await mergeGuests(testEvent, ...visitors);
+  await host.callApi('removeParticipant', { eventId, participantId: visitors[0].participantId });
+
+  const user = await signInUser(server);
+  const body = { tokens: [visitors[1].linkToken] };
+  expect(await user.callApi('listLinkableParticipants', { body })).toEqual({ participants: [] });
 });
 
 test("a merge into an account gives a link neither that account's chat nor its later role", async () => {

@@ -1,25 +1,24 @@
 import { countPeople } from '@potluck/domain/headcount';
-import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { orderByResponseTime } from '@potluck/domain/participant-merge';
 import { mergeParty } from '@potluck/domain/party';
-import { truncateText } from '@potluck/domain/truncate-text';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database';
 import type { ParticipantRow } from '../../database/tables/events';
 import { buildParticipantChange } from '../../infrastructure/changes/change';
 import type { EventCommand } from '../../infrastructure/event-command/run-event-command';
 
-/** Either note may name an allergy, so neither replaces the other. */
+/** Either note may name an allergy, so both are kept whole, even past the limit for typed notes. */
 function mergeDietaryNotes(earlierNote: string, laterNote: string): string {
-  const notes = laterNote.includes(earlierNote) ? [laterNote] : [laterNote, earlierNote];
-  return truncateText(notes.filter(Boolean).join('; '), MAX_TEXT_LENGTH.dietaryNote);
+  if (laterNote.includes(earlierNote)) return laterNote;
+  return earlierNote.includes(laterNote) ? earlierNote : `${laterNote}; ${earlierNote}`;
 }
 
 /** The later RSVP wins. A party size or dietary need that only the earlier row states is kept. */
 function mergeParticipantFields(source: ParticipantRow, target: ParticipantRow) {
   const { earlier, later } = orderByResponseTime(source, target);
-  const { adultCount, childCount } = countPeople(later) > 1 ? later : earlier;
-  const dietaryNeedCounts = { ...earlier.dietaryNeedCounts, ...later.dietaryNeedCounts };
+  const [partyRow, otherRow] = countPeople(later) > 1 ? [later, earlier] : [earlier, later];
+  const { adultCount, childCount } = partyRow;
+  const dietaryNeedCounts = { ...otherRow.dietaryNeedCounts, ...partyRow.dietaryNeedCounts };
   return {
     ...mergeParty(
       {
@@ -47,9 +46,10 @@ function mergeParticipantFields(source: ParticipantRow, target: ParticipantRow) 
 async function mergeClaims(transaction: Transaction, sourceId: string, targetId: string) {
   await sql`
     insert into item_claim (item_id, participant_id, quantity, dish_name, serving_count_per_unit,
-      suitable_diets, allergen_declarations, created_at)
+      suitable_diets, allergen_declarations, is_entered_by_host, created_at)
     select distinct on (item_id) item_id, ${targetId}, sum(quantity) over (partition by item_id),
-      dish_name, serving_count_per_unit, suitable_diets, allergen_declarations, created_at
+      dish_name, serving_count_per_unit, suitable_diets, allergen_declarations,
+      is_entered_by_host, created_at
     from item_claim where participant_id in (${sourceId}, ${targetId})
     order by item_id, (dish_name = '' and suitable_diets = '{}' and allergen_declarations = '{}'),
       created_at desc

@@ -100,7 +100,9 @@ export function setRsvp(
       }
       const party = mergeParty(participant, partyChanges);
       const hasPartyChanges = Object.values(partyChanges).some((value) => value !== undefined);
-      if (hasPartyChanges) parseInput(partySchema, party);
+      // A stored note may exceed the limit after a merge, so only a given one is validated.
+      const { dietaryNote = '' } = partyChanges;
+      if (hasPartyChanges) parseInput(partySchema, { ...party, dietaryNote });
 
       const releasedClaims =
         rsvp === 'declined' ? await releaseClaims(command, participant.id) : [];
