@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { addLinkGuest, createTestEvent, generatePhone, signInUser } from '../../testing/test-data';
+import {
+  addLinkGuest,
+  addTestGuest,
+  createTestEvent,
+  generatePhone,
+  signInUser,
+} from '../../testing/test-data';
 import { createTestImage, createUploadForm } from '../../testing/test-images';
 import { listPushBodies, registerTestDevice } from '../../testing/test-notifications';
 import { getGuestRow } from '../../testing/test-participants';
@@ -43,7 +49,7 @@ test.each([
       guests.push(await addLinkGuest(server, testEvent, { phone }));
     }
 
-    for (let index = 0; index < 2; index += 1) {
+    for (let index = 0; index < 3; index += 1) {
       await host.callApi('sendReminders', { eventId });
       await server.runPendingJobs();
     }
@@ -56,5 +62,34 @@ test.each([
     }
     // The invitation and one reminder.
     expect(listPushBodies(server, token)).toHaveLength(2);
+
+    // A reminder that was withheld counts against no limit.
+    server.clock.advanceTime({ hours: 12 });
+    await host.callApi('sendReminders', { eventId });
+    await server.runPendingJobs();
+    expect(listPushBodies(server, token)).toHaveLength(3);
   },
 );
+
+test('a push past an SMS limit shows as sent once the account has acted in the event', async () => {
+  const testEvent = await createTestEvent(server);
+  await addLinkGuest(server, testEvent);
+  await server.runPendingJobs();
+  const user = await signInUser(server);
+  await registerTestDevice(user);
+  const guest = await addTestGuest(server, testEvent, { user });
+
+  await testEvent.host.callApi('updateEvent', { ...testEvent, body: { locationText: 'The hall' } });
+  await server.runPendingJobs();
+  expect(await getGuestRow(testEvent, guest)).toMatchObject({ deliveryStatus: 'sent' });
+});
+
+test('a block by an account that has acted advances eventVersion, so offline copies refresh', async () => {
+  const testEvent = await createTestEvent(server);
+  const { eventId, host } = testEvent;
+  const guest = await addTestGuest(server, testEvent);
+  const { eventVersion } = await guest.callApi('getEvent', { eventId });
+
+  await guest.callApi('blockParticipant', { eventId, participantId: host.participantId });
+  expect((await guest.callApi('getEvent', { eventId })).eventVersion).toBe(eventVersion + 1);
+});

@@ -55,7 +55,7 @@ export interface NotificationTables {
     nextAttemptAt: Date;
     leasedUntil: Date | null;
     attemptCount: Generated<number>;
-    /** The provider has accepted the current attempt, whose result is not recorded yet. */
+    /** The provider has accepted the latest attempt. It is set before `outcome`. */
     isAccepted: Generated<boolean>;
     /** `null` while the notification is queued. */
     outcome: DeliveryOutcome | null;

@@ -4,6 +4,7 @@ import { FORMER_MEMBER_NAME } from '@potluck/domain/participant';
 import { formatInstantSql } from '../../database/expressions/format-instant';
 import type { AuthenticatedSession } from '../../infrastructure/access/authentication';
 import { isOwnParticipantId } from '../../infrastructure/access/event-access';
+import { lockEvents } from '../../infrastructure/lock-events';
 import { runTransaction, type TransactionScope } from '../../infrastructure/run-transaction';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { runModerationCommand } from './run-moderation-command';
@@ -48,6 +49,8 @@ export function blockParticipant(
       })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    // A device that misses the frame refreshes its offline copy of the chat only for a new version.
+    if (actor.hasAccountActed) await lockEvents(scope, [eventId], []);
     await publishBlockChange(scope, session.userId, target);
   });
 }

@@ -219,6 +219,7 @@ describe('several processes', () => {
     const acceptedQuery = server.database
       .selectFrom('notification')
       .select('id')
+      .where('outcome', 'is', null)
       .where('isAccepted', '=', true);
     await vi.waitUntil(async () => (await acceptedQuery.execute()).length === acceptedCount, {
       timeout: 60_000,

@@ -32,6 +32,8 @@ export interface Delivery {
   phone: string | null;
   smsLinkToken: string | null;
   pushTokens: string[];
+  /** Hosts can see that the recipient has an account: it has acted, or its row has no number. */
+  isAccountDisclosed: boolean;
   isSuppressed: boolean;
   isObsolete: boolean;
 }
@@ -52,7 +54,8 @@ const IS_EXCESS_REMINDER_SQL = sql<boolean>`(type = 'invite-reminder' and channe
   select count(*) >= ${sql.lit(MAX_REMINDERS_PER_PARTICIPANT)}
     or max(earlier.created_at) + ${sql.lit(REMINDER_INTERVAL_HOURS)} * interval '1 hour' > notification.created_at
   from notification as earlier
-  where participant_id = recipient.id and type = 'invite-reminder' and channel = 'push' and outcome <> 'skipped'
+  where participant_id = recipient.id and type = 'invite-reminder' and channel = 'push'
+    and outcome is not null and is_accepted
 ) is true)`;
 
 const IS_OBSOLETE_SQL = sql<boolean>`((
@@ -90,6 +93,7 @@ export async function leaseDeliveries(
       coalesce(event.host_id, actor_id) as host_id, event.ends_at,
       coalesce(recipient.phone, profile.phone, notification.phone) as phone, recipient.sms_link_token,
       array(select token from push_device where user_id = profile.id) as push_tokens,
+      recipient.has_account_acted or recipient.phone is null as is_account_disclosed,
       ${IS_TOGGLED_OFF_SQL} or ${IS_BLOCKED_SQL} or ${IS_EXCESS_REMINDER_SQL} as is_suppressed,
       ${IS_OBSOLETE_SQL} as is_obsolete
     from leased as notification

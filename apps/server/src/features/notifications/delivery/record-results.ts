@@ -63,7 +63,7 @@ export function recordResults(context: ServerContext, results: AttemptResult[]):
       with changed as (
         update notification set
           outcome = result.outcome, next_attempt_at = result.next_attempt_at, leased_until = null,
-          is_accepted = false,
+          is_accepted = is_accepted and result.outcome is not null,
           channel = case when result.status = 'fallBackToSms' then 'sms' else channel end,
           phone = case when result.outcome is null then phone end
         from unnest(

@@ -60,7 +60,7 @@ async function recordFailedPushes({ transaction, now }: TransactionScope, pushes
     update push_ticket set is_failed = true where id = any(${pushes.map((push) => push.ticketId)})
   `.execute(transaction);
   await sql`
-    update notification set channel = 'sms', outcome = null, next_attempt_at = ${now}
+    update notification set channel = 'sms', outcome = null, is_accepted = false, next_attempt_at = ${now}
     where ${isAffected} and channel = 'push' and sms_quota is not null
       and not exists (select from push_ticket where notification_id = notification.id and not is_failed)
   `.execute(transaction);

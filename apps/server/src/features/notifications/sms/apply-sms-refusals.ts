@@ -13,15 +13,16 @@ function isAccountOnlyResult({ delivery, status }: AttemptResult): boolean {
 
 /**
  * Gives a notification that needed no SMS the refusal that its SMS would have met. A success among
- * refusals would tell the host that the number has an account.
+ * refusals would tell the host that the number has an account. An account that the host already
+ * knows of keeps its true status.
  */
 export async function applySmsRefusals(
   context: ServerContext,
   results: AttemptResult[],
 ): Promise<AttemptResult[]> {
   const candidates = results.filter(isAccountOnlyResult).flatMap(({ delivery }) => {
-    const { id, phone, smsQuota } = delivery;
-    return phone && smsQuota
+    const { id, phone, smsQuota, isAccountDisclosed } = delivery;
+    return phone && smsQuota && !isAccountDisclosed
       ? { id, phone, rateLimits: listSmsRateLimits(context, delivery, phone) }
       : [];
   });
