@@ -9,6 +9,7 @@ import { notificationsMigration } from './migrations/0006-notifications';
 import { moderationMigration } from './migrations/0007-moderation';
 import { mergedParticipantsMigration } from './migrations/0008-merged-participants';
 import { acceptedDeliveriesMigration } from './migrations/0009-accepted-deliveries';
+import { deletedAccountRecordsMigration } from './migrations/0010-deleted-account-records';
 
 function createMigration(statements: string): Migration {
   return {
@@ -29,14 +30,18 @@ const migrations = {
   '0007-moderation': createMigration(moderationMigration),
   '0008-merged-participants': createMigration(mergedParticipantsMigration),
   '0009-accepted-deliveries': createMigration(acceptedDeliveriesMigration),
+  '0010-deleted-account-records': createMigration(deletedAccountRecordsMigration),
 };
 
-/** Kysely holds an advisory lock meanwhile, so several processes may start at once. */
-export async function migrateDatabase(database: Database): Promise<void> {
-  const migrator = new Migrator({
+export function createMigrator(database: Database): Migrator {
+  return new Migrator({
     db: database,
     provider: { getMigrations: () => Promise.resolve(migrations) },
   });
-  const { error } = await migrator.migrateToLatest();
+}
+
+/** Kysely holds an advisory lock meanwhile, so several processes may start at once. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error) throw error;
 }

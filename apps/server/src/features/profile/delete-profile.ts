@@ -1,4 +1,5 @@
 import type { DeleteProfileInput } from '@potluck/contract/profile';
+import { deleteAccountIdempotencyRecords } from '../../infrastructure/event-command/idempotency-records';
 import { lockEvents } from '../../infrastructure/lock-events';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { deleteLockedEvents } from '../events/delete-event';
@@ -31,6 +32,7 @@ async function deleteLockedAccount(
   if (shouldDeleteContent) await deleteParticipantContent(transaction, participantIds);
   await anonymizeModerationRecords(transaction, userId, participantIds);
   await eraseParticipants(scope, participantIds);
+  await deleteAccountIdempotencyRecords(transaction, userId, participants);
   await transaction
     .deleteFrom('notification')
     .where('phone', '=', profile.phone)

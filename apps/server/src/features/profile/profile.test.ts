@@ -143,6 +143,7 @@ test('deletion erases the name and the number, and a new sign-up restores nothin
 
   expect(await listTablesContaining('Zephyrine')).toEqual([]);
   expect(await listTablesContaining(user.phone.slice(2))).toEqual([]);
+  expect(await listTablesContaining(`session:${user.userId}`)).toEqual([]);
   expect(await closeCode).toBe(CREDENTIAL_REVOKED_CLOSE_CODE);
   for (const client of [user, secondSession, linkClient]) {
     expect(await client.getOutcome('getEvent', { eventId })).toBe('UNAUTHENTICATED');
@@ -211,6 +212,21 @@ test('deletion with shouldDeleteContent removes only that user’s messages and 
     { uploaderName: 'Alex' },
   ]);
   expect(await countImageFiles()).toBe(initialFileCount);
+});
+
+test('deletion with shouldDeleteContent leaves no preview of a photo that a link uploaded', async () => {
+  const testEvent = await createTestEvent(server);
+  const linkGuest = await addLinkGuest(server, testEvent);
+  const { photo } = await linkGuest.callApi('uploadPhoto', {
+    eventId: testEvent.eventId,
+    headers: { 'idempotency-key': randomUUID() },
+    body: createUploadForm(await createTestImage()),
+  });
+  expect(await listTablesContaining(photo.id)).toEqual(['idempotency_record', 'photo']);
+
+  const user = await signInUser(server, 'Iris', linkGuest.phone);
+  await user.callApi('deleteProfile', { body: { shouldDeleteContent: true } });
+  expect(await listTablesContaining(photo.id)).toEqual([]);
 });
 
 test('deletion that races with the user’s own writes gives no server error and leaves no name', async () => {

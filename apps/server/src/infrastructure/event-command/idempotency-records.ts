@@ -3,6 +3,7 @@ import { getPrincipalKey } from '@potluck/domain/principal';
 import { sql } from 'kysely';
 import { defineBatchedStatement } from '../../database/batching/batched-statement';
 import type { Database, Tables, Transaction } from '../../database/database';
+import type { ParticipantRow } from '../../database/tables/events';
 import type { EventCaller } from '../access/event-access';
 
 // The condition inserts nothing when the command deleted the event.
@@ -70,4 +71,28 @@ export async function storeRefusal(
     returning response
   `.execute(database);
   return replayFirstResponse(rows[0]?.response ?? response);
+}
+
+/**
+ * Deletes the records of an account and of its participants' links, merged ones included. They
+ * connect the account's tombstones with each other, and hold the previews of its photos.
+ */
+export async function deleteAccountIdempotencyRecords(
+  transaction: Transaction,
+  userId: string,
+  participants: Pick<ParticipantRow, 'id' | 'eventId'>[],
+): Promise<void> {
+  const mergedParticipants = await transaction
+    .selectFrom('mergedParticipant')
+    .select('id')
+    .where('targetId', '=', sql<string>`any(${participants.map(({ id }) => id)})`)
+    .execute();
+  const linkKeys = [...participants, ...mergedParticipants].map(({ id }) =>
+    getPrincipalKey({ type: 'link', participantId: id }),
+  );
+  await sql`
+    delete from idempotency_record
+    where event_id = any(${participants.map(({ eventId }) => eventId)}::uuid[])
+      and principal_key = any(${[getPrincipalKey({ type: 'session', userId }), ...linkKeys]})
+  `.execute(transaction);
 }
