@@ -1,5 +1,6 @@
 import { splitTextLinks } from '@potluck/domain/text-links';
 import { MIN_TOUCH_TARGET } from '@potluck/theme/tokens';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../ui/controls/touchable';
 import { LinkedText } from '../../ui/linked-text';
@@ -16,7 +17,7 @@ interface EventDescriptionProps {
   onExpandedChange(isExpanded: boolean): void;
 }
 
-export function EventDescription({
+export const EventDescription = memo(function EventDescription({
   description,
   isExpanded,
   onExpandedChange,
@@ -48,7 +49,7 @@ export function EventDescription({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toggle: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: MIN_TOUCH_TARGET },

@@ -1,14 +1,13 @@
-import type { EventDetail } from '@potluck/contract/event-detail';
+import type { EventHeader } from '@potluck/contract/event-detail';
 import { buildDirectionsUrl } from '@potluck/domain/event-links';
 import { formatEventTimeRange, formatViewerTime } from '@potluck/domain/event-time-format';
-import { formatConjunction } from '@potluck/domain/menu/labels';
 import { SPACING } from '@potluck/theme/tokens';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import User from 'lucide-react-native/icons/user';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Icon, type IconComponent } from '../../ui/images/icon';
@@ -31,15 +30,21 @@ function FactRow({ icon, text }: { icon: IconComponent; text: string }) {
   );
 }
 
-/** Hosts, time and location. `hasActions` adds the calendar and directions shortcuts. */
-export function EventFacts({ detail, hasActions }: { detail: EventDetail; hasActions: boolean }) {
-  const { event, participants } = detail;
+interface EventFactsProps {
+  event: EventHeader;
+  hostNames: string;
+  /** Adds the calendar and directions shortcuts. */
+  hasActions: boolean;
+}
+
+export const EventFacts = memo(function EventFacts({
+  event,
+  hostNames,
+  hasActions,
+}: EventFactsProps) {
   const openUrl = useOpenUrl();
   const now = useNow();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const cohostNames = participants.flatMap(({ role, displayName }) =>
-    role === 'cohost' ? displayName : [],
-  );
 
   function openDirections() {
     const mapProvider = Platform.OS === 'ios' ? 'apple' : 'google';
@@ -77,10 +82,7 @@ export function EventFacts({ detail, hasActions }: { detail: EventDetail; hasAct
           />
         )}
       </View>
-      <FactRow
-        icon={User}
-        text={`Hosted by ${formatConjunction([event.hostName, ...cohostNames])}`}
-      />
+      <FactRow icon={User} text={`Hosted by ${hostNames}`} />
       <CalendarSheet
         event={event}
         isOpen={isCalendarOpen}
@@ -88,7 +90,7 @@ export function EventFacts({ detail, hasActions }: { detail: EventDetail; hasAct
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   facts: { gap: 2 },

@@ -1,4 +1,5 @@
 import { getEventPhase } from '@potluck/domain/event-phase';
+import { formatConjunction } from '@potluck/domain/menu/labels';
 import { SPACING } from '@potluck/theme/tokens';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -33,6 +34,9 @@ export function EventOverview({ detail }: { detail: EventDetailView }) {
   const phase = getEventPhase(event, useNow());
   const { isPermitted } = useEventPermissions();
   const isCancelled = event.status === 'cancelled';
+  const cohostNames = detail.participants.flatMap(({ role, displayName }) =>
+    role === 'cohost' ? displayName : [],
+  );
   const hostAgainAction = {
     label: 'Host again',
     onPress: () => router.push(`/events/${event.id}/host-again`),
@@ -65,7 +69,11 @@ export function EventOverview({ detail }: { detail: EventDetailView }) {
           >
             {event.name}
           </Text>
-          <EventFacts detail={detail} hasActions={!isCancelled && phase !== 'past'} />
+          <EventFacts
+            event={event}
+            hostNames={formatConjunction([event.hostName, ...cohostNames])}
+            hasActions={!isCancelled && phase !== 'past'}
+          />
         </View>
         {isCancelled || phase === 'past' ? (
           <Banner

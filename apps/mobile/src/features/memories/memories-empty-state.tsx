@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { EventCover } from '../../ui/images/event-cover';
@@ -10,7 +11,7 @@ const ILLUSTRATION_PRINTS = [
   { theme: 'harvest', rotationDegrees: -1, left: 68, top: 4 },
 ] as const;
 
-export function MemoriesEmptyState() {
+export const MemoriesEmptyState = memo(function MemoriesEmptyState() {
   return (
     <EmptyState
       title="No memories yet"
@@ -31,7 +32,7 @@ export function MemoriesEmptyState() {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   illustration: { width: 256, height: 184 },

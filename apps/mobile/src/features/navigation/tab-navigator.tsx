@@ -27,14 +27,15 @@ function TabSelectionProvider({ children }: PropsWithChildren) {
   const { state, navigation } = Navigator.useContext();
   const [pendingTab, setPendingTab] = useState<string | null>(null);
   const drawnTab = useDeferredValue(pendingTab);
+  const routeTab = state.routeNames[state.index] ?? '';
+  if (pendingTab === routeTab) setPendingTab(null);
 
   useEffect(() => {
-    if (!drawnTab) return;
-    navigation.dispatch({ type: 'JUMP_TO', payload: { name: drawnTab } });
-    setPendingTab((tabName) => (tabName === drawnTab ? null : tabName));
-  }, [navigation, drawnTab]);
+    if (pendingTab && pendingTab === drawnTab)
+      navigation.dispatch({ type: 'JUMP_TO', payload: { name: pendingTab } });
+  }, [navigation, pendingTab, drawnTab]);
 
-  const activeTab = pendingTab ?? state.routeNames[state.index] ?? '';
+  const activeTab = pendingTab ?? routeTab;
   const selection = useMemo(() => ({ activeTab, selectTab: setPendingTab }), [activeTab]);
   return <TabSelectionContext value={selection}>{children}</TabSelectionContext>;
 }

@@ -1,5 +1,6 @@
 import type { CoverTheme } from '@potluck/domain/cover-theme';
 import { renderCoverSvg } from '@potluck/theme/covers/render-cover-svg';
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SvgBackground } from './svg-background';
 
@@ -9,13 +10,13 @@ interface EventCoverProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function EventCover({ theme, style }: EventCoverProps) {
+export const EventCover = memo(function EventCover({ theme, style }: EventCoverProps) {
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <SvgBackground svg={renderCoverSvg(theme)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', pointerEvents: 'none' },
