@@ -9,13 +9,14 @@ import {
   type TouchableProps,
 } from './touchable-props';
 
-// `!important` overrides the inline styles of callers.
+// `!important` overrides the inline styles of callers. Without `user-select`, a tap places a caret,
+// for which the browser searches the document in every later layout.
 const FEEDBACK_CSS = `
 :root { --highlight-color: ${LIGHT_COLORS.surfaceMuted}; --hover-color: ${LIGHT_COLORS.surfaceMuted}80 }
 @media (prefers-color-scheme: dark) {
   :root { --highlight-color: ${DARK_COLORS.surfaceMuted}; --hover-color: ${DARK_COLORS.surfaceMuted}80 }
 }
-[data-feedback] { cursor: pointer; touch-action: manipulation }
+[data-feedback] { cursor: pointer; touch-action: manipulation; user-select: none; -webkit-user-select: none }
 @media (hover: hover) {
   [data-feedback=opacity]:hover { filter: brightness(0.97) }
   [data-feedback=highlight]:hover { background-color: var(--hover-color) !important }
