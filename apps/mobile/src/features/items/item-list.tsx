@@ -59,10 +59,11 @@ export const ItemList = memo(function ItemList({ detail, onOpenSheet }: ItemList
   const canManage = isPermitted('manageItems');
   const lockedButtonState = event.status === 'cancelled' ? 'disabled' : 'hidden';
   const claimButtonState = canContribute ? 'enabled' : lockedButtonState;
+  const openItemForm = useCallback(() => onOpenSheet({ type: 'addItem' }), [onOpenSheet]);
   const addAction = {
     label: 'Add item',
     icon: Plus,
-    onPress: () => onOpenSheet({ type: 'addItem' }),
+    onPress: openItemForm,
   };
 
   function openTemplates() {

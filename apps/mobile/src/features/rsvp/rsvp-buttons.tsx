@@ -1,6 +1,7 @@
 import { RSVP_CHOICES, type Rsvp, type RsvpChoice } from '@potluck/domain/participant';
 import { RSVP_LABELS } from '@potluck/domain/participant-text';
 import { SPACING } from '@potluck/theme/tokens';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/controls/button';
 import { useToast } from '../../ui/overlay/use-toast';
@@ -19,7 +20,12 @@ interface RsvpButtonsProps extends RsvpTarget {
   isDisabled?: boolean;
 }
 
-export function RsvpButtons({ rsvp, variant = 'choice', isDisabled, ...target }: RsvpButtonsProps) {
+export const RsvpButtons = memo(function RsvpButtons({
+  rsvp,
+  variant = 'choice',
+  isDisabled,
+  ...target
+}: RsvpButtonsProps) {
   const setRsvp = useSetRsvp(target);
   const showToast = useToast();
   const isInvitation = variant === 'invitation';
@@ -52,7 +58,7 @@ export function RsvpButtons({ rsvp, variant = 'choice', isDisabled, ...target }:
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -1,5 +1,6 @@
 import { listClaimedItemNames } from '@potluck/domain/item';
 import { SPACING } from '@potluck/theme/tokens';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { Text } from '../../ui/text';
@@ -10,9 +11,13 @@ import { RsvpButtons } from './rsvp-buttons';
 
 /** The viewer's RSVP in the event header. The host, who always goes, gets nothing. */
 export function ViewerRsvp({ detail }: { detail: EventDetailView }) {
-  const { event, items, participants, viewer, viewerParticipantId } = useLatestEventDetail(detail);
+  const { event, participants, viewer, viewerParticipantId } = useLatestEventDetail(detail);
   const denial = useEventPermissions().checkPermission('setOwnRsvp');
   const isOnline = useIsOnline();
+  const claimedItemNames = useMemo(
+    () => listClaimedItemNames(detail.items, viewerParticipantId),
+    [detail.items, viewerParticipantId],
+  );
   if (viewer.role === 'host' || denial === 'EVENT_ENDED') return null;
   const isUnconfirmed = participants.find(({ id }) => id === viewerParticipantId)?.isUnconfirmed;
 
@@ -22,7 +27,7 @@ export function ViewerRsvp({ detail }: { detail: EventDetailView }) {
       <RsvpButtons
         eventId={event.id}
         rsvp={viewer.rsvp}
-        claimedItemNames={listClaimedItemNames(items, viewerParticipantId)}
+        claimedItemNames={claimedItemNames}
         isDisabled={denial !== null}
       />
       {isUnconfirmed && !isOnline && (

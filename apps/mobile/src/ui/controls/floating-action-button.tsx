@@ -1,9 +1,13 @@
 import { SPACING } from '@potluck/theme/tokens';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './button';
 
-export function FloatingActionButton({ style, ...buttonProps }: ButtonProps) {
+export const FloatingActionButton = memo(function FloatingActionButton({
+  style,
+  ...buttonProps
+}: ButtonProps) {
   const insets = useSafeAreaInsets();
   return (
     <Button
@@ -11,7 +15,7 @@ export function FloatingActionButton({ style, ...buttonProps }: ButtonProps) {
       {...buttonProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {
