@@ -82,4 +82,15 @@ test('a long chat opens at its end and loads older pages without moving', async 
 
   await page.getByRole('button', { name: 'Go to the latest message' }).click();
   await expect(messages.getByText('Message 120.')).toBeInViewport();
+
+  await test.step('messages that arrive in another tab leave the chat at its end', async () => {
+    await page.getByRole('tab', { name: 'Items' }).click();
+    await expect(page).toHaveURL(/items$/);
+    for (let sequenceNumber = 121; sequenceNumber <= 130; sequenceNumber += 1) {
+      const body = `${'A line\n'.repeat(10)}Message ${sequenceNumber}.`;
+      await sendTestMessage(testEvent.host, testEvent, body);
+    }
+    await page.getByRole('tab', { name: /Chat.*10/ }).click();
+    await expect(messages.getByText('Message 130.')).toBeInViewport({ ratio: 1 });
+  });
 });
