@@ -3,6 +3,7 @@ import { addTestGuest, createTestEvent } from '@potluck/server/testing/test-data
 import { createTestItem } from '@potluck/server/testing/test-items';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { openClaimSheet } from '../support/items-tab';
 import { getVisibleText } from '../support/visible-text';
 
 async function createFixture(server) {
@@ -147,4 +148,24 @@ test('two tabs share one outbox, and signing out in one clears both', async ({
   await expect.poll(() => guest.getOutcome('getProfile')).toBe('UNAUTHENTICATED');
   await expect(secondTab).toHaveURL(/\/sign-in/);
   expect(await listMessageBodies()).toEqual(expectedBodies);
+});
+
+test('a claim that the device cannot store returns to its sheet with its values', async ({
+  server,
+  openPage,
+}) => {
+  const testEvent = await createTestEvent(server);
+  await createTestItem(testEvent.host, testEvent);
+  const page = await openPage(testEvent.host, `/events/${testEvent.eventId}/items`);
+  const sheet = await openClaimSheet(page, 'Pies');
+  await sheet.getByLabel('Dish name').fill('Pecan');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('injected fault', 'QuotaExceededError');
+    };
+  });
+
+  await sheet.getByRole('button', { name: "I'll bring it" }).click();
+  await expect(getVisibleText(page, "That wasn't saved")).toBeVisible();
+  await expect(sheet.getByLabel('Dish name')).toHaveValue('Pecan');
 });
