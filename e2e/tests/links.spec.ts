@@ -223,4 +223,8 @@ test("a link guest's queued message, photo and draft follow them into their acco
   await expect
     .poll(() => host.callApi('listPhotos', { eventId }))
     .toMatchObject({ photos: [{ uploaderName: 'Iris Lee' }] });
+
+  // Sign-in has not left a second copy of the event in the stack.
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Invited' })).toBeVisible();
 });

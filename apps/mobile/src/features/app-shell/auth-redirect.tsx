@@ -1,5 +1,5 @@
-import { Redirect, usePathname } from 'expo-router';
-import { useState } from 'react';
+import { Redirect, router, useFocusEffect, usePathname } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 interface AuthRedirectProps {
   pathname: '/sign-in' | '/profile-setup';
@@ -12,6 +12,12 @@ export function AuthRedirect({ pathname, returnPath }: AuthRedirectProps) {
   const [initialPath] = useState(usePathname());
   const returnTo = returnPath ?? initialPath;
   return <Redirect href={{ pathname, params: returnTo === '/' ? {} : { returnTo } }} />;
+}
+
+/** Leaves sign-in. A link guest's event is still below it, and `Redirect` would open a second copy. */
+export function ReturnRedirect({ returnPath }: { returnPath: string }) {
+  useFocusEffect(useCallback(() => router.dismissTo(returnPath), [returnPath]));
+  return null;
 }
 
 /** `returnTo` comes from the URL, so anything but a path within the app is ignored. */

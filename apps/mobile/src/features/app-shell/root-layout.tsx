@@ -13,6 +13,7 @@ import { useIsOnline } from '../session/use-is-online';
 import { useSession } from '../session/use-session';
 import { GuardedStack } from './guarded-stack';
 import { useImageCacheErasure } from './use-image-cache-erasure';
+import { useInitialRoutePublication } from './use-initial-route-publication';
 
 /** Work that continues for the signed-in account whichever screen is open. */
 function AccountServices() {
@@ -35,6 +36,7 @@ function RootNavigator() {
   const { colors, colorScheme } = useTheme();
   // VoiceOver has no live regions, so it does not speak `ConnectionBanner` as that appears.
   useAnnouncement(useIsOnline() ? null : "You're offline");
+  useInitialRoutePublication();
   const navigationTheme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };

@@ -1,10 +1,9 @@
-import { Redirect } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { SyncClientProvider } from '../session/sync-client-context';
 import { useSyncRuntime } from '../session/sync-runtime-context';
 import { useProfile } from '../session/reads/use-profile';
 import { useSession } from '../session/use-session';
-import { AuthRedirect, parseReturnPath } from './auth-redirect';
+import { AuthRedirect, parseReturnPath, ReturnRedirect } from './auth-redirect';
 import { EventPathRestorer } from './event-path-restorer';
 import { LoadingScreen } from './loading-screen';
 
@@ -22,7 +21,7 @@ function ProfileGuard({ route, children }: RouteGuardProps) {
   if (isNameMissing && route.name !== 'profile-setup') {
     return <AuthRedirect pathname="/profile-setup" returnPath={returnPath} />;
   }
-  return returnPath && !isNameMissing ? <Redirect href={returnPath} /> : children;
+  return returnPath && !isNameMissing ? <ReturnRedirect returnPath={returnPath} /> : children;
 }
 
 /** A route needs an account with a name unless it is listed as public. */

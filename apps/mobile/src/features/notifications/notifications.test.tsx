@@ -57,7 +57,7 @@ test('the permission is requested on demand, and revoking it unregisters the dev
 
   fireEvent.press(turnOnButton);
   await waitFor(async () => expect(await listDevices(user)).toEqual([{ platform: Platform.OS }]));
-  expect(screen.queryByText('Notifications are off')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
   expect(Notifications.getExpoPushTokenAsync).toHaveBeenCalledWith({ projectId: 'project-id' });
   const channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
   expect([...new Set(channelIds)]).toEqual(
