@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const TICK_INTERVAL_MS = 15_000;
 
@@ -37,5 +37,8 @@ function subscribeToTicks(listener: () => void): () => void {
 
 /** The device's time, at most 15 seconds old. All components share one timer and one value. */
 export function useNow(): Date {
-  return useSyncExternalStore(subscribeToTicks, getNow);
+  // `useSyncExternalStore` would render every mounted tab in one task, which stalls a scroll.
+  const [, setTickTime] = useState(getNow);
+  useEffect(() => subscribeToTicks(() => startTransition(() => setTickTime(getNow()))), []);
+  return getNow();
 }
