@@ -94,3 +94,10 @@ test.each([
   expect(formatRelativeTime(instant, now, NEW_YORK)).toBe(expectedRelativeTime);
   expect(formatDayLabel(instant, now, NEW_YORK)).toBe(expectedDayLabel);
 });
+
+test("around New Year, the year is that of the event's zone", () => {
+  const event = { ...THANKSGIVING, startsAt: '2028-01-01T02:00Z' };
+  expect(formatEventStart(event, { ...NEW_YORK, now: new Date('2027-12-01T00:00Z') })).toBe(
+    'Fri, Dec 31 · 9:00 PM',
+  );
+});

@@ -111,6 +111,11 @@ export function getLocalDate(instant: Instant, timeZone?: string): string {
 }
 
 export function getLocalYear(instant: Instant, timeZone?: string): number {
+  const timestamp = new Date(instant).getTime();
+  const earliestYear = new Date(timestamp - MILLISECONDS_PER_DAY).getUTCFullYear();
+  // Zones disagree only within a day of New Year, and the conversion is slow.
+  if (earliestYear === new Date(timestamp + MILLISECONDS_PER_DAY).getUTCFullYear())
+    return earliestYear;
   return Number(convertToLocalDateTime(instant, timeZone).slice(0, 4));
 }
 
