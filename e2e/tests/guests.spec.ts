@@ -52,7 +52,9 @@ test('a party and its needs reach the host live, and are offered for the next ev
 
   await guestPage.getByRole('radio', { name: 'Going', exact: true }).click();
   await clickButtons(guestPage, 'Bringing anyone?', 'Increase Adults', 'Increase Children');
-  await expect(guestPage.getByRole('dialog')).not.toContainText(/diet|allerg/i);
+  await expect(guestPage.getByRole('checkbox', { name: 'Vegan' })).toBeHidden();
+  await clickButtons(guestPage, 'Add a diet or an allergy');
+  await expect(guestPage.getByRole('checkbox', { name: 'Vegan' })).toBeVisible();
   await clickButtons(guestPage, 'Save');
 
   await createTestItem(testEvent.host, testEvent);

@@ -6,6 +6,7 @@ import { hasFood } from '@potluck/domain/item';
 import { MAX_PEOPLE_PER_RSVP, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import type { RsvpChoice } from '@potluck/domain/participant';
 import { clampDietaryNeedCounts } from '@potluck/domain/party';
+import Leaf from 'lucide-react-native/icons/leaf';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../ui/controls/button';
@@ -29,7 +30,9 @@ export function PartySheet({ detail, participant, rsvp, onClose }: PartySheetPro
   const enqueueWrite = useEnqueueWrite();
   const isViewer = participant.id === detail.viewerParticipantId;
   const storedParty = getParty(participant);
-  const [hasSavedNeeds, setHasSavedNeeds] = useState(hasDietaryDetails(storedParty));
+  const [isDietVisible, setIsDietVisible] = useState(
+    hasDietaryDetails(storedParty) || hasFood(detail.items),
+  );
 
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: yupResolver(partySchema),
@@ -78,7 +81,7 @@ export function PartySheet({ detail, participant, rsvp, onClose }: PartySheetPro
         <SavedPartyOffer
           onAccept={(party) => {
             reset(party, { keepDefaultValues: true });
-            if (hasDietaryDetails(party)) setHasSavedNeeds(true);
+            if (hasDietaryDetails(party)) setIsDietVisible(true);
           }}
         />
       )}
@@ -86,7 +89,7 @@ export function PartySheet({ detail, participant, rsvp, onClose }: PartySheetPro
         <Stepper label="Adults" {...getStepperProps(adultField)} />
         <Stepper label="Children" {...getStepperProps(childField)} />
       </Card>
-      {(hasSavedNeeds || hasFood(detail.items)) && (
+      {isDietVisible ? (
         <>
           <DietaryNeedsField label="Diets" needs={DIETS} {...needsFieldProps} />
           <DietaryNeedsField label="Allergies" needs={ALLERGENS} {...needsFieldProps} />
@@ -100,6 +103,13 @@ export function PartySheet({ detail, participant, rsvp, onClose }: PartySheetPro
             onSubmitEditing={() => void saveParty()}
           />
         </>
+      ) : (
+        <Button
+          label="Add a diet or an allergy"
+          variant="plain"
+          icon={Leaf}
+          onPress={() => setIsDietVisible(true)}
+        />
       )}
     </Sheet>
   );
