@@ -48,6 +48,9 @@ test('two people chat, the host deletes a message, and declining ends access', a
   await guest.callApi('setRsvp', { eventId, body: { rsvp: 'declined' } });
   await expect(getVisibleText(guestPage, 'You are no longer in this chat')).toBeVisible();
   await expect(composer).toBeHidden();
+  await guestPage.getByRole('button', { name: 'See the invitation' }).click();
+  await expect(guestPage.getByRole('radio', { name: 'Not going' })).toBeChecked();
+  await expectNoAxeViolations(guestPage);
 });
 
 test('a long chat opens at its end and loads older pages without moving', async ({

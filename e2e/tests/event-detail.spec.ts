@@ -9,7 +9,7 @@ import { getVisibleText } from '../support/visible-text';
 async function confirmMenuAction(page, name) {
   await page.getByRole('button', { name: 'Event options' }).click();
   await page.getByRole('button', { name, exact: true }).click();
-  await expect(getVisibleText(page, "You can't undo this.")).toBeVisible();
+  await expect(getVisibleText(page, "This can't be undone.")).toBeVisible();
   await page.getByRole('button', { name, exact: true }).click();
 }
 

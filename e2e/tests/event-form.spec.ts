@@ -106,7 +106,9 @@ test('five invitations go out twelve taps after the Events tab', async ({ server
   await page.getByRole('button', { name: 'Review and send' }).click();
   await clickButton(page, 'Send');
 
-  await expect(getVisibleText(page, /^Fri, .* 7:00 PM/).filter({ visible: true })).toBeVisible();
+  await expect(
+    getVisibleText(page, /^Fri, .*\s7:00\u00A0PM\u00A0E[SD]T$/).filter({ visible: true }),
+  ).toBeVisible();
   await expect(getVisibleText(page, '5 Pending')).toBeVisible();
 });
 
@@ -175,7 +177,7 @@ test('moving the start keeps the duration, and a guest confirms the change', asy
   await expect(unconfirmedBanner).toHaveText("1 guest hasn't confirmed the change");
 
   await expect(
-    getVisibleText(guestPage, /Now: Fri, Nov 27.*2:00 PM.*Was: Thu, Nov 26.*4:00 PM/s),
+    getVisibleText(guestPage, /Now: Fri, Nov 27.*2:00\u00A0PM.*Was: Thu, Nov 26.*4:00\u00A0PM/s),
   ).toBeVisible();
   await expectNoAxeViolations(guestPage);
   await guestPage.context().setOffline(true);

@@ -194,6 +194,8 @@ test('a host on a laptop enters a paper sheet from the keyboard, and merges a du
     await searchField.fill('Harry');
     await pressKeys('Enter');
     await page.getByRole('button', { name: 'Merge with another guest' }).click();
+    await expect(page.getByRole('dialog', { name: 'Who is the same person' })).toBeVisible();
+    await expectNoAxeViolations(page);
     await page.getByRole('textbox', { name: 'Search by name or number' }).fill('Harold');
     await pressKeys('Enter');
     await clickButtons(page, 'Merge');

@@ -1,5 +1,6 @@
 import type { ChatMessage } from '@potluck/contract/chat';
 import { SPACING } from '@potluck/theme/tokens';
+import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { useCallback, useMemo, useState } from 'react';
@@ -51,6 +52,10 @@ export function ChatScreen() {
         icon={MessageCircleOff}
         title="You are no longer in this chat"
         message="The chat is for people who are coming or might come."
+        action={{
+          label: 'See the invitation',
+          onPress: () => router.navigate(`/events/${eventId}/guests`),
+        }}
       />
     );
   }

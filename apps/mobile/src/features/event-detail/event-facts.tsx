@@ -1,6 +1,6 @@
 import type { EventHeader } from '@potluck/contract/event-detail';
 import { buildDirectionsUrl } from '@potluck/domain/event-links';
-import { formatEventTimeRange, formatViewerTime } from '@potluck/domain/event-time-format';
+import { formatDate, formatEventHours, formatViewerTime } from '@potluck/domain/event-time-format';
 import { SPACING } from '@potluck/theme/tokens';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -11,17 +11,20 @@ import { memo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Icon, type IconComponent } from '../../ui/images/icon';
+import { preventTimeWrapping } from '../../ui/prevent-time-wrapping';
 import { Text } from '../../ui/text';
 import { useOpenUrl } from '../../ui/use-open-url';
 import { useNow } from '../session/use-now';
 import { CalendarSheet } from './calendar-sheet';
 
-function FactRow({ icon, text }: { icon: IconComponent; text: string }) {
+const ICON_SIZE = 16;
+
+function FactRow({ icon, text }: { icon?: IconComponent; text: string | null }) {
   if (!text) return null;
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
-        <Icon icon={icon} size={16} color="textMuted" />
+        {icon && <Icon icon={icon} size={ICON_SIZE} color="textMuted" />}
       </View>
       <Text selectable variant="caption" style={styles.flexible}>
         {text}
@@ -45,6 +48,8 @@ export const EventFacts = memo(function EventFacts({
   const openUrl = useOpenUrl();
   const now = useNow();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const dateText = formatDate(event.startsAt, { now, timeZone: event.timeZone });
+  const hoursText = preventTimeWrapping(formatEventHours(event, { now }));
 
   function openDirections() {
     const mapProvider = Platform.OS === 'ios' ? 'apple' : 'google';
@@ -54,14 +59,8 @@ export const EventFacts = memo(function EventFacts({
   return (
     <View style={styles.facts}>
       <View style={styles.row}>
-        <View style={[styles.facts, styles.flexible]}>
-          <FactRow
-            icon={Calendar}
-            text={[formatEventTimeRange(event, { now }), formatViewerTime(event)]
-              .filter(Boolean)
-              .join('\n')}
-          />
-          <FactRow icon={MapPin} text={event.locationText} />
+        <View style={styles.flexible}>
+          <FactRow icon={Calendar} text={`${dateText}\n${hoursText}`} />
         </View>
         {hasActions && (
           <IconButton
@@ -82,6 +81,8 @@ export const EventFacts = memo(function EventFacts({
           />
         )}
       </View>
+      <FactRow text={formatViewerTime(event)} />
+      <FactRow icon={MapPin} text={event.locationText} />
       <FactRow icon={User} text={`Hosted by ${hostNames}`} />
       <CalendarSheet
         event={event}
@@ -95,7 +96,7 @@ export const EventFacts = memo(function EventFacts({
 const styles = StyleSheet.create({
   facts: { gap: 2 },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  icon: { paddingTop: 2 },
+  icon: { width: ICON_SIZE, paddingTop: 2 },
   flexible: { flex: 1 },
   // The buttons overhang their row, so that the facts stay evenly spaced.
   action: { marginVertical: -SPACING.xs },

@@ -36,7 +36,7 @@ export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
     const isConfirmed = await requestConfirmation({
       title: `Cancel ${event.name}?`,
       message:
-        "Everyone invited will be told, and answers and the list will be locked. You can't undo this.",
+        "Everyone invited will be told, and answers and the list will be locked. This can't be undone.",
       confirmLabel: 'Cancel event',
       cancelLabel: 'Keep event',
       isDestructive: true,
@@ -48,7 +48,7 @@ export function EventMenu({ detail, ...sheetProps }: EventMenuProps) {
     const guestNotice = isPermitted('cancelEvent') ? " Guests will be told it's cancelled." : '';
     const isConfirmed = await requestConfirmation({
       title: `Delete ${event.name}?`,
-      message: `Its guest list, items, chat and photos will be gone for everyone.${guestNotice} You can't undo this.`,
+      message: `Its guest list, items, chat and photos will be gone for everyone.${guestNotice} This can't be undone.`,
       confirmLabel: 'Delete',
       cancelLabel: 'Keep event',
       isDestructive: true,

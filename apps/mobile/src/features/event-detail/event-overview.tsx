@@ -95,7 +95,7 @@ export function EventOverview({ detail }: { detail: EventDetailView }) {
         />
         <ViewerRsvp detail={detail} />
         {!isPermitted('viewGuestsAndItems') && (
-          <Text variant="caption" color="textMuted" align="center">
+          <Text variant="caption" color="textMuted" align="center" style={styles.declinedNotice}>
             {"You said you're not going, so the guests, list, chat and photos are hidden."}
           </Text>
         )}
@@ -123,5 +123,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
+  declinedNotice: { marginBottom: SPACING.md },
   summary: { gap: SPACING.xs },
 });

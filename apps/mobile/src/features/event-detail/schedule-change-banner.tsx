@@ -3,6 +3,7 @@ import { isConfirmationDue, listScheduleDifferences } from '@potluck/domain/sche
 import { RADII, SPACING } from '@potluck/theme/tokens';
 import { View } from 'react-native';
 import { Button } from '../../ui/controls/button';
+import { preventTimeWrapping } from '../../ui/prevent-time-wrapping';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
@@ -32,16 +33,19 @@ export function ScheduleChangeBanner({ detail }: { detail: EventDetail }) {
         </Text>
         <Button label="Got it" variant="secondary" size="small" onPress={confirmChange} />
       </View>
-      {differences.map(({ field, previousText, currentText }) => (
-        <View key={field}>
-          <Text variant="captionStrong">Now: {currentText || 'to be decided'}</Text>
-          {previousText ? (
-            <Text variant="caption" color="warning">
-              Was: {previousText}
-            </Text>
-          ) : null}
-        </View>
-      ))}
+      {differences.map(({ field, previousText, currentText }) => {
+        const formatText = field === 'time' ? preventTimeWrapping : String;
+        return (
+          <View key={field}>
+            <Text variant="captionStrong">Now: {formatText(currentText) || 'to be decided'}</Text>
+            {previousText ? (
+              <Text variant="caption" color="warning">
+                Was: {formatText(previousText)}
+              </Text>
+            ) : null}
+          </View>
+        );
+      })}
       {isConfirmationDue(viewer, { scheduleRevision: scheduleRevision - 1 }) && (
         <Text variant="caption" color="warning">
           There were earlier changes too, so check the details above.

@@ -29,7 +29,7 @@ export function CopiedGuestsSheet({ onClose, ...checklistProps }: CopiedGuestsSh
       footer={
         <View style={styles.buttons}>
           <Button
-            label={areAllSelected ? 'Choose nobody' : 'Choose everyone'}
+            label={areAllSelected ? 'Clear all' : 'Choose all'}
             variant="secondary"
             onPress={() => onChange(areAllSelected ? [] : guests.map(({ id }) => id))}
             style={styles.button}

@@ -18,6 +18,7 @@ import { View } from 'react-native';
 import type { IconComponent } from '../../ui/images/icon';
 import { IconCircle } from '../../ui/images/icon-circle';
 import { ListRow } from '../../ui/layout/list-row';
+import { preventTimeWrapping } from '../../ui/prevent-time-wrapping';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import type { Tone } from '../../ui/tone';
@@ -52,7 +53,7 @@ export function ActivityRow({
   return (
     <ListRow
       title={summary}
-      subtitle={`${eventName} · ${formatTime(createdAt)}`}
+      subtitle={`${eventName} · ${preventTimeWrapping(formatTime(createdAt))}`}
       leading={<IconCircle {...ICONS[type === 'rsvp-received' ? notification.rsvp : type]} />}
       trailing={
         isNew && <View accessible role="img" aria-label="New" style={styles.newIndicator} />

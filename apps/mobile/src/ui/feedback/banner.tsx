@@ -59,18 +59,23 @@ export function Banner({
           {children}
         </View>
       </View>
-      {action && (
-        <Touchable
-          aria-label={action.accessibilityLabel}
-          onPress={action.onPress}
-          style={styles.action}
-        >
-          <Text variant="captionStrong" color={foreground}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-      {onDismiss && <IconButton icon={X} label="Dismiss" color={foreground} onPress={onDismiss} />}
+      {/* Two controls side by side would leave `children` too little width. */}
+      <View style={[styles.controls, Boolean(children) && styles.stackedControls]}>
+        {action && (
+          <Touchable
+            aria-label={action.accessibilityLabel}
+            onPress={action.onPress}
+            style={styles.action}
+          >
+            <Text variant="captionStrong" color={foreground}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+        {onDismiss && (
+          <IconButton icon={X} label="Dismiss" color={foreground} onPress={onDismiss} />
+        )}
+      </View>
     </View>
   );
 }
@@ -88,8 +93,10 @@ const styles = StyleSheet.create({
   },
   centered: { justifyContent: 'center' },
   texts: { flexShrink: 1 },
+  controls: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center' },
+  stackedControls: { flexDirection: 'column-reverse' },
   action: {
-    maxWidth: '45%',
+    flexShrink: 1,
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { eventWriteOutbox, type EventOutboxEntry } from '../../../sync/outbox/event-writes';
 import { Banner } from '../../../ui/feedback/banner';
 import { Text } from '../../../ui/text';
+import { useTheme } from '../../../ui/theme';
 import { useCopyText } from '../../../ui/use-copy-text';
 import { describeWrite } from './describe-write';
 import { useOutbox } from './use-outbox';
@@ -66,12 +67,16 @@ function FailedWriteBanner({
 
 /** The writes that the server refused or that keep failing, for `eventId` or for every event. */
 export function RejectedWrites({ eventId }: { eventId?: string }) {
+  const { colors } = useTheme();
   const failedEntries = useOutboxEntries(
     (entry) => isFailedEntry(entry) && (!eventId || entry.eventId === eventId),
   );
   if (failedEntries.length === 0) return null;
   return (
-    <ScrollView style={styles.list} contentContainerStyle={styles.content}>
+    <ScrollView
+      style={[styles.list, { borderColor: colors.border }]}
+      contentContainerStyle={styles.content}
+    >
       {failedEntries.map((entry) => (
         <FailedWriteBanner key={entry.id} entry={entry} showsEventName={!eventId} />
       ))}
@@ -80,7 +85,7 @@ export function RejectedWrites({ eventId }: { eventId?: string }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 0, maxHeight: 220 },
+  list: { flexGrow: 0, flexShrink: 0, maxHeight: 220, borderBottomWidth: 1 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   quotation: { marginTop: SPACING.xs },
 });
