@@ -60,7 +60,14 @@ test('a guest reports a message, blocks its author and undoes the block in Setti
   await page.getByLabel("What's wrong?").fill('Advertising');
   await expectNoAxeViolations(page);
   await clickButton(page, 'Send report');
-  await expect(getVisibleText(page, 'Report sent')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  // `toBeVisible` also accepts a toast that the screen covers.
+  const isToastTopmost = await getVisibleText(page, 'Report sent').evaluate((element) => {
+    element.style.setProperty('pointer-events', 'auto', 'important');
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return document.elementFromPoint(x + width / 2, y + height / 2) === element;
+  });
+  expect(isToastTopmost).toBe(true);
   expect(
     await server.database.selectFrom('report').selectAll().where('eventId', '=', eventId).execute(),
   ).toMatchObject([{ targetId: messageId, reason: 'Advertising' }]);

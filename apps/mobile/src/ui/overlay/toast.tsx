@@ -47,6 +47,8 @@ export function Toast({ toast }: { toast: ToastMessage | undefined }) {
 const useStyles = createThemedStyles((colors) => ({
   region: {
     position: 'absolute',
+    // The visible `Scene`, an earlier sibling in a browser, has a `zIndex` of 1.
+    zIndex: 2,
     left: SPACING.lg,
     right: SPACING.lg,
     flexDirection: 'row',
