@@ -11,6 +11,8 @@ interface EventHeadingProps {
 
 export function EventHeading({ view, guestName, calendarLinks, location }: EventHeadingProps) {
   const { event, timeText } = view;
+  // The hours follow the first separator and wrap as one unit.
+  const hoursIndex = timeText.indexOf('· ') + 2;
   return (
     <header>
       <div>
@@ -27,7 +29,10 @@ export function EventHeading({ view, guestName, calendarLinks, location }: Event
       <div class="row">
         <Icon name="calendar" />
         <div>
-          <b>{timeText}</b>
+          <b>
+            {timeText.slice(0, hoursIndex)}
+            <span>{timeText.slice(hoursIndex)}</span>
+          </b>
           <p class="muted">
             <time
               id="viewer-time"

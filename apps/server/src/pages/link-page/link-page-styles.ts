@@ -20,7 +20,7 @@ const LAYOUT_CSS = `
   .card h2 { font: 600 1.25rem/1.2 ui-serif, Georgia, serif }
   b { font-weight: 600 }
   header, footer { text-wrap: pretty }
-  header b { display: block; text-wrap: balance }
+  header b span { display: inline-block }
   .row { display: flex; align-items: center; gap: 12px }
   .row > div, .row > span { flex: 1 }
   .row > form { flex: none }
