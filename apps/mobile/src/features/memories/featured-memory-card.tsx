@@ -1,5 +1,7 @@
 import type { EventSummary } from '@potluck/contract/events';
 import { SPACING } from '@potluck/theme/tokens';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventCover } from '../../ui/images/event-cover';
 import { Card } from '../../ui/layout/card';
@@ -13,6 +15,14 @@ import { PhotoPrint, PRINT_SHADOW } from './photo-print';
 function formatAttendance({ viewerRole, hostName, goingPersonCount }: EventSummary): string {
   const hostText = `${viewerRole === 'host' ? 'You' : hostName} hosted`;
   return goingPersonCount > 1 ? `${hostText} · ${goingPersonCount} people` : hostText;
+}
+
+/** The tab is mounted at every start of the app, so the download waits until the user opens it. */
+function FullSizePhoto({ path }: { path: string }) {
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  return hasBeenFocused ? <PhotoImage path={path} /> : null;
 }
 
 /** The album as prints laid out on the event's cover artwork. */
@@ -32,7 +42,7 @@ export function FeaturedMemoryCard({ event }: { event: EventSummary }) {
               style={isCollage ? styles.collagePrint : styles.singlePrint}
             >
               <PhotoImage path={coverPhoto.thumbnailUrl} thumbhash={coverPhoto.thumbhash} />
-              <PhotoImage path={coverPhoto.url} />
+              <FullSizePhoto path={coverPhoto.url} />
             </PhotoPrint>
           )}
           {recentPhotos.map(({ thumbnailUrl, thumbhash }, index) => (

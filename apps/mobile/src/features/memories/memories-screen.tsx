@@ -1,4 +1,5 @@
 import { RADII, SPACING } from '@potluck/theme/tokens';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '../../ui/feedback/skeleton';
@@ -35,7 +36,8 @@ function MemoriesSkeleton() {
 }
 
 export function MemoriesScreen() {
-  const query = useEventList('past');
+  // The tab is mounted while hidden, when every chat message would fetch this list again.
+  const query = useEventList('past', { enabled: useIsFocused() });
   const rows = useMemo(() => buildMemoryRows(query.data ?? []), [query.data]);
   return (
     <Screen>
