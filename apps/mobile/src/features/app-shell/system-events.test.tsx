@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { pressButton } from '../../../testing/press-button';
@@ -19,6 +19,22 @@ beforeEach(() => void jest.clearAllMocks());
 function emitEvent(nativeModule, payload) {
   return act(async () => {
     for (const [, listener] of [...nativeModule.addEventListener.mock.calls]) listener(payload);
+  });
+}
+
+function goBack() {
+  if (Platform.OS === 'ios') return pressButton('Back');
+  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+/** Resolves when a tap on the iOS status bar would reach only the scroll view that shows `text`. */
+function waitForStatusBarTarget(text) {
+  return waitFor(() => {
+    const targets = screen.UNSAFE_root.findAll(
+      ({ type, props }) => type === 'RCTScrollView' && props.scrollsToTop !== false,
+    );
+    expect(targets.length).toBe(1);
+    expect(within(targets[0]).getByText(text)).toBeOnTheScreen();
   });
 }
 
@@ -59,10 +75,6 @@ test('the app catches up in the foreground, and hands a link in a message to the
 });
 
 test("the platform's back control leads through the wizard's steps to Events", async () => {
-  function goBack() {
-    if (Platform.OS === 'ios') return pressButton('Back');
-    return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-  }
   renderApp(await signInUser(server));
   await pressButton('Create');
   fireEvent.changeText(await screen.findByLabelText('Event name'), 'Picnic');
@@ -73,4 +85,19 @@ test("the platform's back control leads through the wizard's steps to Events", a
   await screen.findByText('Step 1 of 4');
   await goBack();
   expect(await screen.findByText(/Tap to finish/)).toBeOnTheScreen();
+});
+
+test('only the visible tab scrolls to the top, and back leaves the event and then Settings', async () => {
+  renderApp((await createTestEvent(server)).host);
+  fireEvent.press(await screen.findByText('Saturday Supper'));
+  await waitForStatusBarTarget('1 person going');
+  fireEvent.press(screen.getByRole('tab', { name: /^Photos/ }));
+  await waitForStatusBarTarget('No photos yet');
+
+  await goBack();
+  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await waitForStatusBarTarget('Sign out');
+  if (Platform.OS === 'android') await goBack();
+  else fireEvent.press(screen.getByRole('tab', { name: 'Events' }));
+  await waitForStatusBarTarget('Saturday Supper');
 });

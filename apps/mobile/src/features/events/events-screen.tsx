@@ -1,5 +1,5 @@
 import { SPACING } from '@potluck/theme/tokens';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -41,6 +41,7 @@ function renderRow({ item: row }: { item: EventListRow }) {
 const EventsView = memo(function EventsView({ query }: { query: QueryState<EventSummaryView[]> }) {
   useDeferredChunkPreload(query.data !== undefined);
   const now = useNow();
+  const isFocused = useIsFocused();
   const actions = (
     <>
       <ActivityButton />
@@ -70,6 +71,7 @@ const EventsView = memo(function EventsView({ query }: { query: QueryState<Event
           ) : (
             // FlashList would add 20 kB to the browser's first screen.
             <FlatList
+              scrollsToTop={isFocused}
               data={buildEventListRows(events, now)}
               keyExtractor={(row) => row.key}
               renderItem={renderRow}

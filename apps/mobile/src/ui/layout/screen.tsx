@@ -1,4 +1,5 @@
 import { MAX_CONTENT_WIDTH, SPACING } from '@potluck/theme/tokens';
+import { useIsFocused } from 'expo-router';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme';
@@ -32,6 +33,7 @@ export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      scrollsToTop={useIsFocused()}
       contentContainerStyle={[
         { paddingHorizontal: SPACING.lg, paddingBottom: insets.bottom + SPACING.xl },
         contentContainerStyle,

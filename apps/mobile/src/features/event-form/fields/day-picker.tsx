@@ -32,7 +32,12 @@ export function DayPicker({ value, timeZone, onChange }: DayPickerProps) {
   const weekdayFormatter = getDateTimeFormatter(undefined, { weekday: 'short', timeZone: 'UTC' });
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView
+      horizontal
+      scrollsToTop={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
       <View role="radiogroup" aria-label="Day" style={styles.days}>
         {Array.from({ length: DAY_COUNT }, (_element, index) => {
           const option = addLocalMinutes(firstOption, index * MINUTES_PER_DAY);

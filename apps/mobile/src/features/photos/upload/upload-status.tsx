@@ -18,7 +18,7 @@ export function UploadStatus() {
   const pendingText = formatPhotoCount(pendingUploads.length);
   const eventId = pendingUploads[0]?.eventId;
   return (
-    <ScrollView style={styles.list} contentContainerStyle={styles.content}>
+    <ScrollView scrollsToTop={false} style={styles.list} contentContainerStyle={styles.content}>
       {eventId && (
         <Banner
           tone="accent"

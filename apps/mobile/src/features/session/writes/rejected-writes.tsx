@@ -74,6 +74,7 @@ export function RejectedWrites({ eventId }: { eventId?: string }) {
   if (failedEntries.length === 0) return null;
   return (
     <ScrollView
+      scrollsToTop={false}
       style={[styles.list, { borderColor: colors.border }]}
       contentContainerStyle={styles.content}
     >
