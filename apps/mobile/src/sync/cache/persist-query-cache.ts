@@ -1,13 +1,12 @@
-import { endpoints } from '@potluck/contract/endpoints';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, Query, QueryClient } from '@tanstack/react-query';
+import type { DehydratedState, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import type { PrincipalStorage } from '../principal-storage';
 import { trimToNewestPage, type MessageHistory } from './message-history';
-import { parseQueryKey } from './query-keys';
+import { isServerQuery, parseQueryKey } from './query-keys';
 
 export const QUERY_CACHE_STORAGE_NAME = 'query-cache';
 
@@ -24,12 +23,6 @@ interface PersistenceOptions {
   saveIntervalMs: number;
   listUpcomingEventIds(): string[];
   onSaved(): void;
-}
-
-/** Queries of the device, such as its contacts, are neither stored nor refreshed by the server. */
-export function isServerQuery({ queryKey }: Query): boolean {
-  const { queryName } = parseQueryKey(queryKey);
-  return queryName in endpoints || queryName === 'messageHistory';
 }
 
 /** A restored query has data to draw at once and is refetched as soon as it is used. */

@@ -1,6 +1,6 @@
-import type { EndpointName } from '@potluck/contract/endpoints';
+import { endpoints, type EndpointName } from '@potluck/contract/endpoints';
 import type { ResourceType } from '@potluck/contract/socket';
-import type { QueryKey } from '@tanstack/react-query';
+import type { Query, QueryKey } from '@tanstack/react-query';
 import type { UntypedApiRequest } from '../api-client';
 
 export type QueryName = EndpointName | 'messageHistory';
@@ -27,6 +27,12 @@ export function buildQueryKey(
 export function parseQueryKey(queryKey: QueryKey): { queryName: QueryName; eventId?: string } {
   const [queryName, params] = queryKey as [QueryName, QueryRequest['params']];
   return { queryName, eventId: params?.eventId };
+}
+
+/** Queries of the device, such as its contacts, are neither stored nor refreshed by the server. */
+export function isServerQuery({ queryKey }: Query): boolean {
+  const { queryName } = parseQueryKey(queryKey);
+  return queryName in endpoints || queryName === 'messageHistory';
 }
 
 export function isQueryAffected(

@@ -8,8 +8,7 @@ import type { SyncTiming } from '../sync-timing';
 import { UPCOMING_EVENTS_REQUEST } from './api-query';
 import { createQueryClient } from './create-query-client';
 import { MessageCache } from './message-cache';
-import { isServerQuery } from './persist-query-cache';
-import { buildQueryKey, isQueryAffected, parseQueryKey } from './query-keys';
+import { buildQueryKey, isQueryAffected, isServerQuery, parseQueryKey } from './query-keys';
 import { QueryRefresher, type QueryPredicate } from './query-refresher';
 
 /** Any change may restore access, as a new RSVP after a decline does, so failed queries match too. */

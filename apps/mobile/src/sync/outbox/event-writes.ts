@@ -38,7 +38,7 @@ function buildRequest({ write, createdAt }: EventOutboxEntry) {
 /** RSVPs, items, claims and messages share a queue, because an RSVP decides whether the rest may follow. */
 export const eventWriteOutbox: OutboxDefinition<EventWrite> = {
   name: 'writes',
-  changedResourceTypes: ({ endpointName }) => CHANGED_RESOURCE_TYPES[endpointName],
+  listChangedResourceTypes: ({ endpointName }) => CHANGED_RESOURCE_TYPES[endpointName],
   sendEntry: (entry, apiClient) =>
     apiClient.callEndpoint(entry.write.endpointName, {
       ...buildRequest(entry),

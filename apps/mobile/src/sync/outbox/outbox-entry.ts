@@ -21,17 +21,10 @@ export interface OutboxEntry<Write> {
 export interface OutboxDefinition<Write> {
   name: string;
   /** The reads to refetch after an acknowledgement or a rejection. */
-  changedResourceTypes: ResourceType[] | ((write: Write) => ResourceType[]);
+  listChangedResourceTypes(write: Write): ResourceType[];
   sendEntry(entry: OutboxEntry<Write>, apiClient: ApiClient): Promise<Versioned>;
   /** Frees what the write holds outside the outbox, such as a file, once its entry is removed. */
   releaseWrite?(write: Write): Promise<void> | void;
-}
-
-export function listChangedResourceTypes<Write>(
-  { changedResourceTypes }: OutboxDefinition<Write>,
-  write: Write,
-): ResourceType[] {
-  return Array.isArray(changedResourceTypes) ? changedResourceTypes : changedResourceTypes(write);
 }
 
 /** Whether a read at `cachedEventVersion` may lack the effect of `entry`. */

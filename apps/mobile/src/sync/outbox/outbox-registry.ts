@@ -5,7 +5,7 @@ import type { PrincipalStorage } from '../principal-storage';
 import type { SyncEnvironment } from '../sync-environment';
 import { eventWriteOutbox } from './event-writes';
 import { Outbox } from './outbox';
-import { isEntryApplicable, listChangedResourceTypes, type OutboxDefinition } from './outbox-entry';
+import { isEntryApplicable, type OutboxDefinition } from './outbox-entry';
 import { readMarkerOutbox } from './read-markers';
 
 /** The outboxes of one principal, connected to its cache. */
@@ -34,7 +34,7 @@ export class OutboxRegistry {
       storage: this.storage,
       apiClient: this.apiClient,
       onEntrySettled: ({ eventId, write }) => {
-        const resourceTypes = listChangedResourceTypes(definition, write);
+        const resourceTypes = definition.listChangedResourceTypes(write);
         void this.cache.refreshEventQueries(eventId, resourceTypes);
         // An RSVP also stores its party in the profile.
         if (resourceTypes.includes('participants')) void this.cache.refreshProfile();
@@ -69,7 +69,7 @@ export class OutboxRegistry {
     const removals = this.listOutboxes().map((outbox) =>
       outbox.removeEntries((entry) => {
         if (entry.status !== 'acknowledged') return false;
-        const resourceTypes = listChangedResourceTypes(outbox.definition, entry.write);
+        const resourceTypes = outbox.definition.listChangedResourceTypes(entry.write);
         const cachedVersion = this.cache.getOldestEventVersion(entry.eventId, resourceTypes);
         return !isEntryApplicable(entry, cachedVersion);
       }),

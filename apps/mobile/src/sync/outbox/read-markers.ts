@@ -4,7 +4,7 @@ import type { OutboxDefinition } from './outbox-entry';
 /** Chat read positions. They do not advance the event's version, and a refusal is not worth showing. */
 export const readMarkerOutbox: OutboxDefinition<{ lastReadSequenceNumber: number }> = {
   name: 'read-markers',
-  changedResourceTypes: [],
+  listChangedResourceTypes: () => [],
   async sendEntry({ eventId, write: body }, apiClient) {
     try {
       await apiClient.callApi('updateChatState', { params: { eventId }, body });

@@ -31,7 +31,7 @@ export function createPhotoOutboxDefinition(images: ImageAdapter): OutboxDefinit
   const cancelControllers = new Map<string, AbortController>();
   return {
     name: 'photos',
-    changedResourceTypes: ['photos'],
+    listChangedResourceTypes: () => ['photos'],
 
     async sendEntry({ id, eventId, write: { fileId, byteCount } }, apiClient) {
       requireAllowedSize(byteCount);
