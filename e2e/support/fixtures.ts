@@ -34,6 +34,11 @@ export const test = baseTest.extend({
         const context = await browser.newContext(contextOptions);
         contexts.push(context);
         context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
+        // React logs an error that the crash screen has caught.
+        context.on('console', (message) => {
+          if (message.type() === 'error' && /^\w*Error: /.test(message.text()))
+            console.error(message.text());
+        });
         if (shouldControlTimers || server.clock.offsetMs !== 0) {
           await context.clock.install({ time: server.clock.getNow() });
           contextsWithFakeTimers.add(context);

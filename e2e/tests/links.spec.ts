@@ -174,8 +174,9 @@ test('a signed-in user keeps the invitation of a guest who was added by name', a
   await getButton(page, 'Keep it').click();
   await getButton(page, "Yes, that's me").click();
   await expect(getVisibleText(page, "You're here as June")).toBeHidden();
-  await expect(page.getByRole('tab', { name: 'Photos' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Photos', selected: true })).toBeVisible();
   expect(await listGuests(testEvent)).toMatchObject([{ displayName: 'June Park' }]);
+  await expect(getVisibleText(page, 'No photos yet')).toBeVisible();
 });
 
 test("a link guest's queued message, photo and draft follow them into their account", async ({

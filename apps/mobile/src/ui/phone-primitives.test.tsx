@@ -1,10 +1,13 @@
 import { COVER_THEMES } from '@potluck/domain/cover-theme';
 import { renderCoverSvg } from '@potluck/theme/covers/render-cover-svg';
-import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { startTransition, Suspense, use, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
 import { Stepper } from './forms/stepper';
 import { Avatar } from './images/avatar';
 import { EventCover } from './images/event-cover';
+import { useCommittedRows } from './layout/use-committed-rows';
 import { runAfterModalDismissal, useCanPresentModal } from './overlay/modal-transition';
 
 afterEach(() => void jest.useRealTimers());
@@ -43,4 +46,31 @@ test('on iOS, an action waits for the dismissal of a modal that unmounts late', 
   expect(openPicker).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
   jest.advanceTimersByTime(100);
   expect(openPicker).toHaveBeenCalledTimes(1);
+});
+
+test('a list keeps its rows after a background render that never commits', async () => {
+  const pendingPromise = new Promise(() => {});
+  const initialRows = Array.from({ length: 100 }, (_element, index) => ({ name: `Row ${index}` }));
+  const SuspendingSibling = ({ rows }) => (rows === initialRows ? null : use(pendingPromise));
+  function ListScreen() {
+    const [rows, setRows] = useState(initialRows);
+    const listProps = useCommittedRows({
+      data: rows,
+      renderItem: ({ item: row }) => <Text>{row.name}</Text>,
+    });
+    return (
+      <Suspense>
+        <Text onPress={() => startTransition(() => setRows(rows.slice(0, 2)))}>Shorten</Text>
+        <FlashList {...listProps} />
+        <SuspendingSibling rows={rows} />
+      </Suspense>
+    );
+  }
+  render(<ListScreen />);
+  await act(async () => fireEvent.press(screen.getByText('Shorten')));
+
+  fireEvent.scroll(screen.getByText('Row 0'), {
+    nativeEvent: { contentOffset: { x: 0, y: 3000 } },
+  });
+  expect(await screen.findByText('Row 55')).toBeOnTheScreen();
 });

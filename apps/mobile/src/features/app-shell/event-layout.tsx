@@ -4,6 +4,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
+import { ScreenHeader } from '../../ui/layout/screen-header';
 import { StackNavigator } from '../navigation/stack-navigator';
 import { PhotoUploadResumer } from '../photos/upload/photo-upload-resumer';
 import { QueryStateView } from '../session/reads/query-state-view';
@@ -59,6 +60,7 @@ function EventPrincipalGuard({ eventId }: { eventId: string }) {
     return <RevokedLinkScreen />;
   return (
     <Screen>
+      <ScreenHeader title="Event" backHref="/" />
       <QueryStateView query={linkQuery} loadingView={<LoadingIndicator />}>
         {() => <AuthRedirect pathname="/sign-in" />}
       </QueryStateView>

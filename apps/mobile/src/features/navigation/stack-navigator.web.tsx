@@ -18,6 +18,6 @@ function BrowserStack(props: { children: ReactNode }) {
 
 /**
  * Covered screens keep their layout. expo-router's `Stack` gives them `display: none`, under which
- * FlashList measures every row as 0 high, and then mounts all rows or throws.
+ * FlashList measures every row as 0 high, and then mounts all rows.
  */
 export const StackNavigator = withLayoutContext(BrowserStack);

@@ -1,5 +1,5 @@
 import type { FlashListProps } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { createFocusPosition, DIALOG_SELECTOR, focusNearestControl } from './focus-nearest-control';
 
 interface FocusedRow {
@@ -47,14 +47,17 @@ export function useRowFocusRecovery<Row>(
     return () => document.removeEventListener('focusin', handleFocus, true);
   }, []);
 
-  return function recordFocusedRow({ currentTarget }: { currentTarget: unknown }) {
-    let cell = document.activeElement;
-    while (cell && !cellIndexes.has(cell)) cell = cell.parentElement;
-    // React also bubbles events from the lists of dialogs that this list renders.
-    const isOwnCell = currentTarget instanceof Element && currentTarget.contains(cell);
-    if (!cell || !isOwnCell || !keyExtractor) return;
-    const index = cellIndexes.get(cell) ?? 0;
-    const row = data?.[index];
-    if (row) focusedRowRef.current = { cell, index, key: keyExtractor(row, index) };
-  };
+  return useCallback(
+    function recordFocusedRow({ currentTarget }: { currentTarget: unknown }) {
+      let cell = document.activeElement;
+      while (cell && !cellIndexes.has(cell)) cell = cell.parentElement;
+      // React also bubbles events from the lists of dialogs that this list renders.
+      const isOwnCell = currentTarget instanceof Element && currentTarget.contains(cell);
+      if (!cell || !isOwnCell || !keyExtractor) return;
+      const index = cellIndexes.get(cell) ?? 0;
+      const row = data?.[index];
+      if (row) focusedRowRef.current = { cell, index, key: keyExtractor(row, index) };
+    },
+    [cellIndexes, data, keyExtractor],
+  );
 }

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useEffect, useId, useLayoutEffect } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useRowFocusRecovery } from '../focus/use-row-focus-recovery';
+import { useCommittedRows } from './use-committed-rows';
 
 const cellIndexes = new WeakMap<Element, number>();
 
@@ -45,6 +46,7 @@ function SortedCell({ index, ...viewProps }: ViewProps & { index: number }) {
  * readers follow the document, so this list keeps its cells in the order of their indexes.
  */
 export function VirtualList<Row>(props: FlashListProps<Row>) {
-  const recordFocusedRow = useRowFocusRecovery(props, cellIndexes);
-  return <FlashList CellRendererComponent={SortedCell} onFocus={recordFocusedRow} {...props} />;
+  const listProps = useCommittedRows(props);
+  const recordFocusedRow = useRowFocusRecovery(listProps, cellIndexes);
+  return <FlashList CellRendererComponent={SortedCell} onFocus={recordFocusedRow} {...listProps} />;
 }
