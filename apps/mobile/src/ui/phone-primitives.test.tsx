@@ -1,7 +1,13 @@
 import { COVER_THEMES } from '@potluck/domain/cover-theme';
 import { renderCoverSvg } from '@potluck/theme/covers/render-cover-svg';
 import { FlashList } from '@shopify/flash-list';
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  render,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
 import { startTransition, Suspense, use, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
 import { Stepper } from './forms/stepper';
@@ -67,9 +73,9 @@ test('a list keeps its rows after a background render that never commits', async
     );
   }
   render(<ListScreen />);
-  await act(async () => fireEvent.press(screen.getByText('Shorten')));
+  await fireEventAsync.press(screen.getByText('Shorten'));
 
-  fireEvent.scroll(screen.getByText('Row 0'), {
+  await fireEventAsync.scroll(screen.getByText('Row 0'), {
     nativeEvent: { contentOffset: { x: 0, y: 3000 } },
   });
   expect(await screen.findByText('Row 55')).toBeOnTheScreen();
