@@ -1,6 +1,7 @@
 import { createTestEvent } from '@potluck/server/testing/test-data';
 import { clickButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/visible-text';
 
 test("a page's first navigation adds a history entry, and Back restores its URL after a reload", async ({
   server,
@@ -17,4 +18,31 @@ test("a page's first navigation adds a history entry, and Back restores its URL 
   await page.goBack();
   await expect(page.getByRole('tab', { name: 'Items', selected: true })).toBeVisible();
   await expect(page).toHaveURL(`/events/${eventId}/items`);
+});
+
+test('Back and a reload ask before they drop the text in a sheet', async ({ server, openPage }) => {
+  const { eventId, host } = await createTestEvent(server);
+  const page = await openPage(host);
+  await getVisibleText(page, 'Saturday Supper').click();
+  await page.getByRole('tab', { name: 'Items' }).click();
+  await clickButton(page, 'Add item');
+  const nameField = page.getByRole('textbox', { name: 'Name' });
+  await nameField.fill('Lasagna');
+
+  await page.goBack();
+  await clickButton(page, 'Keep editing');
+  await expect(page).toHaveURL(`/events/${eventId}/items`);
+
+  const unloadDialogPromise = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await unloadDialogPromise).dismiss();
+  await expect(nameField).toHaveValue('Lasagna');
+
+  await page.goBack();
+  await clickButton(page, 'Discard');
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Events' })).toBeVisible();
+  await page.goForward();
+  await expect(page.getByRole('tab', { name: 'Items', selected: true })).toBeVisible();
 });

@@ -18,6 +18,7 @@ interface ClaimedItemSheetProps {
 /** Edits the fields that leave each claimant's promise unchanged: quantity needed and course. */
 export function ClaimedItemSheet({ eventId, item, onClose }: ClaimedItemSheetProps) {
   const enqueueWrite = useEnqueueWrite();
+  const [initialItem] = useState(item);
   const [quantityNeeded, setQuantityNeeded] = useState(item.quantityNeeded);
   const [course, setCourse] = useState(item.course);
   const claimedQuantity = getClaimedQuantity(item);
@@ -31,6 +32,9 @@ export function ClaimedItemSheet({ eventId, item, onClose }: ClaimedItemSheetPro
     <Sheet
       title={item.name}
       onClose={onClose}
+      hasUnsavedChanges={
+        quantityNeeded !== initialItem.quantityNeeded || course !== initialItem.course
+      }
       footer={<Button label="Save" onPress={saveChanges} />}
     >
       {item.category === 'food' && <CourseField value={course} onChange={setCourse} />}

@@ -7,6 +7,8 @@ import {
   type ToastMessage,
 } from './overlay-context';
 import { OverlayOutlet } from './overlay-outlet';
+// In a browser, this module must load before the router mounts.
+import './use-navigation-guard';
 
 const TOAST_DURATION_MS = 4000;
 const ERROR_TOAST_DURATION_MS = 8000;

@@ -12,6 +12,7 @@ import { EntranceView } from './entrance-view';
 import { ModalLayer } from './modal-layer';
 import { useConfirm } from './use-confirm';
 import { useDragToDismiss } from './use-drag-to-dismiss';
+import { useNavigationGuard } from './use-navigation-guard';
 
 export const DISCARD_CHANGES_CONFIRMATION = {
   title: 'Discard your changes?',
@@ -31,7 +32,7 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** A tall sheet with no padding or scroll view, for content that has its own list. */
   hasList?: boolean;
-  /** Asks before the user closes the sheet. */
+  /** Asks before the user closes the sheet or leaves the page. */
   hasUnsavedChanges?: boolean;
 }
 
@@ -62,6 +63,7 @@ function SheetPanel({
   }
 
   const { dragOffset, dragHandlers } = useDragToDismiss(requestClose);
+  useNavigationGuard(hasUnsavedChanges, requestClose);
 
   return (
     <ModalLayer label={title} onClose={requestClose}>
