@@ -1,7 +1,7 @@
 import { DARK_COLORS, LIGHT_COLORS } from '@potluck/theme/tokens';
 import type { KeyboardEvent, SyntheticEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { moveRadioFocus } from './move-radio-focus';
+import { moveGroupFocus } from './move-group-focus';
 import {
   DISABLED_OPACITY,
   PRESSED_OPACITY,
@@ -43,12 +43,13 @@ export function Touchable({
 
   // A browser activates only a `<button>` from the keyboard.
   function handleKeyDown(event: KeyboardEvent<HTMLElement>) {
-    moveRadioFocus(event);
+    moveGroupFocus(event);
     if (event.key !== ' ' && event.key !== 'Enter') return;
     event.preventDefault();
     if (!event.repeat) handlePress(event);
   }
 
+  const isUnselectedTab = role === 'tab' && !viewProps['aria-selected'];
   const browserProps: object = {
     dataSet: isDisabled ? undefined : { feedback },
     onClick: handlePress,
@@ -58,7 +59,7 @@ export function Touchable({
     <View
       role={role}
       aria-disabled={isDisabled}
-      tabIndex={isDisabled ? -1 : 0}
+      tabIndex={isDisabled || isUnselectedTab ? -1 : 0}
       style={[isDisabled && styles.disabled, style]}
       {...browserProps}
       {...viewProps}
