@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import packageJson from './package.json';
 
 // Expo evaluates this file without a bundler, so it cannot import the theme package.
 const ACCENT_COLOR = '#BC3E1C';
@@ -24,7 +25,7 @@ const config: ExpoConfig = {
   description: 'Plan a gathering together: invitations, a shared list, chat and photos.',
   slug: 'potluck',
   scheme: 'potluck',
-  version: '1.0.0',
+  version: packageJson.version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

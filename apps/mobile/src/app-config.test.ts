@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { DARK_COLORS, LIGHT_COLORS } from '@potluck/theme/tokens';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -20,6 +20,11 @@ const config = JSON.parse(
   }),
 );
 const { android, ios } = config._internal.modResults;
+
+test("the version is the changelog's latest release", () => {
+  const changelog = readFileSync(new URL('../../CHANGELOG.md', projectUrl), 'utf8');
+  expect(config.version).toBe(changelog.match(/^## (\d\S*)/m)[1]);
+});
 
 test('iOS has a specific usage description for each permission that the app uses, and no other', () => {
   const usageDescriptions = Object.entries(ios.infoPlist).filter(([key]) =>
