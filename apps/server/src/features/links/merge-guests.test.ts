@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { isMessageFrame, sendTestMessage } from '../../../testing/test-chat';
 import {
   addLinkGuest,
@@ -7,6 +7,7 @@ import {
   createTestEvent,
   signInUser,
 } from '../../../testing/test-data';
+import { uploadTestPhoto } from '../../../testing/test-images';
 import { createItemScenario } from '../../../testing/test-items';
 import { enableTestGroupLink, joinByName } from '../../../testing/test-links';
 import { getGuestRow, listGuests } from '../../../testing/test-participants';
@@ -107,6 +108,22 @@ test("the visitor's link keeps its principal, page and socket, and never shows t
     headers: { authorization: `Link ${invitee.sharedLinkToken}` },
   });
   expect(participants.map(({ phone }) => phone)).toContain(invitee.phone);
+});
+
+test('an upload that is in progress during the merge is stored for the remaining row', async () => {
+  const testEvent = await createTestEvent(server);
+  const { eventId, host } = testEvent;
+  const invitee = await addLinkGuest(server, testEvent);
+  const visitor = await joinByName(server, testEvent);
+  vi.spyOn(server.photoStorage, 'writeFile').mockImplementationOnce(async (key, content) => {
+    await mergeGuests(testEvent, invitee, visitor);
+    await server.photoStorage.writeFile(key, content);
+  });
+
+  await uploadTestPhoto(visitor, eventId);
+  expect((await host.callApi('listPhotos', { eventId })).photos).toMatchObject([
+    { uploaderParticipantId: invitee.participantId },
+  ]);
 });
 
 test.each(['revokePersonalLinks', 'removeParticipant'])(

@@ -110,6 +110,16 @@ async function authenticateMergedLink(
   };
 }
 
+/** Returns the current form of a link whose row a host has merged since it was authenticated. */
+export async function findRetargetedLink(
+  database: Database,
+  principal: AuthenticatedPrincipal,
+): Promise<AuthenticatedLink | null> {
+  if (principal.type !== 'link') return null;
+  const link = await authenticateMergedLink(database, principal.token);
+  return link?.mergeTarget?.participantId === principal.mergeTarget?.participantId ? null : link;
+}
+
 export async function authenticateLink(
   { database }: ServerContext,
   token: string,

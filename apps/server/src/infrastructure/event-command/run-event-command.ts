@@ -1,6 +1,8 @@
 import type { Versioned } from '@potluck/contract/endpoint';
+import { ApiError } from '@potluck/contract/errors';
 import pg from 'pg';
 import { batchCalls } from '../../database/batching/batch-calls';
+import { findRetargetedLink } from '../access/authentication';
 import { createEventNotFoundError, type EventCaller } from '../access/event-access';
 import { runTransaction } from '../run-transaction';
 import type { ServerContext } from '../server-context';
@@ -33,13 +35,17 @@ export function runEventCommand<Result extends object>(
   options: EventCommandOptions,
   runOperation: (command: EventCommand) => Promise<Result>,
 ): Promise<Result & Versioned>;
-export async function runEventCommand(
+export function runEventCommand(
   context: ServerContext,
   caller: EventCaller,
   options: EventCommandOptions,
   runOperation: PendingCommand['runOperation'],
 ): Promise<object> {
-  const command = { caller, options, runOperation };
+  return runPendingCommand(context, { caller, options, runOperation });
+}
+
+async function runPendingCommand(context: ServerContext, command: PendingCommand): Promise<object> {
+  const { caller, options } = command;
   try {
     const outcome = options.canShareTransaction
       ? await joinSharedTransaction(context, command)
@@ -48,6 +54,11 @@ export async function runEventCommand(
     return outcome?.value ?? (await runInOwnTransaction(context, command));
   } catch (error) {
     if (error instanceof RepeatedCommandError) return replayFirstResponse(error.firstResponse);
+    if (error instanceof ApiError && error.code === 'EVENT_NOT_FOUND') {
+      const principal = await findRetargetedLink(context.database, caller.principal);
+      if (principal)
+        return runPendingCommand(context, { ...command, caller: { ...caller, principal } });
+    }
     return storeRefusal(context.database, caller, error);
   }
 }
