@@ -6,6 +6,9 @@ import { hasLetterOrDigit, hasPhoneLikeText } from './guest-list-row';
 const DELIMITERS = [',', ';', '\t', '|'];
 const PLAIN_HEADER_PATTERN = /^\S+( (name|number|#))?$|\?$/i;
 const IDENTIFIER_PATTERN = /^\D{0,3}\d{1,6}$/;
+/** Such a column holds numbers in one list, and street or email addresses in another. */
+const MIXED_HEADER_PATTERN =
+  /^(contact (info\w*|details)|home|work|office|phone\W+(or )?e-?mail|e-?mail\W+(or )?phone)$/i;
 const MAX_TITLE_ROW_COUNT = 10;
 
 export interface GuestTable {
@@ -87,11 +90,11 @@ function inferColumnTypes(
   defaultRegion: string | undefined,
 ) {
   const isValidPhone = (cell: string) => normalizePhoneNumber(cell, defaultRegion).isValid;
+  const hasValidPhone = (index: number) =>
+    records.some((record) => isValidPhone(record[index] ?? ''));
   const inferredTypes = columnTypes.map((columnType, index): ColumnType | null => {
     const header = headers[index] ?? '';
-    if (/^contact$/i.test(header) && records.some((record) => isValidPhone(record[index] ?? ''))) {
-      return 'phone';
-    }
+    if (/^contact$/i.test(header) && hasValidPhone(index)) return 'phone';
     return /member|guest|^number/i.test(header) &&
       isColumnMatch(records, index, (cell) => IDENTIFIER_PATTERN.test(cell))
       ? null
@@ -111,6 +114,9 @@ function inferColumnTypes(
     if (columnIndex >= 0) inferredTypes[columnIndex] = columnType;
   }
   if (!inferredTypes.includes('phone')) assignColumnType('phone', isValidPhone);
+  for (const [index, header] of headers.entries()) {
+    if (MIXED_HEADER_PATTERN.test(header) && hasValidPhone(index)) inferredTypes[index] = 'phone';
+  }
   if (!inferredTypes.some((columnType) => columnType?.endsWith('Name'))) {
     // Text in a later column is more likely a note than a name.
     assignColumnType('fullName', (cell) => !/[\d@]/.test(cell), 2);

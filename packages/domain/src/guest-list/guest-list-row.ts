@@ -18,6 +18,8 @@ export interface GuestListRow {
 export const PHONE_LIKE_PATTERN =
   /\d[.,]\d+E\+?\d+|\(?(?:[+＋][ (]*)?\p{Nd}(?:[ ().\u2010-\u2015\u2212\uFF0D-]{0,3}\p{Nd}|\/\p{Nd}){4,}(?: ?(?:x|ext\.?) ?\d+)?/giu;
 
+export const EMAIL_PATTERN = /[^\s,;|]{1,64}@[^\s,;|]+/g;
+
 export function hasLetterOrDigit(text: string): boolean {
   return /[\p{L}\p{Nd}]/u.test(text);
 }

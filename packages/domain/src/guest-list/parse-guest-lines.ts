@@ -1,5 +1,6 @@
 import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
 import {
+  EMAIL_PATTERN,
   hasLetterOrDigit,
   PHONE_LIKE_PATTERN,
   selectPhoneInput,
@@ -7,7 +8,6 @@ import {
 } from './guest-list-row';
 
 const LIST_MARKER_PATTERN = /^\s*([-*•·–]\s+|\d{1,3}([.)]\s*|[,;\t|]\s*)(?=["\p{L}]))/u;
-const EMAIL_PATTERN = /[^\s,;|]{1,64}@[^\s,;|]+/g;
 const DATE_PATTERN =
   /(^|[\s,;|])(\d\d?\/\d\d?\/(19|20)?\d\d|(19|20)\d\d-[01]\d-[0-3]\d)( \d\d?(:\d\d){1,2})?(?=[,;\t|]| \D|$)/g;
 /** A member number, an amount or a street address. */

@@ -67,6 +67,16 @@ const EQUIVALENT_LISTS = {
     'José García 202-555-0143 (cell), 202-555-0199 (home)\nZoë Lin m: +447400123456 h: 202-555-0198',
   'a country code column':
     'Name,Country code,Phone\nJosé García,1,2025550143\nZoë Lin,+44,07400 123456',
+  'a country code that the number repeats':
+    'Name,Country code,Phone\nJosé García,1,0012025550143\nZoë Lin,44,447400123456',
+  'a country code in letters':
+    'Name,Country code,Phone\nJosé García,US,2025550143\nZoë Lin,gb,7400 123456',
+  'numbers under Home and Work':
+    'Name,Home,Work,Cell\nJosé García,2025550143,,\nZoë Lin,,+447400123456,',
+  'one column for numbers and email addresses':
+    'Name,Phone or email\nJosé García,"jose2025550199@example.com, 2025550143"\nZoë Lin,+447400123456',
+  'an unknown number column beside Work':
+    'Name,Text,Work\nJosé García,2025550143,2025550199\nZoë Lin,+447400123456,',
   'numbers under Contact':
     'Company,Guest,Contact\nAcme,José García,2025550143\nAcme,Zoë Lin,+447400123456',
   'other columns that could hold a name':

@@ -1,6 +1,8 @@
+import { formatCallingCode, isPhoneRegion } from '../phone-regions';
 import { isExcludedColumn, isMobileLabel, type ColumnType } from './column-type';
 import { findGuestTables, type GuestTable } from './find-guest-tables';
 import {
+  EMAIL_PATTERN,
   findPhoneLikeTexts,
   hasPhoneLikeText,
   selectPhoneInput,
@@ -35,6 +37,7 @@ function listPhoneInputs({ headers, columnTypes }: GuestTable, record: string[])
     if (columnTypes[index] !== 'phone' && !isShiftedPhone) continue;
     const label = record[findLabelColumnIndex(headers, index)] ?? headers[index] ?? '';
     const inputs = cell
+      .replace(EMAIL_PATTERN, '')
       .split(MULTI_VALUE_SEPARATOR)
       .flatMap((value) => [value.trim(), ...findPhoneLikeTexts(value)])
       .filter((input) => /\p{Nd}/u.test(input));
@@ -43,9 +46,15 @@ function listPhoneInputs({ headers, columnTypes }: GuestTable, record: string[])
   return [...new Set([...mobileInputs, ...otherInputs])];
 }
 
-function prependCallingCode(phoneInput: string, callingCodeCell: string): string {
-  const callingCode = /[1-9]\d*/.exec(callingCodeCell)?.[0];
-  return callingCode && !phoneInput.includes('+') ? `+${callingCode} ${phoneInput}` : phoneInput;
+/** `countryCell` holds a calling code or a region code. `phoneInput` may repeat the calling code. */
+function listInternationalForms(phoneInput: string, countryCell: string): string[] {
+  const region = countryCell.toUpperCase();
+  const callingCode = /[1-9]\d*/.exec(
+    isPhoneRegion(region) ? formatCallingCode(region) : region,
+  )?.[0];
+  if (!callingCode || /\+|^00/.test(phoneInput)) return [phoneInput];
+  const prefixedInput = `+${callingCode} ${phoneInput}`;
+  return phoneInput.startsWith(callingCode) ? [prefixedInput, `+${phoneInput}`] : [prefixedInput];
 }
 
 function parseRecord(
@@ -66,8 +75,8 @@ function parseRecord(
   );
   const contactName = [...new Set(nameParts)].join(' ') || getCell('fallbackName');
   const phoneInput = selectPhoneInput(
-    listPhoneInputs(table, record).map((input) =>
-      prependCallingCode(input, getCell('callingCode')),
+    listPhoneInputs(table, record).flatMap((input) =>
+      listInternationalForms(input, getCell('callingCode')),
     ),
     defaultRegion,
   );
