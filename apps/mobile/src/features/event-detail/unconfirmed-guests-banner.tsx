@@ -1,4 +1,5 @@
 import type { EventDetail, EventHeader, Participant } from '@potluck/contract/event-detail';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { formatGuestCount, RSVP_LABELS } from '@potluck/domain/participant-text';
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
 import { isConfirmationDue } from '@potluck/domain/schedule-change';
@@ -13,7 +14,7 @@ import { ListRow } from '../../ui/layout/list-row';
 import { VirtualList } from '../../ui/layout/virtual-list';
 import { Sheet } from '../../ui/overlay/sheet';
 import { Text } from '../../ui/text';
-import { getDeliveryFailureLabel, getGuestName, requiresSharedLink } from '../guests/guest-status';
+import { getDeliveryFailureLabel, requiresSharedLink } from '../guests/guest-status';
 import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 
 function UnconfirmedGuestRow({ event, guest }: { event: EventHeader; guest: Participant }) {

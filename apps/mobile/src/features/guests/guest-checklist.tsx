@@ -1,3 +1,4 @@
+import { getGuestName } from '@potluck/domain/guest-name';
 import { SPACING } from '@potluck/theme/tokens';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { CardSegment, getSegmentPosition } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
 import { VirtualList } from '../../ui/layout/virtual-list';
 import { filterGuests, sortGuests } from './guest-list-entries';
-import { getGuestName } from './guest-status';
 
 interface GuestChecklistProps {
   guests: ParticipantView[];

@@ -1,8 +1,8 @@
+import { getGuestName } from '@potluck/domain/guest-name';
 import type { Rsvp } from '@potluck/domain/participant';
 import { createSearchMatcher, normalizeSearchText } from '@potluck/domain/search-text';
 import type { ParticipantView } from '../../sync/outbox/views';
 import { getSegmentPosition, type SegmentPosition } from '../../ui/layout/card';
-import { getGuestName } from './guest-status';
 
 /** Hosts act on pending guests; other viewers look for who is going. */
 export const HOST_SECTION_ORDER: Rsvp[] = ['pending', 'going', 'maybe', 'declined'];

@@ -1,5 +1,6 @@
 import type { EventHeader } from '@potluck/contract/event-detail';
 import { DIETARY_NEEDS, isDiet } from '@potluck/domain/dietary-needs';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { DIETARY_NEED_LABELS } from '@potluck/domain/menu/labels';
 import { SPACING } from '@potluck/theme/tokens';
 import { memo } from 'react';
@@ -14,7 +15,7 @@ import { getParty, hasDietaryDetails } from '../rsvp/party-summary';
 import { useImageSource } from '../session/reads/use-image-source';
 import { RemindButton } from './actions/remind-button';
 import { SendLinkButton } from './actions/send-link-button';
-import { getDeliveryFailureLabel, getGuestName, requiresSharedLink } from './guest-status';
+import { getAvatarName, getDeliveryFailureLabel, requiresSharedLink } from './guest-status';
 
 interface GuestRowProps {
   event: EventHeader;
@@ -62,7 +63,7 @@ export const GuestRow = memo(function GuestRow({
     <CardSegment position={position}>
       <ListRow
         title={getGuestName(participant)}
-        leading={<Avatar name={participant.displayName} source={avatarSource} />}
+        leading={<Avatar name={getAvatarName(participant)} source={avatarSource} />}
         subtitle={subtitle}
         hasChevron={Boolean(onOpenMenu) && !canRemind}
         // The key keeps a button's pending state from moving to another guest in a recycled row.

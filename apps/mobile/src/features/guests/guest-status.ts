@@ -2,7 +2,6 @@ import type { EventDetail, Participant } from '@potluck/contract/event-detail';
 import { formatRelativeTime } from '@potluck/domain/event-time-format';
 import { DEFAULT_GUEST_NAME, type DeliveryStatus } from '@potluck/domain/participant';
 import { formatPartySize } from '@potluck/domain/participant-text';
-import { formatPhoneNumber } from '@potluck/domain/phone-number';
 import type { ParticipantView } from '../../sync/outbox/views';
 import { getParty, isSingleAdult } from '../rsvp/party-summary';
 
@@ -14,17 +13,9 @@ const DELIVERY_FAILURE_LABELS: Partial<Record<DeliveryStatus, string>> = {
   limitReached: 'Text limit reached. Send the link yourself.',
 };
 
-/** Hosts see the name from their own contacts until the guest's account supplies one. */
-export function getGuestName({
-  displayName,
-  contactName,
-  phone,
-  hasAccountActed,
-}: Participant): string {
-  if (hasAccountActed) return displayName;
-  if (displayName === DEFAULT_GUEST_NAME)
-    return contactName ?? (phone ? formatPhoneNumber(phone) : displayName);
-  return contactName?.includes(displayName) ? contactName : displayName;
+/** The default name has no initial of its own, so the avatar shows the contact's or an icon. */
+export function getAvatarName({ displayName, contactName }: Participant): string {
+  return displayName === DEFAULT_GUEST_NAME ? (contactName ?? '') : displayName;
 }
 
 export function getDeliveryFailureLabel({ deliveryStatus }: Participant): string | undefined {
@@ -65,7 +56,9 @@ function formatResponseStatus(
   if (participant.isUnconfirmed) return 'Waiting to send';
   if (participant.role === 'host') return null;
   if (participant.rsvp === 'pending') return formatPendingStatus(participant, now);
-  const timeText = participant.respondedAt && formatRelativeTime(participant.respondedAt, now);
+  const timeText =
+    participant.respondedAt &&
+    formatRelativeTime(participant.respondedAt, now).replace(/ /g, '\u00A0');
   if (!participant.isRsvpEnteredByHost) {
     return timeText && isSingleAdult(getParty(participant)) ? `Answered ${timeText}` : timeText;
   }

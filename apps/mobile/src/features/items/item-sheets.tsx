@@ -1,9 +1,9 @@
+import { getGuestName } from '@potluck/domain/guest-name';
 import { findClaim } from '@potluck/domain/item';
 import { formatClaimedDish } from '@potluck/domain/menu/item-text';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { PickerSheet } from '../../ui/overlay/picker-sheet';
 import { TemplateSheet } from '../menu/template-sheet';
-import { getGuestName } from '../guests/guest-status';
 import { ClaimedItemSheet } from './claimed-item-sheet';
 import { ClaimSheet } from './claims/claim-sheet';
 import { ItemDetailSheet } from './item-detail-sheet';

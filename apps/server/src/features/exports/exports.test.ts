@@ -130,6 +130,13 @@ describe('printable pages', () => {
     }
   });
 
+  test("the checklist names guests as the host's guest list does", async () => {
+    const { readFile, host, eventId } = await createReportScenario();
+    const invitees = [{ contactName: 'Ann Ruiz', displayName: 'Ann' }, { contactName: 'Mom' }];
+    await host.callApi('createInvitations', { eventId, body: { invitees } });
+    expect(await readFile('getHostChecklist')).toMatch(/>Ann Ruiz<.*>Mom</);
+  });
+
   test.each(['getDishCards', 'getHostChecklist'])(
     '%s keeps markup as text',
     async (endpointName) => {

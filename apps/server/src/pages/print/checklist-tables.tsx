@@ -1,4 +1,5 @@
 import type { Item } from '@potluck/contract/items';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { formatDishTags } from '@potluck/domain/menu/dish-tags';
 import { groupItems } from '@potluck/domain/menu/item-groups';
 import {
@@ -59,7 +60,7 @@ function ItemRows({ item, claims }: { item: Item; claims: ReportClaim[] }) {
             {formatClaimedDish(item, claim)}
           </th>
           <td>
-            {claimant.displayName}{' '}
+            {getGuestName(claimant)}{' '}
             <span class="muted">{TENTATIVE_CLAIM_LABELS[claimant.rsvp]}</span>
           </td>
           <td>{formatDishTags(claim)}</td>
@@ -98,7 +99,7 @@ export function ItemTable({ items, claims }: Pick<HostReport, 'items' | 'claims'
 
 export function GuestTable({ participants }: Pick<HostReport, 'participants'>) {
   const sortedParticipants = participants.toSorted((left, right) =>
-    left.displayName.localeCompare(right.displayName, 'en'),
+    getGuestName(left).localeCompare(getGuestName(right), 'en'),
   );
   return (
     <ChecklistTable
@@ -110,7 +111,7 @@ export function GuestTable({ participants }: Pick<HostReport, 'participants'>) {
           .filter((participant) => participant.rsvp === rsvp)
           .map((participant) => (
             <tr key={participant.id}>
-              <th scope="row">{participant.displayName}</th>
+              <th scope="row">{getGuestName(participant)}</th>
               <td>{formatPartySize(participant)}</td>
               <td>{participant.phone && formatPhoneNumber(participant.phone)}</td>
               <td>

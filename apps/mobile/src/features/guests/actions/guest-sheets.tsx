@@ -1,4 +1,5 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { listClaimedItemNames } from '@potluck/domain/item';
 import { formatConjunction } from '@potluck/domain/menu/labels';
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
@@ -11,7 +12,6 @@ import { PartySheet } from '../../rsvp/party-sheet';
 import { RsvpButtons } from '../../rsvp/rsvp-buttons';
 import { useEventPermissions } from '../../session/reads/use-event-permissions';
 import { GuestMergeSheets } from '../duplicates/guest-merge-sheets';
-import { getGuestName } from '../guest-status';
 import { CorrectPhoneSheet } from './correct-phone-sheet';
 import { GuestClaimSheets } from './guest-claim-sheets';
 import { RenameGuestSheet } from './rename-guest-sheet';

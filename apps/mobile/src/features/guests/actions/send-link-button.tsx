@@ -1,8 +1,8 @@
 import type { EventHeader, Participant } from '@potluck/contract/event-detail';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { useTransition } from 'react';
 import { Button } from '../../../ui/controls/button';
 import { useErrorToast } from '../../session/errors/use-error-toast';
-import { getGuestName } from '../guest-status';
 import { useGuestLinks } from './use-guest-links';
 
 export function SendLinkButton({

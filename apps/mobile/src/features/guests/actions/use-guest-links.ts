@@ -1,11 +1,11 @@
 import type { EventHeader, Participant } from '@potluck/contract/event-detail';
 import { formatEventStartForSms } from '@potluck/domain/event-time-format';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { shareText } from '../../../device/share-text';
 import { useConfirm } from '../../../ui/overlay/use-confirm';
 import { useToast } from '../../../ui/overlay/use-toast';
 import { useApiClient } from '../../session/use-api-client';
 import { useApiMutation } from '../../session/writes/use-api-mutation';
-import { getGuestName } from '../guest-status';
 
 export function useGuestLinks(event: EventHeader, participant: Participant) {
   const apiClient = useApiClient();

@@ -1,4 +1,5 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { listClaimedItemNames } from '@potluck/domain/item';
 import { formatConjunction } from '@potluck/domain/menu/labels';
 import { formatGuestCount } from '@potluck/domain/participant-text';
@@ -6,7 +7,6 @@ import { useConfirm } from '../../../ui/overlay/use-confirm';
 import { useToast } from '../../../ui/overlay/use-toast';
 import { useGroupLinkReplacementOffer } from '../../links/use-group-link-replacement-offer';
 import { useApiMutation } from '../../session/writes/use-api-mutation';
-import { getGuestName } from '../guest-status';
 
 const MAX_NAMED_ITEM_COUNT = 5;
 

@@ -1,9 +1,9 @@
 import type { EventDetail } from '@potluck/contract/event-detail';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { formatGuestCount } from '@potluck/domain/participant-text';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
 import { Banner } from '../../../ui/feedback/banner';
-import { getGuestName } from '../guest-status';
 import { getPairKey } from './find-duplicate-pairs';
 import { MergeGuestsSheet } from './merge-guests-sheet';
 import { useDuplicateGuests } from './use-duplicate-guests';

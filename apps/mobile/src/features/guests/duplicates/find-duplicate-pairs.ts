@@ -1,8 +1,8 @@
 import type { Participant } from '@potluck/contract/event-detail';
 import { groupByKey } from '@potluck/domain/group-by-key';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { planMerge } from '@potluck/domain/participant-merge';
 import { normalizeSearchText } from '@potluck/domain/search-text';
-import { getGuestName } from '../guest-status';
 
 export type GuestPair = [Participant, Participant];
 

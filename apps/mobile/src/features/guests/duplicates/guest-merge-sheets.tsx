@@ -1,9 +1,9 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { planMerge } from '@potluck/domain/participant-merge';
 import { useState } from 'react';
 import { PickerSheet } from '../../../ui/overlay/picker-sheet';
 import { sortGuests } from '../guest-list-entries';
-import { getGuestName } from '../guest-status';
 import { describeMergeCandidate } from './describe-merge';
 import { MergeGuestsSheet } from './merge-guests-sheet';
 

@@ -1,4 +1,5 @@
 import type { EventDetail } from '@potluck/contract/event-detail';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { planMerge } from '@potluck/domain/participant-merge';
 import { Button } from '../../../ui/controls/button';
 import { Avatar } from '../../../ui/images/avatar';
@@ -9,7 +10,6 @@ import { useToast } from '../../../ui/overlay/use-toast';
 import { Text } from '../../../ui/text';
 import { useApiMutation } from '../../session/writes/use-api-mutation';
 import { useErrorToast } from '../../session/errors/use-error-toast';
-import { getGuestName } from '../guest-status';
 import { describeMergeCandidate, describeMergeResult } from './describe-merge';
 import type { GuestPair } from './find-duplicate-pairs';
 
