@@ -13,6 +13,8 @@ import { enableTestGroupLink, joinByName } from '../../../testing/test-links';
 import { getGuestRow, listGuests } from '../../../testing/test-participants';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
+import { requireEventAccess } from '../../infrastructure/access/event-access';
+import { requirePersonalLink } from './personal-links';
 
 const server = await createTestServer();
 
@@ -124,6 +126,18 @@ test('an upload that is in progress during the merge is stored for the remaining
   expect((await host.callApi('listPhotos', { eventId })).photos).toMatchObject([
     { uploaderParticipantId: invitee.participantId },
   ]);
+});
+
+test('a link that was authenticated before the merge has the access of the remaining row', async () => {
+  const testEvent = await createTestEvent(server);
+  const invitee = await addLinkGuest(server, testEvent);
+  const visitor = await joinByName(server, testEvent);
+  const principal = await requirePersonalLink(server.context, visitor.linkToken);
+  await mergeGuests(testEvent, invitee, visitor);
+
+  const caller = { principal, eventId: testEvent.eventId };
+  const { actor } = await requireEventAccess(server.context, caller, 'uploadPhoto');
+  expect(actor.id).toBe(invitee.participantId);
 });
 
 test.each(['revokePersonalLinks', 'removeParticipant'])(

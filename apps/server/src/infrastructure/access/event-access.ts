@@ -10,7 +10,7 @@ import type { Database } from '../../database/database';
 import type { EventRow, ParticipantRow } from '../../database/tables/events';
 import type { Clock } from '../clock';
 import { defineActorLookup } from './actor-lookup';
-import type { AuthenticatedPrincipal } from './authentication';
+import { findRetargetedLink, type AuthenticatedPrincipal } from './authentication';
 
 /** Who calls an operation, and on which event. */
 export interface EventCaller {
@@ -56,7 +56,11 @@ export async function requireEventAccess(
   action: EventAction,
 ): Promise<EventAccess> {
   const actor = await findActor(database, caller);
-  if (!actor) throw createEventNotFoundError(caller.eventId);
+  if (!actor) {
+    const principal = await findRetargetedLink(database, caller.principal);
+    if (!principal) throw createEventNotFoundError(caller.eventId);
+    return requireEventAccess({ database, clock }, { ...caller, principal }, action);
+  }
 
   const { status, startsAt, endsAt, version } = actor;
   const access = {
