@@ -1,5 +1,6 @@
 import type { CompiledQuery } from 'kysely';
 import type pg from 'pg';
+import { isStaleStatementError } from '../database-errors';
 
 const MAX_PREPARED_STATEMENT_COUNT = 500;
 const MAX_PREPARED_PARAMETER_COUNT = 32;
@@ -7,6 +8,7 @@ const MAX_PREPARED_PARAMETER_COUNT = 32;
 export type Statement = Pick<CompiledQuery, 'sql' | 'parameters'>;
 
 const statementNames = new Map<string, string>();
+let nextStatementIndex = 0;
 
 /**
  * A named statement is parsed and planned once per connection. Multi-row inserts, whose text
@@ -15,7 +17,7 @@ const statementNames = new Map<string, string>();
 function getStatementName({ sql, parameters }: Statement): string | undefined {
   if (parameters.length === 0 || parameters.length > MAX_PREPARED_PARAMETER_COUNT) return undefined;
   if (!statementNames.has(sql) && statementNames.size < MAX_PREPARED_STATEMENT_COUNT) {
-    statementNames.set(sql, `statement_${statementNames.size}`);
+    statementNames.set(sql, `statement_${nextStatementIndex++}`);
   }
   return statementNames.get(sql);
 }
@@ -40,18 +42,24 @@ function zipRecord<Fields>(keys: string[], values: unknown[]): Fields {
 
 /** Statements run in the order of the calls. The keys of the rows are in camel case. */
 export async function sendStatement<Row>(client: pg.PoolClient, statement: Statement) {
-  // A script of several statements has no single result.
-  const {
-    command,
-    rowCount,
-    fields = [],
-    rows = [],
-  } = await client.query({
-    text: statement.sql,
-    values: statement.parameters as unknown[],
-    name: getStatementName(statement),
-    rowMode: 'array',
-  });
-  const keys = fields.map(getPropertyName);
-  return { command, rowCount, rows: rows.map((values) => zipRecord<Row>(keys, values)) };
+  try {
+    // A script of several statements has no single result.
+    const {
+      command,
+      rowCount,
+      fields = [],
+      rows = [],
+    } = await client.query({
+      text: statement.sql,
+      values: statement.parameters as unknown[],
+      name: getStatementName(statement),
+      rowMode: 'array',
+    });
+    const keys = fields.map(getPropertyName);
+    return { command, rowCount, rows: rows.map((values) => zipRecord<Row>(keys, values)) };
+  } catch (error) {
+    // A stale statement fails for the life of its connection. New names prepare all of them again.
+    if (isStaleStatementError(error)) statementNames.clear();
+    throw error;
+  }
 }
