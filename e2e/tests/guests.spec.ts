@@ -198,6 +198,9 @@ test('a host on a laptop enters a paper sheet from the keyboard, and merges a du
     await expectNoAxeViolations(page);
     await page.getByRole('textbox', { name: 'Search by name or number' }).fill('Harold');
     await pressKeys('Enter');
+    await expect(page.getByRole('dialog', { name: 'Same person?' })).toContainText(
+      /Harry.*will be merged into.*Harold.*can't be undone.*see the other's diets/i,
+    );
     await clickButtons(page, 'Merge');
     await expect(page.getByRole('heading', { name: '3 people going' })).toBeVisible();
   });

@@ -1,10 +1,13 @@
 import type { EventDetail, Participant } from '@potluck/contract/event-detail';
+import { getGuestName } from '@potluck/domain/guest-name';
 import { listClaimedItemNames } from '@potluck/domain/item';
 import { formatConjunction } from '@potluck/domain/menu/labels';
 import { orderByResponseTime } from '@potluck/domain/participant-merge';
 import { formatPartySize, RSVP_LABELS } from '@potluck/domain/participant-text';
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
 import { getParty, isSingleAdult } from '../../rsvp/party-summary';
+
+type MergePlan = Record<'source' | 'target', Participant>;
 
 function describeOrigin({ phone, contactName }: Participant): string {
   if (phone) return formatPhoneNumber(phone);
@@ -23,25 +26,26 @@ export function describeMergeCandidate(participant: Participant): string {
     .join(' · ');
 }
 
-export function describeMergeResult(
-  { items }: EventDetail,
-  { source, target }: Record<'source' | 'target', Participant>,
-): string {
+export function describeMergeResult({ items }: EventDetail, { source, target }: MergePlan): string {
   const { rsvp } = orderByResponseTime(source, target).later;
   const itemNames = [
     ...new Set([target, source].flatMap(({ id }) => listClaimedItemNames(items, id))),
   ];
   return [
-    'They become one guest, with the diets, sign-ups, messages and photos of both.',
+    'The diets, allergies, sign-ups, messages and photos of both are combined.',
     rsvp !== 'pending' && `The latest answer, ${RSVP_LABELS[rsvp]}, stays.`,
     rsvp === 'declined' &&
       itemNames.length > 0 &&
       `${formatConjunction(itemNames)} will be needed again.`,
-    source.phone
-      ? `${formatPhoneNumber(source.phone)} is taken off the list, and the link texted to it stops working.`
-      : 'Both of their links keep working.',
-    "This can't be undone.",
+    !source.phone && 'Both of their links keep working.',
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** What a mistaken merge would expose or lose. */
+export function describeMergeRisk({ source, target }: MergePlan): string {
+  return source.phone
+    ? `${getGuestName(target)} will see the other guest's diets and allergy notes. ${formatPhoneNumber(source.phone)} is taken off the list, and the link texted to it stops working.`
+    : "If they are two people, each will see the other's diets and allergy notes, and can change their answer.";
 }

@@ -1,16 +1,22 @@
-import type { EventDetail } from '@potluck/contract/event-detail';
+import type { EventDetail, Participant } from '@potluck/contract/event-detail';
 import { getGuestName } from '@potluck/domain/guest-name';
 import { planMerge } from '@potluck/domain/participant-merge';
+import { SPACING } from '@potluck/theme/tokens';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/controls/button';
+import { Banner } from '../../../ui/feedback/banner';
 import { Avatar } from '../../../ui/images/avatar';
-import { ListCard } from '../../../ui/layout/card';
+import { Icon } from '../../../ui/images/icon';
+import { Card } from '../../../ui/layout/card';
 import { ListRow } from '../../../ui/layout/list-row';
 import { Sheet } from '../../../ui/overlay/sheet';
 import { useToast } from '../../../ui/overlay/use-toast';
 import { Text } from '../../../ui/text';
 import { useApiMutation } from '../../session/writes/use-api-mutation';
 import { useErrorToast } from '../../session/errors/use-error-toast';
-import { describeMergeCandidate, describeMergeResult } from './describe-merge';
+import { getAvatarName } from '../guest-status';
+import { describeMergeCandidate, describeMergeResult, describeMergeRisk } from './describe-merge';
 import type { GuestPair } from './find-duplicate-pairs';
 
 interface MergeGuestsSheetProps {
@@ -19,6 +25,18 @@ interface MergeGuestsSheetProps {
   /** The host says that they are two people. */
   onReject: () => void;
   onClose: () => void;
+}
+
+function GuestCard({ participant }: { participant: Participant }) {
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        title={getGuestName(participant)}
+        subtitle={describeMergeCandidate(participant)}
+        leading={<Avatar name={getAvatarName(participant)} />}
+      />
+    </Card>
+  );
 }
 
 export function MergeGuestsSheet({ detail, pair, onReject, onClose }: MergeGuestsSheetProps) {
@@ -53,19 +71,30 @@ export function MergeGuestsSheet({ detail, pair, onReject, onClose }: MergeGuest
         </>
       }
     >
-      <ListCard>
-        {pair.map((participant) => (
-          <ListRow
-            key={participant.id}
-            title={getGuestName(participant)}
-            subtitle={describeMergeCandidate(participant)}
-            leading={<Avatar name={participant.displayName} />}
-          />
-        ))}
-      </ListCard>
+      <View style={styles.guests}>
+        <GuestCard participant={mergePlan.source} />
+        <View style={styles.direction}>
+          <Icon icon={ArrowDown} size={18} color="textMuted" />
+          <Text variant="captionStrong" color="textMuted">
+            will be merged into
+          </Text>
+        </View>
+        <GuestCard participant={mergePlan.target} />
+      </View>
+      <Banner title="This can't be undone" message={describeMergeRisk(mergePlan)} />
       <Text variant="caption" color="textMuted">
         {describeMergeResult(detail, mergePlan)}
       </Text>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  guests: { gap: SPACING.sm },
+  direction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+});
