@@ -12,6 +12,7 @@ import { Touchable } from '../../ui/controls/touchable';
 import { Badge, CountBadge } from '../../ui/feedback/badge';
 import { EventCover } from '../../ui/images/event-cover';
 import { Card } from '../../ui/layout/card';
+import { preventTimeWrapping } from '../../ui/prevent-time-wrapping';
 import { Text } from '../../ui/text';
 import { RSVP_TONES } from '../rsvp/rsvp-tones';
 import { useNow } from '../session/use-now';
@@ -63,7 +64,7 @@ export const EventRow = memo(function EventRow({ event }: { event: EventSummaryV
             variant={isInProgress ? 'captionStrong' : 'caption'}
             color={isInProgress ? 'accent' : 'textMuted'}
           >
-            {isInProgress ? 'Happening now' : formatEventStart(event, { now })}
+            {isInProgress ? 'Happening now' : preventTimeWrapping(formatEventStart(event, { now }))}
           </Text>
           <View style={styles.line}>
             <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.flexible}>

@@ -7,6 +7,7 @@ import { Touchable } from '../../ui/controls/touchable';
 import { CountBadge } from '../../ui/feedback/badge';
 import { EventCover } from '../../ui/images/event-cover';
 import { Card } from '../../ui/layout/card';
+import { preventTimeWrapping } from '../../ui/prevent-time-wrapping';
 import { Text } from '../../ui/text';
 import { RsvpButtons } from '../rsvp/rsvp-buttons';
 import { useNow } from '../session/use-now';
@@ -14,7 +15,7 @@ import { useNow } from '../session/use-now';
 export function InvitationCard({ event }: { event: EventSummary }) {
   const { id, unreadMessageCount } = event;
   const details = [
-    formatEventStart(event, { now: useNow() }),
+    preventTimeWrapping(formatEventStart(event, { now: useNow() })),
     formatViewerTime(event),
     event.locationText,
   ];

@@ -1,7 +1,7 @@
 import { RSVP_LABELS } from '@potluck/domain/participant-text';
 import { SPACING } from '@potluck/theme/tokens';
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { EventDetailView, ParticipantView } from '../../sync/outbox/views';
 import { Button } from '../../ui/controls/button';
 import { SectionHeading } from '../../ui/layout/section-heading';
@@ -31,12 +31,14 @@ import { HostToolbar } from './host-toolbar';
 import { NoGuestMatches } from './no-guest-matches';
 
 const MIN_SEARCHABLE_PARTICIPANT_COUNT = 20;
+const NARROW_WINDOW_WIDTH = 360;
 
 export function GuestList({ detail }: { detail: EventDetailView }) {
   const { event, participants, viewer, viewerParticipantId } = detail;
   const { isPermitted } = useEventPermissions();
   const now = useNow();
   const isWideWindow = useIsWideWindow();
+  const { width, fontScale } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
   const [menuState, setMenuState] = useState({ participantId: '', isOpen: false });
   const [isRemovalSheetOpen, setIsRemovalSheetOpen] = useState(false);
@@ -88,6 +90,7 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
         position={entry.position}
         subtitle={formatGuestStatus(participant, detail, now)}
         canRemind={participant.rsvp === 'pending' && isPermitted('remindGuests')}
+        isNarrow={width < NARROW_WINDOW_WIDTH * fontScale}
         onOpenMenu={hasMenu(participant) ? openMenu : undefined}
       />
     );

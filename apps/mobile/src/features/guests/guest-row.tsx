@@ -23,6 +23,8 @@ interface GuestRowProps {
   position: SegmentPosition;
   subtitle: string;
   canRemind: boolean;
+  /** The row has room for the avatar or the reminder button, but not both. */
+  isNarrow: boolean;
   onOpenMenu?: (participantId: string) => void;
 }
 
@@ -47,6 +49,7 @@ export const GuestRow = memo(function GuestRow({
   position,
   subtitle,
   canRemind,
+  isNarrow,
   onOpenMenu,
 }: GuestRowProps) {
   const avatarSource = useImageSource(participant.avatarUrl);
@@ -63,7 +66,11 @@ export const GuestRow = memo(function GuestRow({
     <CardSegment position={position}>
       <ListRow
         title={getGuestName(participant)}
-        leading={<Avatar name={getAvatarName(participant)} source={avatarSource} />}
+        leading={
+          !(isNarrow && canRemind) && (
+            <Avatar name={getAvatarName(participant)} source={avatarSource} />
+          )
+        }
         subtitle={subtitle}
         hasChevron={Boolean(onOpenMenu) && !canRemind}
         // The key keeps a button's pending state from moving to another guest in a recycled row.

@@ -18,6 +18,7 @@ import { FormScreen } from '../../ui/forms/form-screen';
 import { FormTextField } from '../../ui/forms/form-text-field';
 import { EventCover } from '../../ui/images/event-cover';
 import { ScreenHeader } from '../../ui/layout/screen-header';
+import { preventTimeWrapping } from '../../ui/prevent-time-wrapping';
 import { Text } from '../../ui/text';
 import { getErrorMessage } from '../session/errors/error-messages';
 import { useNow } from '../session/use-now';
@@ -37,7 +38,7 @@ function EventIntroduction({ event, now }: { event: EventPreview; now: Date }) {
       <Text variant="display" headingLevel={2}>
         {event.name}
       </Text>
-      <Text variant="bodyStrong">{formatEventTimeRange(event, { now })}</Text>
+      <Text variant="bodyStrong">{preventTimeWrapping(formatEventTimeRange(event, { now }))}</Text>
       {viewerTime && (
         <Text variant="caption" color="textMuted">
           {viewerTime}

@@ -7,6 +7,7 @@ import {
 } from '@potluck/domain/menu/coverage-text';
 import { computeMenuCoverage } from '@potluck/domain/menu/menu-coverage';
 import { formatPartySize, formatPersonCount } from '@potluck/domain/participant-text';
+import { Fragment } from 'preact';
 import type { HostReport } from '../../features/exports/get-host-report';
 import type { Page } from '../document/send-page';
 import { GuestTable, ItemTable } from './checklist-tables';
@@ -14,6 +15,9 @@ import { createPrintStyleSheet, PRINT_SCRIPT, PrintButton } from './print-layout
 
 const STYLE_SHEET = createPrintStyleSheet(`
   main { font-size: 10.5pt }
+  main header { display: grid; grid-template-columns: 1fr auto; gap: 2px 0 }
+  header h1, header h1 ~ p { grid-column: 1 / -1 }
+  .phrase { display: inline-block }
   section { margin-top: 20px }
   h2 { margin-bottom: 4px; font-size: 15pt; break-after: avoid }
   .summary { gap: 4px; break-inside: avoid }
@@ -31,7 +35,28 @@ const STYLE_SHEET = createPrintStyleSheet(`
     content: ''; position: absolute; left: 0; top: 7px; width: 13px; height: 13px;
     border: 1px solid var(--textMuted); border-radius: 4px
   }
+  thead th:first-child { width: 34% }
+  @media screen and (max-width: 520px) {
+    thead { display: none }
+    tr { display: block; padding: 6px 0; border-bottom: 1px solid var(--border) }
+    th, td { display: block; padding: 0; border: 0 }
+    td { padding-left: 24px }
+    th[scope=row]::before { top: 2px }
+  }
 `);
+
+/** Wraps `text` after its separators, so that a time stays with its zone and a count with its noun. */
+function Phrases({ text }: { text: string }) {
+  return (
+    <>
+      {text.split(/(?<=[·–:]) /).map((phrase) => (
+        <Fragment key={phrase}>
+          <span class="phrase">{phrase}</span>{' '}
+        </Fragment>
+      ))}
+    </>
+  );
+}
 
 function Summary(report: HostReport) {
   const { going } = computeHeadcount(report.participants);
@@ -40,7 +65,9 @@ function Summary(report: HostReport) {
   return (
     <section class="card summary">
       <h2>
-        {formatPersonCount(going.personCount)} going: {formatPartySize(going)}
+        <Phrases
+          text={`${formatPersonCount(going.personCount)} going: ${formatPartySize(going)}`}
+        />
       </h2>
       {coverage.courses.length > 0 && (
         <p class="courses">
@@ -70,13 +97,13 @@ export function buildChecklistPage(report: HostReport): Page {
     body: (
       <main>
         <header>
-          <div>
-            <p class="muted">{"Host's checklist"}</p>
-            <h1>{event.name}</h1>
-            <p>{formatEventTimeRange(event, { locale: 'en-US', isLong: true })}</p>
-            <p>{event.locationText}</p>
-          </div>
+          <p class="muted">{"Host's checklist"}</p>
           <PrintButton />
+          <h1>{event.name}</h1>
+          <p>
+            <Phrases text={formatEventTimeRange(event, { locale: 'en-US', isLong: true })} />
+          </p>
+          <p>{event.locationText}</p>
         </header>
         <Summary {...report} />
         {items.length > 0 && <ItemTable {...report} />}

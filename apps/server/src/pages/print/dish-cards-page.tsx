@@ -13,6 +13,7 @@ const STYLE_SHEET = createPrintStyleSheet(`
     vertical-align: top; break-inside: avoid; background: var(--surface);
     border: 1px dashed var(--borderStrong); font-size: 9.5pt; line-height: 1.3; text-align: center
   }
+  @media screen and (max-width: 722px) { .dish-card { display: grid; margin: auto } }
   .face { display: flex; flex-direction: column; padding: .1in }
   .back { transform: rotate(180deg); border-top: 1px dotted var(--borderStrong) }
   .face svg { flex: none; width: 100%; height: .42in; border-radius: 8px }
