@@ -52,7 +52,7 @@ export function ImportSheet({ defaultRegion, onImport, onClose }: ImportSheetPro
       setErrorMessage(
         error instanceof TextFileTooLargeError
           ? `Choose a file of at most ${MAX_TEXT_FILE_BYTES / 2 ** 20} MB.`
-          : "We couldn't read that file. Save it as “CSV UTF-8”, or copy its cells and paste them here.",
+          : 'We can read names reliably only from a “CSV UTF-8” file. Save yours in that format, or copy its cells and paste them here.',
       );
     }
   }
