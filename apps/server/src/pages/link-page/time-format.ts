@@ -1,13 +1,15 @@
-import { getUtcOffsetMinutes } from '@potluck/domain/event-time';
+import { getLocalYear, getUtcOffsetMinutes } from '@potluck/domain/event-time';
 import {
   formatEventTimeRange,
   type EventTime,
   type TimeFormatOptions,
 } from '@potluck/domain/event-time-format';
 import type { FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { createInlineSource } from '../document/inline-source';
 
 const DEFAULT_LOCALE = 'en-US';
+const MAX_CACHED_TIME_COUNT = 5000;
 const LOCALE_PATTERN = /^[a-z]{2,3}(-[a-z]{4})?(-[a-z]{2})?\b/i;
 
 export function getTimeFormatOptions(request: FastifyRequest, now: Date): TimeFormatOptions {
@@ -15,23 +17,32 @@ export function getTimeFormatOptions(request: FastifyRequest, now: Date): TimeFo
   return { locale: requestedLocale ?? DEFAULT_LOCALE, now, isLong: true };
 }
 
-export interface TimeView {
-  now: Date;
-  timeFormatOptions: TimeFormatOptions;
+interface FormattedEventTime {
   /** The event's date and hours. */
   timeText: string;
   /** The offset of the event's zone at its start. */
   utcOffsetMinutes: number;
 }
 
+export interface TimeView extends FormattedEventTime {
+  now: Date;
+  timeFormatOptions: TimeFormatOptions;
+}
+
+// `Intl` is slow, and the guests of an event mostly share a locale.
+const formattedTimes = new LRUCache<string, FormattedEventTime>({ max: MAX_CACHED_TIME_COUNT });
+
 export function createTimeView(request: FastifyRequest, event: EventTime, now: Date): TimeView {
+  const { startsAt, endsAt, timeZone } = event;
   const timeFormatOptions = getTimeFormatOptions(request, now);
-  return {
-    now,
-    timeFormatOptions,
+  const currentYear = getLocalYear(now, timeZone);
+  const key = JSON.stringify([startsAt, endsAt, timeZone, timeFormatOptions.locale, currentYear]);
+  const formattedTime = formattedTimes.get(key) ?? {
     timeText: formatEventTimeRange(event, timeFormatOptions),
-    utcOffsetMinutes: getUtcOffsetMinutes(event.startsAt, event.timeZone),
+    utcOffsetMinutes: getUtcOffsetMinutes(startsAt, timeZone),
   };
+  formattedTimes.set(key, formattedTime);
+  return { now, timeFormatOptions, ...formattedTime };
 }
 
 /**
