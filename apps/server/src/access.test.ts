@@ -131,7 +131,7 @@ const PRIVATE_VALUES = [
 
 async function loadEventData() {
   const row = await findSerializedSnapshot(server.database, { eventId: populatedEvent.eventId });
-  return row ? parseEventSnapshot(row.json) : {};
+  return row ? { eventVersion: parseEventSnapshot(row.json).eventVersion, json: row.json } : {};
 }
 
 const initialEventData = await loadEventData();

@@ -15,12 +15,17 @@ export function defineJsonColumns<Fields>(
   const aggregates = Object.values(columns).map(
     (column) => sql`json_agg(${typeof column === 'string' ? sql.ref(column) : column})`,
   );
+  // Copying an object of the final shape costs less than adding its keys one by one.
+  const emptyRecord = Object.fromEntries<unknown>(keys.map((key) => [key, null]));
   return {
     expression: sql`json_build_array(${sql.join(aggregates)})`,
     parseRecord(values: JsonColumns, rowIndex: number): Fields {
-      const record: Record<string, unknown> = {};
+      const record = { ...emptyRecord };
       keys.forEach((key, columnIndex) => (record[key] = values[columnIndex]?.[rowIndex]));
       return record as Fields;
+    },
+    getColumn<Key extends keyof Fields & string>(values: JsonColumns, key: Key) {
+      return (values[keys.indexOf(key)] ?? []) as Fields[Key][];
     },
   };
 }

@@ -6,6 +6,7 @@ import type {
 } from '@potluck/contract/event-detail';
 import type { Item, ItemClaim } from '@potluck/contract/items';
 import { buildParticipantAvatarUrl } from '@potluck/contract/photos';
+import type { DietaryNeed, DietaryNeedCounts } from '@potluck/domain/dietary-needs';
 import { sql } from 'kysely';
 import { defineBatchedLookup } from '../../database/batching/batched-lookup';
 import { formatInstantSql } from '../../database/expressions/format-instant';
@@ -15,18 +16,16 @@ import {
   type JsonColumns,
 } from '../../database/expressions/json-columns';
 
-export interface SnapshotParticipant {
-  publicFields: PublicParticipantFields;
-  personalFields: PersonalParticipantFields;
-  hostOnlyFields: HostOnlyParticipantFields;
-}
-
 /** All of an event's data at one version, before it is reduced to what a viewer may see. */
 export interface EventSnapshot {
   eventVersion: number;
   event: EventHeader;
-  participants: SnapshotParticipant[];
+  participants: PublicParticipantFields[];
   items: Item[];
+  dietaryNeedTotals: DietaryNeedCounts;
+  /** Most viewers see one participant's private fields at most, so these are built on demand. */
+  getPersonalFields(participantIndex: number): PersonalParticipantFields;
+  getHostOnlyFields(participantIndex: number): HostOnlyParticipantFields;
 }
 
 /** A version number can recur after a restore from backup; the writing transaction's id does not. */
@@ -129,19 +128,25 @@ export const findSerializedSnapshot = defineBatchedLookup<
     where id = input.event_id`,
 );
 
-function parseParticipants(
-  eventId: string,
-  [publicColumns, personalColumns, hostOnlyColumns]: ParticipantColumns,
-): SnapshotParticipant[] {
+function parseParticipants(eventId: string, publicColumns: JsonColumns): PublicParticipantFields[] {
   return mapRows(publicColumns, (rowIndex) => {
-    const publicFields = PUBLIC_COLUMNS.parseRecord(publicColumns, rowIndex);
-    publicFields.avatarUrl = buildParticipantAvatarUrl(eventId, publicFields.avatarUrl);
-    return {
-      publicFields,
-      personalFields: PERSONAL_COLUMNS.parseRecord(personalColumns, rowIndex),
-      hostOnlyFields: HOST_ONLY_COLUMNS.parseRecord(hostOnlyColumns, rowIndex),
-    };
+    const participant = PUBLIC_COLUMNS.parseRecord(publicColumns, rowIndex);
+    participant.avatarUrl = buildParticipantAvatarUrl(eventId, participant.avatarUrl);
+    return participant;
   });
+}
+
+function sumDietaryNeeds(participants: PublicParticipantFields[], personalColumns: JsonColumns) {
+  const totals: DietaryNeedCounts = {};
+  PERSONAL_COLUMNS.getColumn(personalColumns, 'dietaryNeedCounts').forEach((counts, rowIndex) => {
+    if (participants[rowIndex]?.rsvp !== 'going') return;
+    let need: DietaryNeed;
+    for (need in counts) {
+      const personCount = counts[need];
+      if (personCount) totals[need] = (totals[need] ?? 0) + personCount;
+    }
+  });
+  return totals;
 }
 
 function parseItems([itemColumns, [claimedItemIds, claimColumns]]: ItemColumns): Item[] {
@@ -160,16 +165,20 @@ function parseItems([itemColumns, [claimedItemIds, claimColumns]]: ItemColumns):
 }
 
 export function parseEventSnapshot(json: string): EventSnapshot {
-  const [eventVersion, event, participants, items]: [
+  const [eventVersion, event, [publicColumns, personalColumns, hostOnlyColumns], itemColumns]: [
     number,
     EventHeader,
     ParticipantColumns,
     ItemColumns,
   ] = JSON.parse(json);
+  const participants = parseParticipants(event.id, publicColumns);
   return {
     eventVersion,
     event,
-    participants: parseParticipants(event.id, participants),
-    items: parseItems(items),
+    participants,
+    items: parseItems(itemColumns),
+    dietaryNeedTotals: sumDietaryNeeds(participants, personalColumns),
+    getPersonalFields: (index) => PERSONAL_COLUMNS.parseRecord(personalColumns, index),
+    getHostOnlyFields: (index) => HOST_ONLY_COLUMNS.parseRecord(hostOnlyColumns, index),
   };
 }

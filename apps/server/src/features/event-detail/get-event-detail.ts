@@ -1,16 +1,20 @@
-import type { EventDetail, Participant } from '@potluck/contract/event-detail';
-import { DIETARY_NEEDS, type DietaryNeedCounts } from '@potluck/domain/dietary-needs';
+import type {
+  EventDetail,
+  Participant,
+  PublicParticipantFields,
+} from '@potluck/contract/event-detail';
 import { isPermitted } from '@potluck/domain/permissions';
 import { sql } from 'kysely';
 import { defineActorLookup } from '../../infrastructure/access/actor-lookup';
 import {
   createEventNotFoundError,
   getPermissionSubject,
+  retryAfterMerge,
   type EventCaller,
 } from '../../infrastructure/access/event-access';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildUnreadMessageCountSql } from '../chat/unread-message-count';
-import { EVENT_REVISION_SQL, type EventSnapshot, type SnapshotParticipant } from './event-snapshot';
+import { EVENT_REVISION_SQL, type EventSnapshot } from './event-snapshot';
 import { getSnapshotReader } from './event-snapshot-cache';
 
 interface ViewerRow {
@@ -24,18 +28,6 @@ const findViewer = defineActorLookup<ViewerRow>(
   sql`participant.id, is_chat_muted, ${buildUnreadMessageCountSql(sql`input.user_id`)} as unread_message_count, ${EVENT_REVISION_SQL} as revision`,
 );
 
-function sumDietaryNeeds(participants: SnapshotParticipant[]): DietaryNeedCounts {
-  const totals: DietaryNeedCounts = {};
-  for (const { publicFields, personalFields } of participants) {
-    if (publicFields.rsvp !== 'going') continue;
-    for (const need of DIETARY_NEEDS) {
-      const personCount = personalFields.dietaryNeedCounts[need];
-      if (personCount) totals[need] = (totals[need] ?? 0) + personCount;
-    }
-  }
-  return totals;
-}
-
 function buildEventDetail(
   snapshot: EventSnapshot,
   actor: ViewerRow,
@@ -43,11 +35,13 @@ function buildEventDetail(
   now: Date,
 ): EventDetail {
   // Role and RSVP come from the snapshot, so the permissions match the data that they filter.
-  const viewer = snapshot.participants.find(({ publicFields }) => publicFields.id === actor.id);
+  const viewerIndex = snapshot.participants.findIndex(({ id }) => id === actor.id);
+  const viewer = snapshot.participants[viewerIndex];
   if (!viewer) throw createEventNotFoundError(caller.eventId);
 
+  const { hasAccountActed } = snapshot.getHostOnlyFields(viewerIndex);
   const subject = getPermissionSubject(
-    { ...viewer.publicFields, ...viewer.hostOnlyFields },
+    { role: viewer.role, rsvp: viewer.rsvp, hasAccountActed },
     caller.principal,
   );
   const permissionInput = { subject, event: snapshot.event, now };
@@ -56,15 +50,12 @@ function buildEventDetail(
   // The holder of a merged link may be a group-link visitor who only typed the guest's name.
   const isMergedLink = caller.principal.type === 'link' && Boolean(caller.principal.mergeTarget);
 
-  function selectVisibleFields(participant: SnapshotParticipant): Participant {
-    const { publicFields, personalFields, hostOnlyFields } = participant;
-    if (canViewPrivateData) return { ...publicFields, ...personalFields, ...hostOnlyFields };
-    if (participant !== viewer) return publicFields;
-    return {
-      ...publicFields,
-      ...personalFields,
-      phone: isMergedLink ? null : personalFields.phone,
-    };
+  function addVisibleFields(participant: PublicParticipantFields, index: number): Participant {
+    if (!canViewPrivateData && participant !== viewer) return participant;
+    const personalFields = snapshot.getPersonalFields(index);
+    if (isMergedLink) personalFields.phone = null;
+    const hostOnlyFields = canViewPrivateData ? snapshot.getHostOnlyFields(index) : undefined;
+    return Object.assign({}, participant, personalFields, hostOnlyFields);
   }
 
   return {
@@ -76,9 +67,11 @@ function buildEventDetail(
       isChatMuted: actor.isChatMuted,
       unreadMessageCount: isPermitted('viewChat', permissionInput) ? actor.unreadMessageCount : 0,
     },
-    participants: (canViewContent ? snapshot.participants : [viewer]).map(selectVisibleFields),
+    participants: canViewContent
+      ? snapshot.participants.map(addVisibleFields)
+      : [addVisibleFields(viewer, viewerIndex)],
     items: canViewContent ? snapshot.items : [],
-    dietaryNeedTotals: canViewContent ? sumDietaryNeeds(snapshot.participants) : {},
+    dietaryNeedTotals: canViewContent ? snapshot.dietaryNeedTotals : {},
   };
 }
 
@@ -96,10 +89,9 @@ export async function prepareEventDetail(
   return () => buildEventDetail(readSnapshot(), actor, caller, clock.getNow());
 }
 
-export async function getEventDetail(
-  context: ServerContext,
-  caller: EventCaller,
-): Promise<EventDetail> {
-  const buildDetail = await prepareEventDetail(context, caller);
-  return buildDetail();
+export function getEventDetail(context: ServerContext, caller: EventCaller): Promise<EventDetail> {
+  return retryAfterMerge(context.database, caller, async (currentCaller) => {
+    const buildDetail = await prepareEventDetail(context, currentCaller);
+    return buildDetail();
+  });
 }

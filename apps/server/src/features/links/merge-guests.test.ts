@@ -14,6 +14,7 @@ import { getGuestRow, listGuests } from '../../../testing/test-participants';
 import { createTestServer } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
 import { requireEventAccess } from '../../infrastructure/access/event-access';
+import { getEventDetail } from '../event-detail/get-event-detail';
 import { requirePersonalLink } from './personal-links';
 
 const server = await createTestServer();
@@ -138,6 +139,7 @@ test('a link that was authenticated before the merge has the access of the remai
   const caller = { principal, eventId: testEvent.eventId };
   const { actor } = await requireEventAccess(server.context, caller, 'uploadPhoto');
   expect(actor.id).toBe(invitee.participantId);
+  expect((await getEventDetail(server.context, caller)).viewerParticipantId).toBe(actor.id);
 });
 
 test.each(['revokePersonalLinks', 'removeParticipant'])(

@@ -37,6 +37,22 @@ export function createEventNotFoundError(eventId: string): ApiError {
   );
 }
 
+/** Repeats `runOperation` if a host has merged the link's row since the link was authenticated. */
+export async function retryAfterMerge<Result>(
+  database: Database,
+  caller: EventCaller,
+  runOperation: (currentCaller: EventCaller) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await runOperation(caller);
+  } catch (error) {
+    const isNotFound = error instanceof ApiError && error.code === 'EVENT_NOT_FOUND';
+    const principal = isNotFound && (await findRetargetedLink(database, caller.principal));
+    if (!principal) throw error;
+    return retryAfterMerge(database, { ...caller, principal }, runOperation);
+  }
+}
+
 export function getPermissionSubject(
   { role, rsvp, hasAccountActed }: Pick<ParticipantRow, 'role' | 'rsvp' | 'hasAccountActed'>,
   principal: Pick<Principal, 'type'>,
@@ -55,12 +71,11 @@ export async function requireEventAccess(
   caller: EventCaller,
   action: EventAction,
 ): Promise<EventAccess> {
-  const actor = await findActor(database, caller);
-  if (!actor) {
-    const principal = await findRetargetedLink(database, caller.principal);
-    if (!principal) throw createEventNotFoundError(caller.eventId);
-    return requireEventAccess({ database, clock }, { ...caller, principal }, action);
-  }
+  const actor = await retryAfterMerge(database, caller, async (currentCaller) => {
+    const row = await findActor(database, currentCaller);
+    if (!row) throw createEventNotFoundError(caller.eventId);
+    return row;
+  });
 
   const { status, startsAt, endsAt, version } = actor;
   const access = {

@@ -1,9 +1,11 @@
 import type { Versioned } from '@potluck/contract/endpoint';
-import { ApiError } from '@potluck/contract/errors';
 import pg from 'pg';
 import { batchCalls } from '../../database/batching/batch-calls';
-import { findRetargetedLink } from '../access/authentication';
-import { createEventNotFoundError, type EventCaller } from '../access/event-access';
+import {
+  createEventNotFoundError,
+  retryAfterMerge,
+  type EventCaller,
+} from '../access/event-access';
 import { runTransaction } from '../run-transaction';
 import type { ServerContext } from '../server-context';
 import {
@@ -35,32 +37,28 @@ export function runEventCommand<Result extends object>(
   options: EventCommandOptions,
   runOperation: (command: EventCommand) => Promise<Result>,
 ): Promise<Result & Versioned>;
-export function runEventCommand(
+export async function runEventCommand(
   context: ServerContext,
   caller: EventCaller,
   options: EventCommandOptions,
   runOperation: PendingCommand['runOperation'],
 ): Promise<object> {
-  return runPendingCommand(context, { caller, options, runOperation });
+  try {
+    return await retryAfterMerge(context.database, caller, (currentCaller) =>
+      runPendingCommand(context, { caller: currentCaller, options, runOperation }),
+    );
+  } catch (error) {
+    if (error instanceof RepeatedCommandError) return replayFirstResponse(error.firstResponse);
+    return storeRefusal(context.database, caller, error);
+  }
 }
 
 async function runPendingCommand(context: ServerContext, command: PendingCommand): Promise<object> {
-  const { caller, options } = command;
-  try {
-    const outcome = options.canShareTransaction
-      ? await joinSharedTransaction(context, command)
-      : undefined;
-    if (outcome?.status === 'rejected') throw outcome.reason;
-    return outcome?.value ?? (await runInOwnTransaction(context, command));
-  } catch (error) {
-    if (error instanceof RepeatedCommandError) return replayFirstResponse(error.firstResponse);
-    if (error instanceof ApiError && error.code === 'EVENT_NOT_FOUND') {
-      const principal = await findRetargetedLink(context.database, caller.principal);
-      if (principal)
-        return runPendingCommand(context, { ...command, caller: { ...caller, principal } });
-    }
-    return storeRefusal(context.database, caller, error);
-  }
+  const outcome = command.options.canShareTransaction
+    ? await joinSharedTransaction(context, command)
+    : undefined;
+  if (outcome?.status === 'rejected') throw outcome.reason;
+  return outcome?.value ?? runInOwnTransaction(context, command);
 }
 
 function runInOwnTransaction(context: ServerContext, command: PendingCommand): Promise<object> {
