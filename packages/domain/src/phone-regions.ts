@@ -14,6 +14,10 @@ export function isPhoneRegion(region: string | null): region is PhoneRegion {
   return region !== null && isSupportedCountry(region);
 }
 
+export function isCallingCode(digits: string): boolean {
+  return PHONE_REGIONS.some((region) => getCountryCallingCode(region) === digits);
+}
+
 export function formatCallingCode(region: PhoneRegion): string {
   return `+${getCountryCallingCode(region)}`;
 }

@@ -7,6 +7,7 @@ import { inferGivenName } from './guest-name';
 export type SkipReason =
   | InvalidPhoneReason
   | 'scientificNotation'
+  | 'ambiguousCountry'
   | 'heading'
   | 'ownNumber'
   | 'alreadyInvited'
@@ -70,6 +71,7 @@ export function classifyGuestRows(
         : invitee;
     }
     if (/\dE\+?\d/i.test(row.phoneInput)) return 'scientificNotation';
+    if (row.hasAmbiguousCountry) return 'ambiguousCountry';
     const result = normalizePhoneNumber(row.phoneInput, defaultRegion);
     if (!result.isValid) return result.reason;
     if (result.phone === ownPhone) return 'ownNumber';

@@ -12,6 +12,8 @@ export interface GuestListRow {
   sourceText?: string;
   /** The row appears to be a title, a section heading or a total. */
   isHeading?: boolean;
+  /** `phoneInput` is a national number, and the row's country code may not be a calling code. */
+  hasAmbiguousCountry?: boolean;
 }
 
 /** Five or more digits with a number's punctuation, or a spreadsheet's scientific notation. */

@@ -120,6 +120,25 @@ describe('parseGuestList', () => {
     ]);
   });
 
+  test('skips the national numbers of a list with ISO 3166 numeric country codes', () => {
+    const { invitees, skippedRows } = importList(
+      [
+        'Name,Country code,Phone',
+        'José,840,2025550143',
+        'Gia,380,320123456',
+        'Mick,036,201234567',
+        'Zoë,826,+447400123456',
+        'June,840,',
+      ].join('\n'),
+    );
+    expect(invitees.map(({ phone }) => phone)).toEqual(['+447400123456', null]);
+    expect(skippedRows.map(({ phoneInput, skipReason }) => [phoneInput, skipReason])).toEqual([
+      ['2025550143', 'ambiguousCountry'],
+      ['320123456', 'ambiguousCountry'],
+      ['201234567', 'ambiguousCountry'],
+    ]);
+  });
+
   test('does not take a note about a guest for a header', () => {
     expect(listNamesAndPhones('June, has no phone yet\nSam, 202-555-0144')).toEqual([
       ['June has no phone yet', null],

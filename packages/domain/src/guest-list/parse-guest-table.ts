@@ -1,5 +1,10 @@
-import { formatCallingCode, isPhoneRegion } from '../phone-regions';
 import { isExcludedColumn, isMobileLabel, type ColumnType } from './column-type';
+import {
+  createCountryCodeReader,
+  hasInternationalPrefix,
+  listInternationalForms,
+  type CountryCodeReader,
+} from './country-code';
 import { findGuestTables, type GuestTable } from './find-guest-tables';
 import {
   EMAIL_PATTERN,
@@ -46,20 +51,10 @@ function listPhoneInputs({ headers, columnTypes }: GuestTable, record: string[])
   return [...new Set([...mobileInputs, ...otherInputs])];
 }
 
-/** `countryCell` holds a calling code or a region code. `phoneInput` may repeat the calling code. */
-function listInternationalForms(phoneInput: string, countryCell: string): string[] {
-  const region = countryCell.toUpperCase();
-  const callingCode = /[1-9]\d*/.exec(
-    isPhoneRegion(region) ? formatCallingCode(region) : region,
-  )?.[0];
-  if (!callingCode || /\+|^00/.test(phoneInput)) return [phoneInput];
-  const prefixedInput = `+${callingCode} ${phoneInput}`;
-  return phoneInput.startsWith(callingCode) ? [prefixedInput, `+${phoneInput}`] : [prefixedInput];
-}
-
 function parseRecord(
   table: GuestTable,
   record: string[],
+  readCountryCode: CountryCodeReader,
   defaultRegion: string | undefined,
 ): GuestListRow[] {
   const getCell = (columnType: ColumnType) =>
@@ -74,16 +69,18 @@ function parseRecord(
     (part) => part && (part === fullName || !fullName.includes(part)),
   );
   const contactName = [...new Set(nameParts)].join(' ') || getCell('fallbackName');
+  const { callingCode, isAmbiguous } = readCountryCode(getCell('callingCode'));
   const phoneInput = selectPhoneInput(
-    listPhoneInputs(table, record).flatMap((input) =>
-      listInternationalForms(input, getCell('callingCode')),
-    ),
+    listPhoneInputs(table, record).flatMap((input) => listInternationalForms(input, callingCode)),
     defaultRegion,
   );
   // A row without the delimiter has its number in the name cell.
   if (!phoneInput && hasPhoneLikeText(contactName))
     return parseGuestLines(contactName, defaultRegion);
-  return [{ contactName, givenName, phoneInput, sourceText: record.filter(Boolean).join(', ') }];
+  const hasAmbiguousCountry =
+    isAmbiguous && phoneInput !== '' && !hasInternationalPrefix(phoneInput);
+  const sourceText = record.filter(Boolean).join(', ');
+  return [{ contactName, givenName, phoneInput, sourceText, hasAmbiguousCountry }];
 }
 
 /** Returns `undefined` when `text` has no header row. */
@@ -91,9 +88,10 @@ export function parseGuestTable(
   text: string,
   defaultRegion: string | undefined,
 ): GuestListRow[] | undefined {
-  return findGuestTables(text, defaultRegion)?.flatMap((table) =>
-    table.records
+  return findGuestTables(text, defaultRegion)?.flatMap((table) => {
+    const readCountryCode = createCountryCodeReader(table);
+    return table.records
       .filter((record) => record.join() !== table.headers.join())
-      .flatMap((record) => parseRecord(table, record, defaultRegion)),
-  );
+      .flatMap((record) => parseRecord(table, record, readCountryCode, defaultRegion));
+  });
 }
