@@ -134,7 +134,9 @@ test('a host imports a pasted list and a CSV file, and fixes a skipped row', asy
 
   await preview.getByRole('button', { name: 'Fix Theo Park' }).click();
   await preview.getByRole('textbox', { name: 'Phone number' }).fill('202-555-0174');
-  await page.keyboard.press('Enter');
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await preview.getByRole('textbox', { name: 'Phone number' }).press('Enter');
   await expect(preview.getByText('4 guests · 1 without a number · 1 skipped')).toBeVisible();
   await preview.getByRole('button', { name: 'Send', exact: true }).click();
 

@@ -95,6 +95,7 @@ export function PreviewSheet({
       title="Ready to send?"
       subtitle={describeSelection(invitees, skippedRows)}
       onClose={onClose}
+      hasUnsavedChanges={editedRow && skippedRows.includes(editedRow)}
       footer={
         <>
           {error && <Banner tone="danger" message={getErrorMessage(error)} />}
