@@ -1,6 +1,7 @@
 import { COLOR_PALETTES } from '@potluck/theme/tokens';
 import { useMemo, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
+import { useDoubleTapGuard } from './controls/use-double-tap-guard';
 import { useFocusRecovery } from './focus/use-focus-recovery';
 import { useHeadingFont } from './heading-font';
 import { KeyboardProvider } from './layout/keyboard';
@@ -9,6 +10,7 @@ import { ThemeContext, type Theme } from './theme';
 import { ReducedMotionContext, useReducedMotionSetting } from './use-reduced-motion';
 
 export function UiProvider({ children }: PropsWithChildren) {
+  useDoubleTapGuard();
   useFocusRecovery();
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const isMotionReduced = useReducedMotionSetting();

@@ -1,5 +1,6 @@
 import { Pressable } from 'react-native';
 import { createThemedStyles } from '../theme';
+import { acceptPress, recordTouchStart } from './double-tap';
 import {
   DISABLED_OPACITY,
   PRESSED_OPACITY,
@@ -21,7 +22,8 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={isDisabled}
-      onPress={onPress && (() => onPress())}
+      onPressIn={({ nativeEvent }) => recordTouchStart(nativeEvent)}
+      onPress={onPress && (() => acceptPress() && onPress())}
       style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && styles[feedback]]}
       {...pressableProps}
     />

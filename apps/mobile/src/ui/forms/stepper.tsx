@@ -3,6 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { allowRepeatedTap } from '../controls/double-tap';
 import { IconButton } from '../controls/icon-button';
 import { Text } from '../text';
 
@@ -28,6 +29,7 @@ export function Stepper({
 }: StepperProps) {
   // On phones, `Text` ignores `aria-live`.
   function changeValue(nextValue: number) {
+    allowRepeatedTap();
     onChange(nextValue);
     AccessibilityInfo.announceForAccessibility(String(nextValue));
   }

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { Animated, Modal, Platform, StyleSheet } from 'react-native';
+import { recordTouchStart } from '../controls/double-tap';
 import { useTheme } from '../theme';
 import { useCanPresentModal } from './modal-transition';
 import { useEntranceProgress } from './use-entrance-progress';
@@ -39,7 +40,7 @@ export function ModalWindow({
       {/* A responder instead of a Pressable, so that the backdrop never takes the focus. */}
       <Animated.View
         aria-hidden
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponder={({ nativeEvent }) => !recordTouchStart(nativeEvent)}
         onResponderRelease={(event) => {
           // Otherwise a touch browser sends its click to the element that the backdrop covered.
           event.preventDefault();

@@ -6,6 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { allowRepeatedTap } from '../../../ui/controls/double-tap';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { Avatar } from '../../../ui/images/avatar';
 import { Text } from '../../../ui/text';
@@ -42,6 +43,11 @@ export function ViewerControls({
     { paddingLeft: insets.left + SPACING.sm, paddingRight: insets.right + SPACING.sm },
   ];
 
+  function moveByOffset(offset: number) {
+    allowRepeatedTap();
+    onMove(offset);
+  }
+
   return (
     <>
       <View style={[barStyle, { top: 0, paddingTop: insets.top + SPACING.sm }]}>
@@ -65,13 +71,13 @@ export function ViewerControls({
           icon={ChevronLeft}
           label="Previous photo"
           isDisabled={index === 0}
-          onPress={() => onMove(-1)}
+          onPress={() => moveByOffset(-1)}
         />
         <IconButton
           icon={ChevronRight}
           label="Next photo"
           isDisabled={index === photoCount - 1}
-          onPress={() => onMove(1)}
+          onPress={() => moveByOffset(1)}
         />
       </View>
     </>
