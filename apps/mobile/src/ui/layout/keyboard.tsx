@@ -1,9 +1,11 @@
 import { SPACING } from '@potluck/theme/tokens';
+import { useState } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useWindowDimensions,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,14 +16,21 @@ export const KEYBOARD_DISMISS_MODE: ScrollViewProps['keyboardDismissMode'] = 'on
 
 // The keyboard covers the bottom safe area, so both containers subtract that inset while it is open.
 
-/** Fills its parent and shrinks above the keyboard. Its last child pads the bottom safe area. */
-export function KeyboardAvoidingContainer({ style, ...viewProps }: ViewProps) {
+/**
+ * Fills its parent, which must reach the window's bottom edge, and shrinks above the keyboard.
+ * Its last child pads the bottom safe area.
+ */
+export function KeyboardAvoidingContainer({ style, ...viewProps }: Omit<ViewProps, 'onLayout'>) {
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  // `automaticOffset` measures the view's position only on layout, when a preloaded tab or a
+  // covered screen is detached from the window and has none.
+  const [parentHeight, setParentHeight] = useState(windowHeight);
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      automaticOffset
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={windowHeight - parentHeight - insets.bottom}
+      onLayout={({ nativeEvent: { layout } }) => setParentHeight(layout.y + layout.height)}
       style={[{ flex: 1 }, style]}
       {...viewProps}
     />
