@@ -5,6 +5,7 @@ import { formatInstantSql } from '../../database/expressions/format-instant';
 import type { ServerContext } from '../../infrastructure/server-context';
 import {
   IS_BLOCKED_SQL,
+  IS_INVITATION_ANSWERED_SQL,
   IS_MESSAGE_READ_SQL,
   IS_WITHDRAWN_SQL,
   NOTIFICATION_CONTENT_SQL,
@@ -34,7 +35,7 @@ export async function listNotifications(
   const { rows } = await sql<NotificationRow>`
     select notification.id, event.id as event_id,
       deleted_event is not null as is_event_deleted,
-      is_read or ${IS_MESSAGE_READ_SQL} as is_read,
+      is_read or ${IS_MESSAGE_READ_SQL} or ${IS_INVITATION_ANSWERED_SQL} as is_read,
       ${formatInstantSql('notification.created_at')} as created_at,
       ${NOTIFICATION_CONTENT_SQL} as content
     from (${selectUserNotificationIds(userId)} order by id desc) as own

@@ -49,3 +49,7 @@ export const IS_WITHDRAWN_SQL = sql<boolean>`(
 export const IS_MESSAGE_READ_SQL = sql<boolean>`(
   recipient.last_read_sequence_number >= message_sequence_number is true
 )`;
+
+export const IS_INVITATION_ANSWERED_SQL = sql<boolean>`(
+  type in ('invitation-received', 'invite-reminder') and recipient.rsvp <> 'pending' is true
+)`;

@@ -51,6 +51,14 @@ describe('invitations', () => {
     }
   });
 
+  test('count as read once they are answered', async () => {
+    const testEvent = await createTestEvent(server);
+    const guest = await addTestGuest(server, testEvent, { rsvp: 'pending' });
+    expect(await listNotifications(guest)).toMatchObject([{ isRead: false }]);
+    await guest.callApi('setRsvp', { eventId: testEvent.eventId, body: { rsvp: 'maybe' } });
+    expect(await listNotifications(guest)).toMatchObject([{ isRead: true }]);
+  });
+
   test('appear in the Activity of an account that is created later', async () => {
     const { phone } = await addLinkGuest(server, await createTestEvent(server));
     expect(await listNotifications(await signInUser(server, 'Iris', phone))).toMatchObject([
@@ -202,6 +210,7 @@ test('Activity pages from the newest, and marking it read affects only the calle
   const testEvent = await createTestEvent(server);
   const { eventId, host } = testEvent;
   const guest = await addTestGuest(server, testEvent);
+  const pendingGuest = await addTestGuest(server, testEvent, { rsvp: 'pending' });
   for (let index = 0; index < NOTIFICATION_PAGE_SIZE; index += 1) {
     await guest.callApi('setRsvp', { eventId, body: { rsvp: index % 2 ? 'going' : 'maybe' } });
   }
@@ -222,7 +231,7 @@ test('Activity pages from the newest, and marking it read affects only the calle
     hasMore: false,
     notifications: [{ rsvp: 'going', isRead: true }],
   });
-  expect(await listNotifications(guest)).toMatchObject([{ isRead: false }]);
+  expect(await listNotifications(pendingGuest)).toMatchObject([{ isRead: false }]);
 });
 
 test('the statements of a notifying write do not depend on the guest count', async () => {
