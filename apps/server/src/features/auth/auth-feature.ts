@@ -3,14 +3,11 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { authenticateSession } from '../../infrastructure/access/authentication';
 import { SECONDS_PER_HOUR } from '../../infrastructure/durations';
 import type { Feature } from '../../infrastructure/feature';
-import {
-  clearSessionCookie,
-  readSessionCookie,
-  setSessionCookie,
-} from '../../infrastructure/http/credential-cookies';
+import { readSessionCookie, setSessionCookie } from '../../infrastructure/http/credential-cookies';
 import { defineRoute } from '../../infrastructure/http/define-route';
 import { hasAllowedOrigin } from '../../infrastructure/http/request-principal';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { clearAccountCookies } from './clear-account-cookies';
 import { pruneAuthRecords } from './prune-auth-records';
 import { requestCode } from './request-code';
 import { revokeSessions } from './sessions';
@@ -43,12 +40,12 @@ export const authFeature: Feature = {
     }),
     defineRoute(authEndpoints.signOut, async ({ context, session, reply }) => {
       await revokeSessions(context, session, 'current');
-      clearSessionCookie(reply, context.config);
+      await clearAccountCookies(context, reply, session.userId);
       return {};
     }),
     defineRoute(authEndpoints.signOutEverywhere, async ({ context, session, reply }) => {
       await revokeSessions(context, session, 'all');
-      clearSessionCookie(reply, context.config);
+      await clearAccountCookies(context, reply, session.userId);
       return {};
     }),
   ],

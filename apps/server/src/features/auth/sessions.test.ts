@@ -9,6 +9,7 @@ import {
 } from '../../../testing/test-data';
 import { createTestServer, TEST_PUBLIC_URL } from '../../../testing/test-server';
 import { openTestSocket } from '../../../testing/test-socket';
+import { getLinkCookieName } from '../../infrastructure/http/credential-cookies';
 
 const server = await createTestServer();
 
@@ -78,6 +79,25 @@ test('signing in again in one browser revokes the session that it replaces', asy
     'UNAUTHENTICATED',
   );
 });
+
+test.each(['signOut', 'signOutEverywhere'])(
+  "%s clears the cookies of the account's own links and keeps another guest's",
+  async (endpointName) => {
+    const [ownEvent, otherEvent] = [await createTestEvent(server), await createTestEvent(server)];
+    const ownLink = await addLinkGuest(server, ownEvent);
+    const otherLink = await addLinkGuest(server, otherEvent);
+    const user = await signInUser(server, 'Iris', ownLink.phone);
+    const ownCookieName = `__Host-${getLinkCookieName(ownEvent.eventId)}`;
+    const otherCookieName = `__Host-${getLinkCookieName(otherEvent.eventId)}`;
+    const cookie = `${ownCookieName}=${ownLink.smsLinkToken}; ${otherCookieName}=${otherLink.smsLinkToken}`;
+
+    const { headers } = await user.sendRequest(endpointName, { headers: { cookie } });
+    expect(headers['set-cookie']).toEqual([
+      expect.stringContaining('potluck_session=;'),
+      expect.stringContaining(`${ownCookieName}=;`),
+    ]);
+  },
+);
 
 test('a request meant for another principal is refused', async () => {
   const [user, otherUser] = [await signInUser(server), await signInUser(server)];

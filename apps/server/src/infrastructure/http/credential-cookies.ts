@@ -55,6 +55,10 @@ export function readAllLinkCookies(request: FastifyRequest, config: Config): str
   );
 }
 
+export function clearLinkCookie(reply: FastifyReply, config: Config, eventId: string): void {
+  reply.clearCookie(addHostPrefix(config, getLinkCookieName(eventId)), getCookieOptions(config));
+}
+
 export function setLinkCookie(
   reply: FastifyReply,
   config: Config,
