@@ -15,6 +15,13 @@ export function useMessageDraft(eventId: string) {
       .then((storedDraft) => setDraft((typedText) => typedText || (storedDraft ?? '')));
   }, [draftStorage, transferCount]);
 
+  // Otherwise a message that another browser tab has sent would stay here, ready to be sent again.
+  useEffect(
+    () =>
+      draftStorage.subscribeToDraft(async () => setDraft((await draftStorage.loadDraft()) ?? '')),
+    [draftStorage],
+  );
+
   function changeDraft(text: string) {
     setDraft(text);
     void (text ? draftStorage.saveDraft(text) : draftStorage.clearDraft());

@@ -6,6 +6,8 @@ export interface DraftStorage<Draft> {
   loadDraft(): Promise<Draft | null>;
   saveDraft(draft: Draft): Promise<void>;
   clearDraft(): Promise<void>;
+  /** Reports the changes of other browser tabs. Returns the unsubscribe function. */
+  subscribeToDraft(listener: () => void): () => void;
 }
 
 /** Stores one JSON value for the current principal, until sign-out. */
@@ -17,6 +19,7 @@ export function useDraftStorage<Draft>(draftName: string): DraftStorage<Draft> {
       loadDraft: async () => JSON.parse((await storage.getItem(storageName)) ?? 'null'),
       saveDraft: (draft) => storage.setItem(storageName, JSON.stringify(draft)),
       clearDraft: () => storage.removeItem(storageName),
+      subscribeToDraft: (listener) => storage.subscribeToExternalChanges(storageName, listener),
     };
   }, [storage, draftName]);
 }
