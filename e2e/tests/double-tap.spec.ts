@@ -1,4 +1,4 @@
-import { createTestEvent } from '@potluck/server/testing/test-data';
+import { addLinkGuest, createTestEvent } from '@potluck/server/testing/test-data';
 import { createTestItem } from '@potluck/server/testing/test-items';
 import { clickButton, getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
@@ -46,3 +46,18 @@ for (const [gestureName, pressTwice] of Object.entries(DOUBLE_PRESS_FUNCTIONS)) 
     expect((await host.callApi('getEvent', { eventId })).participants).toHaveLength(1);
   });
 }
+
+test('the invitation page does not replace "Stop texting me" with its opposite', async ({
+  server,
+  openPage,
+}) => {
+  const guest = await addLinkGuest(server, await createTestEvent(server));
+  const page = await openPage(null, `/i/${guest.smsLinkToken}`);
+  await clickButton(page, 'Stop texting me');
+  await expect(page.getByRole('status')).toContainText("We won't text this number");
+  await expect(getButton(page, 'Text me again')).toBeHidden();
+
+  await page.getByText('Changed your mind?').click();
+  await clickButton(page, 'Text me again');
+  await expect(getButton(page, 'Stop texting me')).toBeVisible();
+});

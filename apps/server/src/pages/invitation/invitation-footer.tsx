@@ -2,15 +2,23 @@ import type { ViewProps } from './invitation-view';
 import { PageForm } from './page-form';
 
 function SmsPreferenceForm({ isOptedOut }: { isOptedOut: boolean }) {
-  return (
+  const form = (
     <PageForm formName={isOptedOut ? 'smsOptIn' : 'smsOptOut'} scrollTargetId="footer">
-      {isOptedOut && (
-        <p class="notice warning" role="status">
-          We won't text this number about any event, from any host. Sign-in codes still arrive.
-        </p>
-      )}
       <button>{isOptedOut ? 'Text me again' : 'Stop texting me'}</button>
     </PageForm>
+  );
+  if (!isOptedOut) return form;
+  // The form starts collapsed, so that the second tap of a double tap cannot undo the opt-out.
+  return (
+    <>
+      <p class="notice warning" role="status">
+        We won't text this number about any event, from any host. Sign-in codes still arrive.
+      </p>
+      <details>
+        <summary>Changed your mind?</summary>
+        {form}
+      </details>
+    </>
   );
 }
 
