@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Modal, Platform } from 'react-native';
 import { pressButton } from '../../../testing/press-button';
 import { renderApp } from '../../../testing/render-app';
@@ -29,4 +30,16 @@ test("the system's request to close a sheet asks before it drops typed text", as
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   await pressButton('Keep editing');
   expect(await screen.findByDisplayValue('Lasagna')).toBeOnTheScreen();
+});
+
+test('a navigation closes stacked sheets, on iOS one after the other', async () => {
+  const countModals = () => screen.UNSAFE_queryAllByType(Modal).length;
+  renderApp((await createTestEvent(server)).host, '/settings');
+  await pressButton(/Edit profile/);
+  await pressButton(/photo/);
+  await waitFor(() => expect(countModals()).toBe(2));
+
+  act(() => router.push('/activity'));
+  if (Platform.OS === 'ios') await waitFor(() => expect(countModals()).toBe(1));
+  await waitFor(() => expect(countModals()).toBe(0));
 });

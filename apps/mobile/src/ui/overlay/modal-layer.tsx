@@ -9,9 +9,9 @@ export function ModalLayer({ children, ...windowProps }: ModalWindowProps) {
   const layerId = useId();
   const { registerLayer } = useOverlayCommands();
   useEffect(() => registerLayer(layerId), [registerLayer, layerId]);
-  useCloseOnNavigation(windowProps.onClose);
   const { layerIds, confirmation } = useContext(OverlayStateContext);
   const isCovered = Boolean(confirmation) || layerIds.slice(0, -1).includes(layerId);
+  useCloseOnNavigation(windowProps.onClose, { isCovered });
 
   return (
     <ModalWindow isCovered={isCovered} {...windowProps}>
