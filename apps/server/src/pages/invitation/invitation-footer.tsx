@@ -1,3 +1,4 @@
+import { PRIVACY_PAGE_PATH } from '@potluck/contract/profile';
 import type { ViewProps } from './invitation-view';
 import { PageForm } from './page-form';
 
@@ -29,7 +30,7 @@ export function InvitationFooter({ view: { event, isSmsOptedOut } }: ViewProps) 
       {isSmsOptedOut !== undefined && <SmsPreferenceForm isOptedOut={isSmsOptedOut} />}
       <p class="links">
         <a href={`/sign-in?returnTo=/events/${event.id}`}>Sign in to Potluck</a>
-        <a href="/privacy">Privacy</a>
+        <a href={PRIVACY_PAGE_PATH}>Privacy</a>
       </p>
     </footer>
   );

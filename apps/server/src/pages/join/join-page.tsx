@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PRIVACY_PAGE_PATH } from '@potluck/contract/profile';
 import { checkJoinPermission } from '@potluck/domain/group-link';
 import { ClosedEventNotice, isEventClosed } from '../link-page/closed-event-notice';
 import { EventDescription } from '../link-page/event-description';
@@ -67,7 +68,7 @@ export function JoinPage({ view, accountName }: JoinPageProps) {
               Have an account? Sign in
             </a>
           )}
-          <a href="/privacy">Privacy</a>
+          <a href={PRIVACY_PAGE_PATH}>Privacy</a>
         </p>
       </footer>
     </>

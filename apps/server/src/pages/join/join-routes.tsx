@@ -6,17 +6,14 @@ import {
 } from '@potluck/contract/links';
 import { parseInput } from '@potluck/contract/parse-input';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { isAccountParticipant } from '../../features/links/account-participant';
-import { requireEventPreview } from '../../features/links/group-link';
 import { joinEventWithAccount, joinEventWithName } from '../../features/links/join-event';
-import { findRequestSession } from '../../features/links/request-credentials';
-import { authenticateLink } from '../../infrastructure/access/authentication';
-import { readLinkCookie, setLinkCookie } from '../../infrastructure/http/credential-cookies';
+import { setLinkCookie } from '../../infrastructure/http/credential-cookies';
 import { requireAllowedOrigin } from '../../infrastructure/http/request-principal';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { createFormFailure, type FormFailure, type FormFields } from '../link-page/form-submission';
 import { sendLinkPage } from '../link-page/send-link-page';
 import { createTimeView } from '../link-page/time-format';
+import { identifyVisitor, type Visitor } from './identify-visitor';
 import { JoinPage } from './join-page';
 
 interface JoinRoute {
@@ -25,33 +22,6 @@ interface JoinRoute {
 }
 
 type JoinRequest = FastifyRequest<JoinRoute>;
-type Visitor = Awaited<ReturnType<typeof identifyVisitor>>;
-
-/** An account that has no name yet joins like a visitor without one. */
-async function findNamedAccount(context: ServerContext, request: JoinRequest) {
-  const session = await findRequestSession(context, request);
-  if (!session) return undefined;
-  const profile = await context.database
-    .selectFrom('profile')
-    .select('displayName')
-    .where('id', '=', session.userId)
-    .executeTakeFirst();
-  return profile?.displayName ? { session, displayName: profile.displayName } : undefined;
-}
-
-/** `participantPath` is where a visitor who already takes part continues. */
-async function identifyVisitor(context: ServerContext, request: JoinRequest) {
-  const event = await requireEventPreview(context, request.params.token);
-  const account = await findNamedAccount(context, request);
-  if (account && (await isAccountParticipant(context.database, event.id, account.session.userId))) {
-    return { event, account, participantPath: `/events/${event.id}` };
-  }
-  const linkToken = readLinkCookie(request, context.config, event.id);
-  const link = await authenticateLink(context, linkToken ?? '');
-  const participantPath =
-    link?.eventId === event.id ? buildPersonalLinkUrl('', link.token) : undefined;
-  return { event, account, participantPath };
-}
 
 export function registerJoinRoutes(app: FastifyInstance, context: ServerContext): void {
   function sendJoinPage(
@@ -62,12 +32,7 @@ export function registerJoinRoutes(app: FastifyInstance, context: ServerContext)
   ) {
     const now = context.clock.getNow();
     const pageUrl = buildGroupLinkUrl(context.config.publicUrl, request.params.token);
-    const view = {
-      event,
-      pageUrl,
-      ...createTimeView(request, event, now),
-      failure,
-    };
+    const view = { event, pageUrl, ...createTimeView(request, event, now), failure };
     return sendLinkPage(reply, view, <JoinPage view={view} accountName={account?.displayName} />);
   }
 

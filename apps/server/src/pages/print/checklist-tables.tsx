@@ -1,4 +1,5 @@
 import type { Item } from '@potluck/contract/items';
+import { groupByKey } from '@potluck/domain/group-by-key';
 import { getGuestName } from '@potluck/domain/guest-name';
 import { formatDishTags } from '@potluck/domain/menu/dish-tags';
 import { groupItems } from '@potluck/domain/menu/item-groups';
@@ -81,8 +82,7 @@ function ItemRows({ item, claims }: { item: Item; claims: ReportClaim[] }) {
 }
 
 export function ItemTable({ items, claims }: Pick<HostReport, 'items' | 'claims'>) {
-  const claimsByItemId = new Map<string, ReportClaim[]>(items.map((item) => [item.id, []]));
-  for (const claim of claims) claimsByItemId.get(claim.item.id)?.push(claim);
+  const claimsByItemId = groupByKey(claims, ({ item }) => item.id);
   return (
     <ChecklistTable
       title="What's coming"
