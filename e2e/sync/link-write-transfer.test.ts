@@ -76,6 +76,18 @@ test('queued writes, photos and drafts move to the account of the invited number
   expect(await device.syncClient.storage.getItem('drafts/message')).toBe('"Half a sentence"');
 });
 
+test("the account's own link and its cache do not outlast a sign-out, even with nothing to send", async () => {
+  const { device, guest, eventId } = await createFixture();
+  device.openEvent();
+  await waitUntilPassing(() => expect(device.getStoredText()).toContain('Saturday Supper'));
+
+  await signIn(device, await signInUser(server, 'Iris Lee', guest.phone));
+  await device.runtime.linkWriteTransfer.transferWrites();
+  await device.runtime.account.signOut();
+  expect(await device.runtime.links.getLinkToken(eventId)).toBeNull();
+  expect(device.getStoredText()).not.toContain('Saturday Supper');
+});
+
 test('a write whose response was lost is not applied again by the account', async () => {
   const fixture = await createFixture();
   const { device, guest, host, eventId } = fixture;

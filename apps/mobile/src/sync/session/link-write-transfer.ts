@@ -7,7 +7,10 @@ import type { AccountSession } from './account-session';
 import type { LinkSessions } from './link-sessions';
 import { importUnsentData, listPossiblySentEntryIds, loadUnsentData } from './unsent-data';
 
-/** Moves a link's outboxes and drafts to the signed-in account, if the server says it is the same guest. */
+/**
+ * Moves a link's outboxes and drafts to the signed-in account, if the server says it is the same
+ * guest. The link and its cache are erased, so that they do not outlast the account's sign-out.
+ */
 export class LinkWriteTransfer {
   /** Advances after each transfer, which may have changed the account's drafts. */
   readonly transferCount = new ObservableValue(0);
@@ -43,8 +46,6 @@ export class LinkWriteTransfer {
       accountClient.apiClient.callApi('transferLinkWrites', {
         body: { participantId, idempotencyKeys },
       });
-    const { outboxes, drafts } = await loadUnsentData(linkStorage);
-    if (outboxes.length + drafts.length === 0) return;
 
     // The first request only proves ownership: the entries are final once the link has stopped.
     const { eventId } = await requestTransfer([]);
