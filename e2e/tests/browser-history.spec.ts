@@ -1,4 +1,5 @@
 import { createTestEvent } from '@potluck/server/testing/test-data';
+import { uploadTestPhoto } from '@potluck/server/testing/test-images';
 import { clickButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText } from '../support/visible-text';
@@ -45,4 +46,28 @@ test('Back and a reload ask before they drop the text in a sheet', async ({ serv
   await expect(page.getByRole('heading', { name: 'Events' })).toBeVisible();
   await page.goForward();
   await expect(page.getByRole('tab', { name: 'Items', selected: true })).toBeVisible();
+});
+
+test('Back closes the photo viewer, which leaves no history entry', async ({
+  server,
+  openPage,
+}) => {
+  const { eventId, host } = await createTestEvent(server);
+  await uploadTestPhoto(host, eventId);
+  const page = await openPage(host);
+  await getVisibleText(page, 'Saturday Supper').click();
+  await page.getByRole('tab', { name: /^Photos/ }).click();
+  const tile = page.getByRole('button', { name: /^Photo by/ });
+  const viewer = page.getByRole('dialog', { name: 'Photo viewer' });
+
+  for (const closeViewer of [() => page.goBack(), () => page.keyboard.press('Escape')]) {
+    await tile.click();
+    await expect(viewer).toBeVisible();
+    await closeViewer();
+    await expect(tile).toBeFocused();
+    await expect(page).toHaveURL(`/events/${eventId}/photos`);
+    await page.waitForFunction(() => !history.state.isModalEntry);
+  }
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Events' })).toBeVisible();
 });

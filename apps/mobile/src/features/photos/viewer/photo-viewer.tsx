@@ -7,6 +7,7 @@ import type { GalleryRefType } from 'react-native-zoom-toolkit';
 import { ModalLayer } from '../../../ui/overlay/modal-layer';
 import { ThemeContext, useTheme, type Theme } from '../../../ui/theme';
 import { useArrowKeys } from './use-arrow-keys';
+import { useHistoryEntry } from './use-history-entry';
 import { useViewerPosition } from './use-viewer-position';
 import { ViewerControls } from './viewer-controls';
 import { ViewerPhoto } from './viewer-photo';
@@ -46,6 +47,7 @@ export function PhotoViewer({
     galleryRef.current?.setIndex(index + offset);
   }
   useArrowKeys(containerRef, moveIndex);
+  useHistoryEntry(onClose);
 
   useEffect(() => {
     if (!photo) onClose();
