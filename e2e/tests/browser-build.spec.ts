@@ -55,3 +55,31 @@ test('sign-in keeps a number that was typed without the deferred chunk', async (
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(getVisibleText(page, 'We sent a code to +1 202 555 0187.')).toBeVisible();
 });
+
+test('offers a reload while the deferred chunk hangs, and continues when it arrives', async ({
+  server,
+  openPage,
+  advanceTime,
+}) => {
+  const pendingRoutes = [];
+  async function openWithoutChunk(user) {
+    const page = await openPage(user, '/api/health', { shouldControlTimers: true });
+    await page.route(DEFERRED_CHUNK_PATTERN, (route) => pendingRoutes.push(route));
+    await page.goto('/', { waitUntil: 'commit' });
+    return page;
+  }
+  const memoriesPage = await openWithoutChunk(await signInUser(server));
+  await memoriesPage.getByRole('tab', { name: 'Memories' }).click();
+  await expect(memoriesPage).toHaveURL('/memories');
+  const signInPage = await openWithoutChunk(null);
+  await signInPage.getByLabel('Phone number').fill('2025550188');
+  await signInPage.getByRole('button', { name: 'Send code' }).click();
+
+  await advanceTime({ seconds: 10 });
+  for (const page of [memoriesPage, signInPage])
+    await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
+
+  for (const route of pendingRoutes) await route.continue();
+  await expect(memoriesPage.getByRole('heading', { name: 'Memories', exact: true })).toBeVisible();
+  await expect(signInPage.getByLabel('6-digit code')).toBeVisible();
+});

@@ -1,7 +1,9 @@
+import { SPACING } from '@potluck/theme/tokens';
 import { useIsFocused } from 'expo-router';
-import { createElement, memo, useEffect, useState, type ComponentType } from 'react';
+import { createElement, Fragment, memo, useEffect, useState, type ComponentType } from 'react';
 import { loadDeferredChunk, useDeferredChunk, type ModuleLoaders } from './deferred-chunk';
 import { LoadingIndicator } from './loading-screen';
+import { SlowDownloadBanner } from './slow-download-banner';
 
 /** A screen in the background requests nothing, so that a failure cannot replace the open one. */
 function PendingScreen() {
@@ -18,7 +20,12 @@ function PendingScreen() {
     };
   }, [isFocused]);
   if (loadError) throw loadError;
-  return createElement(LoadingIndicator);
+  return createElement(
+    Fragment,
+    null,
+    createElement(LoadingIndicator),
+    createElement(SlowDownloadBanner, { style: { margin: SPACING.lg } }),
+  );
 }
 
 /**

@@ -10,6 +10,7 @@ import { Skeleton } from '../../ui/feedback/skeleton';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useDeferredChunk } from '../app-shell/deferred-chunk';
+import { SlowDownloadBanner } from '../app-shell/slow-download-banner';
 import { useOpenPrivacyPage } from '../profile/use-open-privacy-page';
 import { NO_CONNECTION_MESSAGE } from '../session/errors/error-messages';
 import { INVALID_PHONE_MESSAGES } from './invalid-phone-messages';
@@ -76,12 +77,15 @@ export function PhoneStep({ phoneInput, codeRequest, previousPhone, onCodeSent }
         ) : null
       }
       footer={
-        <Button
-          label={countdown ? `Send code in ${countdown}` : submitLabel}
-          isDisabled={countdown !== null}
-          isLoading={isSubmitting}
-          onPress={submitPhone}
-        />
+        <>
+          {isParsing && <SlowDownloadBanner />}
+          <Button
+            label={countdown ? `Send code in ${countdown}` : submitLabel}
+            isDisabled={countdown !== null}
+            isLoading={isSubmitting}
+            onPress={submitPhone}
+          />
+        </>
       }
     >
       <WelcomeHeader />
