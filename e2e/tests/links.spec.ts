@@ -142,6 +142,7 @@ test('a visitor joins from the group link, signs in and is counted once', async 
   await getButton(page, 'Send code').click();
   await expect(page.getByLabel('6-digit code')).toBeFocused();
   await page.keyboard.type(await server.findLatestSignInCode(phone));
+  await expect(page.getByLabel('Your name')).toHaveValue('Sam');
   await page.getByLabel('Your name').fill('Sam Ortiz');
   await page.keyboard.press('Enter');
   await getButton(page, "Yes, that's me").click();
@@ -213,6 +214,7 @@ test("a link guest's queued message, photo and draft follow them into their acco
   await getButton(page, 'Send code').click();
   await expect(page.getByLabel('6-digit code')).toBeFocused();
   await page.keyboard.type(await server.findLatestSignInCode(phone));
+  await expect(page.getByLabel('Your name')).toHaveValue('Iris');
   await page.getByLabel('Your name').fill('Iris Lee');
   await page.keyboard.press('Enter');
 

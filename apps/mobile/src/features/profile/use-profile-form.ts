@@ -12,7 +12,7 @@ const profileFormSchema = object({ displayName: displayNameSchema.required() });
 export function useProfileForm(onSaved?: () => void) {
   const profile = useProfile();
   const profileUpdate = useApiMutation('updateProfile');
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
     resolver: yupResolver(profileFormSchema),
     defaultValues: { displayName: profile?.displayName ?? '' },
   });
@@ -26,7 +26,14 @@ export function useProfileForm(onSaved?: () => void) {
     }
   });
 
-  return { control, saveProfile, isSaving: formState.isSubmitting, isDirty: formState.isDirty };
+  return {
+    control,
+    getValues,
+    setValue,
+    saveProfile,
+    isSaving: formState.isSubmitting,
+    isDirty: formState.isDirty,
+  };
 }
 
 export type ProfileForm = ReturnType<typeof useProfileForm>;
