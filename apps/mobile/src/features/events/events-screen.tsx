@@ -1,7 +1,7 @@
 import { SPACING } from '@potluck/theme/tokens';
 import { router, useIsFocused } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { EventSummaryView } from '../../sync/outbox/views';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -19,6 +19,7 @@ import { QueryStateView } from '../session/reads/query-state-view';
 import { RejectedWrites } from '../session/writes/rejected-writes';
 import { useEventList } from '../session/reads/use-event-list';
 import { useNow } from '../session/use-now';
+import { AcceptedInvitationBanner } from './accepted-invitation-banner';
 import { CoverCollage } from './cover-collage';
 import { DraftCard } from './draft-card';
 import { buildEventListRows, type EventListRow } from './event-list-rows';
@@ -29,10 +30,10 @@ function openEventForm() {
   router.push('/events/new');
 }
 
-function renderRow({ item: row }: { item: EventListRow }) {
+function renderRow(row: EventListRow, onAccepted: (eventId: string) => void) {
   if (row.type === 'heading') return <SectionHeading title={row.title} style={styles.heading} />;
   return row.type === 'invitation' ? (
-    <InvitationCard event={row.event} />
+    <InvitationCard event={row.event} onAccepted={onAccepted} />
   ) : (
     <EventRow event={row.event} />
   );
@@ -42,6 +43,9 @@ const EventsView = memo(function EventsView({ query }: { query: QueryState<Event
   useDeferredChunkPreload(query.data !== undefined);
   const now = useNow();
   const isFocused = useIsFocused();
+  const [acceptedEventId, setAcceptedEventId] = useState<string | null>(null);
+  if (acceptedEventId && !isFocused) setAcceptedEventId(null);
+  const acceptedEvent = query.data?.find(({ id }) => id === acceptedEventId);
   const actions = (
     <>
       <ActivityButton />
@@ -56,6 +60,12 @@ const EventsView = memo(function EventsView({ query }: { query: QueryState<Event
       <RejectedWrites />
       <UploadStatus />
       <RecentMemoryBanner />
+      {acceptedEvent?.viewerRsvp === 'going' && (
+        <AcceptedInvitationBanner
+          event={acceptedEvent}
+          onDismiss={() => setAcceptedEventId(null)}
+        />
+      )}
       <DraftCard onResume={openEventForm} />
       <QueryStateView query={query}>
         {(events) =>
@@ -74,7 +84,7 @@ const EventsView = memo(function EventsView({ query }: { query: QueryState<Event
               scrollsToTop={isFocused}
               data={buildEventListRows(events, now)}
               keyExtractor={(row) => row.key}
-              renderItem={renderRow}
+              renderItem={({ item }) => renderRow(item, setAcceptedEventId)}
               contentContainerStyle={styles.list}
             />
           )

@@ -12,7 +12,12 @@ import { Text } from '../../ui/text';
 import { RsvpButtons } from '../rsvp/rsvp-buttons';
 import { useNow } from '../session/use-now';
 
-export function InvitationCard({ event }: { event: EventSummary }) {
+interface InvitationCardProps {
+  event: EventSummary;
+  onAccepted: (eventId: string) => void;
+}
+
+export function InvitationCard({ event, onAccepted }: InvitationCardProps) {
   const { id, unreadMessageCount } = event;
   const details = [
     preventTimeWrapping(formatEventStart(event, { now: useNow() })),
@@ -46,6 +51,7 @@ export function InvitationCard({ event }: { event: EventSummary }) {
           eventId={id}
           rsvp={event.viewerRsvp}
           claimedItemNames={event.viewerClaims.map(({ itemName }) => itemName)}
+          onAccepted={onAccepted}
         />
       </View>
     </Card>

@@ -4,7 +4,6 @@ import { SPACING } from '@potluck/theme/tokens';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/controls/button';
-import { useToast } from '../../ui/overlay/use-toast';
 import { useSetRsvp, type RsvpTarget } from './use-set-rsvp';
 
 const INVITATION_LABELS: Record<RsvpChoice, string> = {
@@ -18,24 +17,22 @@ interface RsvpButtonsProps extends RsvpTarget {
   /** `invitation` shows three actions; `choice` shows a radio group with the current RSVP. */
   variant?: 'invitation' | 'choice';
   isDisabled?: boolean;
+  onAccepted?: (eventId: string) => void;
 }
 
 export const RsvpButtons = memo(function RsvpButtons({
   rsvp,
   variant = 'choice',
   isDisabled,
+  onAccepted,
   ...target
 }: RsvpButtonsProps) {
   const setRsvp = useSetRsvp(target);
-  const showToast = useToast();
   const isInvitation = variant === 'invitation';
   const emphasizedChoice = isInvitation ? 'going' : rsvp;
 
   async function selectChoice(choice: RsvpChoice) {
-    // The invitation card has no field for the party, which the host needs for the headcount.
-    if ((await setRsvp(choice)) && isInvitation && choice === 'going') {
-      showToast('Bringing anyone? Open the event to add them.', { tone: 'success' });
-    }
+    if ((await setRsvp(choice)) && choice === 'going') onAccepted?.(target.eventId);
   }
 
   return (
