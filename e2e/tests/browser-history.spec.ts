@@ -21,6 +21,24 @@ test("a page's first navigation adds a history entry, and Back restores its URL 
   await expect(page).toHaveURL(`/events/${eventId}/items`);
 });
 
+test('saving a reloaded Edit screen returns to the previous history entry', async ({
+  server,
+  openPage,
+}) => {
+  const page = await openPage((await createTestEvent(server)).host);
+  await getVisibleText(page, 'Saturday Supper').click();
+  await clickButton(page, 'Event options');
+  await clickButton(page, 'Edit');
+  await expect(page).toHaveURL(/edit$/);
+  await page.reload();
+  await page.getByLabel('Event name').fill('Sunday Supper');
+  await clickButton(page, 'Save');
+  await expect(page).toHaveTitle('Sunday Supper · Potluck');
+
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Events' })).toBeVisible();
+});
+
 test('Back and a reload ask before they drop the text in a sheet', async ({ server, openPage }) => {
   const { eventId, host } = await createTestEvent(server);
   const page = await openPage(host);
