@@ -8,7 +8,7 @@ import {
   type Diet,
   type DietaryNeed,
 } from '../dietary-needs';
-import type { DishTags } from '../item';
+import { isConsumable, type DishTags, type ItemCategory } from '../item';
 import { ALLERGEN_DECLARATION_LABELS, DIETARY_NEED_LABELS, formatAllergens } from './labels';
 
 /** A dish cannot both suit the diet and contain one of its allergens. */
@@ -94,8 +94,8 @@ export function listDishTagLabels(tags: DishTags): DishTagLabel[] {
   return labels;
 }
 
-export function formatDishTags(tags: DishTags): string {
-  return listDishTagLabels(tags)
-    .map(({ text }) => text)
-    .join('. ');
+/** For a table, where an empty cell beside a dish would read as "no allergens". */
+export function formatDeclarationCell(item: { category: ItemCategory }, tags: DishTags): string {
+  const labels = listDishTagLabels(tags).map(({ text }) => text);
+  return labels.join('. ') || (isConsumable(item) ? 'Not stated' : '');
 }

@@ -1,7 +1,7 @@
 import type { Participant } from '@potluck/contract/event-detail';
 import type { Item } from '@potluck/contract/items';
 import { getClaimServingCount } from '@potluck/domain/item';
-import { formatDishTags } from '@potluck/domain/menu/dish-tags';
+import { formatDeclarationCell } from '@potluck/domain/menu/dish-tags';
 import { CATEGORY_LABELS, COURSE_LABELS, formatNeedCounts } from '@potluck/domain/menu/labels';
 import { RSVP_LABELS } from '@potluck/domain/participant-text';
 import { formatPhoneNumber } from '@potluck/domain/phone-number';
@@ -34,6 +34,14 @@ function formatPhoneCell(phone: string): string {
   return formatPhoneNumber(phone).replace(/^\+\d+/, '($&)');
 }
 
+function buildPartyCells(participant: Participant): ExportRow {
+  return {
+    Adults: participant.adultCount,
+    Children: participant.childCount,
+    'Dietary needs': formatNeedCounts(participant.dietaryNeedCounts ?? {}).join(', '),
+  };
+}
+
 function buildParticipantRow(participant: Participant): ExportRow {
   return {
     Type: 'Guest',
@@ -41,9 +49,7 @@ function buildParticipantRow(participant: Participant): ExportRow {
     'Contact name': participant.contactName,
     Phone: participant.phone && formatPhoneCell(participant.phone),
     Answer: RSVP_LABELS[participant.rsvp],
-    Adults: participant.adultCount,
-    Children: participant.childCount,
-    'Dietary needs': formatNeedCounts(participant.dietaryNeedCounts ?? {}).join(', '),
+    ...(participant.rsvp !== 'declined' && buildPartyCells(participant)),
     Note: participant.dietaryNote,
   };
 }
@@ -66,7 +72,7 @@ function buildClaimRow({ item, claim, claimant }: ReportClaim): ExportRow {
     Dish: claim.dishName,
     Quantity: claim.quantity,
     Servings: getClaimServingCount(item, claim) || null,
-    'Declared by the cook': formatDishTags(claim),
+    'Declared by the cook': formatDeclarationCell(item, claim),
   };
 }
 

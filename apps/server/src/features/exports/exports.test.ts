@@ -72,6 +72,17 @@ describe('CSV export', () => {
     ]);
   });
 
+  test('counts neither the party nor the needs of a guest who declined', async () => {
+    const { readFile, guest, eventId } = await createReportScenario();
+    const party = { adultCount: 2, childCount: 1, dietaryNeedCounts: { vegan: 2 } };
+    await guest.callApi('setRsvp', { eventId, body: { rsvp: 'going', ...party } });
+    await guest.callApi('setRsvp', { eventId, body: { rsvp: 'declined' } });
+    const { data: rows } = Papa.parse(await readFile('getCsvExport'), { header: true });
+    expect(rows.filter((row) => row.Answer === 'Not going')).toMatchObject([
+      { Adults: '', Children: '', 'Dietary needs': '' },
+    ]);
+  });
+
   test('escapes formulas that guests typed', async () => {
     const { readFile } = await createReportScenario({ displayName: '=1+1', dishName: '@SUM(A1)' });
     const { data: rows } = Papa.parse(await readFile('getCsvExport'), { header: true });
@@ -149,6 +160,20 @@ describe('printable pages', () => {
       expect(html).not.toContain('<img');
     },
   );
+});
+
+test('the checklist and the CSV mark a dish without declarations as not stated', async () => {
+  const { readFile, host, eventId } = await createReportScenario();
+  await createTestItem(host, { eventId }, { name: 'Turkey', course: 'main', claimQuantity: 1 });
+  await createTestItem(
+    host,
+    { eventId },
+    { name: 'Chairs', category: 'supplies', claimQuantity: 1 },
+  );
+  const html = await readFile('getHostChecklist');
+  expect(html).toContain('Not stated for Turkey. Ask the cook.');
+  expect(html.match(/<td>Not stated</g)).toHaveLength(1);
+  expect(await readFile('getCsvExport')).toMatch(/^Bringing.*Turkey.*,Not stated$/m);
 });
 
 test.each(['getCsvExport', 'getDishCards', 'getHostChecklist'])(

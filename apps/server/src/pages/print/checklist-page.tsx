@@ -4,6 +4,7 @@ import {
   formatCourseCoverage,
   formatNeedCoverage,
   formatTentativeCoverage,
+  formatUndeclaredMains,
 } from '@potluck/domain/menu/coverage-text';
 import { computeMenuCoverage } from '@potluck/domain/menu/menu-coverage';
 import { formatPartySize, formatPersonCount } from '@potluck/domain/participant-text';
@@ -80,7 +81,7 @@ function Summary(report: HostReport) {
       )}
       {coverage.needs.map((need) => (
         <p key={need.need} class={need.isCovered ? undefined : 'insufficient'}>
-          {formatNeedCoverage(need)}
+          {[formatNeedCoverage(need), formatUndeclaredMains(need)].filter(Boolean).join('. ')}
         </p>
       ))}
       {tentativeText && <p class="muted">{tentativeText}</p>}

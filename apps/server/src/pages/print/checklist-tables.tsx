@@ -1,7 +1,7 @@
 import type { Item } from '@potluck/contract/items';
 import { groupByKey } from '@potluck/domain/group-by-key';
 import { getGuestName } from '@potluck/domain/guest-name';
-import { formatDishTags } from '@potluck/domain/menu/dish-tags';
+import { formatDeclarationCell } from '@potluck/domain/menu/dish-tags';
 import { groupItems } from '@potluck/domain/menu/item-groups';
 import {
   formatClaimedDish,
@@ -64,7 +64,7 @@ function ItemRows({ item, claims }: { item: Item; claims: ReportClaim[] }) {
             {getGuestName(claimant)}{' '}
             <span class="muted">{TENTATIVE_CLAIM_LABELS[claimant.rsvp]}</span>
           </td>
-          <td>{formatDishTags(claim)}</td>
+          <td>{formatDeclarationCell(item, claim)}</td>
         </tr>
       ))}
       {item.remainingQuantity > 0 && (
