@@ -9,12 +9,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasErrorCode } from '../../sync/api-errors';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { KeyboardAvoidingContainer } from '../../ui/layout/keyboard';
-import { Text } from '../../ui/text';
 import { QueryStateView } from '../session/reads/query-state-view';
 import { useChatMessages } from '../session/reads/use-chat-messages';
 import { useEventDetail } from '../session/reads/use-event-detail';
 import { useEventId } from '../session/reads/use-event-id';
 import { useEventPermissions } from '../session/reads/use-event-permissions';
+import { EndedChatFooter } from './ended-chat-footer';
 import { MessageAnnouncer } from './message-announcer';
 import { MessageComposer } from './message-composer';
 import { MessageList } from './message-list';
@@ -88,11 +88,7 @@ export function ChatScreen() {
       </View>
       <View style={[styles.footer, { marginBottom: insets.bottom }]}>
         {sendDenial === null && <MessageComposer eventId={eventId} />}
-        {sendDenial === 'EVENT_ENDED' && (
-          <Text variant="caption" color="textMuted" align="center">
-            This event has ended, so its chat is read-only.
-          </Text>
-        )}
+        {sendDenial === 'EVENT_ENDED' && <EndedChatFooter eventId={eventId} />}
       </View>
       {options && (
         <MessageOptionsSheet

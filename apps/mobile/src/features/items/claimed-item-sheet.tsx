@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { Button } from '../../ui/controls/button';
 import { Stepper } from '../../ui/forms/stepper';
 import { Sheet } from '../../ui/overlay/sheet';
+import { PermissionGate } from '../session/writes/permission-gate';
 import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 import { CourseField } from './item-form-fields';
 
@@ -35,7 +36,11 @@ export function ClaimedItemSheet({ eventId, item, onClose }: ClaimedItemSheetPro
       hasUnsavedChanges={
         quantityNeeded !== initialItem.quantityNeeded || course !== initialItem.course
       }
-      footer={<Button label="Save" onPress={saveChanges} />}
+      footer={
+        <PermissionGate action="manageItems">
+          <Button label="Save" onPress={saveChanges} />
+        </PermissionGate>
+      }
     >
       {item.category === 'food' && <CourseField value={course} onChange={setCourse} />}
       <Stepper

@@ -11,6 +11,7 @@ import { Checkbox } from '../../ui/forms/checkbox';
 import { FormTextField } from '../../ui/forms/form-text-field';
 import { Sheet } from '../../ui/overlay/sheet';
 import { useToast } from '../../ui/overlay/use-toast';
+import { PermissionGate } from '../session/writes/permission-gate';
 import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 import { PartyAllergiesBanner, SimilarDishHint } from './dish-hints';
 import { FormCountField } from './form-count-field';
@@ -73,7 +74,7 @@ export function ItemFormSheet({ detail, item, onClose }: ItemFormSheetProps) {
       onClose={onClose}
       hasUnsavedChanges={formState.isDirty}
       footer={
-        <>
+        <PermissionGate action="contributeItems">
           {shouldClaim && isConsumable({ category }) && <PartyAllergiesBanner detail={detail} />}
           {!item && (
             <Checkbox
@@ -88,7 +89,7 @@ export function ItemFormSheet({ detail, item, onClose }: ItemFormSheetProps) {
             isLoading={formState.isSubmitting}
             onPress={submitItem}
           />
-        </>
+        </PermissionGate>
       }
     >
       <FormTextField

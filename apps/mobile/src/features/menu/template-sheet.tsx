@@ -11,6 +11,7 @@ import { ListCard } from '../../ui/layout/card';
 import { SectionHeading } from '../../ui/layout/section-heading';
 import { Sheet } from '../../ui/overlay/sheet';
 import { getErrorMessage } from '../session/errors/error-messages';
+import { PermissionGate } from '../session/writes/permission-gate';
 import { useApiMutation } from '../session/writes/use-api-mutation';
 import { TemplateGallery } from './template-gallery';
 import { TemplateItemRow } from './template-item-row';
@@ -74,7 +75,7 @@ function TemplateEditorSheet({
       onClose={onClose}
       hasUnsavedChanges={isEdited}
       footer={
-        <>
+        <PermissionGate action="manageItems">
           <FieldError message={error && getErrorMessage(error)} />
           <Button
             label={`Add ${formatQuantity(includedItems.length, 'items')}`}
@@ -82,7 +83,7 @@ function TemplateEditorSheet({
             isLoading={isPending}
             onPress={addItems}
           />
-        </>
+        </PermissionGate>
       }
     >
       <View>

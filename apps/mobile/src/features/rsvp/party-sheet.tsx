@@ -14,6 +14,7 @@ import { FormTextField } from '../../ui/forms/form-text-field';
 import { Stepper } from '../../ui/forms/stepper';
 import { Card } from '../../ui/layout/card';
 import { Sheet } from '../../ui/overlay/sheet';
+import { PermissionGate } from '../session/writes/permission-gate';
 import { useEnqueueWrite } from '../session/writes/use-enqueue-write';
 import { DietaryNeedsField } from './dietary-needs-field';
 import { getParty, hasDietaryDetails, isDefaultParty } from './party-summary';
@@ -75,7 +76,11 @@ export function PartySheet({ detail, participant, rsvp, onClose }: PartySheetPro
       subtitle={isViewer ? 'Count yourself too.' : `Count ${participant.displayName} too.`}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
-      footer={<Button label="Save" onPress={saveParty} />}
+      footer={
+        <PermissionGate action={isViewer ? 'setOwnRsvp' : 'setRsvpForOthers'}>
+          <Button label="Save" onPress={saveParty} />
+        </PermissionGate>
+      }
     >
       {isViewer && isDefaultParty(storedParty) && !formState.isDirty && (
         <SavedPartyOffer

@@ -13,7 +13,7 @@ export function ViewerParty({ detail }: { detail: EventDetailView }) {
   const { isPermitted } = useEventPermissions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const viewer = detail.participants.find(({ id }) => id === detail.viewerParticipantId);
-  if (!viewer || !isPermitted('setOwnRsvp')) return null;
+  if (!viewer || !(isSheetOpen || isPermitted('setOwnRsvp'))) return null;
 
   const { rsvp, role } = viewer;
   const party = getParty(viewer);

@@ -11,6 +11,7 @@ import { FormTextField } from '../../../ui/forms/form-text-field';
 import { Sheet } from '../../../ui/overlay/sheet';
 import { useToast } from '../../../ui/overlay/use-toast';
 import { getErrorMessage } from '../../session/errors/error-messages';
+import { PermissionGate } from '../../session/writes/permission-gate';
 import { useApiMutation } from '../../session/writes/use-api-mutation';
 
 const CORRECTION_WORDING = {
@@ -67,7 +68,9 @@ export function CorrectPhoneSheet({ eventId, participant, onClose }: CorrectPhon
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
-        <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={sendInvitation} />
+        <PermissionGate action="inviteGuests">
+          <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={sendInvitation} />
+        </PermissionGate>
       }
     >
       <FormTextField

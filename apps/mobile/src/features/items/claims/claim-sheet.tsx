@@ -11,6 +11,7 @@ import { Button } from '../../../ui/controls/button';
 import { FieldError } from '../../../ui/forms/field';
 import { Sheet } from '../../../ui/overlay/sheet';
 import { useConfirm } from '../../../ui/overlay/use-confirm';
+import { PermissionGate } from '../../session/writes/permission-gate';
 import { useEnqueueWrite } from '../../session/writes/use-enqueue-write';
 import { PartyAllergiesBanner } from '../dish-hints';
 import { FormCountField } from '../form-count-field';
@@ -80,7 +81,7 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty}
       footer={
-        <>
+        <PermissionGate action={isViewer ? 'contributeItems' : 'manageItems'}>
           <FieldError message={tagError ?? (hasQuantityChoice ? undefined : quantityError)} />
           <Button
             label={claim ? 'Save' : newClaimLabel}
@@ -94,7 +95,7 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
               onPress={releaseClaim}
             />
           )}
-        </>
+        </PermissionGate>
       }
     >
       {isConsumable(item) && <PartyAllergiesBanner detail={detail} />}
