@@ -2,6 +2,7 @@
 // `--no-minify` also skips compression, for a build that only tests load.
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { addCompileHints } from './add-compile-hints.mjs';
 import { addOfflineSupport } from './add-offline-support.mjs';
 import { compressAssets } from './compress-assets.mjs';
 
@@ -16,5 +17,6 @@ const { status: exitCode } = spawnSync(
 );
 if (exitCode !== 0) process.exit(exitCode ?? 1);
 
+await addCompileHints(OUTPUT_DIRECTORY);
 await addOfflineSupport(OUTPUT_DIRECTORY);
 if (!exportFlags.includes('--no-minify')) await compressAssets(OUTPUT_DIRECTORY);
