@@ -6,7 +6,8 @@ import {
   formatQuantity,
   formatRemainingQuantity,
 } from '@potluck/domain/menu/item-text';
-import { useState } from 'react';
+import { memo, useState } from 'react';
+import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../../ui/controls/button';
 import { FieldError } from '../../../ui/forms/field';
 import { Sheet } from '../../../ui/overlay/sheet';
@@ -16,7 +17,7 @@ import { useEnqueueWrite } from '../../session/writes/use-enqueue-write';
 import { PartyAllergiesBanner } from '../dish-hints';
 import { FormCountField } from '../form-count-field';
 import { DishFields } from './dish-fields';
-import { useClaimForm } from './use-claim-form';
+import { useClaimForm, useClaimValidation } from './use-claim-form';
 
 interface ClaimSheetProps {
   detail: EventDetail;
@@ -26,10 +27,28 @@ interface ClaimSheetProps {
   onClose: () => void;
 }
 
-export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps) {
+/** Renders nothing itself, because `useForm` renders its caller a second time as it mounts. */
+export function ClaimSheet(props: ClaimSheetProps) {
+  const { control, handleSubmit } = useClaimForm(props.item, props.claimant.id);
+  return <ClaimForm control={control} handleSubmit={handleSubmit} {...props} />;
+}
+
+type ClaimFormProps = ClaimSheetProps &
+  Pick<UseFormReturn<SetItemClaimInput>, 'control' | 'handleSubmit'>;
+
+const ClaimForm = memo(function ClaimForm({
+  control,
+  handleSubmit,
+  detail,
+  item,
+  claimant,
+  onClose,
+}: ClaimFormProps) {
   const enqueueWrite = useEnqueueWrite();
   const requestConfirmation = useConfirm();
-  const { form, availableQuantity, hasQuantityChoice, quantityError, tagError } = useClaimForm(
+  const { isDirty } = useFormState({ control });
+  const { availableQuantity, hasQuantityChoice, quantityError, tagError } = useClaimValidation(
+    control,
     item,
     claimant.id,
   );
@@ -50,7 +69,7 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
     else setIsSaving(false);
   }
 
-  const submitClaim = form.handleSubmit(async (body) => {
+  const submitClaim = handleSubmit(async (body) => {
     if (!quantityError && !tagError) await saveClaim(body);
   });
 
@@ -79,7 +98,7 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
           : `For ${claimant.displayName}, shown as entered by the host`
       }
       onClose={onClose}
-      hasUnsavedChanges={form.formState.isDirty}
+      hasUnsavedChanges={isDirty}
       footer={
         <PermissionGate action={isViewer ? 'contributeItems' : 'manageItems'}>
           <FieldError message={tagError ?? (hasQuantityChoice ? undefined : quantityError)} />
@@ -101,7 +120,7 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
       {isConsumable(item) && <PartyAllergiesBanner detail={detail} />}
       {hasQuantityChoice && (
         <FormCountField
-          control={form.control}
+          control={control}
           name="quantity"
           label="Quantity"
           description={`Up to ${formatQuantity(availableQuantity, item.unit)}`}
@@ -112,7 +131,7 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
       )}
       {isConsumable(item) && (
         <DishFields
-          control={form.control}
+          control={control}
           detail={detail}
           item={item}
           participantId={claimant.id}
@@ -121,4 +140,4 @@ export function ClaimSheet({ detail, item, claimant, onClose }: ClaimSheetProps)
       )}
     </Sheet>
   );
-}
+});

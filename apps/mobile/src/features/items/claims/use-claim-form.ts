@@ -9,14 +9,13 @@ import {
 } from '@potluck/domain/menu/dish-tags';
 import { findRequestedNeed } from '@potluck/domain/menu/requested-need';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import { getErrorMessage } from '../../session/errors/error-messages';
 
-/** The form of a claim, with the two errors that depend on more than one field's value. */
 export function useClaimForm(item: Item, participantId: string) {
   const claim = findClaim(item, participantId);
   const initialTags = claim ?? createTagsForNeed(findRequestedNeed(item));
-  const form = useForm<SetItemClaimInput>({
+  return useForm<SetItemClaimInput>({
     resolver: yupResolver(claimFormSchema),
     defaultValues: {
       quantity: claim?.quantity ?? 1,
@@ -26,8 +25,17 @@ export function useClaimForm(item: Item, participantId: string) {
       allergenDeclarations: initialTags.allergenDeclarations,
     },
   });
+}
+
+/** The quantity's limit, and the two errors that depend on more than one field's value. */
+export function useClaimValidation(
+  control: Control<SetItemClaimInput>,
+  item: Item,
+  participantId: string,
+) {
+  const claim = findClaim(item, participantId);
   const [quantity, suitableDiets = [], allergenDeclarations = {}] = useWatch({
-    control: form.control,
+    control,
     name: ['quantity', 'suitableDiets', 'allergenDeclarations'],
   });
 
@@ -44,7 +52,6 @@ export function useClaimForm(item: Item, participantId: string) {
 
   const contradiction = findTagContradiction({ suitableDiets, allergenDeclarations });
   return {
-    form,
     availableQuantity,
     hasQuantityChoice: Math.max(initialAvailableQuantity, availableQuantity, quantity) > 1,
     quantityError: getQuantityError(),
