@@ -46,7 +46,7 @@ export function EventOverview({ detail }: { detail: EventDetailView }) {
     <>
       <EventCover
         theme={event.coverTheme}
-        style={[styles.cover, isCancelled && styles.fadedCover]}
+        style={isCancelled ? [styles.cover, styles.fadedCover] : styles.cover}
       />
       {!isTitlePinned && (
         <View style={styles.buttons}>

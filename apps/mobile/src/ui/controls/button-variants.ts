@@ -1,5 +1,6 @@
 import type { ColorName, ColorPalette } from '@potluck/theme/tokens';
 import type { ViewStyle } from 'react-native';
+import { createThemedStyles } from '../theme';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'plain' | 'danger';
 
@@ -14,7 +15,7 @@ export const BUTTON_VARIANTS: Record<
   danger: { foreground: 'onAccent', background: 'danger' },
 };
 
-export function getButtonFillStyle(variant: ButtonVariant, colors: ColorPalette): ViewStyle {
+function getButtonFillStyle(variant: ButtonVariant, colors: ColorPalette): ViewStyle {
   const { background, border = background } = BUTTON_VARIANTS[variant];
   return {
     backgroundColor: background ? colors[background] : 'transparent',
@@ -24,7 +25,7 @@ export function getButtonFillStyle(variant: ButtonVariant, colors: ColorPalette)
 }
 
 /** A neutral fill at full opacity, which keeps a label such as a countdown readable. */
-export function getDisabledFillStyle(variant: ButtonVariant, colors: ColorPalette): ViewStyle {
+function getDisabledFillStyle(variant: ButtonVariant, colors: ColorPalette): ViewStyle {
   const { background, border } = BUTTON_VARIANTS[variant];
   return {
     backgroundColor: background && !border ? colors.border : 'transparent',
@@ -33,3 +34,16 @@ export function getDisabledFillStyle(variant: ButtonVariant, colors: ColorPalett
     opacity: 1,
   };
 }
+
+function createVariantStyles(getStyle: typeof getButtonFillStyle) {
+  return createThemedStyles((colors) => ({
+    primary: getStyle('primary', colors),
+    secondary: getStyle('secondary', colors),
+    tonal: getStyle('tonal', colors),
+    plain: getStyle('plain', colors),
+    danger: getStyle('danger', colors),
+  }));
+}
+
+export const useButtonFillStyles = createVariantStyles(getButtonFillStyle);
+export const useDisabledFillStyles = createVariantStyles(getDisabledFillStyle);

@@ -5,8 +5,8 @@ import { Text } from '../text';
 import { useTheme } from '../theme';
 import {
   BUTTON_VARIANTS,
-  getButtonFillStyle,
-  getDisabledFillStyle,
+  useButtonFillStyles,
+  useDisabledFillStyles,
   type ButtonVariant,
 } from './button-variants';
 import { Touchable } from './touchable';
@@ -32,6 +32,8 @@ export function Button({
   ...touchableProps
 }: ButtonProps) {
   const { colors } = useTheme();
+  const fillStyles = useButtonFillStyles();
+  const disabledFillStyles = useDisabledFillStyles();
   const { isDisabled } = touchableProps;
   const foreground = isDisabled ? 'textMuted' : BUTTON_VARIANTS[variant].foreground;
   return (
@@ -41,7 +43,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
-        (isDisabled ? getDisabledFillStyle : getButtonFillStyle)(variant, colors),
+        (isDisabled ? disabledFillStyles : fillStyles)[variant],
         style,
       ]}
       {...touchableProps}

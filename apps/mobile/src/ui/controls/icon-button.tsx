@@ -1,8 +1,7 @@
 import { MIN_TOUCH_TARGET, RADII, type ColorName } from '@potluck/theme/tokens';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../images/icon';
-import { useTheme } from '../theme';
-import { BUTTON_VARIANTS, getButtonFillStyle, type ButtonVariant } from './button-variants';
+import { BUTTON_VARIANTS, useButtonFillStyles, type ButtonVariant } from './button-variants';
 import { Touchable } from './touchable';
 import type { TouchableProps } from './touchable-props';
 
@@ -22,12 +21,12 @@ export function IconButton({
   style,
   ...touchableProps
 }: IconButtonProps) {
-  const { colors } = useTheme();
+  const fillStyles = useButtonFillStyles();
   return (
     <Touchable
       aria-label={label}
       feedback={variant === 'plain' ? 'highlight' : 'opacity'}
-      style={[styles.button, getButtonFillStyle(variant, colors), style]}
+      style={[styles.button, fillStyles[variant], style]}
       {...touchableProps}
     >
       <Icon icon={icon} size={22} color={color} />

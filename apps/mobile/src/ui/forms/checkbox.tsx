@@ -1,5 +1,6 @@
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@potluck/theme/tokens';
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../images/icon';
@@ -7,14 +8,18 @@ import { Text } from '../text';
 import { createThemedStyles } from '../theme';
 
 /** The box alone, for a row that has the checkbox role itself. */
-export function CheckboxIndicator({ isChecked }: { isChecked: boolean }) {
+export const CheckboxIndicator = memo(function CheckboxIndicator({
+  isChecked,
+}: {
+  isChecked: boolean;
+}) {
   const styles = useStyles();
   return (
     <View style={[styles.box, isChecked && styles.checkedBox]}>
       {isChecked && <Icon icon={Check} size={16} color="onAccent" strokeWidth={3} />}
     </View>
   );
-}
+});
 
 interface CheckboxProps {
   label: string;
