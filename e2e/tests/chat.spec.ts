@@ -86,14 +86,33 @@ test('a long chat opens at its end and loads older pages without moving', async 
   await page.getByRole('button', { name: 'Go to the latest message' }).click();
   await expect(messages.getByText('Message 120.')).toBeInViewport();
 
+  async function sendTallMessages(firstSequenceNumber: number) {
+    for (let offset = 0; offset < 10; offset += 1) {
+      const body = `${'A line\n'.repeat(12)}Message ${firstSequenceNumber + offset}.`;
+      await sendTestMessage(testEvent.host, testEvent, body);
+    }
+  }
+
+  await test.step('the chat follows a burst of tall messages', async () => {
+    await sendTallMessages(121);
+    await expect(messages.getByText('Message 130.')).toBeInViewport({ ratio: 1 });
+  });
+
+  await test.step('a message does not move a reader who has scrolled back', async () => {
+    await messages.hover();
+    await page.mouse.wheel(0, -400);
+    await expect(messages.getByText('Message 130.')).not.toBeInViewport();
+    await sendTestMessage(testEvent.host, testEvent, 'Message 131.');
+    await expect(page.getByRole('status').filter({ hasText: 'Message 131.' })).toBeAttached();
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await expect(messages.getByText('Message 130.')).not.toBeInViewport();
+  });
+
   await test.step('messages that arrive in another tab leave the chat at its end', async () => {
     await page.getByRole('tab', { name: 'Items' }).click();
     await expect(page).toHaveURL(/items$/);
-    for (let sequenceNumber = 121; sequenceNumber <= 130; sequenceNumber += 1) {
-      const body = `${'A line\n'.repeat(10)}Message ${sequenceNumber}.`;
-      await sendTestMessage(testEvent.host, testEvent, body);
-    }
+    await sendTallMessages(132);
     await page.getByRole('tab', { name: /Chat.*10/ }).click();
-    await expect(messages.getByText('Message 130.')).toBeInViewport({ ratio: 1 });
+    await expect(messages.getByText('Message 141.')).toBeInViewport({ ratio: 1 });
   });
 });

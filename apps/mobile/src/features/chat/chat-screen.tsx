@@ -19,7 +19,6 @@ import { MessageAnnouncer } from './message-announcer';
 import { MessageComposer } from './message-composer';
 import { MessageList } from './message-list';
 import { MessageOptionsSheet } from './message-options-sheet';
-import { useHiddenMessageId } from './use-hidden-message-id';
 import { useReadMarker } from './use-read-marker';
 
 export function ChatScreen() {
@@ -36,8 +35,6 @@ export function ChatScreen() {
     (message) => message.authorParticipantId !== viewerParticipantId,
   );
   useReadMarker(eventId, lastReceivedMessage?.sequenceNumber);
-  // A hidden list does not follow new messages reliably, whereas a new list opens at its end.
-  const listKey = useHiddenMessageId(messages.at(-1)?.id);
 
   // The message outlives the sheet's closing, for the report form that may follow it.
   const [options, setOptions] = useState<{ message: ChatMessage; isOpen: boolean }>();
@@ -69,7 +66,6 @@ export function ChatScreen() {
           {() =>
             messages.length + chat.queuedMessages.length > 0 || chat.hasOlderMessages ? (
               <MessageList
-                key={listKey}
                 chat={chat}
                 messages={messages}
                 viewerParticipantId={viewerParticipantId}

@@ -20,6 +20,7 @@ import { useTheme } from '../../ui/theme';
 import type { useChatMessages } from '../session/reads/use-chat-messages';
 import { getMessagePosition } from './message-position';
 import { MessageRow, QueuedMessageRow } from './message-row';
+import { useEndAnchor } from './use-end-anchor';
 
 type ListedMessage = ChatMessage | (QueuedMessage & { isLast: boolean });
 
@@ -63,6 +64,8 @@ export function MessageList({
     [],
   );
 
+  const { restoreAnchor, updateAnchor } = useEndAnchor(messages.at(-1)?.id, scrollToEnd);
+
   const lastQueuedMessageId = chat.queuedMessages.at(-1)?.id;
   useEffect(() => {
     if (lastQueuedMessageId) requestAnimationFrame(scrollToEnd);
@@ -70,6 +73,7 @@ export function MessageList({
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
+    updateAnchor(nativeEvent);
     setIsFarFromEnd(contentSize.height - contentOffset.y > layoutMeasurement.height * 2);
     // `onStartReached` fires again only after FlashList has seen the list leave the start, which
     // it misses when a fast scroll crosses a new page while it ignores scroll events.
@@ -115,6 +119,7 @@ export function MessageList({
         onStartReached={chat.loadOlderMessages}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        onCommitLayoutEffect={restoreAnchor}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
       />
