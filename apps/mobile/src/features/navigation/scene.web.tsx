@@ -17,9 +17,14 @@ const HIDDEN_STYLE: CSSProperties = {
   contentVisibility: 'hidden',
 };
 
+/** A browser lays out hidden content only on demand, which would be in the tap that first shows it. */
+function forceLayout(scene: HTMLElement | null): void {
+  if (scene?.ariaHidden === 'true') scene.firstElementChild?.getBoundingClientRect();
+}
+
 export function Scene({ isHidden, children }: PropsWithChildren<{ isHidden: boolean }>) {
   return (
-    <div aria-hidden={isHidden} style={isHidden ? HIDDEN_STYLE : VISIBLE_STYLE}>
+    <div ref={forceLayout} aria-hidden={isHidden} style={isHidden ? HIDDEN_STYLE : VISIBLE_STYLE}>
       {children}
     </div>
   );
