@@ -2,6 +2,7 @@ import { messageBodySchema } from '@potluck/contract/chat';
 import { MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import { SPACING } from '@potluck/theme/tokens';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { memo } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { generateId } from '../../device/generate-id';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -15,12 +16,12 @@ import { useMessageDraft } from './use-message-draft';
 const GROWING_INPUT_PROPS = Platform.select({ web: { numberOfLines: 1 } });
 const GROWING_INPUT_STYLE = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
-export function MessageComposer({ eventId }: { eventId: string }) {
+export const MessageComposer = memo(function MessageComposer({ eventId }: { eventId: string }) {
   const { colors } = useTheme();
   const inputStyles = useInputStyles();
   const enqueueWrite = useEnqueueWrite();
   const { draft, changeDraft } = useMessageDraft(eventId);
-  const isSendable = messageBodySchema.isValidSync(draft);
+  const isSendable = draft !== '' && messageBodySchema.isValidSync(draft);
   const excessLength = Array.from(draft.trim()).length - MAX_TEXT_LENGTH.messageBody;
 
   async function sendMessage() {
@@ -58,6 +59,7 @@ export function MessageComposer({ eventId }: { eventId: string }) {
           />
         </View>
         <IconButton
+          shouldPressOnRelease
           icon={ArrowUp}
           label="Send"
           variant="primary"
@@ -68,7 +70,7 @@ export function MessageComposer({ eventId }: { eventId: string }) {
       </View>
     </View>
   );
-}
+});
 
 const CONTROL_HEIGHT = 48;
 

@@ -31,6 +31,7 @@ const EventTab = memo(function EventTab({
   const styles = useStyles();
   return (
     <Touchable
+      shouldPressOnRelease
       role="tab"
       aria-selected={isSelected}
       feedback="highlight"

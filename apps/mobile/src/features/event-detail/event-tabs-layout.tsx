@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { Screen, ScreenScrollView } from '../../ui/layout/screen';
@@ -11,13 +11,13 @@ import { QueryStateView } from '../session/reads/query-state-view';
 import { useEventDetail } from '../session/reads/use-event-detail';
 import { useEventPermissions } from '../session/reads/use-event-permissions';
 import { RejectedWrites } from '../session/writes/rejected-writes';
-import { DeferredEventState } from './deferred-event-state';
+import { DeferredEventHeader } from './deferred-event-header';
 import { EventHeaderContext } from './event-header-context';
 import { EventMenu } from './event-menu';
 import { EventOverview } from './event-overview';
 import { PinnedHeader } from './pinned-header';
 import { useCollapsingHeader } from './use-collapsing-header';
-import { useTabFocus } from './use-tab-focus';
+import { focusSelectedTabAfterPaint, useTabFocus } from './use-tab-focus';
 
 const PRELOADED_TABS = ['items', 'chat', 'guests', 'photos'];
 
@@ -58,37 +58,45 @@ function EventShell({ detail }: { detail: EventDetailView }) {
   useScreenTitle(event.name);
   useTabFocus(activeTab, headerState === 'collapsed');
 
+  const selectAndFocusTab = useCallback(
+    (tabName: string) => {
+      selectTab(tabName);
+      focusSelectedTabAfterPaint();
+    },
+    [selectTab],
+  );
+
   const header = useMemo(
     () => ({
       ...collapsingHeader,
       isDescriptionExpanded,
       setIsDescriptionExpanded,
-      selectTab,
+      selectTab: selectAndFocusTab,
       openMenu: () => setMenuState('open'),
     }),
-    [collapsingHeader, isDescriptionExpanded, selectTab],
+    [collapsingHeader, isDescriptionExpanded, selectAndFocusTab],
   );
 
   return (
     <EventHeaderContext value={header}>
       <View style={styles.viewport} onLayout={createLayoutHandler('viewport')}>
         {hasTabs && (hasPainted || isTitlePinned) && (
-          <DeferredEventState isHidden={!isTitlePinned}>
+          <DeferredEventHeader isHidden={!isTitlePinned}>
             <PinnedHeader
               event={event}
               principalType={viewer.principalType}
               activeTab={activeTab}
             />
-          </DeferredEventState>
+          </DeferredEventHeader>
         )}
         {hasTabs ? (
           <TabScenes
             preloadedTabs={PRELOADED_TABS}
             wrapScene={(scene, { tabName, isActive }) => (
-              <DeferredEventState isHidden={!isActive}>
+              <DeferredEventHeader isHidden={!isActive}>
                 {tabName === 'chat' && <View style={{ height: pinnedHeight }} />}
                 {scene}
-              </DeferredEventState>
+              </DeferredEventHeader>
             )}
           />
         ) : (

@@ -14,8 +14,8 @@ import { Text } from '../../ui/text';
 import { EventTabList } from '../event-detail/event-tab-list';
 import { CoverageCard } from '../menu/coverage-card';
 import { HostTools } from '../menu/host-tools';
-import { useLatestEventDetail } from '../session/reads/use-event-detail';
 import { useEventPermissions } from '../session/reads/use-event-permissions';
+import { useLatestEventDetail } from '../session/reads/use-latest-event-detail';
 import { ItemRow } from './item-row';
 import type { OpenItemSheet } from './item-sheet-state';
 

@@ -36,6 +36,7 @@ const MainTab = memo(function MainTab({
   const color = isSelected ? 'accent' : 'textMuted';
   return (
     <Touchable
+      shouldPressOnRelease
       role="tab"
       aria-selected={isSelected}
       onPress={() => onSelect(routeName)}

@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EventDetailView } from '../../sync/outbox/views';
 import { Text } from '../../ui/text';
-import { useLatestEventDetail } from '../session/reads/use-event-detail';
 import { useEventPermissions } from '../session/reads/use-event-permissions';
+import { useLatestEventDetail } from '../session/reads/use-latest-event-detail';
 import { useIsOnline } from '../session/use-is-online';
 import { RsvpButtons } from './rsvp-buttons';
 

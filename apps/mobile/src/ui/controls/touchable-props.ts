@@ -11,4 +11,9 @@ export interface TouchableProps extends ViewProps {
   /** `highlight` tints the background, which suits rows; `opacity` suits filled shapes. */
   feedback?: 'opacity' | 'highlight';
   isDisabled?: boolean;
+  /**
+   * Browsers only: a touch calls `onPress` as it ends and leaves the focus alone, as on a phone. So
+   * does a touch that stops a scroll, so in a scroll view the action must be harmless.
+   */
+  shouldPressOnRelease?: boolean;
 }

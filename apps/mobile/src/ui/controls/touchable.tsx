@@ -14,6 +14,7 @@ export function Touchable({
   role = 'button',
   feedback = 'opacity',
   isDisabled = false,
+  shouldPressOnRelease: _shouldPressOnRelease,
   style,
   ...pressableProps
 }: TouchableProps) {

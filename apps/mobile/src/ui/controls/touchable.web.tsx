@@ -2,6 +2,7 @@ import { DARK_COLORS, LIGHT_COLORS } from '@potluck/theme/tokens';
 import type { KeyboardEvent, SyntheticEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { moveGroupFocus } from './move-group-focus';
+import { createTouchReleaseHandlers } from './touch-release-handlers';
 import {
   DISABLED_OPACITY,
   PRESSED_OPACITY,
@@ -32,6 +33,7 @@ export function Touchable({
   role = 'button',
   feedback = 'opacity',
   isDisabled = false,
+  shouldPressOnRelease = false,
   style,
   ...viewProps
 }: TouchableProps) {
@@ -54,6 +56,7 @@ export function Touchable({
     dataSet: isDisabled ? undefined : { feedback },
     onClick: handlePress,
     onKeyDown: role === 'button' ? undefined : handleKeyDown,
+    ...(shouldPressOnRelease && onPress && !isDisabled && createTouchReleaseHandlers(onPress)),
   };
   return (
     <View

@@ -1,5 +1,5 @@
 import { useDeferredValue, type PropsWithChildren } from 'react';
-import { EventDetailContext, LatestEventDetailContext } from './use-event-detail';
+import { EventDetailContext } from './use-event-detail';
 import { useEventDetailQuery } from './use-event-detail-query';
 
 /** Subscribes to the event once, so that all of its screens share one view of it. */
@@ -9,8 +9,6 @@ export function EventDetailProvider({ eventId, children }: PropsWithChildren<{ e
   // The first response and a loss of access are not deferred.
   const isUpdate = query.data && deferredQuery.data;
   return (
-    <EventDetailContext value={isUpdate ? deferredQuery : query}>
-      <LatestEventDetailContext value={query.data}>{children}</LatestEventDetailContext>
-    </EventDetailContext>
+    <EventDetailContext value={isUpdate ? deferredQuery : query}>{children}</EventDetailContext>
   );
 }

@@ -7,7 +7,10 @@ import { useApiClient } from '../use-api-client';
 /** A read that is stored on the device and refetched whenever the server may have changed it. */
 export function useApiQuery<Name extends EndpointName>(
   endpointName: Name,
-  ...[request, options]: ApiArguments<Name, { enabled?: boolean; staleTime?: number }>
+  ...[request, options]: ApiArguments<
+    Name,
+    { enabled?: boolean; staleTime?: number; subscribed?: boolean }
+  >
 ): UseQueryResult<ApiResponse<Name>> {
   const apiClient = useApiClient();
   return useQuery({
