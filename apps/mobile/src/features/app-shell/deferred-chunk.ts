@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { ObservableValue } from '../../sync/observable-value';
+import { runAfterPaint } from '../../ui/run-after-paint';
 import { useObservableValue } from '../session/use-observable-value';
 import type { MODULE_LOADERS } from './deferred-modules';
 
 export type ModuleLoaders = typeof MODULE_LOADERS;
 
-/** A frame is painted after its animation frame callbacks. */
 const PRELOAD_DELAY_MS = 50;
 /** Leaves the main thread to input and rendering between the evaluation of two modules. */
 const EVALUATION_INTERVAL_MS = 20;
@@ -43,15 +43,8 @@ function preloadDeferredChunk(): void {
 /** Requests the chunk once the screen's content is painted, so that it does not delay that content. */
 export function useDeferredChunkPreload(hasContent = true): void {
   useEffect(() => {
-    if (!hasContent) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frameId = requestAnimationFrame(() => {
-      timer = setTimeout(preloadDeferredChunk, PRELOAD_DELAY_MS);
-    });
-    return () => {
-      cancelAnimationFrame(frameId);
-      clearTimeout(timer);
-    };
+    if (!hasContent) return undefined;
+    return runAfterPaint(preloadDeferredChunk, PRELOAD_DELAY_MS);
   }, [hasContent]);
 }
 

@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { runAfterPaint } from '../../ui/run-after-paint';
 
 const SELECTED_TAB_SELECTOR =
   '[role=main] [role=tab][aria-selected=true]:not([aria-hidden=true] *)';
@@ -21,11 +22,9 @@ export function useTabFocus(activeTab: string, isStripPinned: boolean): void {
 /** A touch does not focus a tab, but a screen reader's cursor must follow to the visible strip. */
 export function focusSelectedTabAfterPaint(): void {
   const previousElement = document.activeElement;
-  requestAnimationFrame(() =>
-    setTimeout(() => {
-      const { activeElement, body } = document;
-      if (activeElement === previousElement || activeElement === body)
-        focusSelectedTab({ focusVisible: false });
-    }),
-  );
+  runAfterPaint(() => {
+    const { activeElement, body } = document;
+    if (activeElement === previousElement || activeElement === body)
+      focusSelectedTab({ focusVisible: false });
+  });
 }

@@ -2,12 +2,12 @@ import { Navigator, TabRouter } from 'expo-router';
 import {
   createContext,
   useContext,
-  useDeferredValue,
   useEffect,
   useMemo,
   useState,
   type PropsWithChildren,
 } from 'react';
+import { runAfterPaint } from '../../ui/run-after-paint';
 
 interface TabSelection {
   activeTab: string;
@@ -26,14 +26,16 @@ export function useTabSelection(): TabSelection {
 function TabSelectionProvider({ children }: PropsWithChildren) {
   const { state, navigation } = Navigator.useContext();
   const [pendingTab, setPendingTab] = useState<string | null>(null);
-  const drawnTab = useDeferredValue(pendingTab);
   const routeTab = state.routeNames[state.index] ?? '';
   if (pendingTab === routeTab) setPendingTab(null);
 
+  // A deferred value would wait for every background render, and each tap restarts those.
   useEffect(() => {
-    if (pendingTab && pendingTab === drawnTab)
-      navigation.dispatch({ type: 'JUMP_TO', payload: { name: pendingTab } });
-  }, [navigation, pendingTab, drawnTab]);
+    if (!pendingTab) return undefined;
+    return runAfterPaint(() =>
+      navigation.dispatch({ type: 'JUMP_TO', payload: { name: pendingTab } }),
+    );
+  }, [navigation, pendingTab]);
 
   const activeTab = pendingTab ?? routeTab;
   const selection = useMemo(() => ({ activeTab, selectTab: setPendingTab }), [activeTab]);
