@@ -1,6 +1,6 @@
 import { addTestGuest, createTestEvent } from '@potluck/server/testing/test-data';
 import { createTestItem } from '@potluck/server/testing/test-items';
-import { clickButton, getButton } from '../support/buttons';
+import { clickButton, clickButtons, getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText } from '../support/visible-text';
 
@@ -52,3 +52,19 @@ for (const [tabName, openLabel, fieldLabel, submitLabel] of [
     await expect(field).toHaveValue('Pecans');
   });
 }
+
+test('the host corrects their own party after the start', async ({
+  server,
+  openPage,
+  advanceTime,
+}) => {
+  const { eventId, host } = await createTestEvent(server);
+  await advanceTime({ days: 7, hours: 1 });
+  const page = await openPage(host, `/events/${eventId}/guests`);
+  await page.getByRole('button', { name: /^Alex/ }).click();
+  await page.getByRole('button', { name: /^Who's coming/ }).click();
+  await clickButtons(page, 'Increase Adults', 'Save');
+  await expect
+    .poll(async () => (await host.callApi('getEvent', { eventId })).participants)
+    .toMatchObject([{ adultCount: 2 }]);
+});

@@ -98,6 +98,14 @@ export function checkPermission(
   return phase === 'inProgress' && rule.closesAt === 'start' ? 'EVENT_STARTED' : null;
 }
 
+/** The action that covers the subject's own RSVP. The host corrects their party after the start. */
+export function selectOwnRsvpAction({
+  role,
+  principalType,
+}: Pick<PermissionSubject, 'role' | 'principalType'>): EventAction {
+  return role === 'host' && principalType === 'session' ? 'setRsvpForOthers' : 'setOwnRsvp';
+}
+
 export function isPermitted(action: EventAction, input: PermissionInput): boolean {
   return checkPermission(action, input) === null;
 }

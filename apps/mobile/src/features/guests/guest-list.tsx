@@ -1,4 +1,5 @@
 import { RSVP_LABELS } from '@potluck/domain/participant-text';
+import { selectOwnRsvpAction } from '@potluck/domain/permissions';
 import { SPACING } from '@potluck/theme/tokens';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -68,10 +69,7 @@ export function GuestList({ detail }: { detail: EventDetailView }) {
     // Another participant's menu has at least Block, which needs an account.
     if (id !== viewerParticipantId) return viewer.principalType === 'session';
     if (viewer.principalType === 'link') return isPermitted('setOwnName');
-    return (
-      viewer.rsvp !== 'pending' &&
-      isPermitted(viewer.role === 'host' ? 'setRsvpForOthers' : 'setOwnRsvp')
-    );
+    return viewer.rsvp !== 'pending' && isPermitted(selectOwnRsvpAction(viewer));
   }
 
   function submitSearch() {

@@ -6,6 +6,7 @@ import { hasFood } from '@potluck/domain/item';
 import { MAX_PEOPLE_PER_RSVP, MAX_TEXT_LENGTH } from '@potluck/domain/limits';
 import type { RsvpChoice } from '@potluck/domain/participant';
 import { clampDietaryNeedCounts } from '@potluck/domain/party';
+import { selectOwnRsvpAction } from '@potluck/domain/permissions';
 import Leaf from 'lucide-react-native/icons/leaf';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -77,7 +78,7 @@ export function PartySheet({ detail, participant, rsvp, onClose }: PartySheetPro
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
-        <PermissionGate action={isViewer ? 'setOwnRsvp' : 'setRsvpForOthers'}>
+        <PermissionGate action={isViewer ? selectOwnRsvpAction(detail.viewer) : 'setRsvpForOthers'}>
           <Button label="Save" onPress={saveParty} />
         </PermissionGate>
       }

@@ -4,7 +4,7 @@ import { partySchema, type SetRsvpInput } from '@potluck/contract/rsvp';
 import type { NotifiedClaim } from '@potluck/domain/notification';
 import type { RsvpChoice } from '@potluck/domain/participant';
 import { mergeParty, type Party } from '@potluck/domain/party';
-import type { EventAction } from '@potluck/domain/permissions';
+import { selectOwnRsvpAction, type EventAction } from '@potluck/domain/permissions';
 import { sql } from 'kysely';
 import { defineBatchedStatement } from '../../database/batching/batched-statement';
 import type { ParticipantRow } from '../../database/tables/events';
@@ -26,10 +26,9 @@ function selectRsvpAction(
   actor: ParticipantRow,
   participantId: string,
 ): EventAction {
-  const isOwnRsvp = isOwnParticipantId(actor, participantId);
-  // The host corrects their own party after the start, like anyone else's.
-  const isSignedInHost = actor.role === 'host' && principal.type === 'session';
-  return isOwnRsvp && !isSignedInHost ? 'setOwnRsvp' : 'setRsvpForOthers';
+  return isOwnParticipantId(actor, participantId)
+    ? selectOwnRsvpAction({ role: actor.role, principalType: principal.type })
+    : 'setRsvpForOthers';
 }
 
 async function releaseClaims({ transaction }: EventCommand, participantId: string) {

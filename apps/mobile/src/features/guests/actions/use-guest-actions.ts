@@ -2,6 +2,7 @@ import type { EventDetail, Participant } from '@potluck/contract/event-detail';
 import { canBecomeHost } from '@potluck/domain/host-handover';
 import { findClaim } from '@potluck/domain/item';
 import { planMerge } from '@potluck/domain/participant-merge';
+import { selectOwnRsvpAction } from '@potluck/domain/permissions';
 import Crown from 'lucide-react-native/icons/crown';
 import HandPlatter from 'lucide-react-native/icons/hand-platter';
 import Merge from 'lucide-react-native/icons/merge';
@@ -38,7 +39,9 @@ export function useGuestActions(
   const isViewer = participant.id === detail.viewerParticipantId;
   const canManageRole = !isViewer && isPermitted('manageRoles');
   const canManageGuest = role === 'guest' ? isPermitted('manageGuests') : canManageRole;
-  const canSetParty = isPermitted(isViewer && role !== 'host' ? 'setOwnRsvp' : 'setRsvpForOthers');
+  const canSetParty = isPermitted(
+    isViewer ? selectOwnRsvpAction(detail.viewer) : 'setRsvpForOthers',
+  );
   const canRename = isViewer
     ? detail.viewer.principalType === 'link' && isPermitted('setOwnName')
     : canManageGuest && !hasAccountActed;
