@@ -39,6 +39,19 @@ test('saving a reloaded Edit screen returns to the previous history entry', asyn
   await expect(page.getByRole('heading', { name: 'Events' })).toBeVisible();
 });
 
+test('saving an Edit screen that was opened by its URL leads to the event', async ({
+  server,
+  openPage,
+}) => {
+  const { eventId, host } = await createTestEvent(server);
+  const page = await openPage(host, `/events/${eventId}/invite`);
+  await expect(page.getByRole('heading', { name: 'Invite', exact: true })).toBeVisible();
+  await page.goto(`/events/${eventId}/edit`);
+  await page.getByLabel('Event name').fill('Sunday Supper');
+  await clickButton(page, 'Save');
+  await expect(page).toHaveURL(`/events/${eventId}/guests`);
+});
+
 test('Back and a reload ask before they drop the text in a sheet', async ({ server, openPage }) => {
   const { eventId, host } = await createTestEvent(server);
   const page = await openPage(host);

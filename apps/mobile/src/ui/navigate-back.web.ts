@@ -1,10 +1,14 @@
 import { router, type Href } from 'expo-router';
 
-/** False in a browser without the Navigation API. */
+/**
+ * False for an entry of another document, which the user left through a link or the address bar,
+ * and in a browser without the Navigation API.
+ */
 function isPreviousEntryWithin(path: string): boolean {
   const currentIndex = window.navigation?.currentEntry?.index;
-  const previousUrl = currentIndex ? navigation.entries()[currentIndex - 1]?.url : null;
-  return previousUrl ? `${new URL(previousUrl).pathname}/`.startsWith(`${path}/`) : false;
+  const previousEntry = currentIndex ? navigation.entries()[currentIndex - 1] : undefined;
+  if (!previousEntry?.url || !previousEntry.sameDocument) return false;
+  return `${new URL(previousEntry.url).pathname}/`.startsWith(`${path}/`);
 }
 
 /**
