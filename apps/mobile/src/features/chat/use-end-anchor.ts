@@ -11,23 +11,35 @@ const END_TOLERANCE = 2;
  */
 export function useEndAnchor(lastMessageId: string | undefined, scrollToEnd: () => void) {
   const isFocused = useIsFocused();
-  const stateRef = useRef({ lastMessageId, isAnchored: false, scrollOffset: 0 });
+  const stateRef = useRef({
+    lastMessageId,
+    isAnchored: false,
+    isOverscrolled: false,
+    scrollOffset: 0,
+  });
 
   useLayoutEffect(() => {
     const state = stateRef.current;
-    if (!isFocused && lastMessageId !== state.lastMessageId) state.isAnchored = true;
+    if (lastMessageId === state.lastMessageId) return;
     state.lastMessageId = lastMessageId;
+    // A new message is followed even during a bounce.
+    state.isOverscrolled = false;
+    if (!isFocused) state.isAnchored = true;
   }, [isFocused, lastMessageId]);
 
   return {
     restoreAnchor() {
       requestAnimationFrame(() => {
-        if (stateRef.current.isAnchored) scrollToEnd();
+        // FlashList also commits as rows leave the viewport, and a scroll would cancel iOS's bounce.
+        const { isAnchored, isOverscrolled } = stateRef.current;
+        if (isAnchored && !isOverscrolled) scrollToEnd();
       });
     },
     updateAnchor({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
       const state = stateRef.current;
-      const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+      const endOffset = Math.max(0, contentSize.height - layoutMeasurement.height);
+      const endDistance = endOffset - contentOffset.y;
+      state.isOverscrolled = endDistance < -END_TOLERANCE;
       if (endDistance <= END_TOLERANCE) state.isAnchored = true;
       else if (isFocused && contentOffset.y < state.scrollOffset) state.isAnchored = false;
       state.scrollOffset = contentOffset.y;
