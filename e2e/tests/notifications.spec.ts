@@ -35,8 +35,8 @@ test('acceptance check 5: an invitee signs in and accepts the pinned invitation,
   await getVisibleText(guestPage, 'Accept', { exact: true }).click();
   await expect(getVisibleText(guestPage, 'Going', { exact: true })).toBeVisible();
   await guestRegistration;
-  await expect(getVisibleText(guestPage, 'Bringing anyone to Saturday Supper?')).toBeVisible();
-  await guestPage.getByRole('button', { name: 'Open event' }).click();
+  await expect(getVisibleText(guestPage, 'Bringing anyone?')).toBeVisible();
+  await guestPage.getByRole('button', { name: 'Add them to Saturday Supper' }).click();
   await expect(guestPage).toHaveURL(`/events/${eventId}/guests`);
 
   await expect

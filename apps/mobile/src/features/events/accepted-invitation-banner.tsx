@@ -4,6 +4,9 @@ import { router } from 'expo-router';
 import { Banner } from '../../ui/feedback/banner';
 import { useAnnouncement } from '../../ui/feedback/use-announcement';
 
+const TITLE = "You're going";
+const MESSAGE = 'Bringing anyone?';
+
 interface AcceptedInvitationBannerProps {
   event: EventSummary;
   onDismiss: () => void;
@@ -11,13 +14,17 @@ interface AcceptedInvitationBannerProps {
 
 /** The invitation card has no field for the party, which the host needs for the headcount. */
 export function AcceptedInvitationBanner({ event, onDismiss }: AcceptedInvitationBannerProps) {
-  const message = `Bringing anyone to ${event.name}?`;
-  useAnnouncement(message);
+  useAnnouncement(`${TITLE}. ${MESSAGE}`);
   return (
     <Banner
       tone="success"
-      message={message}
-      action={{ label: 'Open event', onPress: () => router.push(`/events/${event.id}/guests`) }}
+      title={TITLE}
+      message={MESSAGE}
+      action={{
+        label: 'Add them',
+        accessibilityLabel: `Add them to ${event.name}`,
+        onPress: () => router.push(`/events/${event.id}/guests`),
+      }}
       onDismiss={onDismiss}
       style={{ marginHorizontal: SPACING.lg, marginVertical: SPACING.sm }}
     />
