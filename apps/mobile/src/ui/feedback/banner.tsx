@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
+    borderRadius: RADII.medium,
   },
 });
