@@ -1,5 +1,8 @@
 import { createTestEvent } from '@potluck/server/testing/test-data';
+import { createTestItem } from '@potluck/server/testing/test-items';
+import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
+import { openClaimSheet } from '../support/items-tab';
 import { getVisibleText } from '../support/visible-text';
 
 test('a tap selects a tab, a drag does not, and Send keeps the composer focused', async ({
@@ -36,4 +39,22 @@ test('a tap selects a tab, a drag does not, and Send keeps the composer focused'
   await itemsTab.tap();
   await expect(page).toHaveURL(/items$/);
   await expect(itemsTab).toBeFocused();
+});
+
+test('a tap saves a claim with the text of its focused field, and presses nothing under the sheet', async ({
+  server,
+  openPage,
+}) => {
+  const { host, eventId } = await createTestEvent(server);
+  await createTestItem(host, { eventId });
+  const page = await openPage(host, `/events/${eventId}/items`, { hasTouch: true });
+  const sheet = await openClaimSheet(page, 'Pies');
+  await sheet.getByLabel('Dish name').fill('Pecan pie');
+  await getButton(sheet, "I'll bring it").tap();
+
+  await expect
+    .poll(() => host.callApi('getEvent', { eventId }))
+    .toMatchObject({ items: [{ claims: [{ dishName: 'Pecan pie', quantity: 1 }] }] });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getButton(page, 'Change Pies')).toBeFocused();
 });

@@ -103,6 +103,7 @@ const ClaimForm = memo(function ClaimForm({
         <PermissionGate action={isViewer ? 'contributeItems' : 'manageItems'}>
           <FieldError message={tagError ?? (hasQuantityChoice ? undefined : quantityError)} />
           <Button
+            shouldPressOnRelease
             label={claim ? 'Save' : newClaimLabel}
             isDisabled={Boolean(quantityError ?? tagError)}
             onPress={submitClaim}
