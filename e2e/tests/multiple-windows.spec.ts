@@ -2,7 +2,7 @@ import { createTestEvent } from '@potluck/server/testing/test-data';
 import { clickButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 
-test("a message sent in one window leaves the other window's composer", async ({
+test("a message sent in one window leaves the other window's composer, unless text was typed there", async ({
   server,
   openPage,
 }) => {
@@ -16,4 +16,11 @@ test("a message sent in one window leaves the other window's composer", async ({
 
   await clickButton(firstPage, 'Send');
   await expect(getComposer(secondPage)).toHaveValue('');
+
+  await getComposer(firstPage).fill('Parking now');
+  await expect(getComposer(secondPage)).toHaveValue('Parking now');
+  await getComposer(secondPage).fill('Half a sentence');
+  await clickButton(firstPage, 'Send');
+  await expect(secondPage.getByRole('button', { name: 'Parking now' })).toBeVisible();
+  await expect(getComposer(secondPage)).toHaveValue('Half a sentence');
 });
