@@ -28,6 +28,7 @@ test('the nearest control takes the focus of a removed element', async ({ server
       await createTestItem(guest, testEvent, { name });
     await page.keyboard.press('Enter');
     await page.getByRole('tab', { name: 'Items' }).press('Enter');
+    await expect(getItemRow(page, 'Cheese')).toBeVisible();
     await deleteItem(page, 'Bread');
     await expect(getItemRow(page, 'Cheese')).toBeFocused();
   });
@@ -37,6 +38,7 @@ test('the nearest control takes the focus of a removed element', async ({ server
     for (let index = 0; index < 40; index += 1)
       itemIds.push(await createTestItem(guest, testEvent, { name: `Dish ${index + 10}` }));
     await page.reload();
+    await expect(getItemRow(page, 'Dish 10')).toBeVisible();
     await deleteItem(page, 'Cheese');
     await expect(getItemRow(page, 'Dish 10')).toBeFocused();
     await testEvent.host.callApi('deleteItem', { eventId, itemId: itemIds[0] });
